@@ -1,0 +1,124 @@
+import os
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import make_url, text
+
+from tests.support.accounts import create_department, create_organisation, create_user
+from tests.support.clock import FakeClock
+from tests.support.tasks import assign_task, create_template
+from tickwell.application import create_app
+from tickwell.auth.passwords import password_context
+from tickwell.database import Base, create_database_engine
+from tickwell.migrations import upgrade_database
+from tickwell.settings import ApiSettings
+
+MIN_BCRYPT_ROUNDS = 4
+
+password_context.update(bcrypt__rounds=MIN_BCRYPT_ROUNDS)
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+def build_database_url(database_name):
+    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://"))
+    return server_url.set(database=database_name).render_as_string(hide_password=False)
+
+
+def run_maintenance_command(command):
+    engine = create_database_engine(build_database_url("postgres"))
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text(command))
+    engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A temporary database on the PostgreSQL server that DATABASE_URL names."""
+    database_name = f"tickwell_test_{uuid4().hex}"
+    run_maintenance_command(f"CREATE DATABASE {database_name}")
+    yield build_database_url(database_name)
+    run_maintenance_command(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@pytest.fixture(scope="session")
+def settings(database_url):
+    return ApiSettings(database_url=database_url, jwt_secret=uuid4().hex)
+
+
+@pytest.fixture(scope="session")
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture(scope="session")
+def session_client(settings, clock):
+    app = create_app(settings, clock.get_time)
+    with app.state.engine.begin() as connection:
+        upgrade_database(connection)
+    with TestClient(app) as client:
+        yield client
+
+
+@pytest.fixture
+def client(session_client, clock):
+    """A signed-out client on an empty database, with the clock at START_TIME."""
+    clock.reset_time()
+    with session_client.app.state.engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+    return session_client
+
+
+@pytest.fixture
+def engine(client):
+    return client.app.state.engine
+
+
+@pytest.fixture
+def foreign_admin(client):
+    return create_organisation(client, name="Other Company")
+
+
+@pytest.fixture
+def admin(client, foreign_admin):
+    return create_organisation(client, name="Test Company")
+
+
+@pytest.fixture
+def department(admin):
+    return create_department(admin, "Kitchen")
+
+
+@pytest.fixture
+def manager(admin, department):
+    fields = {"role": "manager", "departmentId": department["id"], "managerId": admin.id}
+    return create_user(admin, displayName="Mara Manager", **fields)
+
+
+@pytest.fixture
+def unrelated_manager(admin):
+    return create_user(admin, displayName="Uma Unrelated", role="manager")
+
+
+@pytest.fixture
+def employee(manager, department):
+    return create_user(manager, displayName="Eli Employee", departmentId=department["id"])
+
+
+@pytest.fixture
+def coworker(manager, department):
+    return create_user(manager, displayName="Cal Coworker", departmentId=department["id"])
+
+
+@pytest.fixture
+def template(manager):
+    """A published checklist of four required yes/no items, each worth 5 points."""
+    return create_template(manager)
+
+
+@pytest.fixture
+def task(manager, template, employee):
+    return assign_task(manager, template, employee)

@@ -1,0 +1,3 @@
+from tickwell.cli import cli
+
+cli(prog_name="python -m tickwell")

@@ -1,0 +1,76 @@
+"""Builds the FastAPI application from its settings and its clock."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+
+from tickwell import health
+from tickwell.auth.router import router as auth_router
+from tickwell.body_limit import BodyLimitMiddleware
+from tickwell.clock import Clock, get_current_time
+from tickwell.database import POOL_SIZE, create_database_engine
+from tickwell.departments.router import router as departments_router
+from tickwell.error_handlers import register_error_handlers
+from tickwell.errors import ErrorBody
+from tickwell.reviews.router import router as reviews_router
+from tickwell.settings import ApiSettings
+from tickwell.sync.router import router as sync_router
+from tickwell.tasks.router import router as tasks_router
+from tickwell.templates.router import router as templates_router
+from tickwell.users.router import router as users_router
+
+ROUTERS = (
+    health.router,
+    auth_router,
+    departments_router,
+    users_router,
+    templates_router,
+    tasks_router,
+    reviews_router,
+    sync_router,
+)
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Declare the routes. The result describes the API but has no database to serve it."""
+    app = FastAPI(
+        title="Tickwell API",
+        version="1.0.0",
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        lifespan=manage_lifespan,
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: ApiSettings, clock: Clock = get_current_time) -> FastAPI:
+    app = create_api()
+    engine = create_database_engine(settings.database_url)
+    app.state.settings = settings
+    app.state.clock = clock
+    app.state.engine = engine
+    app.state.snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
+    app.state.connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["Authorization"],
+    )
+    return app

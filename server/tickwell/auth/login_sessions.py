@@ -1,0 +1,114 @@
+"""Creation, rotation and revocation of login sessions."""
+
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import or_, select, update
+from sqlalchemy.orm import Session
+
+from tickwell.auth.models import LoginSession
+from tickwell.auth.tokens import compute_sha256
+from tickwell.errors import ApiError, ErrorCode
+from tickwell.organisations.models import Organisation
+from tickwell.scope import Actor
+from tickwell.users.models import User
+
+IDLE_TIMEOUT = timedelta(days=90)
+
+
+@dataclass(frozen=True)
+class Authentication:
+    actor: Actor
+    login_session_id: UUID
+    password_change_required: bool
+
+
+@dataclass(frozen=True)
+class IssuedSession:
+    id: UUID
+    user_id: UUID
+    refresh_token: str
+
+
+def authenticate_session(session: Session, login_session_id: UUID) -> Authentication:
+    """Check that the user and organisation are active, and then that the login session is."""
+    row = session.execute(
+        select(
+            User.id,
+            User.org_id,
+            User.role,
+            User.department_id,
+            User.password_change_required,
+            (User.active & Organisation.active).label("is_account_active"),
+            LoginSession.revoked_at,
+        )
+        .join_from(LoginSession, User)
+        .join(Organisation)
+        .where(LoginSession.id == login_session_id)
+    ).one_or_none()
+    if row is not None and not row.is_account_active:
+        raise ApiError(ErrorCode.ACCOUNT_INACTIVE, "The user or their organisation is inactive")
+    if row is None or row.revoked_at is not None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The login session was revoked")
+    actor = Actor(row.id, row.org_id, row.role, row.department_id)
+    return Authentication(actor, login_session_id, row.password_change_required)
+
+
+def create_login_session(session: Session, *, user_id: UUID, now: datetime) -> IssuedSession:
+    issued = IssuedSession(uuid4(), user_id, secrets.token_urlsafe())
+    session.add(
+        LoginSession(
+            id=issued.id,
+            user_id=user_id,
+            refresh_token_hash=compute_sha256(issued.refresh_token),
+            refreshed_at=now,
+        )
+    )
+    authenticate_session(session, issued.id)
+    return issued
+
+
+def find_login_session(session: Session, refresh_token: str) -> LoginSession | None:
+    token_hash = compute_sha256(refresh_token)
+    has_token = or_(
+        LoginSession.refresh_token_hash == token_hash,
+        LoginSession.previous_refresh_token_hash == token_hash,
+    )
+    return session.scalar(select(LoginSession).where(has_token).with_for_update())
+
+
+def rotate_refresh_token(session: Session, *, refresh_token: str, now: datetime) -> IssuedSession:
+    """Issue a successor to `refresh_token`, which stays valid until the successor is used.
+
+    A phone that never received the response can therefore repeat the request.
+    """
+    login_session = find_login_session(session, refresh_token)
+    if login_session is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "refreshToken is unknown")
+    authenticate_session(session, login_session.id)
+    if now - login_session.refreshed_at > IDLE_TIMEOUT:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "refreshToken has expired")
+    issued = IssuedSession(login_session.id, login_session.user_id, secrets.token_urlsafe())
+    login_session.previous_refresh_token_hash = compute_sha256(refresh_token)
+    login_session.refresh_token_hash = compute_sha256(issued.refresh_token)
+    login_session.refreshed_at = now
+    return issued
+
+
+def revoke_refresh_token(session: Session, *, refresh_token: str, now: datetime) -> None:
+    if login_session := find_login_session(session, refresh_token):
+        login_session.revoked_at = now
+
+
+def revoke_login_sessions(
+    session: Session, *, user_id: UUID | None, now: datetime, except_id: UUID | None = None
+) -> int:
+    """Revoke the login sessions of `user_id`, or of all users if it is None, and count them."""
+    statement = update(LoginSession).where(LoginSession.revoked_at.is_(None)).values(revoked_at=now)
+    if user_id is not None:
+        statement = statement.where(LoginSession.user_id == user_id)
+    if except_id is not None:
+        statement = statement.where(LoginSession.id != except_id)
+    return len(session.scalars(statement.returning(LoginSession.id)).all())

@@ -1,0 +1,63 @@
+from datetime import datetime
+
+from fastapi import APIRouter
+from sqlalchemy.orm import Session
+
+from tickwell.auth import login_sessions, service
+from tickwell.auth.dependencies import ClientAddress, CurrentAuthentication
+from tickwell.auth.login_sessions import IssuedSession
+from tickwell.auth.schemas import PasswordChange, RefreshTokenRequest, SessionRead, SignInRequest
+from tickwell.auth.tokens import encode_access_token
+from tickwell.dependencies import DatabaseSession, RequestTime, Settings
+from tickwell.settings import ApiSettings
+from tickwell.users.queries import read_current_user
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+def serialise_session(
+    session: Session, issued: IssuedSession, settings: ApiSettings, now: datetime
+) -> SessionRead:
+    return SessionRead(
+        access_token=encode_access_token(issued.id, secret=settings.jwt_secret, now=now),
+        refresh_token=issued.refresh_token,
+        user=read_current_user(session, issued.user_id),
+    )
+
+
+@router.post("/login")
+def sign_in(
+    data: SignInRequest,
+    session: DatabaseSession,
+    settings: Settings,
+    client_address: ClientAddress,
+    now: RequestTime,
+) -> SessionRead:
+    issued = service.sign_in(session, data=data, client_address=client_address, now=now)
+    return serialise_session(session, issued, settings, now)
+
+
+@router.post("/refresh")
+def refresh_session(
+    data: RefreshTokenRequest, session: DatabaseSession, settings: Settings, now: RequestTime
+) -> SessionRead:
+    issued = login_sessions.rotate_refresh_token(session, refresh_token=data.refresh_token, now=now)
+    return serialise_session(session, issued, settings, now)
+
+
+@router.post("/logout", status_code=204)
+def sign_out(data: RefreshTokenRequest, session: DatabaseSession, now: RequestTime) -> None:
+    login_sessions.revoke_refresh_token(session, refresh_token=data.refresh_token, now=now)
+
+
+@router.post("/password", status_code=204)
+def change_password(
+    data: PasswordChange,
+    session: DatabaseSession,
+    authentication: CurrentAuthentication,
+    client_address: ClientAddress,
+    now: RequestTime,
+) -> None:
+    service.change_password(
+        session, authentication=authentication, data=data, client_address=client_address, now=now
+    )

@@ -1,0 +1,83 @@
+"""The engine, the declarative base and the column types that all models share."""
+
+import enum
+from datetime import datetime
+from typing import Any, TypeVar
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    DateTime,
+    Dialect,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    TypeDecorator,
+    create_engine,
+    make_url,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, registry
+
+POOL_SIZE = 10
+LOCK_TIMEOUT_MS = 5_000
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+DocumentT = TypeVar("DocumentT")
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            enum.StrEnum: Enum(
+                enum.StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+class JsonDocument(TypeDecorator[DocumentT]):
+    """A JSONB column that holds Pydantic models. Assign a new value to change it."""
+
+    impl = JSONB
+    cache_ok = True
+
+    def __init__(self, adapter: TypeAdapter[DocumentT]) -> None:
+        super().__init__()
+        self.adapter = adapter
+
+    def process_bind_param(self, value: DocumentT | None, dialect: Dialect) -> object:
+        if value is None:
+            return None
+        return self.adapter.dump_python(value, mode="json", exclude_none=True)
+
+    def process_result_value(self, value: object, dialect: Dialect) -> DocumentT:
+        return self.adapter.validate_python(value)
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_MS}"},
+    )
+
+
+def assign_attributes(record: Base, values: dict[str, Any]) -> None:
+    for name, value in values.items():
+        setattr(record, name, value)

@@ -1,0 +1,95 @@
+from uuid import UUID
+
+from sqlalchemy import Text, exists, func, select
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.departments.models import Department
+from tickwell.departments.schemas import DepartmentCreate, DepartmentRead, DepartmentSummary
+from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
+from tickwell.organisations.revisions import advance_revision
+from tickwell.pagination import PageQuery, fetch_page
+from tickwell.schemas import Page
+from tickwell.scope import Actor
+from tickwell.sync.tombstones import delete_synced_record
+from tickwell.users.models import User
+
+
+def get_department(session: Session, *, actor: Actor, department_id: UUID) -> Department:
+    department = session.get(Department, department_id)
+    if department is None or department.org_id != actor.org_id:
+        raise NotFoundError("Department", department_id)
+    return department
+
+
+def list_departments(
+    session: Session, *, actor: Actor, query: PageQuery
+) -> Page[DepartmentSummary]:
+    scope.require_manager(actor)
+    sort_key = (func.lower(Department.name, type_=Text), Department.id)
+    department_ids, next_cursor = fetch_page(
+        session,
+        select(Department.id).where(Department.org_id == actor.org_id),
+        query=query,
+        sort_key=sort_key,
+    )
+    is_in_scope = User.id.in_(scope.select_scope_ids(actor))
+    rows = session.execute(
+        select(
+            Department.id,
+            Department.name,
+            Department.revision,
+            func.count(User.id).label("member_count"),
+            func.count().filter(User.active).label("active_count"),
+            func.count().filter(User.active, is_in_scope).label("assignable_count"),
+        )
+        .outerjoin(User)
+        .where(Department.id.in_(department_ids))
+        .group_by(Department.id)
+        .order_by(*sort_key)
+    )
+    return Page(items=list(map(DepartmentSummary.model_validate, rows)), next_cursor=next_cursor)
+
+
+def require_unique_name(session: Session, *, org_id: UUID, department_id: UUID, name: str) -> None:
+    has_same_name = exists().where(
+        Department.org_id == org_id,
+        Department.id != department_id,
+        func.lower(Department.name) == func.lower(name),
+    )
+    if session.scalar(select(has_same_name)):
+        raise InvalidFieldError("name", "name_taken", f"A department named {name!r} exists")
+
+
+def create_department(session: Session, *, actor: Actor, data: DepartmentCreate) -> DepartmentRead:
+    scope.require_manager(actor)
+    revision = advance_revision(session, actor.org_id)
+    department = session.get(Department, data.id)
+    if department is None:
+        require_unique_name(session, org_id=actor.org_id, department_id=data.id, name=data.name)
+        department = Department(id=data.id, org_id=actor.org_id, revision=revision, name=data.name)
+        session.add(department)
+    elif department.org_id != actor.org_id:
+        raise IdConflictError(data.id)
+    return DepartmentRead.model_validate(department)
+
+
+def rename_department(
+    session: Session, *, actor: Actor, department_id: UUID, name: str
+) -> DepartmentRead:
+    scope.require_admin(actor)
+    revision = advance_revision(session, actor.org_id)
+    department = get_department(session, actor=actor, department_id=department_id)
+    require_unique_name(session, org_id=actor.org_id, department_id=department_id, name=name)
+    department.name = name
+    department.revision = revision
+    return DepartmentRead.model_validate(department)
+
+
+def delete_department(session: Session, *, actor: Actor, department_id: UUID) -> None:
+    scope.require_admin(actor)
+    revision = advance_revision(session, actor.org_id)
+    department = get_department(session, actor=actor, department_id=department_id)
+    if session.scalar(select(exists().where(User.department_id == department_id))):
+        raise ApiError(ErrorCode.DEPARTMENT_NOT_EMPTY, f"Department {department_id} has members")
+    delete_synced_record(session, department, revision=revision)

@@ -1,0 +1,344 @@
+"""Create accounts, templates and tasks."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organisations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
+    )
+    op.create_table(
+        "password_attempt_counters",
+        sa.Column("login_hash", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "login_hash", "client_address", name=op.f("pk_password_attempt_counters")
+        ),
+    )
+    op.create_index(
+        op.f("ix_password_attempt_counters_expires_at"),
+        "password_attempt_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "departments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_departments_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
+    )
+    op.create_index(
+        "uq_departments_name",
+        "departments",
+        ["org_id", sa.literal_column("lower(name)")],
+        unique=True,
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_tombstones_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "revision", "record_id", name=op.f("pk_tombstones")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("manager_id", sa.Uuid(), nullable=True),
+        sa.Column("login", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("employee", "manager", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("password_change_required", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("manager_id <> id", name=op.f("ck_users_not_own_manager")),
+        sa.ForeignKeyConstraint(
+            ["department_id"], ["departments.id"], name=op.f("fk_users_department_id")
+        ),
+        sa.ForeignKeyConstraint(["manager_id"], ["users.id"], name=op.f("fk_users_manager_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_users_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("login", name=op.f("uq_users_login")),
+    )
+    op.create_index(op.f("ix_users_department_id"), "users", ["department_id"], unique=False)
+    op.create_index(op.f("ix_users_manager_id"), "users", ["manager_id"], unique=False)
+    op.create_index(op.f("ix_users_org_id_revision"), "users", ["org_id", "revision"], unique=False)
+    op.create_table(
+        "applied_writes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("write_id", sa.Uuid(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_applied_writes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "write_id", name=op.f("pk_applied_writes")),
+    )
+    op.create_table(
+        "login_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("previous_refresh_token_hash", sa.Text(), nullable=True),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_login_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
+        sa.UniqueConstraint(
+            "previous_refresh_token_hash",
+            name=op.f("uq_login_sessions_previous_refresh_token_hash"),
+        ),
+        sa.UniqueConstraint(
+            "refresh_token_hash", name=op.f("uq_login_sessions_refresh_token_hash")
+        ),
+    )
+    op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "archived",
+                name="templatestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "checklist",
+                "audit",
+                "inspection",
+                "log",
+                "financial",
+                name="formtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pass_threshold", sa.Integer(), nullable=True),
+        sa.Column("counts_towards_quality", sa.Boolean(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_templates_author_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_templates_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
+    )
+    op.create_index(
+        op.f("ix_templates_org_id_revision"), "templates", ["org_id", "revision"], unique=False
+    )
+    op.create_table(
+        "template_versions",
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "checklist",
+                "audit",
+                "inspection",
+                "log",
+                "financial",
+                name="formtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pass_threshold", sa.Integer(), nullable=True),
+        sa.Column("counts_towards_quality", sa.Boolean(), nullable=False),
+        sa.Column("items", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_template_versions_template_id")
+        ),
+        sa.PrimaryKeyConstraint("template_id", "version", name=op.f("pk_template_versions")),
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("template_version", sa.Integer(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column("assigned_by_id", sa.Uuid(), nullable=False),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("occurrence_date", sa.Date(), nullable=False),
+        sa.Column(
+            "completion_mode",
+            sa.Enum("all", "any", name="completionmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "assigned",
+                "draft",
+                "submitted",
+                "accepted",
+                "returned",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("score_pct", sa.Numeric(precision=4, scale=1), nullable=True),
+        sa.Column("passed", sa.Boolean(), nullable=True),
+        sa.Column("critical_failure", sa.Boolean(), nullable=False),
+        sa.Column("failed_count", sa.Integer(), nullable=False),
+        sa.Column("ungraded_count", sa.Integer(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum(
+                "manager",
+                "completed_by_other",
+                "assignee_deactivated",
+                name="cancellationcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("answers", postgresql.JSONB(), nullable=False),
+        sa.CheckConstraint(
+            "status IN ('assigned', 'draft') OR submitted_at IS NOT NULL",
+            name=op.f("ck_tasks_submitted_at_set"),
+        ),
+        sa.CheckConstraint("score_pct BETWEEN 0 AND 100", name=op.f("ck_tasks_score_range")),
+        sa.ForeignKeyConstraint(
+            ["assigned_by_id"], ["users.id"], name=op.f("fk_tasks_assigned_by_id")
+        ),
+        sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tasks_org_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id", "template_version"],
+            ["template_versions.template_id", "template_versions.version"],
+            name=op.f("fk_tasks_template_id_template_version"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+        sa.UniqueConstraint(
+            "assignment_id",
+            "occurrence_date",
+            "assignee_id",
+            name=op.f("uq_tasks_assignment_id_occurrence_date_assignee_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_tasks_assignee_id_revision"), "tasks", ["assignee_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tasks_org_id_due_at_id"), "tasks", ["org_id", "due_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_tasks_unfinished",
+        "tasks",
+        ["org_id", "status", "due_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'accepted' AND cancelled_at IS NULL"),
+    )
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("submission_number", sa.Integer(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "decision",
+            sa.Enum("accept", "return", name="decision", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["reviewer_id"], ["users.id"], name=op.f("fk_reviews_reviewer_id")),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_reviews_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint(
+            "task_id", "submission_number", name=op.f("uq_reviews_task_id_submission_number")
+        ),
+    )
+    op.create_table(
+        "submissions",
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("submission_number", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("score_pct", sa.Numeric(precision=4, scale=1), nullable=True),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_submissions_task_id")),
+        sa.PrimaryKeyConstraint("task_id", "submission_number", name=op.f("pk_submissions")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("submissions")
+    op.drop_table("reviews")
+    op.drop_index(
+        "ix_tasks_unfinished",
+        table_name="tasks",
+        postgresql_where=sa.text("status <> 'accepted' AND cancelled_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_tasks_org_id_due_at_id"), table_name="tasks")
+    op.drop_index(op.f("ix_tasks_assignee_id_revision"), table_name="tasks")
+    op.drop_table("tasks")
+    op.drop_table("template_versions")
+    op.drop_index(op.f("ix_templates_org_id_revision"), table_name="templates")
+    op.drop_table("templates")
+    op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
+    op.drop_table("login_sessions")
+    op.drop_table("applied_writes")
+    op.drop_index(op.f("ix_users_org_id_revision"), table_name="users")
+    op.drop_index(op.f("ix_users_manager_id"), table_name="users")
+    op.drop_index(op.f("ix_users_department_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("tombstones")
+    op.drop_index("uq_departments_name", table_name="departments")
+    op.drop_table("departments")
+    op.drop_index(
+        op.f("ix_password_attempt_counters_expires_at"), table_name="password_attempt_counters"
+    )
+    op.drop_table("password_attempt_counters")
+    op.drop_table("organisations")

@@ -1,0 +1,65 @@
+"""Operator actions. They have no actor: only the CLI and dev tooling reach them."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tickwell.auth.passwords import hash_password
+from tickwell.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.organisations.models import Organisation
+from tickwell.organisations.revisions import advance_revision
+from tickwell.organisations.schemas import OrganisationCreate
+from tickwell.scope import Actor
+from tickwell.users import service as users
+from tickwell.users.models import Role, User
+from tickwell.users.schemas import normalise_login
+
+
+def create_organisation(session: Session, *, data: OrganisationCreate) -> User:
+    """Create an organisation and return its first admin."""
+    organisation = Organisation(id=uuid4(), name=data.name, time_zone=data.time_zone)
+    session.add(organisation)
+    admin = User(
+        id=uuid4(),
+        org_id=organisation.id,
+        revision=advance_revision(session, organisation.id),
+        login=data.admin_login,
+        display_name=data.admin_name,
+        role=Role.ADMIN,
+        password_hash=hash_password(data.temporary_password),
+    )
+    users.insert_user(session, admin)
+    return admin
+
+
+def list_organisations(session: Session) -> Sequence[Organisation]:
+    return session.scalars(select(Organisation).order_by(Organisation.name)).all()
+
+
+def set_organisation_active(session: Session, *, org_id: UUID, active: bool) -> None:
+    organisation = session.get(Organisation, org_id)
+    if organisation is None:
+        raise NotFoundError("Organisation", org_id)
+    advance_revision(session, org_id)
+    organisation.active = active
+
+
+def get_user_by_login(session: Session, login: str) -> User:
+    user = session.scalar(select(User).where(User.login == normalise_login(login)))
+    if user is None:
+        raise NotFoundError("Login", repr(login))
+    return user
+
+
+def reset_admin_password(
+    session: Session, *, login: str, temporary_password: str, now: datetime
+) -> None:
+    admin = Actor.from_user(get_user_by_login(session, login))
+    if not admin.is_admin:
+        raise ApiError(ErrorCode.FORBIDDEN, f"Login {login!r} does not belong to an admin")
+    users.reset_password(
+        session, actor=admin, user_id=admin.id, temporary_password=temporary_password, now=now
+    )

@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from tickwell.auth.dependencies import CurrentActor
+from tickwell.dependencies import DatabaseSession, RequestTime
+from tickwell.pagination import PageQuery
+from tickwell.reviews import queue, service
+from tickwell.reviews.schemas import ReviewCreate, ReviewQueuePage
+from tickwell.tasks.schemas import ReviewRead
+
+router = APIRouter(prefix="/reviews", tags=["reviews"])
+
+
+@router.get("/queue")
+def list_review_queue(
+    query: Annotated[PageQuery, Query()], session: DatabaseSession, actor: CurrentActor
+) -> ReviewQueuePage:
+    return queue.list_queue(session, actor=actor, query=query)
+
+
+@router.post("", status_code=201)
+def create_review(
+    data: ReviewCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
+) -> ReviewRead:
+    return service.create_review(session, actor=actor, data=data, now=now)

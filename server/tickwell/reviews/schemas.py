@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from tickwell import limits
+from tickwell.reviews.models import Decision
+from tickwell.schemas import LongText, Page, Schema
+from tickwell.tasks.schemas import TaskSummary
+from tickwell.templates.items import Points
+
+
+class Grade(Schema):
+    item_id: UUID
+    earned: Points
+
+
+class ReviewCreate(Schema):
+    id: UUID
+    task_id: UUID
+    task_revision: int = Field(description="The revision of the task that the reviewer saw.")
+    decision: Decision
+    comment: LongText = ""
+    grades: list[Grade] = Field(default=[], max_length=limits.MAX_ITEM_COUNT)
+
+
+class ReviewQueuePage(Page[TaskSummary]):
+    total_count: int

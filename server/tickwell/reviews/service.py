@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy.orm import Session, joinedload
+
+from tickwell import scope
+from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
+from tickwell.organisations.revisions import advance_revision
+from tickwell.reviews.models import Decision, Review
+from tickwell.reviews.schemas import Grade, ReviewCreate
+from tickwell.scope import Actor
+from tickwell.scoring.score import is_gradable, pair_answers
+from tickwell.tasks.models import Task, TaskStatus
+from tickwell.tasks.queries import get_task
+from tickwell.tasks.schemas import ReviewRead
+from tickwell.tasks.submission import update_score
+from tickwell.users.models import User
+
+STATUS_BY_DECISION = {Decision.ACCEPT: TaskStatus.ACCEPTED, Decision.RETURN: TaskStatus.RETURNED}
+
+
+def require_reviewable(session: Session, task: Task, *, actor: Actor, data: ReviewCreate) -> None:
+    if not scope.can_review(session, actor, task.assignee_id):
+        message = f"Only a manager above its assignee can review task {task.id}"
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+    if task.status is not TaskStatus.SUBMITTED:
+        message = f"Task {task.id} has status {task.status}; expected submitted"
+        raise ApiError(ErrorCode.TASK_NOT_SUBMITTED, message)
+    if data.task_revision != task.revision:
+        message = f"taskRevision is {data.task_revision}; the current one is {task.revision}"
+        raise ApiError(ErrorCode.STALE_REVISION, message)
+    if data.decision is Decision.RETURN and not data.comment.strip():
+        raise InvalidFieldError("comment", "required", "decision 'return' requires a comment")
+
+
+def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
+    gradable_pairs = {
+        item.id: (item, answer)
+        for item, answer in pair_answers(task.template.items, task.answers)
+        if is_gradable(item, answer)
+    }
+    answers = {answer.item_id: answer for answer in task.answers}
+    for index, grade in enumerate(grades):
+        if grade.item_id not in gradable_pairs:
+            message = f"Item {grade.item_id} is not a text, photo or datetime item with points"
+            raise InvalidFieldError(f"grades.{index}.itemId", "not_gradable", message)
+        item, answer = gradable_pairs[grade.item_id]
+        if grade.earned > item.points:
+            message = f"earned {grade.earned} exceeds the item's {item.points} points"
+            raise InvalidFieldError(f"grades.{index}.earned", "grade_too_high", message)
+        answers[item.id] = answer.model_copy(update={"grade": grade.earned})
+    task.answers = list(answers.values())
+    update_score(task)
+
+
+def record_review(
+    task: Task, *, reviewer: User, data: ReviewCreate, revision: int, now: datetime
+) -> Review:
+    review = Review(
+        id=data.id,
+        task_id=task.id,
+        submission_number=len(task.submissions),
+        reviewer_id=reviewer.id,
+        reviewer=reviewer,
+        decision=data.decision,
+        comment=data.comment.strip(),
+        at=now,
+    )
+    task.reviews.append(review)
+    task.status = STATUS_BY_DECISION[data.decision]
+    task.mark_changed(revision=revision, now=now)
+    return review
+
+
+def create_review(
+    session: Session, *, actor: Actor, data: ReviewCreate, now: datetime
+) -> ReviewRead:
+    scope.require_manager(actor)
+    revision = advance_revision(session, actor.org_id)
+    review = session.get(Review, data.id, options=[joinedload(Review.reviewer)])
+    if review is None:
+        task = get_task(session, actor=actor, task_id=data.task_id)
+        require_reviewable(session, task, actor=actor, data=data)
+        if data.grades:
+            apply_grades(task, data.grades)
+        reviewer = session.get_one(User, actor.id)
+        review = record_review(task, reviewer=reviewer, data=data, revision=revision, now=now)
+    elif (review.reviewer_id, review.task_id) != (actor.id, data.task_id):
+        raise IdConflictError(data.id)
+    return ReviewRead.model_validate(review)

@@ -1,0 +1,108 @@
+"""Who may act on whom.
+
+A manager's *staff* are the users below them in the manager chain, at any depth. Their *scope* is
+themselves, their staff and the employees of their own department. For an admin, both are the
+whole organisation. An employee has no staff and is alone in their scope.
+"""
+
+from dataclasses import dataclass
+from typing import Self
+from uuid import UUID
+
+from sqlalchemy import Select, and_, false, or_, select
+from sqlalchemy.orm import Session, aliased
+
+from tickwell.errors import ApiError, ErrorCode
+from tickwell.users.models import Role, User
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The user on whose behalf a service function runs."""
+
+    id: UUID
+    org_id: UUID
+    role: Role
+    department_id: UUID | None
+
+    @classmethod
+    def from_user(cls, user: User) -> Self:
+        return cls(user.id, user.org_id, user.role, user.department_id)
+
+    @property
+    def is_admin(self) -> bool:
+        return self.role is Role.ADMIN
+
+    @property
+    def is_manager(self) -> bool:
+        """True for admins too: an admin is a manager of the whole organisation."""
+        return self.role is not Role.EMPLOYEE
+
+
+def require_manager(actor: Actor) -> None:
+    if not actor.is_manager:
+        raise ApiError(ErrorCode.FORBIDDEN, "This operation requires the manager or admin role")
+
+
+def require_admin(actor: Actor) -> None:
+    if not actor.is_admin:
+        raise ApiError(ErrorCode.FORBIDDEN, "This operation requires the admin role")
+
+
+def select_descendant_ids(manager_id: UUID) -> Select[UUID]:
+    child, descendant = aliased(User), aliased(User)
+    chain = select(child.id).where(child.manager_id == manager_id).cte(recursive=True)
+    chain = chain.union(select(descendant.id).where(descendant.manager_id == chain.c.id))
+    return select(chain.c.id)
+
+
+def select_staff_ids(actor: Actor) -> Select[UUID]:
+    if actor.is_admin:
+        member = aliased(User)
+        return select(member.id).where(member.org_id == actor.org_id)
+    return select_descendant_ids(actor.id)
+
+
+def select_scope_ids(actor: Actor) -> Select[UUID]:
+    if actor.is_admin:
+        return select_staff_ids(actor)
+    member = aliased(User)
+    if not actor.is_manager:
+        return select(member.id).where(member.id == actor.id)
+    is_department_employee = (
+        and_(member.department_id == actor.department_id, member.role == Role.EMPLOYEE)
+        if actor.department_id
+        else false()
+    )
+    return select(member.id).where(
+        member.org_id == actor.org_id,
+        or_(member.id == actor.id, member.id.in_(select_staff_ids(actor)), is_department_employee),
+    )
+
+
+def get_staff_ids(session: Session, actor: Actor) -> set[UUID]:
+    return set(session.scalars(select_staff_ids(actor)))
+
+
+def is_staff_member(session: Session, actor: Actor, user_id: UUID) -> bool:
+    statement = select(User.id).where(User.id == user_id, User.id.in_(select_staff_ids(actor)))
+    return session.scalar(statement) is not None
+
+
+def can_review(session: Session, actor: Actor, assignee_id: UUID) -> bool:
+    """Nobody reviews their own work, not even an admin."""
+    return assignee_id != actor.id and is_staff_member(session, actor, assignee_id)
+
+
+def can_edit_user(actor: Actor, user: User, staff_ids: set[UUID]) -> bool:
+    return user.id in staff_ids and (actor.is_admin or user.role is Role.EMPLOYEE)
+
+
+def can_edit_authored_record(actor: Actor, author_id: UUID) -> bool:
+    return actor.is_admin or (actor.is_manager and author_id == actor.id)
+
+
+def can_manage_task(actor: Actor, *, assignee_id: UUID, assigned_by_id: UUID) -> bool:
+    """Whether `actor` may cancel a task that is in their scope, or move its deadline."""
+    is_assigned_by_other_user = assignee_id == actor.id and assigned_by_id != actor.id
+    return actor.is_admin or (actor.is_manager and not is_assigned_by_other_user)

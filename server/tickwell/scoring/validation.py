@@ -1,0 +1,44 @@
+"""What must hold before a form can be submitted."""
+
+from collections.abc import Sequence
+
+from tickwell.errors import ApiError, ErrorCode, FieldError
+from tickwell.scoring.answers import Answer, has_text, has_valid_value, is_not_applicable
+from tickwell.scoring.score import GRADED_KINDS, pair_answers, score_item
+from tickwell.templates.items import Evidence, ItemKind, TemplateItem
+
+MESSAGE_BY_CODE = {
+    "required": "The item is required and has no answer",
+    "invalid_value": "value is not in the canonical form of the item's kind",
+    "comment_required": "The item has failed and requires a comment",
+    "photo_required": "The item has failed and requires a photo, or else a comment",
+}
+
+
+def find_answer_error(item: TemplateItem, answer: Answer) -> str | None:
+    """Return the code of the error that blocks submission, if there is one."""
+    if is_not_applicable(item, answer):
+        return None
+    if not has_valid_value(item, answer):
+        if item.kind is not ItemKind.PHOTO and has_text(answer.value):
+            return "invalid_value"
+        return "required" if item.required else None
+    # A comment also replaces a photo, because only the phone knows if camera access was denied.
+    if item.kind in GRADED_KINDS or has_text(answer.comment) or not score_item(item, answer).failed:
+        return None
+    if item.evidence_on_fail is Evidence.COMMENT:
+        return "comment_required"
+    if item.evidence_on_fail is Evidence.PHOTO and not answer.photo_ids:
+        return "photo_required"
+    return None
+
+
+def validate_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> None:
+    fields = [
+        FieldError(path=f"answers.{item.id}", code=code, message=MESSAGE_BY_CODE[code])
+        for item, answer in pair_answers(items, answers)
+        if (code := find_answer_error(item, answer))
+    ]
+    if fields:
+        message = f"{len(fields)} of {len(items)} answers are missing or invalid"
+        raise ApiError(ErrorCode.VALIDATION_FAILED, message, fields)

@@ -1,0 +1,44 @@
+"""Last-writer-wins merging of answers, field by field."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from tickwell.errors import InvalidFieldError
+from tickwell.scoring.answers import Answer
+from tickwell.tasks.writes import ANSWER_FIELDS, AnswerChange
+from tickwell.templates.items import TemplateItem
+
+
+def merge_change(answer: Answer, change: AnswerChange, now: datetime) -> Answer:
+    changed_at = min(change.changed_at, now)
+    values = {
+        name: getattr(change, name)
+        for name in ANSWER_FIELDS & change.model_fields_set
+        if changed_at >= (getattr(answer.changed_at, name) or changed_at)
+    }
+    timestamps = answer.changed_at.model_copy(update=dict.fromkeys(values, changed_at))
+    # A grade applies only to the content that the reviewer saw.
+    is_edited = any(getattr(answer, name) != values[name] for name in values.keys() - {"comment"})
+    grade = None if is_edited else answer.grade
+    return answer.model_copy(update=values | {"changed_at": timestamps, "grade": grade})
+
+
+def merge_answers(
+    items: Sequence[TemplateItem],
+    answers: Sequence[Answer],
+    changes: Sequence[AnswerChange],
+    now: datetime,
+) -> list[Answer]:
+    """Return `answers` with `changes` applied, in item order. The arguments are not modified."""
+    items_by_id = {item.id: item for item in items}
+    merged = {answer.item_id: answer for answer in answers}
+    for index, change in enumerate(changes):
+        item = items_by_id.get(change.item_id)
+        if item is None:
+            message = f"Item {change.item_id} is not in the task's template version"
+            raise InvalidFieldError(f"changes.{index}.itemId", "unknown_item", message)
+        if change.not_applicable and not item.allow_not_applicable:
+            message = f"Item {item.id} does not allow notApplicable"
+            raise InvalidFieldError(f"answers.{item.id}", "invalid_value", message)
+        merged[item.id] = merge_change(merged.get(item.id) or Answer(item_id=item.id), change, now)
+    return [merged[item.id] for item in items if item.id in merged]

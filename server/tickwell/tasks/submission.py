@@ -1,0 +1,90 @@
+"""Applies an assignee's edits and submissions to a task."""
+
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from tickwell.errors import ApiError, ErrorCode
+from tickwell.scope import Actor
+from tickwell.scoring.score import score_form
+from tickwell.scoring.validation import validate_answers
+from tickwell.tasks.cancellation import cancel_open_tasks
+from tickwell.tasks.merge import merge_answers
+from tickwell.tasks.models import CancellationCause, CompletionMode, Submission, Task, TaskStatus
+from tickwell.tasks.writes import TaskWrite
+
+
+def require_writable(task: Task, *, actor: Actor, write: TaskWrite) -> None:
+    if task.assignee_id != actor.id:
+        raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignee can fill in task {task.id}")
+    if task.status is TaskStatus.ACCEPTED:
+        raise ApiError(ErrorCode.TASK_ACCEPTED, f"Task {task.id} is accepted and cannot change")
+    if task.status is TaskStatus.SUBMITTED and write.submission is None:
+        message = f"Task {task.id} awaits review and takes no draft edits"
+        raise ApiError(ErrorCode.TASK_SUBMITTED, message)
+    if write.submission and write.submission.submission_number <= len(task.reviews):
+        message = f"submissionNumber {write.submission.submission_number} is already reviewed"
+        raise ApiError(ErrorCode.SUBMISSION_REVIEWED, message)
+
+
+def update_score(task: Task) -> None:
+    """Score the task's answers, and store the result on it and on its latest submission."""
+    score = score_form(task.template.items, task.answers, task.template.pass_threshold)
+    earned_by_item_id = {
+        item_id: str(item_score.earned)
+        for item_id, item_score in score.item_scores.items()
+        if item_score.earned is not None
+    }
+    task.answers = [
+        answer.model_copy(update={"earned": earned_by_item_id.get(answer.item_id)})
+        for answer in task.answers
+    ]
+    task.score_pct = task.submissions[-1].score_pct = score.score_pct
+    task.passed = score.passed
+    task.critical_failure = score.critical_failure
+    task.failed_count = score.failed_count
+    task.ungraded_count = score.ungraded_count
+
+
+def record_submission(task: Task, *, submitted_at: datetime, now: datetime) -> None:
+    """Add a submission, or merge a second device's into the one that awaits review."""
+    if task.status is TaskStatus.SUBMITTED:
+        latest = task.submissions[-1]
+        latest.submitted_at = min(latest.submitted_at, submitted_at)
+    else:
+        number = len(task.submissions) + 1
+        task.submissions.append(
+            Submission(submission_number=number, submitted_at=submitted_at, received_at=now)
+        )
+    task.status = TaskStatus.SUBMITTED
+    task.submitted_at = task.submissions[0].submitted_at
+    task.received_at = task.submissions[0].received_at
+    task.cancelled_at = task.cancellation_cause = task.cancellation_reason = None
+    update_score(task)
+
+
+def apply_task_write(
+    session: Session, task: Task, *, actor: Actor, write: TaskWrite, revision: int, now: datetime
+) -> None:
+    """Apply `write` whole. Every check precedes the first change, so a failure changes nothing."""
+    require_writable(task, actor=actor, write=write)
+    answers = merge_answers(task.template.items, task.answers, write.changes, now)
+    if write.submission:
+        validate_answers(task.template.items, answers)
+
+    task.answers = answers
+    task.mark_changed(revision=revision, now=now)
+    if write.submission is None:
+        task.status = TaskStatus.DRAFT
+        return
+    record_submission(task, submitted_at=min(write.submission.submitted_at, now), now=now)
+    if task.completion_mode is CompletionMode.ANY:
+        cancel_open_tasks(
+            session,
+            Task.assignment_id == task.assignment_id,
+            Task.occurrence_date == task.occurrence_date,
+            Task.org_id == task.org_id,
+            cause=CancellationCause.COMPLETED_BY_OTHER,
+            revision=revision,
+            now=now,
+        )

@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwell.database import Base, JsonDocument
+from tickwell.organisations.models import SyncedRecord
+from tickwell.templates.items import TemplateItem
+
+
+class FormType(StrEnum):
+    CHECKLIST = auto()
+    AUDIT = auto()
+    INSPECTION = auto()
+    LOG = auto()
+    FINANCIAL = auto()
+
+
+class TemplateStatus(StrEnum):
+    DRAFT = auto()
+    PUBLISHED = auto()
+    ARCHIVED = auto()
+
+
+class TemplateContentColumns:
+    """The columns that publishing copies from a template to a new version."""
+
+    name: Mapped[str]
+    type: Mapped[FormType]
+    pass_threshold: Mapped[int | None]
+    counts_towards_quality: Mapped[bool]
+    items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))
+
+
+class Template(TemplateContentColumns, SyncedRecord):
+    __tablename__ = "templates"
+    __table_args__ = (Index(None, "org_id", "revision"),)
+
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[TemplateStatus]
+    # The latest published version; 0 until the first one.
+    version: Mapped[int]
+    updated_at: Mapped[datetime]
+
+
+class TemplateVersion(TemplateContentColumns, Base):
+    """An immutable snapshot of a template. Tasks refer to it."""
+
+    __tablename__ = "template_versions"
+
+    template_id: Mapped[UUID] = mapped_column(ForeignKey("templates.id"), primary_key=True)
+    version: Mapped[int] = mapped_column(primary_key=True)
+    published_at: Mapped[datetime]

@@ -1,0 +1,135 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Text, func, select
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.database import assign_attributes
+from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
+from tickwell.organisations.revisions import advance_revision
+from tickwell.pagination import fetch_page
+from tickwell.schemas import Page
+from tickwell.scope import Actor
+from tickwell.sync.tombstones import delete_synced_record
+from tickwell.templates.models import Template, TemplateStatus, TemplateVersion
+from tickwell.templates.schemas import (
+    TemplateContent,
+    TemplateCreate,
+    TemplateQuery,
+    TemplateRead,
+    TemplateSave,
+    TemplateUpdate,
+)
+from tickwell.templates.validation import validate_items
+
+
+def get_template(session: Session, *, actor: Actor, template_id: UUID) -> Template:
+    scope.require_manager(actor)
+    template = session.get(Template, template_id)
+    if template is None or template.org_id != actor.org_id:
+        raise NotFoundError("Template", template_id)
+    return template
+
+
+def get_editable_template(session: Session, *, actor: Actor, template_id: UUID) -> Template:
+    template = get_template(session, actor=actor, template_id=template_id)
+    if not scope.can_edit_authored_record(actor, template.author_id):
+        message = f"Only its author or an admin can change template {template_id}"
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+    return template
+
+
+def require_status(template: Template, *expected_statuses: TemplateStatus) -> None:
+    if template.status not in expected_statuses:
+        expected = " or ".join(expected_statuses)
+        message = f"Template {template.id} has status {template.status}; expected {expected}"
+        raise ApiError(ErrorCode.TEMPLATE_STATUS_CONFLICT, message)
+
+
+def list_templates(session: Session, *, actor: Actor, query: TemplateQuery) -> Page[TemplateRead]:
+    scope.require_manager(actor)
+    statement = select(Template).where(Template.org_id == actor.org_id)
+    if query.status:
+        statement = statement.where(Template.status == query.status)
+    sort_key = (func.lower(Template.name, type_=Text), Template.id)
+    templates, next_cursor = fetch_page(session, statement, query=query, sort_key=sort_key)
+    return Page(items=list(map(TemplateRead.model_validate, templates)), next_cursor=next_cursor)
+
+
+def get_content(source: Template | TemplateContent) -> dict[str, Any]:
+    return {name: getattr(source, name) for name in TemplateContent.model_fields}
+
+
+def save_content(
+    session: Session, template: Template, *, data: TemplateSave, revision: int, now: datetime
+) -> None:
+    """Store `data` in `template` and, if its status is published, as the next version."""
+    is_publishing = data.status is TemplateStatus.PUBLISHED
+    validate_items(data.items, is_publishing=is_publishing)
+    content = get_content(data)
+    assign_attributes(template, content)
+    template.status = data.status
+    template.revision = revision
+    template.updated_at = now
+    session.add(template)
+    if is_publishing:
+        template.version += 1
+        session.flush()
+        session.add(
+            TemplateVersion(
+                template_id=template.id, version=template.version, published_at=now, **content
+            )
+        )
+
+
+def create_template(
+    session: Session, *, actor: Actor, data: TemplateCreate, now: datetime
+) -> TemplateRead:
+    scope.require_manager(actor)
+    revision = advance_revision(session, actor.org_id)
+    template = session.get(Template, data.id)
+    if template is None:
+        template = Template(id=data.id, org_id=actor.org_id, author_id=actor.id, version=0)
+        save_content(session, template, data=data, revision=revision, now=now)
+    elif template.author_id != actor.id:
+        raise IdConflictError(data.id)
+    return TemplateRead.model_validate(template)
+
+
+def update_template(
+    session: Session, *, actor: Actor, template_id: UUID, data: TemplateUpdate, now: datetime
+) -> TemplateRead:
+    """Save or publish new content. Repeating the request publishes no further version."""
+    revision = advance_revision(session, actor.org_id)
+    template = get_editable_template(session, actor=actor, template_id=template_id)
+    if data.status is template.status and get_content(data) == get_content(template):
+        return TemplateRead.model_validate(template)
+    if data.base_revision != template.revision:
+        message = f"baseRevision is {data.base_revision}; the current one is {template.revision}"
+        raise ApiError(ErrorCode.STALE_REVISION, message)
+    require_status(template, TemplateStatus.DRAFT, data.status)
+    if template.version > 0 and data.type is not template.type:
+        raise InvalidFieldError("type", "type_fixed", "type cannot change once published")
+    save_content(session, template, data=data, revision=revision, now=now)
+    return TemplateRead.model_validate(template)
+
+
+def set_template_archived(
+    session: Session, *, actor: Actor, template_id: UUID, archived: bool, now: datetime
+) -> TemplateRead:
+    revision = advance_revision(session, actor.org_id)
+    template = get_editable_template(session, actor=actor, template_id=template_id)
+    require_status(template, TemplateStatus.PUBLISHED, TemplateStatus.ARCHIVED)
+    template.status = TemplateStatus.ARCHIVED if archived else TemplateStatus.PUBLISHED
+    template.revision = revision
+    template.updated_at = now
+    return TemplateRead.model_validate(template)
+
+
+def delete_draft(session: Session, *, actor: Actor, template_id: UUID) -> None:
+    revision = advance_revision(session, actor.org_id)
+    template = get_editable_template(session, actor=actor, template_id=template_id)
+    require_status(template, TemplateStatus.DRAFT)
+    delete_synced_record(session, template, revision=revision)

@@ -1,0 +1,69 @@
+from uuid import UUID
+
+from sqlalchemy import Select, Text, func, or_, select
+from sqlalchemy.orm import Session, joinedload
+
+from tickwell import scope
+from tickwell.errors import NotFoundError
+from tickwell.pagination import fetch_page
+from tickwell.schemas import Page
+from tickwell.scope import Actor
+from tickwell.users.models import User
+from tickwell.users.schemas import CurrentUserRead, UserProfile, UserQuery, UserRead
+
+
+def select_users() -> Select[User]:
+    """Select users with their department and manager, reloading any that the session holds."""
+    return (
+        select(User)
+        .options(joinedload(User.department), joinedload(User.manager))
+        .execution_options(populate_existing=True)
+    )
+
+
+def get_user(session: Session, *, actor: Actor, user_id: UUID) -> User:
+    user = session.scalar(
+        select_users().where(User.id == user_id, User.id.in_(scope.select_scope_ids(actor)))
+    )
+    if user is None:
+        raise NotFoundError("User", user_id)
+    return user
+
+
+def serialise_user(user: User, *, actor: Actor, staff_ids: set[UUID]) -> UserRead:
+    can_edit = scope.can_edit_user(actor, user, staff_ids)
+    profile = UserProfile.model_validate(user)
+    return UserRead(**dict(profile), login=user.login if can_edit else None, can_edit=can_edit)
+
+
+def read_user(session: Session, *, actor: Actor, user_id: UUID) -> UserRead:
+    scope.require_manager(actor)
+    user = get_user(session, actor=actor, user_id=user_id)
+    return serialise_user(user, actor=actor, staff_ids=scope.get_staff_ids(session, actor))
+
+
+def read_current_user(session: Session, user_id: UUID) -> CurrentUserRead:
+    user = session.scalars(select_users().where(User.id == user_id)).one()
+    return CurrentUserRead.model_validate(user)
+
+
+def list_users(session: Session, *, actor: Actor, query: UserQuery) -> Page[UserRead]:
+    scope.require_manager(actor)
+    is_staff = User.id.in_(scope.select_staff_ids(actor))
+    is_in_scope = User.id.in_(scope.select_scope_ids(actor))
+    statement = select_users().where(is_staff if query.relation == "staff" else is_in_scope)
+    if query.active is not None:
+        statement = statement.where(User.active == query.active)
+    if query.search:
+        has_name = User.display_name.icontains(query.search, autoescape=True)
+        has_login = User.login.icontains(query.search, autoescape=True)
+        statement = statement.where(or_(has_name, has_login & is_staff))
+    users, next_cursor = fetch_page(
+        session,
+        statement,
+        query=query,
+        sort_key=(func.lower(User.display_name, type_=Text), User.id),
+    )
+    staff_ids = scope.get_staff_ids(session, actor)
+    items = [serialise_user(user, actor=actor, staff_ids=staff_ids) for user in users]
+    return Page(items=items, next_cursor=next_cursor)

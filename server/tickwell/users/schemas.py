@@ -1,0 +1,81 @@
+import unicodedata
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from tickwell.auth.passwords import NewPassword
+from tickwell.pagination import PageQuery
+from tickwell.schemas import Name, Schema, ShortText
+from tickwell.users.models import Role
+
+
+def normalise_login(login: str) -> str:
+    return unicodedata.normalize("NFC", login.strip().casefold())
+
+
+Login = Annotated[Name, AfterValidator(normalise_login)]
+
+
+class UserCreate(Schema):
+    id: UUID
+    display_name: Name
+    login: Login
+    temporary_password: NewPassword
+    role: Role = Role.EMPLOYEE
+    department_id: UUID | None = None
+    manager_id: UUID | None = Field(
+        default=None, description="Defaults to the caller, unless the caller is an admin."
+    )
+
+
+class UserUpdate(Schema):
+    """Omitted fields keep their values. Null clears departmentId and managerId only."""
+
+    display_name: Name | None = None
+    login: Login | None = None
+    role: Role | None = None
+    active: bool | None = None
+    department_id: UUID | None = None
+    manager_id: UUID | None = None
+    successor_id: UUID | None = Field(
+        default=None, description="Takes over the staff of a deactivated or demoted manager."
+    )
+
+
+class PasswordReset(Schema):
+    temporary_password: NewPassword
+
+
+class UserQuery(PageQuery):
+    relation: Literal["scope", "staff"] = "scope"
+    active: bool | None = None
+    search: ShortText = ""
+
+
+class DirectoryEntry(Schema):
+    """What every manager may know about every user of the organisation."""
+
+    id: UUID
+    display_name: str
+    role: Role
+    active: bool
+    department_id: UUID | None
+    manager_id: UUID | None
+    revision: int
+
+
+class UserProfile(DirectoryEntry):
+    department_name: str | None
+    manager_name: str | None
+    password_change_required: bool
+
+
+class CurrentUserRead(UserProfile):
+    org_id: UUID
+    login: str
+
+
+class UserRead(UserProfile):
+    login: str | None = Field(description="Null unless the caller can edit the user.")
+    can_edit: bool

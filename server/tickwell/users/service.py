@@ -1,0 +1,130 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.auth import throttling
+from tickwell.auth.login_sessions import revoke_login_sessions
+from tickwell.auth.passwords import hash_password
+from tickwell.database import assign_attributes
+from tickwell.departments.service import get_department
+from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
+from tickwell.organisations.revisions import advance_revision
+from tickwell.scope import Actor
+from tickwell.tasks.cancellation import cancel_untouched_tasks
+from tickwell.tasks.models import CancellationCause, Task
+from tickwell.users import hierarchy
+from tickwell.users.models import Role, User
+from tickwell.users.queries import get_user, read_user
+from tickwell.users.schemas import UserCreate, UserRead, UserUpdate
+
+
+def flush_login(session: Session, login: str) -> None:
+    """Flush a change of login. Logins are unique across organisations, so no lock covers them."""
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise InvalidFieldError("login", "login_taken", f"Login {login!r} is in use") from error
+
+
+def insert_user(session: Session, user: User) -> None:
+    session.add(user)
+    flush_login(session, user.login)
+
+
+def get_editable_user(session: Session, *, actor: Actor, user_id: UUID) -> User:
+    user = get_user(session, actor=actor, user_id=user_id)
+    if not scope.can_edit_user(actor, user, scope.get_staff_ids(session, actor)):
+        message = f"User {user_id} is not an employee on the caller's staff"
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+    return user
+
+
+def resolve_manager_id(actor: Actor, manager_id: UUID | None) -> UUID | None:
+    """Only an admin can leave a user without a manager; otherwise None means the caller."""
+    return manager_id or (None if actor.is_admin else actor.id)
+
+
+def validate_position(
+    session: Session, *, actor: Actor, user_id: UUID, data: UserCreate | UserUpdate
+) -> None:
+    """Check that `actor` may give a user the role, department and manager in `data`."""
+    if data.role in (Role.MANAGER, Role.ADMIN):
+        scope.require_admin(actor)
+    if data.department_id:
+        get_department(session, actor=actor, department_id=data.department_id)
+    if data.manager_id:
+        hierarchy.validate_manager(
+            session, actor=actor, user_id=user_id, manager_id=data.manager_id
+        )
+
+
+def create_user(session: Session, *, actor: Actor, data: UserCreate) -> UserRead:
+    scope.require_manager(actor)
+    password_hash = hash_password(data.temporary_password)
+    revision = advance_revision(session, actor.org_id)
+    if session.get(User, data.id) is None:
+        validate_position(session, actor=actor, user_id=data.id, data=data)
+        user = User(
+            **data.model_dump(exclude={"temporary_password", "manager_id"}),
+            org_id=actor.org_id,
+            revision=revision,
+            manager_id=resolve_manager_id(actor, data.manager_id),
+            password_hash=password_hash,
+        )
+        insert_user(session, user)
+    elif not scope.is_staff_member(session, actor, data.id):
+        raise IdConflictError(data.id)
+    return read_user(session, actor=actor, user_id=data.id)
+
+
+def update_user(
+    session: Session, *, actor: Actor, user_id: UUID, data: UserUpdate, now: datetime
+) -> UserRead:
+    scope.require_manager(actor)
+    revision = advance_revision(session, actor.org_id)
+    user = get_editable_user(session, actor=actor, user_id=user_id)
+    validate_position(session, actor=actor, user_id=user_id, data=data)
+
+    assign_attributes(
+        user,
+        data.model_dump(include={"display_name", "login", "role", "active"}, exclude_none=True),
+    )
+    if "department_id" in data.model_fields_set:
+        user.department_id = data.department_id
+    if "manager_id" in data.model_fields_set:
+        user.manager_id = resolve_manager_id(actor, data.manager_id)
+    user.revision = revision
+    flush_login(session, user.login)
+
+    hierarchy.require_active_admin(session, actor.org_id)
+    if not hierarchy.can_have_staff(user):
+        hierarchy.transfer_staff(
+            session, actor=actor, manager=user, successor_id=data.successor_id, revision=revision
+        )
+    if data.active is False:
+        revoke_login_sessions(session, user_id=user_id, now=now)
+        cancel_untouched_tasks(
+            session,
+            Task.assignee_id == user_id,
+            cause=CancellationCause.ASSIGNEE_DEACTIVATED,
+            revision=revision,
+            now=now,
+        )
+    return read_user(session, actor=actor, user_id=user_id)
+
+
+def reset_password(
+    session: Session, *, actor: Actor, user_id: UUID, temporary_password: str, now: datetime
+) -> None:
+    scope.require_manager(actor)
+    password_hash = hash_password(temporary_password)
+    revision = advance_revision(session, actor.org_id)
+    user = get_editable_user(session, actor=actor, user_id=user_id)
+    user.password_hash = password_hash
+    user.password_change_required = True
+    user.revision = revision
+    throttling.clear_attempts(session, login=user.login)
+    revoke_login_sessions(session, user_id=user_id, now=now)
