@@ -44,8 +44,11 @@ def database_url():
 
 
 @pytest.fixture(scope="session")
-def settings(database_url):
-    return ApiSettings(database_url=database_url, jwt_secret=uuid4().hex)
+def settings(database_url, tmp_path_factory):
+    photo_directory = tmp_path_factory.mktemp("photos")
+    return ApiSettings(
+        database_url=database_url, jwt_secret=uuid4().hex, photo_directory=photo_directory
+    )
 
 
 @pytest.fixture(scope="session")

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -16,6 +16,11 @@ from tickwell.database import POOL_SIZE, create_database_engine
 from tickwell.departments.router import router as departments_router
 from tickwell.error_handlers import register_error_handlers
 from tickwell.errors import ErrorBody
+from tickwell.events.hub import EventHub
+from tickwell.events.listener import run_listener
+from tickwell.events.router import router as events_router
+from tickwell.photos.router import router as photos_router
+from tickwell.recurrence.router import router as recurrence_router
 from tickwell.reviews.router import router as reviews_router
 from tickwell.settings import ApiSettings
 from tickwell.sync.router import router as sync_router
@@ -30,15 +35,23 @@ ROUTERS = (
     users_router,
     templates_router,
     tasks_router,
+    recurrence_router,
     reviews_router,
+    photos_router,
     sync_router,
+    events_router,
 )
 
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    state = app.state
+    listener = asyncio.create_task(run_listener(state.event_hub, state.settings.database_url))
     yield
-    app.state.engine.dispose()
+    listener.cancel()
+    with suppress(asyncio.CancelledError):
+        await listener
+    state.engine.dispose()
 
 
 def create_api() -> FastAPI:
@@ -65,6 +78,7 @@ def create_app(settings: ApiSettings, clock: Clock = get_current_time) -> FastAP
     app.state.engine = engine
     app.state.snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
     app.state.connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+    app.state.event_hub = EventHub(engine)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(

@@ -5,13 +5,17 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tickwell import limits
 
+MULTIPART_OVERHEAD_BYTES = 10_000
+MAX_UPLOAD_BYTES = limits.MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
+
 
 class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        max_byte_count = limits.MAX_JSON_BYTES
+        is_upload = scope.get("path", "").endswith("/photos")
+        max_byte_count = MAX_UPLOAD_BYTES if is_upload else limits.MAX_JSON_BYTES
         byte_count = 0
 
         async def receive_within_limit() -> Message:

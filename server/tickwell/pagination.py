@@ -55,7 +55,7 @@ def fetch_page(
         position, boundary = tuple_(*sort_key), decode_cursor(query.cursor, sort_key)
         statement = statement.where(position < boundary if descending else position > boundary)
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    key_columns = [column.label(None) for column in sort_key]
+    key_columns: SortKey = [column.label(None) for column in sort_key]
     rows = session.execute(
         statement.add_columns(*key_columns).order_by(*ordering).limit(query.limit + 1)
     ).all()

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import Select, and_, false, or_, select
+from sqlalchemy import CompoundSelect, Select, and_, false, or_, select
 from sqlalchemy.orm import Session, aliased
 
 from tickwell.errors import ApiError, ErrorCode
@@ -80,6 +80,27 @@ def select_scope_ids(actor: Actor) -> Select[UUID]:
     )
 
 
+def select_observer_ids(
+    org_id: UUID, user_ids: Select[UUID] | CompoundSelect[UUID]
+) -> Select[UUID]:
+    """The inverse of select_scope_ids: the users whose scope includes any of `user_ids`."""
+    subject, ancestor, observer = aliased(User), aliased(User), aliased(User)
+    is_subject = subject.id.in_(user_ids)
+    chain = select(subject.id, subject.manager_id).where(is_subject).cte(recursive=True)
+    chain = chain.union(
+        select(ancestor.id, ancestor.manager_id).where(ancestor.id == chain.c.manager_id)
+    )
+    department_ids = select(subject.department_id).where(is_subject, subject.role == Role.EMPLOYEE)
+    return select(observer.id).where(
+        observer.org_id == org_id,
+        or_(
+            observer.id.in_(select(chain.c.id)),
+            and_(observer.role == Role.MANAGER, observer.department_id.in_(department_ids)),
+            and_(observer.role == Role.ADMIN, user_ids.exists()),
+        ),
+    )
+
+
 def get_staff_ids(session: Session, actor: Actor) -> set[UUID]:
     return set(session.scalars(select_staff_ids(actor)))
 
@@ -102,7 +123,7 @@ def can_edit_authored_record(actor: Actor, author_id: UUID) -> bool:
     return actor.is_admin or (actor.is_manager and author_id == actor.id)
 
 
-def can_manage_task(actor: Actor, *, assignee_id: UUID, assigned_by_id: UUID) -> bool:
+def can_manage_task(actor: Actor, assignee_id: UUID, assigned_by_id: UUID) -> bool:
     """Whether `actor` may cancel a task that is in their scope, or move its deadline."""
     is_assigned_by_other_user = assignee_id == actor.id and assigned_by_id != actor.id
     return actor.is_admin or (actor.is_manager and not is_assigned_by_other_user)

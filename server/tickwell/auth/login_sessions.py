@@ -1,6 +1,7 @@
 """Creation, rotation and revocation of login sessions."""
 
 import secrets
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
@@ -11,6 +12,7 @@ from sqlalchemy.orm import Session
 from tickwell.auth.models import LoginSession
 from tickwell.auth.tokens import compute_sha256
 from tickwell.errors import ApiError, ErrorCode
+from tickwell.events.channels import publish_revocation
 from tickwell.organisations.models import Organisation
 from tickwell.scope import Actor
 from tickwell.users.models import User
@@ -54,6 +56,17 @@ def authenticate_session(session: Session, login_session_id: UUID) -> Authentica
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The login session was revoked")
     actor = Actor(row.id, row.org_id, row.role, row.department_id)
     return Authentication(actor, login_session_id, row.password_change_required)
+
+
+def filter_valid_session_ids(session: Session, login_session_ids: Collection[UUID]) -> set[UUID]:
+    statement = (
+        select(LoginSession.id)
+        .join(User)
+        .join(Organisation)
+        .where(LoginSession.id.in_(login_session_ids), LoginSession.revoked_at.is_(None))
+        .where(User.active, Organisation.active)
+    )
+    return set(session.scalars(statement))
 
 
 def create_login_session(session: Session, *, user_id: UUID, now: datetime) -> IssuedSession:
@@ -100,6 +113,7 @@ def rotate_refresh_token(session: Session, *, refresh_token: str, now: datetime)
 def revoke_refresh_token(session: Session, *, refresh_token: str, now: datetime) -> None:
     if login_session := find_login_session(session, refresh_token):
         login_session.revoked_at = now
+        publish_revocation(session)
 
 
 def revoke_login_sessions(
@@ -111,4 +125,5 @@ def revoke_login_sessions(
         statement = statement.where(LoginSession.user_id == user_id)
     if except_id is not None:
         statement = statement.where(LoginSession.id != except_id)
+    publish_revocation(session)
     return len(session.scalars(statement.returning(LoginSession.id)).all())

@@ -11,7 +11,7 @@ from tickwell.departments.schemas import (
     DepartmentSummary,
     DepartmentUpdate,
 )
-from tickwell.dependencies import DatabaseSession
+from tickwell.dependencies import DatabaseSession, RequestTime
 from tickwell.pagination import PageQuery
 from tickwell.schemas import Page
 
@@ -42,5 +42,7 @@ def rename_department(
 
 
 @router.delete("/{department_id}", status_code=204)
-def delete_department(department_id: UUID, session: DatabaseSession, actor: CurrentActor) -> None:
-    service.delete_department(session, actor=actor, department_id=department_id)
+def delete_department(
+    department_id: UUID, session: DatabaseSession, actor: CurrentActor, now: RequestTime
+) -> None:
+    service.delete_department(session, actor=actor, department_id=department_id, now=now)

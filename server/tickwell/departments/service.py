@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Text, exists, func, select
@@ -9,6 +10,7 @@ from tickwell.departments.schemas import DepartmentCreate, DepartmentRead, Depar
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
 from tickwell.organisations.revisions import advance_revision
 from tickwell.pagination import PageQuery, fetch_page
+from tickwell.recurrence.cascades import end_department_rules
 from tickwell.schemas import Page
 from tickwell.scope import Actor
 from tickwell.sync.tombstones import delete_synced_record
@@ -86,10 +88,13 @@ def rename_department(
     return DepartmentRead.model_validate(department)
 
 
-def delete_department(session: Session, *, actor: Actor, department_id: UUID) -> None:
+def delete_department(
+    session: Session, *, actor: Actor, department_id: UUID, now: datetime
+) -> None:
     scope.require_admin(actor)
     revision = advance_revision(session, actor.org_id)
     department = get_department(session, actor=actor, department_id=department_id)
     if session.scalar(select(exists().where(User.department_id == department_id))):
         raise ApiError(ErrorCode.DEPARTMENT_NOT_EMPTY, f"Department {department_id} has members")
+    end_department_rules(session, department_id, now)
     delete_synced_record(session, department, revision=revision)

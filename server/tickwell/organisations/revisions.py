@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import func, update
 from sqlalchemy.orm import Session
 
+from tickwell.events.channels import CHANGE_CHANNEL
 from tickwell.organisations.models import Organisation
 
 
@@ -12,11 +13,15 @@ def advance_revision(session: Session, org_id: UUID) -> int:
     Call it before reading the rows to change. The row lock that it takes serialises the
     organisation's writes until commit, so revisions become visible in order and a pull cannot
     skip one. Keep slow work, such as password hashing, before the call.
+
+    The same statement queues the notification that drives live updates.
     """
-    return session.execute(
+    payload = func.concat(Organisation.id, " ", Organisation.revision)
+    revision: int = session.execute(
         update(Organisation)
         .where(Organisation.id == org_id)
         .values(revision=Organisation.revision + 1)
-        .returning(Organisation.revision)
+        .returning(Organisation.revision, func.pg_notify(CHANGE_CHANNEL, payload))
         .execution_options(synchronize_session=False)
     ).scalar_one()
+    return revision

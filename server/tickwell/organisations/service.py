@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from tickwell.auth.passwords import hash_password
 from tickwell.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.events.channels import publish_revocation
 from tickwell.organisations.models import Organisation
 from tickwell.organisations.revisions import advance_revision
 from tickwell.organisations.schemas import OrganisationCreate
@@ -45,6 +46,7 @@ def set_organisation_active(session: Session, *, org_id: UUID, active: bool) -> 
         raise NotFoundError("Organisation", org_id)
     advance_revision(session, org_id)
     organisation.active = active
+    publish_revocation(session)
 
 
 def get_user_by_login(session: Session, login: str) -> User:

@@ -1,13 +1,19 @@
 """The submissions that await a manager's review."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy import ColumnElement, and_, any_, func, insert, or_, select, update
 from sqlalchemy.orm import Session
 
 from tickwell import scope
+from tickwell.organisations.revisions import advance_revision
 from tickwell.pagination import PageQuery, fetch_page
-from tickwell.reviews.schemas import ReviewQueuePage
+from tickwell.photos.models import Photo
+from tickwell.reviews.models import Decision, Review
+from tickwell.reviews.schemas import BulkAcceptRead, ReviewQueuePage
 from tickwell.scope import Actor
-from tickwell.tasks.models import Task, TaskStatus
+from tickwell.tasks.models import Submission, Task, TaskStatus
 from tickwell.tasks.queries import SUMMARY_LOAD_OPTIONS
 from tickwell.tasks.schemas import TaskSummary
 
@@ -22,8 +28,16 @@ def build_queue_condition(actor: Actor) -> ColumnElement[bool]:
     )
 
 
-def count_queue(session: Session, actor: Actor) -> int:
-    return session.scalars(select(func.count()).where(build_queue_condition(actor))).one()
+def build_clean_condition() -> ColumnElement[bool]:
+    photo_count = func.cardinality(Task.photo_ids)
+    uploaded_count = select(func.count()).where(
+        Photo.task_id == Task.id, Photo.id == any_(Task.photo_ids)
+    )
+    return and_(
+        Task.failed_count == 0,
+        Task.ungraded_count == 0,
+        or_(photo_count == 0, photo_count == uploaded_count.scalar_subquery()),
+    )
 
 
 def list_queue(session: Session, *, actor: Actor, query: PageQuery) -> ReviewQueuePage:
@@ -35,8 +49,39 @@ def list_queue(session: Session, *, actor: Actor, query: PageQuery) -> ReviewQue
         query=query,
         sort_key=(~Task.critical_failure, Task.submitted_at, Task.id),
     )
+    total_count, clean_count, revision = session.execute(
+        select(
+            func.count(), func.count().filter(build_clean_condition()), func.max(Task.revision)
+        ).where(build_queue_condition(actor))
+    ).one()
     return ReviewQueuePage(
         items=list(map(TaskSummary.model_validate, tasks)),
         next_cursor=next_cursor,
-        total_count=count_queue(session, actor),
+        total_count=total_count,
+        clean_count=clean_count,
+        revision=revision or 0,
     )
+
+
+def accept_clean_submissions(
+    session: Session, *, actor: Actor, queue_revision: int, now: datetime
+) -> BulkAcceptRead:
+    scope.require_manager(actor)
+    revision = advance_revision(session, actor.org_id)
+    submission_count = select(func.count()).where(Submission.task_id == Task.id).correlate(Task)
+    accepted_rows = session.execute(
+        update(Task)
+        .where(build_queue_condition(actor), build_clean_condition())
+        .where(Task.revision <= min(queue_revision, revision))
+        .values(status=TaskStatus.ACCEPTED, revision=revision, updated_at=now)
+        .returning(Task.id, submission_count.scalar_subquery())
+        .execution_options(synchronize_session=False)
+    ).all()
+    values = {"reviewer_id": actor.id, "decision": Decision.ACCEPT, "comment": "", "at": now}
+    reviews = [
+        values | {"id": uuid4(), "task_id": task_id, "submission_number": submission_number}
+        for task_id, submission_number in accepted_rows
+    ]
+    if reviews:
+        session.execute(insert(Review), reviews)
+    return BulkAcceptRead(accepted_count=len(reviews))

@@ -6,7 +6,7 @@ from tickwell.auth.dependencies import CurrentActor
 from tickwell.dependencies import DatabaseSession, RequestTime
 from tickwell.pagination import PageQuery
 from tickwell.reviews import queue, service
-from tickwell.reviews.schemas import ReviewCreate, ReviewQueuePage
+from tickwell.reviews.schemas import BulkAcceptCreate, BulkAcceptRead, ReviewCreate, ReviewQueuePage
 from tickwell.tasks.schemas import ReviewRead
 
 router = APIRouter(prefix="/reviews", tags=["reviews"])
@@ -24,3 +24,12 @@ def create_review(
     data: ReviewCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
 ) -> ReviewRead:
     return service.create_review(session, actor=actor, data=data, now=now)
+
+
+@router.post("/accept-clean")
+def accept_clean_submissions(
+    data: BulkAcceptCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
+) -> BulkAcceptRead:
+    return queue.accept_clean_submissions(
+        session, actor=actor, queue_revision=data.queue_revision, now=now
+    )

@@ -25,3 +25,15 @@ class ReviewCreate(Schema):
 
 class ReviewQueuePage(Page[TaskSummary]):
     total_count: int
+    clean_count: int = Field(
+        description="Submissions with no failed item, nothing to grade and no pending photo."
+    )
+    revision: int
+
+
+class BulkAcceptCreate(Schema):
+    queue_revision: int = Field(ge=0, description="Submissions that changed later are left alone.")
+
+
+class BulkAcceptRead(Schema):
+    accepted_count: int

@@ -19,6 +19,9 @@ from tickwell.templates.models import Template
 from tickwell.users.models import User
 from tickwell.users.queries import read_current_user
 
+# Every manager holds all of the organisation's rows of these models.
+MANAGER_MODELS = (Template, User, Department, Tombstone)
+
 PulledRecord = Task | Template | User | Department | Tombstone
 RecordT = TypeVar("RecordT", Task, Template, User, Department, Tombstone)
 Conditions = dict[type[PulledRecord], ColumnElement[bool]]
@@ -30,7 +33,7 @@ def build_visibility_conditions(actor: Actor, *, since: int, now: datetime) -> C
     is_recent = Task.updated_at >= now - timedelta(days=limits.SYNCED_HISTORY_DAYS)
     conditions: Conditions = {Task: and_(Task.assignee_id == actor.id, or_(is_open, is_recent))}
     if actor.is_manager:
-        for model in (Template, User, Department, Tombstone):
+        for model in MANAGER_MODELS:
             conditions[model] = model.org_id == actor.org_id
     return {model: condition & (model.revision > since) for model, condition in conditions.items()}
 

@@ -5,18 +5,21 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
+    ARRAY,
     CheckConstraint,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
     Numeric,
     UniqueConstraint,
+    Uuid,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwell.database import Base, JsonDocument
 from tickwell.organisations.models import SyncedRecord
+from tickwell.recurrence.occurrences import Frequency
 from tickwell.reviews.models import Review
 from tickwell.scoring.answers import Answer
 from tickwell.templates.models import FormType, TemplateVersion
@@ -43,6 +46,7 @@ class CancellationCause(StrEnum):
     MANAGER = auto()
     COMPLETED_BY_OTHER = auto()
     ASSIGNEE_DEACTIVATED = auto()
+    SCHEDULE_CHANGED = auto()
 
 
 class Submission(Base):
@@ -70,6 +74,7 @@ class Task(SyncedRecord):
             "status IN ('assigned', 'draft') OR submitted_at IS NOT NULL", name="submitted_at_set"
         ),
         Index(None, "assignee_id", "revision"),
+        Index(None, "org_id", "revision"),
         Index(None, "org_id", "due_at", "id"),
         Index(
             "ix_tasks_unfinished",
@@ -87,6 +92,8 @@ class Task(SyncedRecord):
     # The copies that several assignees get for one deadline share these two values.
     assignment_id: Mapped[UUID]
     occurrence_date: Mapped[date]
+    recurrence_rule_id: Mapped[UUID | None] = mapped_column(ForeignKey("recurrence_rules.id"))
+    freq: Mapped[Frequency]
     completion_mode: Mapped[CompletionMode]
     label: Mapped[str]
     due_at: Mapped[datetime]
@@ -108,6 +115,8 @@ class Task(SyncedRecord):
     answers: Mapped[list[Answer]] = mapped_column(
         JsonDocument(TypeAdapter(list[Answer])), default=list
     )
+    # The photo ids of all answers, for queries that compare them with the uploaded photos.
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
 
     template: Mapped[TemplateVersion] = relationship(lazy="raise", viewonly=True)
     assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)

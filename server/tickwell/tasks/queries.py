@@ -8,11 +8,12 @@ from sqlalchemy.orm import Session, defer, joinedload, selectinload
 from tickwell import scope
 from tickwell.errors import NotFoundError
 from tickwell.pagination import fetch_page
+from tickwell.photos.models import Photo
 from tickwell.reviews.models import Review
 from tickwell.schemas import Page
 from tickwell.scope import Actor
 from tickwell.tasks.models import OPEN_STATUSES, Task, TaskStatus
-from tickwell.tasks.schemas import StatusFilter, TaskDetail, TaskQuery, TaskRead, TaskSummary
+from tickwell.tasks.schemas import StatusFilter, TaskDetail, TaskListItem, TaskQuery, TaskRead
 from tickwell.templates.models import TemplateVersion
 from tickwell.templates.schemas import TemplateVersionRead
 from tickwell.users.models import User
@@ -81,16 +82,19 @@ def get_task(session: Session, *, actor: Actor, task_id: UUID) -> Task:
 
 def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
     task = get_task(session, actor=actor, task_id=task_id)
+    uploaded_ids = session.scalars(select(Photo.id).where(Photo.task_id == task_id))
     return TaskDetail(
         **dict(TaskRead.model_validate(task)),
         template=TemplateVersionRead.model_validate(task.template),
         can_review=scope.can_review(session, actor, task.assignee_id),
+        can_manage=scope.can_manage_task(actor, task.assignee_id, task.assigned_by_id),
+        pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),
     )
 
 
 def list_tasks(
     session: Session, *, actor: Actor, query: TaskQuery, now: datetime
-) -> Page[TaskSummary]:
+) -> Page[TaskListItem]:
     """List tasks by deadline: earliest first for the filter "open", otherwise latest first."""
     statement = select_summaries(actor).where(build_status_condition(query.status, now))
     if query.assignee_id:
@@ -104,4 +108,7 @@ def list_tasks(
         sort_key=(Task.due_at, Task.id),
         descending=query.status != "open",
     )
-    return Page(items=list(map(TaskSummary.model_validate, tasks)), next_cursor=next_cursor)
+    items = list(map(TaskListItem.model_validate, tasks))
+    for item in items:
+        item.can_manage = scope.can_manage_task(actor, item.assignee_id, item.assigned_by_id)
+    return Page(items=items, next_cursor=next_cursor)

@@ -6,13 +6,17 @@ from fastapi import APIRouter, Query
 from tickwell.auth.dependencies import CurrentActor
 from tickwell.dependencies import DatabaseSession, RequestTime
 from tickwell.schemas import Page
-from tickwell.tasks import assignment, queries
+from tickwell.tasks import assignment, management, queries
 from tickwell.tasks.schemas import (
     AssignmentCreate,
     AssignmentRead,
+    CancellationCreate,
+    CancellationRead,
     TaskDetail,
+    TaskListItem,
     TaskQuery,
     TaskSummary,
+    TaskUpdate,
 )
 
 router = APIRouter(prefix="/tasks", tags=["tasks"])
@@ -24,7 +28,7 @@ def list_tasks(
     session: DatabaseSession,
     actor: CurrentActor,
     now: RequestTime,
-) -> Page[TaskSummary]:
+) -> Page[TaskListItem]:
     return queries.list_tasks(session, actor=actor, query=query, now=now)
 
 
@@ -38,3 +42,19 @@ def create_assignment(
 @router.get("/{task_id}")
 def read_task(task_id: UUID, session: DatabaseSession, actor: CurrentActor) -> TaskDetail:
     return queries.read_task(session, actor=actor, task_id=task_id)
+
+
+@router.patch("/{task_id}")
+def move_deadline(
+    task_id: UUID, data: TaskUpdate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
+) -> TaskSummary:
+    return management.move_deadline(
+        session, actor=actor, task_id=task_id, due_at=data.due_at, now=now
+    )
+
+
+@router.post("/cancel")
+def cancel_tasks(
+    data: CancellationCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
+) -> CancellationRead:
+    return management.cancel_tasks(session, actor=actor, data=data, now=now)

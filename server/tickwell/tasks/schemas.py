@@ -1,14 +1,15 @@
 from datetime import datetime
 from decimal import Decimal
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, ValidationInfo, field_validator
 
 from tickwell import limits
 from tickwell.pagination import PageQuery
+from tickwell.recurrence.occurrences import Frequency
 from tickwell.reviews.models import Decision
-from tickwell.schemas import Instant, Schema, ShortText
+from tickwell.schemas import Instant, Name, Schema, ShortText
 from tickwell.scoring.answers import Answer
 from tickwell.tasks.models import CancellationCause, CompletionMode, TaskStatus
 from tickwell.templates.models import FormType
@@ -17,15 +18,41 @@ from tickwell.templates.schemas import TemplateVersionRead
 StatusFilter = TaskStatus | Literal["open", "overdue", "done", "cancelled"]
 
 
-class AssignmentCreate(Schema):
-    id: UUID
-    template_id: UUID
+class AssignmentSettings(Schema):
     assignee_ids: list[UUID] = Field(default=[], max_length=limits.MAX_ASSIGNEE_COUNT)
     department_id: UUID | None = None
-    due_at: Instant
-    freq: Literal["none"] = "none"
+    due_at: Instant = Field(description="The deadline; for a recurring task, the next one.")
+    freq: Frequency = Frequency.NONE
+    weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
+        default=[], max_length=7, description="Limits a daily rule. 1 is Monday and 7 is Sunday."
+    )
     completion_mode: CompletionMode = CompletionMode.ALL
     label: ShortText = ""
+
+    @field_validator("weekdays")
+    @classmethod
+    def require_daily_frequency(cls, weekdays: list[int], info: ValidationInfo) -> list[int]:
+        if weekdays and info.data.get("freq") is not Frequency.DAILY:
+            raise ValueError("weekdays applies only when freq is daily")
+        return weekdays
+
+
+class AssignmentCreate(AssignmentSettings):
+    id: UUID
+    template_id: UUID
+
+
+class TaskUpdate(Schema):
+    due_at: Instant
+
+
+class CancellationCreate(Schema):
+    task_ids: list[UUID] = Field(min_length=1, max_length=limits.MAX_ASSIGNEE_COUNT)
+    reason: Name
+
+
+class CancellationRead(Schema):
+    cancelled_count: int
 
 
 class TaskQuery(PageQuery):
@@ -65,6 +92,8 @@ class TaskSummary(Schema):
     assignee_id: UUID
     assignee_name: str
     assigned_by_id: UUID
+    recurrence_rule_id: UUID | None
+    freq: Frequency
     completion_mode: CompletionMode
     due_at: datetime
     status: TaskStatus
@@ -83,6 +112,12 @@ class TaskSummary(Schema):
     revision: int
 
 
+class TaskListItem(TaskSummary):
+    can_manage: bool = Field(
+        default=False, description="Whether the caller may cancel it or move its deadline."
+    )
+
+
 class TaskRead(TaskSummary):
     assigned_by_name: str
     answers: list[Answer]
@@ -93,6 +128,8 @@ class TaskRead(TaskSummary):
 class TaskDetail(TaskRead):
     template: TemplateVersionRead
     can_review: bool
+    can_manage: bool
+    pending_photo_ids: list[UUID] = Field(description="Named by an answer but not yet uploaded.")
 
 
 class AssignmentRead(Schema):

@@ -73,6 +73,7 @@ def apply_task_write(
         validate_answers(task.template.items, answers)
 
     task.answers = answers
+    task.photo_ids = sorted({photo_id for answer in answers for photo_id in answer.photo_ids})
     task.mark_changed(revision=revision, now=now)
     if write.submission is None:
         task.status = TaskStatus.DRAFT

@@ -10,6 +10,7 @@ from tickwell.database import assign_attributes
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
 from tickwell.organisations.revisions import advance_revision
 from tickwell.pagination import fetch_page
+from tickwell.recurrence.cascades import pause_template_rules
 from tickwell.schemas import Page
 from tickwell.scope import Actor
 from tickwell.sync.tombstones import delete_synced_record
@@ -123,6 +124,8 @@ def set_template_archived(
     template = get_editable_template(session, actor=actor, template_id=template_id)
     require_status(template, TemplateStatus.PUBLISHED, TemplateStatus.ARCHIVED)
     template.status = TemplateStatus.ARCHIVED if archived else TemplateStatus.PUBLISHED
+    if archived:
+        pause_template_rules(session, template_id)
     template.revision = revision
     template.updated_at = now
     return TemplateRead.model_validate(template)

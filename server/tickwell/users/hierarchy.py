@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickwell.errors import ApiError, ErrorCode, InvalidFieldError
@@ -34,11 +34,18 @@ def validate_manager(session: Session, *, actor: Actor, user_id: UUID, manager_i
         raise InvalidFieldError("managerId", "manager_cycle", message)
 
 
-def require_active_admin(session: Session, org_id: UUID) -> None:
-    has_admin = exists().where(User.org_id == org_id, User.role == Role.ADMIN, User.active)
-    if not session.scalar(select(has_admin)):
+def get_remaining_admin_id(session: Session, actor: Actor) -> UUID:
+    """Return an active admin of the actor's organisation, preferably the actor."""
+    admin_id = session.scalar(
+        select(User.id)
+        .where(User.org_id == actor.org_id, User.role == Role.ADMIN, User.active)
+        .order_by(User.id != actor.id)
+        .limit(1)
+    )
+    if admin_id is None:
         message = "The last active admin cannot be deactivated or demoted"
         raise ApiError(ErrorCode.LAST_ADMIN, message)
+    return admin_id
 
 
 def transfer_staff(
@@ -50,9 +57,9 @@ def transfer_staff(
     A successor who is among the staff takes the position of `manager` in the chain.
     """
     reports = session.scalars(select(User).where(User.manager_id == manager.id)).all()
-    if successor_id is None or successor_id == manager.id:
+    if successor_id is None:
         if any(report.active for report in reports):
-            message = f"successorId must name another manager: user {manager.id} has active staff"
+            message = f"successorId is required: user {manager.id} has active staff"
             raise InvalidFieldError("successorId", "successor_required", message)
         successor_id = manager.manager_id
     else:

@@ -12,6 +12,7 @@ from tickwell.database import assign_attributes
 from tickwell.departments.service import get_department
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
 from tickwell.organisations.revisions import advance_revision
+from tickwell.recurrence.cascades import transfer_rules
 from tickwell.scope import Actor
 from tickwell.tasks.cancellation import cancel_untouched_tasks
 from tickwell.tasks.models import CancellationCause, Task
@@ -99,11 +100,12 @@ def update_user(
     user.revision = revision
     flush_login(session, user.login)
 
-    hierarchy.require_active_admin(session, actor.org_id)
+    admin_id = hierarchy.get_remaining_admin_id(session, actor)
     if not hierarchy.can_have_staff(user):
         hierarchy.transfer_staff(
             session, actor=actor, manager=user, successor_id=data.successor_id, revision=revision
         )
+        transfer_rules(session, owner_id=user_id, new_owner_id=data.successor_id or admin_id)
     if data.active is False:
         revoke_login_sessions(session, user_id=user_id, now=now)
         cancel_untouched_tasks(

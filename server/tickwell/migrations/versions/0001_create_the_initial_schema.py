@@ -1,4 +1,4 @@
-"""Create accounts, templates and tasks."""
+"""Create the initial schema."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -163,6 +163,54 @@ def upgrade() -> None:
         op.f("ix_templates_org_id_revision"), "templates", ["org_id", "revision"], unique=False
     )
     op.create_table(
+        "recurrence_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "completion_mode",
+            sa.Enum("all", "any", name="completionmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "freq",
+            sa.Enum(
+                "none", "daily", "weekly", "monthly", name="frequency", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("weekdays", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("due_time", sa.Time(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=False),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["department_id"], ["departments.id"], name=op.f("fk_recurrence_rules_department_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_recurrence_rules_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_recurrence_rules_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["templates.id"], name=op.f("fk_recurrence_rules_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recurrence_rules")),
+    )
+    op.create_index(
+        op.f("ix_recurrence_rules_next_run_at"), "recurrence_rules", ["next_run_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_recurrence_rules_org_id"), "recurrence_rules", ["org_id"], unique=False
+    )
+    op.create_table(
         "template_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -201,6 +249,14 @@ def upgrade() -> None:
         sa.Column("assigned_by_id", sa.Uuid(), nullable=False),
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
         sa.Column("occurrence_date", sa.Date(), nullable=False),
+        sa.Column("recurrence_rule_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "freq",
+            sa.Enum(
+                "none", "daily", "weekly", "monthly", name="frequency", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "completion_mode",
             sa.Enum("all", "any", name="completionmode", native_enum=False, length=32),
@@ -237,6 +293,7 @@ def upgrade() -> None:
                 "manager",
                 "completed_by_other",
                 "assignee_deactivated",
+                "schedule_changed",
                 name="cancellationcause",
                 native_enum=False,
                 length=32,
@@ -245,6 +302,7 @@ def upgrade() -> None:
         ),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column("answers", postgresql.JSONB(), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.CheckConstraint(
             "status IN ('assigned', 'draft') OR submitted_at IS NOT NULL",
             name=op.f("ck_tasks_submitted_at_set"),
@@ -255,6 +313,11 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tasks_org_id")),
+        sa.ForeignKeyConstraint(
+            ["recurrence_rule_id"],
+            ["recurrence_rules.id"],
+            name=op.f("fk_tasks_recurrence_rule_id"),
+        ),
         sa.ForeignKeyConstraint(
             ["template_id", "template_version"],
             ["template_versions.template_id", "template_versions.version"],
@@ -274,6 +337,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tasks_org_id_due_at_id"), "tasks", ["org_id", "due_at", "id"], unique=False
     )
+    op.create_index(op.f("ix_tasks_org_id_revision"), "tasks", ["org_id", "revision"], unique=False)
     op.create_index(
         "ix_tasks_unfinished",
         "tasks",
@@ -281,6 +345,16 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status <> 'accepted' AND cancelled_at IS NULL"),
     )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("remote_key", sa.Text(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_photos_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_task_id"), "photos", ["task_id"], unique=False)
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -316,15 +390,21 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("submissions")
     op.drop_table("reviews")
+    op.drop_index(op.f("ix_photos_task_id"), table_name="photos")
+    op.drop_table("photos")
     op.drop_index(
         "ix_tasks_unfinished",
         table_name="tasks",
         postgresql_where=sa.text("status <> 'accepted' AND cancelled_at IS NULL"),
     )
+    op.drop_index(op.f("ix_tasks_org_id_revision"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_due_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id_revision"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("template_versions")
+    op.drop_index(op.f("ix_recurrence_rules_org_id"), table_name="recurrence_rules")
+    op.drop_index(op.f("ix_recurrence_rules_next_run_at"), table_name="recurrence_rules")
+    op.drop_table("recurrence_rules")
     op.drop_index(op.f("ix_templates_org_id_revision"), table_name="templates")
     op.drop_table("templates")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")

@@ -1,0 +1,28 @@
+"""Finds the users who can see what one revision changed."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, or_, select, union
+from sqlalchemy.orm import Session, aliased
+
+from tickwell import scope
+from tickwell.sync.pull import MANAGER_MODELS
+from tickwell.tasks.models import Task
+from tickwell.users.models import Role, User
+
+
+def get_audience_ids(session: Session, *, org_id: UUID, revision: int) -> set[UUID]:
+    assignee_ids = select(Task.assignee_id).where(Task.org_id == org_id, Task.revision == revision)
+    changed_user_ids = select(User.id).where(User.org_id == org_id, User.revision == revision)
+    has_manager_change = or_(
+        *(
+            exists().where(model.org_id == org_id, model.revision == revision)
+            for model in MANAGER_MODELS
+        )
+    )
+    manager = aliased(User)
+    manager_ids = select(manager.id).where(
+        manager.org_id == org_id, manager.role != Role.EMPLOYEE, has_manager_change
+    )
+    observer_ids = scope.select_observer_ids(org_id, assignee_ids)
+    return set(session.scalars(union(observer_ids, changed_user_ids, manager_ids)))

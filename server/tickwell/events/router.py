@@ -1,0 +1,53 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketException
+from pydantic import ValidationError
+
+from tickwell.auth.dependencies import get_actor
+from tickwell.auth.login_sessions import Authentication, authenticate_session
+from tickwell.auth.tokens import decode_access_token
+from tickwell.errors import ApiError
+from tickwell.events.hub import CLOSED_SOCKET_ERRORS, UNAUTHENTICATED_CLOSE_CODE, EventHub
+from tickwell.schemas import LongText, Schema
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+
+router = APIRouter()
+
+
+class SubscribeMessage(Schema):
+    access_token: LongText
+
+
+async def authenticate_socket(websocket: WebSocket, hub: EventHub) -> Authentication:
+    state = websocket.app.state
+    try:
+        frame = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
+        token = SubscribeMessage.model_validate_json(frame.get("text") or "").access_token
+        session_id = decode_access_token(token, secret=state.settings.jwt_secret, now=state.clock())
+        authentication = await hub.run_query(authenticate_session, session_id)
+        await get_actor(authentication)
+    except (TimeoutError, ValidationError, ApiError) as error:
+        raise WebSocketException(UNAUTHENTICATED_CLOSE_CODE) from error
+    return authentication
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket) -> None:
+    """Receive {accessToken}, answer {type: "ready"}, then send {type: "changed"} after changes.
+
+    The token is a message and not a query parameter, so that it stays out of access logs.
+    """
+    hub: EventHub = websocket.app.state.event_hub
+    await websocket.accept()
+    with suppress(*CLOSED_SOCKET_ERRORS):
+        try:
+            hub.subscribers[websocket] = await authenticate_socket(websocket, hub)
+            await websocket.send_json({"type": "ready"})
+            while (await websocket.receive())["type"] != "websocket.disconnect":
+                pass
+        except WebSocketException as error:
+            await websocket.close(error.code)
+        finally:
+            hub.subscribers.pop(websocket, None)

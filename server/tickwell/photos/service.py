@@ -1,0 +1,65 @@
+from datetime import datetime
+from pathlib import Path
+from uuid import UUID
+
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
+from tickwell.photos.images import render_photo
+from tickwell.photos.models import Photo
+from tickwell.photos.schemas import PhotoRead, PhotoUpload
+from tickwell.photos.storage import build_remote_key, write_photo_files
+from tickwell.scope import Actor
+from tickwell.tasks.models import Task
+from tickwell.tasks.queries import build_scope_condition
+
+
+def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list[UUID]:
+    task = session.execute(
+        select(Task.assignee_id, Task.photo_ids).where(
+            Task.id == task_id, build_scope_condition(actor)
+        )
+    ).one_or_none()
+    if task is None:
+        raise NotFoundError("Task", task_id)
+    if task.assignee_id != actor.id:
+        raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignee can add photos to task {task_id}")
+    return list(task.photo_ids)
+
+
+def authorise_upload(session: Session, *, actor: Actor, data: PhotoUpload) -> str:
+    """Check that the caller's record names the photo, and return the photo's remote key."""
+    if data.id not in get_task_photo_ids(session, actor=actor, task_id=data.task_id):
+        message = f"The record's photoIds do not include {data.id}"
+        raise InvalidFieldError("id", "unreferenced_photo", message)
+    return build_remote_key(org_id=actor.org_id, record_id=data.task_id, photo_id=data.id)
+
+
+async def upload_photo(
+    session: Session, *, actor: Actor, data: PhotoUpload, photo_directory: Path, now: datetime
+) -> PhotoRead:
+    """Store a photo once. It takes no organisation lock and leaves the record's revision alone."""
+    remote_key = await run_in_threadpool(authorise_upload, session, actor=actor, data=data)
+    existing_photo = await run_in_threadpool(session.get, Photo, data.id)
+    if existing_photo is None:
+        content_by_size = await run_in_threadpool(render_photo, await data.file.read())
+        await write_photo_files(photo_directory, remote_key, content_by_size)
+        statement = insert(Photo).values(
+            **data.model_dump(exclude={"file"}), remote_key=remote_key, uploaded_at=now
+        )
+        await run_in_threadpool(session.execute, statement.on_conflict_do_nothing())
+    elif existing_photo.remote_key != remote_key:
+        raise IdConflictError(data.id)
+    return PhotoRead(remote_key=remote_key)
+
+
+def get_photo(session: Session, *, actor: Actor, photo_id: UUID) -> Photo:
+    photo = session.scalar(
+        select(Photo).join(Task).where(Photo.id == photo_id, build_scope_condition(actor))
+    )
+    if photo is None:
+        raise NotFoundError("Photo", photo_id)
+    return photo

@@ -1,0 +1,37 @@
+"""Photo files under PHOTO_DIRECTORY."""
+
+import asyncio
+import os
+from pathlib import Path
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+
+from tickwell.photos.schemas import PhotoSize
+
+
+def build_remote_key(*, org_id: UUID, record_id: UUID, photo_id: UUID) -> str:
+    return f"{org_id}/{record_id.hex[:2]}/{record_id}_{photo_id}.jpg"
+
+
+def get_photo_path(photo_directory: Path, remote_key: str, size: PhotoSize) -> Path:
+    path = photo_directory / remote_key
+    return path if size is PhotoSize.FULL else path.with_suffix(".thumbnail.jpg")
+
+
+async def write_atomically(path: Path, content: bytes) -> None:
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    async with aiofiles.open(temporary_path, "wb") as file:
+        await file.write(content)
+        await file.flush()
+        await asyncio.to_thread(os.fsync, file.fileno())
+    await aiofiles.os.replace(temporary_path, path)
+
+
+async def write_photo_files(
+    photo_directory: Path, remote_key: str, content_by_size: dict[PhotoSize, bytes]
+) -> None:
+    for size, content in content_by_size.items():
+        await write_atomically(get_photo_path(photo_directory, remote_key, size), content)

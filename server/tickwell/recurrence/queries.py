@@ -1,0 +1,72 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, Text, func, or_, select
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.errors import NotFoundError
+from tickwell.pagination import PageQuery, fetch_page
+from tickwell.recurrence.generation import select_rules
+from tickwell.recurrence.models import RecurrenceRule
+from tickwell.recurrence.occurrences import compute_deadline, find_next_date
+from tickwell.recurrence.schemas import AssigneeRead, RuleFields, RuleRead
+from tickwell.schemas import Page
+from tickwell.scope import Actor
+from tickwell.templates.models import Template
+from tickwell.users.models import User
+
+
+def select_visible_rules(actor: Actor) -> Select[RecurrenceRule]:
+    """Select the rules that the actor or their staff own."""
+    scope.require_manager(actor)
+    owner_id = RecurrenceRule.owner_id
+    return select_rules().where(
+        or_(owner_id == actor.id, owner_id.in_(scope.select_staff_ids(actor)))
+    )
+
+
+def get_rule(session: Session, *, actor: Actor, rule_id: UUID) -> RecurrenceRule:
+    rule = session.scalar(select_visible_rules(actor).where(RecurrenceRule.id == rule_id))
+    if rule is None:
+        raise NotFoundError("Recurrence rule", rule_id)
+    return rule
+
+
+def compute_next_deadline(rule: RecurrenceRule, now: datetime) -> datetime:
+    next_date = find_next_date(rule.schedule, earliest_date=rule.occurrence_date, now=now)
+    return compute_deadline(rule.schedule, next_date)
+
+
+def serialise_rules(
+    session: Session, rules: Sequence[RecurrenceRule], now: datetime
+) -> list[RuleRead]:
+    user_ids = {user_id for rule in rules for user_id in rule.assignee_ids}
+    rows = session.execute(
+        select(User.id, User.display_name).where(User.id.in_(user_ids), User.active)
+    )
+    assignees = {row.id: AssigneeRead.model_validate(row) for row in rows}
+    return [
+        RuleRead(
+            **dict(RuleFields.model_validate(rule)),
+            template_name=rule.template.name,
+            type=rule.template.type,
+            department_name=rule.department.name if rule.department else None,
+            assignees=[assignees[user_id] for user_id in rule.assignee_ids if user_id in assignees],
+            next_due_at=compute_next_deadline(rule, now),
+        )
+        for rule in rules
+    ]
+
+
+def list_rules(
+    session: Session, *, actor: Actor, query: PageQuery, now: datetime
+) -> Page[RuleRead]:
+    rules, next_cursor = fetch_page(
+        session,
+        select_visible_rules(actor).join(Template),
+        query=query,
+        sort_key=(func.lower(Template.name, type_=Text), RecurrenceRule.id),
+    )
+    return Page(items=serialise_rules(session, rules, now), next_cursor=next_cursor)
