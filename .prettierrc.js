@@ -1,0 +1,6 @@
+module.exports = {
+  arrowParens: 'avoid',
+  bracketSameLine: true,
+  printWidth: 100,
+  singleQuote: true,
+};

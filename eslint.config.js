@@ -1,0 +1,106 @@
+const js = require('@eslint/js');
+const importPlugin = require('eslint-plugin-import');
+const jest = require('eslint-plugin-jest');
+const react = require('eslint-plugin-react');
+const reactHooks = require('eslint-plugin-react-hooks');
+const importSort = require('eslint-plugin-simple-import-sort');
+const globals = require('globals');
+
+// A layer may import only from the layers after it.
+const LAYERS = [
+  'native',
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'runtime',
+  'sync',
+  'store',
+  'services',
+  'utils',
+  'config',
+  'theme',
+  'domain',
+];
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `src/${layer}`,
+  from: ['dev', ...LAYERS.slice(0, index).map(higherLayer => `src/${higherLayer}`)],
+}));
+
+// Jest and Chromium have these, so only lint can catch them.
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not implement it.';
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'ListFormat' },
+];
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/]';
+const PHONE_GLOBALS = [
+  '__DEV__',
+  'AbortController',
+  'clearInterval',
+  'clearTimeout',
+  'setInterval',
+  'setTimeout',
+  'TextEncoder',
+  'WebSocket',
+];
+
+module.exports = [
+  { ignores: ['android', 'build', 'ios', 'server', 'test-results', 'vendor'] },
+  js.configs.recommended,
+  react.configs.flat.recommended,
+  react.configs.flat['jsx-runtime'],
+  {
+    plugins: { import: importPlugin, 'simple-import-sort': importSort },
+    settings: { react: { version: 'detect' }, 'import/ignore': ['node_modules'] },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'react/prop-types': 'off',
+      'simple-import-sort/imports': 'error',
+    },
+  },
+  { files: ['src/**', 'dev/**'], ...reactHooks.configs.flat.recommended },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.js'],
+    languageOptions: { globals: Object.fromEntries(PHONE_GLOBALS.map(name => [name, 'readonly'])) },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: 'src/App.js', from: ['dev', 'src/native'] }] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_IN_HERMES.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', '@react*'] }] },
+  },
+  {
+    files: ['*.js', 'dev/**', 'e2e/**', 'scripts/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+  },
+  {
+    ...jest.configs['flat/recommended'],
+    files: ['**/*.test.js', 'dev/testing/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+];
