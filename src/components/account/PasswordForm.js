@@ -1,0 +1,77 @@
+import { useForm } from 'react-hook-form';
+
+import limits from '../../domain/limits.json';
+import { useEndpoint } from '../../hooks/useEndpoint';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { NEW_PASSWORD_RULES } from '../../utils/formRules';
+import { AppButton, ErrorAlert, PasswordInput, ScreenLayout, ScrollBody } from '../ui';
+
+/** Replaces the user's password. It asks for the current one unless `knownPassword` is given. */
+export function PasswordForm({
+  knownPassword,
+  currentLabel,
+  intro,
+  outro,
+  onSaved,
+  ...layoutProps
+}) {
+  const changePassword = useEndpoint('changePassword');
+  const form = useForm({
+    defaultValues: { currentPassword: knownPassword ?? '', newPassword: '', repeatedPassword: '' },
+  });
+  const submission = useFormSubmit(form, async ({ currentPassword, newPassword }) => {
+    await changePassword({ currentPassword, newPassword });
+    onSaved?.();
+  });
+
+  return (
+    <ScreenLayout
+      {...layoutProps}
+      footer={
+        <>
+          <ErrorAlert error={submission.error} />
+          <AppButton
+            label="Save password"
+            isLoading={submission.isRunning}
+            onPress={submission.run}
+          />
+        </>
+      }>
+      <ScrollBody>
+        {intro}
+        {!knownPassword && (
+          <PasswordInput
+            control={form.control}
+            name="currentPassword"
+            label={currentLabel}
+            rules={{ required: 'Enter the password that you signed in with.' }}
+            autoComplete="current-password"
+          />
+        )}
+        <PasswordInput
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          hint={`At least ${limits.MIN_PASSWORD_LENGTH} characters.`}
+          rules={NEW_PASSWORD_RULES}
+          autoComplete="new-password"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('repeatedPassword')}
+        />
+        <PasswordInput
+          control={form.control}
+          name="repeatedPassword"
+          label="Repeat new password"
+          rules={{
+            validate: (value, { newPassword }) =>
+              value === newPassword || 'The two passwords differ.',
+          }}
+          autoComplete="new-password"
+          returnKeyType="done"
+          onSubmitEditing={submission.run}
+        />
+        {outro}
+      </ScrollBody>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import { useOpenSheet } from '../../hooks/contexts';
+import { selectPublishedTemplates, selectTemplate } from '../../store/directorySelectors';
+import { convertToTemplateOption } from '../template/templateLabels';
+import { IconTile, ListRow, ListSection, PickerSheet } from '../ui';
+
+export function TemplateField({ value, error, isFixed, onChange }) {
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const options = useSelector(selectPublishedTemplates).map(convertToTemplateOption);
+  const template = useSelector(state => selectTemplate(state, value));
+  const placeholder = {
+    label: options.length > 0 ? 'Choose a template' : 'Publish a template first',
+    leading: <IconTile icon="clipboard-outline" color="neutral" />,
+  };
+  const { label, subtitle, leading } = template ? convertToTemplateOption(template) : placeholder;
+
+  function handlePress() {
+    if (options.length > 0) {
+      openSheet(PickerSheet, {
+        title: 'Choose a template',
+        options,
+        value,
+        isSearchable: true,
+        onSelect: onChange,
+      });
+    } else {
+      navigation.navigate('Templates');
+    }
+  }
+
+  return (
+    <ListSection title="Template" error={error}>
+      <ListRow
+        title={label}
+        subtitle={subtitle}
+        leading={leading}
+        onPress={isFixed ? undefined : handlePress}
+      />
+    </ListSection>
+  );
+}

@@ -1,0 +1,35 @@
+import { useForm } from 'react-hook-form';
+
+import { useEndpoint } from '../../hooks/useEndpoint';
+import { AppText, FormSheet } from '../ui';
+import { SuccessorField } from './SuccessorField';
+
+const DEACTIVATION_MESSAGE =
+  'They are signed out and cannot sign in. Their results are kept, and upcoming tasks that they have not started are cancelled.';
+const REACTIVATION_MESSAGE = 'They can sign in again with the password that they had.';
+
+/** Deactivates an active user, or reactivates an inactive one. */
+export function ActivationSheet({ user, onChanged, onClose }) {
+  const updateUser = useEndpoint('updateUser');
+  const form = useForm({ defaultValues: {} });
+  const verb = user.active ? 'Deactivate' : 'Reactivate';
+
+  async function submitChange(values) {
+    onChanged(await updateUser({ ...values, id: user.id, active: !user.active }));
+  }
+
+  return (
+    <FormSheet
+      title={`${verb} ${user.displayName}?`}
+      form={form}
+      confirmLabel={verb}
+      isDestructive={user.active}
+      onSubmit={submitChange}
+      onClose={onClose}>
+      <AppText color="textSecondary">
+        {user.active ? DEACTIVATION_MESSAGE : REACTIVATION_MESSAGE}
+      </AppText>
+      {user.active && <SuccessorField control={form.control} user={user} />}
+    </FormSheet>
+  );
+}

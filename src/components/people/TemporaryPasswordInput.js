@@ -1,0 +1,21 @@
+import { NEW_PASSWORD_RULES } from '../../utils/formRules';
+import { generateTemporaryPassword } from '../../utils/passwords';
+import { FormInput, LinkButton } from '../ui';
+
+export function TemporaryPasswordInput({ form }) {
+  const suggestPassword = () =>
+    form.setValue('temporaryPassword', generateTemporaryPassword(), { shouldValidate: true });
+  return (
+    <FormInput
+      control={form.control}
+      name="temporaryPassword"
+      label="Temporary password"
+      hint="Pass it on now: it is not shown again. They replace it when they sign in."
+      rules={NEW_PASSWORD_RULES}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="off"
+      trailing={<LinkButton label="Generate" onPress={suggestPassword} />}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useOpenSheet } from '../../hooks/contexts';
+import { CancelTasksSheet } from '../task/CancelTasksSheet';
+import { MoveDeadlineSheet } from '../task/MoveDeadlineSheet';
+import { AppButton, EqualColumns } from '../ui';
+
+export function OpenTaskActions({ task }) {
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  return (
+    <EqualColumns>
+      <AppButton
+        label="Cancel task"
+        variant="secondary"
+        onPress={() =>
+          openSheet(CancelTasksSheet, { taskIds: [task.id], onCancelled: navigation.goBack })
+        }
+      />
+      <AppButton
+        label="Move deadline"
+        variant="secondary"
+        onPress={() => openSheet(MoveDeadlineSheet, { task })}
+      />
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { scoreItems } from '../../domain/scoring';
+import { findReturnReview } from '../../domain/tasks';
+import { useNow } from '../../hooks/useNow';
+import { toggleElement } from '../../utils/collections';
+import { formatCount } from '../../utils/formatNumbers';
+import { CancellationAlert } from '../task/CancellationAlert';
+import { ReturnAlert } from '../task/ReturnAlert';
+import { GroupedList, InlineAlert, NumberStepper } from '../ui';
+import { AnswerRow } from './AnswerRow';
+import { HistoryRow } from './HistoryRow';
+import { buildReportGroups } from './reportGroups';
+import { ResultSummary } from './ResultSummary';
+import { SectionScoreRow } from './SectionScoreRow';
+
+/** The standard report of a task. With `onGrade(itemId, points)` it lets the reviewer grade. */
+export function ResultReport({ task, template, header, onGrade, onRefresh }) {
+  const now = useNow();
+  const [expandedNames, setExpandedNames] = useState([]);
+  const entries = scoreItems(template.items, task.answers);
+  const pendingPhotoCount = task.pendingPhotoIds?.length ?? 0;
+
+  const rowRenderers = {
+    answer: ({ entry, isFinding }) => <AnswerRow entry={entry} showsSection={isFinding} />,
+    grade: ({ entry }) => (
+      <AnswerRow entry={entry} showsSection>
+        <NumberStepper
+          label={`Points out of ${entry.item.points}`}
+          value={entry.answer.grade}
+          max={entry.item.points}
+          onChange={points => onGrade(entry.item.id, points)}
+        />
+      </AnswerRow>
+    ),
+    section: ({ section, isExpanded }) => (
+      <SectionScoreRow
+        name={section.name}
+        scorePct={section.scorePct}
+        isExpanded={isExpanded}
+        onToggle={() => setExpandedNames(toggleElement(expandedNames, section.name))}
+      />
+    ),
+    history: ({ submission, review }) => (
+      <HistoryRow submission={submission} review={review} now={now} />
+    ),
+  };
+
+  return (
+    <GroupedList
+      groups={buildReportGroups({ task, entries, expandedNames, isGrading: Boolean(onGrade) })}
+      renderRow={row => rowRenderers[row.type](row)}
+      header={
+        <>
+          {header}
+          <CancellationAlert task={task} />
+          <ReturnAlert review={findReturnReview(task)} />
+          <ResultSummary task={task} entries={entries} now={now} />
+          {pendingPhotoCount > 0 && (
+            <InlineAlert
+              color="warning"
+              icon="cloud-upload-outline"
+              message={`${formatCount(pendingPhotoCount, 'photo is', 'photos are')} still uploading`}
+            />
+          )}
+        </>
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}

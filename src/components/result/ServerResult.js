@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+
+import { isTaskOpen } from '../../domain/tasks';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { QueryFallback } from '../sync/QueryFallback';
+import { StaleDataAlert } from '../sync/StaleDataAlert';
+import { ScreenLayout, ScrollBody, StackHeader } from '../ui';
+import { OpenTaskActions } from './OpenTaskActions';
+import { ResultHeader } from './ResultHeader';
+import { ResultReport } from './ResultReport';
+import { ReviewView } from './ReviewView';
+
+const PHOTO_POLL_INTERVAL_MS = 5_000;
+
+/** The result of a task that this phone does not hold: someone else's, or an older one. */
+export function ServerResult({ taskId }) {
+  const query = useServerQuery('getTask', taskId);
+  const { data: task, refetch } = query;
+  const hasPendingPhotos = task?.pendingPhotoIds.length > 0;
+
+  // An upload does not change the task's revision, so no live update announces it.
+  useEffect(() => {
+    const timer = hasPendingPhotos ? setInterval(refetch, PHOTO_POLL_INTERVAL_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [hasPendingPhotos, refetch]);
+
+  if (!task) {
+    return (
+      <ScreenLayout header={<StackHeader title="Result" />}>
+        <ScrollBody>
+          <QueryFallback query={query} />
+        </ScrollBody>
+      </ScreenLayout>
+    );
+  }
+  const reportProps = { task, header: <StaleDataAlert query={query} />, onRefresh: refetch };
+  if (task.canReview && task.status === 'submitted') {
+    return <ReviewView key={task.revision} {...reportProps} />;
+  }
+  const isManageable = task.canManage && isTaskOpen(task) && !task.cancelledAt;
+  return (
+    <ScreenLayout
+      header={<ResultHeader task={task} />}
+      footer={isManageable && <OpenTaskActions task={task} />}>
+      <ResultReport template={task.template} {...reportProps} />
+    </ScreenLayout>
+  );
+}

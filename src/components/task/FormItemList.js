@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { groupBySection } from '../../domain/sections';
+import { spacing } from '../../theme';
+
+function buildRows(items) {
+  const sections = groupBySection(items);
+  const hasHeadings = sections.some(section => section.name !== '');
+  return sections.flatMap(section => [
+    ...(hasHeadings ? [{ key: `section:${section.name}`, section }] : []),
+    ...section.items.map(item => ({ key: item.id, item })),
+  ]);
+}
+
+/** A form's items under their section headings. `ref` gets scrollToItem and scrollToSection. */
+export function FormItemList({ ref, items, header, renderHeading, renderItem }) {
+  const listRef = useRef(null);
+  const rows = useMemo(() => buildRows(items), [items]);
+
+  useImperativeHandle(ref, () => {
+    const scrollToKey = key =>
+      listRef.current.scrollToIndex({ index: rows.findIndex(row => row.key === key) });
+    return { scrollToItem: scrollToKey, scrollToSection: name => scrollToKey(`section:${name}`) };
+  }, [rows]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={({ item: row }) =>
+        row.section ? (
+          <View style={styles.heading}>{renderHeading(row.section)}</View>
+        ) : (
+          <View style={styles.item}>{renderItem(row.item)}</View>
+        )
+      }
+      keyExtractor={row => row.key}
+      getItemType={row => row.item?.kind ?? 'heading'}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <View />
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingBottom: spacing.xs },
+  header: { gap: spacing.md },
+  heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  item: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { LinkButton } from '../ui';
+
+/** The links below an item's control. Each shows only where it can do something. */
+export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, children }) {
+  const hasNotApplicableLink = item.allowNotApplicable && item.kind !== 'yesno';
+  const hasAnswer = answer.value !== null || answer.notApplicable;
+  const isClearable =
+    hasAnswer && (!item.required || (hasNotApplicableLink && answer.notApplicable));
+  return (
+    <View style={styles.actions}>
+      {onAddComment && (
+        <LinkButton icon="comment-text-outline" label="Comment" onPress={onAddComment} />
+      )}
+      {item.kind !== 'photo' && (
+        <LinkButton icon="camera-outline" label="Photo" onPress={onAddPhoto} />
+      )}
+      {hasNotApplicableLink && !answer.notApplicable && (
+        <LinkButton
+          icon="minus-circle-outline"
+          label="N/A"
+          onPress={() => onChange({ notApplicable: true })}
+        />
+      )}
+      {isClearable && (
+        <LinkButton
+          icon="backspace-outline"
+          label="Clear"
+          onPress={() => onChange({ value: null, notApplicable: false })}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.sm,
+    marginTop: -10,
+    marginBottom: -14,
+  },
+});

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+
+import { hasText } from '../../domain/answers';
+import limits from '../../domain/limits.json';
+import { FormField, IconAction, InlineGroup, InputBox, LabelledControl, LinkButton } from '../ui';
+import { BLANK_CHOICE } from './itemFormValues';
+
+const MIN_CHOICE_COUNT = 2;
+
+function validateChoices(choices) {
+  if (choices.filter(({ text }) => hasText(text)).length < MIN_CHOICE_COUNT) {
+    return 'Enter at least two options.';
+  }
+  return (
+    choices.every(({ text, isCorrect }) => hasText(text) || !isCorrect) ||
+    'The correct option is empty.'
+  );
+}
+
+function ChoiceList({ value: choices, error, onChange }) {
+  const changeText = (index, text) =>
+    onChange(
+      choices.map((choice, otherIndex) => (otherIndex === index ? { ...choice, text } : choice)),
+    );
+  const toggleCorrect = index =>
+    onChange(
+      choices.map((choice, otherIndex) => ({
+        ...choice,
+        isCorrect: otherIndex === index && !choice.isCorrect,
+      })),
+    );
+  const removeChoice = index => onChange(choices.filter((_, otherIndex) => otherIndex !== index));
+
+  return (
+    <LabelledControl
+      label="Options"
+      hint="Tick the correct option. With none ticked, the item is not scored."
+      error={error}>
+      {choices.map(({ text, isCorrect }, index) => (
+        <View key={index} style={styles.choice}>
+          <IconAction
+            role="checkbox"
+            aria-checked={isCorrect}
+            label={`Option ${index + 1} is correct`}
+            icon={isCorrect ? 'check-circle' : 'circle-outline'}
+            color={isCorrect ? 'success' : 'textMuted'}
+            onPress={() => toggleCorrect(index)}
+          />
+          <View style={styles.input}>
+            <InputBox
+              label={`Option ${index + 1}`}
+              placeholder={`Option ${index + 1}`}
+              value={text}
+              maxLength={limits.MAX_NAME_LENGTH}
+              trailing={
+                choices.length > MIN_CHOICE_COUNT && (
+                  <IconAction
+                    icon="close"
+                    size={18}
+                    label={`Remove option ${index + 1}`}
+                    onPress={() => removeChoice(index)}
+                  />
+                )
+              }
+              onChangeText={newText => changeText(index, newText)}
+            />
+          </View>
+        </View>
+      ))}
+      {choices.length < limits.MAX_OPTION_COUNT && (
+        <InlineGroup>
+          <LinkButton
+            icon="plus"
+            label="Add option"
+            onPress={() => onChange([...choices, BLANK_CHOICE])}
+          />
+        </InlineGroup>
+      )}
+    </LabelledControl>
+  );
+}
+
+export function ChoiceFields({ control }) {
+  return (
+    <FormField
+      component={ChoiceList}
+      control={control}
+      name="choices"
+      rules={{ validate: validateChoices }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import limits from '../../domain/limits.json';
+import { FormField, NumberStepper, SegmentedInput, SwitchRow } from '../ui';
+import { EVIDENCE_OPTIONS } from './templateLabels';
+
+/** The settings that the item sheet shares with "Paste a list". `children` are further switches. */
+export function ItemRuleFields({ control, hasEvidence, children }) {
+  return (
+    <>
+      <FormField
+        component={NumberStepper}
+        control={control}
+        name="points"
+        label="Points"
+        max={limits.MAX_POINTS}
+      />
+      <View>
+        <FormField component={SwitchRow} control={control} name="required" label="Required" />
+        <FormField
+          component={SwitchRow}
+          control={control}
+          name="allowNotApplicable"
+          label="Allow N/A"
+        />
+        {children}
+      </View>
+      {hasEvidence && (
+        <FormField
+          component={SegmentedInput}
+          control={control}
+          name="evidenceOnFail"
+          label="If it fails, ask for"
+          options={EVIDENCE_OPTIONS}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { canFailOnAnswer, isNumericKind } from '../../domain/items';
+import limits from '../../domain/limits.json';
+import { GRADED_KINDS } from '../../domain/scoring';
+import { createRequiredRule } from '../../utils/formRules';
+import { DetailText, FormField, FormInput, FormSheet, SegmentedInput, SwitchRow } from '../ui';
+import { ChoiceFields } from './ChoiceFields';
+import { convertToFormValues, convertToItem } from './itemFormValues';
+import { ItemRuleFields } from './ItemRuleFields';
+import { KindPicker } from './KindPicker';
+import { RangeFields } from './RangeFields';
+
+const PASSING_OPTIONS = [
+  { value: 0, label: 'Yes' },
+  { value: 1, label: 'No' },
+];
+
+export function ItemSheet({ item, onSave, onClose }) {
+  const form = useForm({ defaultValues: convertToFormValues(item) });
+  const { control } = form;
+  const editedItem = convertToItem(useWatch({ control }));
+  const { kind } = editedItem;
+  const isNew = item.text === '';
+
+  return (
+    <FormSheet
+      title={isNew ? 'New item' : 'Edit item'}
+      form={form}
+      confirmLabel="Save item"
+      onSubmit={values => onSave(convertToItem(values))}
+      onClose={onClose}>
+      <FormInput
+        control={control}
+        name="text"
+        label="Question"
+        rules={createRequiredRule('Enter the question.')}
+        maxLength={limits.MAX_ITEM_TEXT_LENGTH}
+        autoFocus={isNew}
+      />
+      <FormField component={KindPicker} control={control} name="kind" />
+      {kind === 'yesno' && (
+        <FormField
+          component={SegmentedInput}
+          control={control}
+          name="passingOption"
+          label="Passing answer"
+          options={PASSING_OPTIONS}
+        />
+      )}
+      {kind === 'choice' && <ChoiceFields control={control} />}
+      {isNumericKind(kind) && <RangeFields control={control} isMoney={kind === 'money'} />}
+      {GRADED_KINDS.includes(kind) && (
+        <DetailText>
+          The reviewer awards the points for this kind of answer. With 0 points there is nothing to
+          grade.
+        </DetailText>
+      )}
+      <ItemRuleFields control={control} hasEvidence={canFailOnAnswer(editedItem)}>
+        <FormField
+          component={SwitchRow}
+          control={control}
+          name="critical"
+          label="Critical: failing it fails the form"
+        />
+      </ItemRuleFields>
+      <FormInput
+        control={control}
+        name="instructions"
+        label="Instructions"
+        placeholder="Optional guidance, shown below the question"
+        maxLength={limits.MAX_LONG_TEXT_LENGTH}
+        multiline
+      />
+    </FormSheet>
+  );
+}

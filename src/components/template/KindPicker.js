@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ITEM_KINDS } from '../../config/labels';
+import { spacing } from '../../theme';
+import { splitIntoBatches } from '../../utils/collections';
+import { AppIcon, AppText, EqualColumns, OptionButton } from '../ui';
+
+const KIND_ROWS = splitIntoBatches(Object.keys(ITEM_KINDS), 4);
+
+export function KindPicker({ value, onChange }) {
+  function renderKind(kind) {
+    const { label, icon } = ITEM_KINDS[kind];
+    const color = kind === value ? 'primary' : 'textSecondary';
+    return (
+      <OptionButton
+        key={kind}
+        label={label}
+        isSelected={kind === value}
+        onPress={() => onChange(kind)}
+        style={styles.kind}>
+        <AppIcon name={icon} color={color} />
+        <AppText variant="caption" color={color} align="center" maxFontSizeMultiplier={1.2}>
+          {label}
+        </AppText>
+      </OptionButton>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Kind of answer" style={styles.grid}>
+      {KIND_ROWS.map(kinds => (
+        <EqualColumns key={kinds[0]}>{kinds.map(renderKind)}</EqualColumns>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.sm },
+  kind: { flexGrow: 1, flexDirection: 'column', paddingVertical: spacing.sm },
+});

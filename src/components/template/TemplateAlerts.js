@@ -1,0 +1,52 @@
+import { useSelector } from 'react-redux';
+
+import { selectUsersById } from '../../store/directorySelectors';
+import { OfflineAlert } from '../sync/OfflineAlert';
+import { StorageAlert } from '../sync/StorageAlert';
+import { InlineAlert } from '../ui';
+
+const SETTING_LABELS = { name: 'name', type: 'type', passThreshold: 'pass mark' };
+
+function describeConflicts({ conflicts, base }) {
+  return [
+    'Their changes are now combined with yours. Check the result, then save or publish again.',
+    ...conflicts.itemTexts.map(text => `You both changed “${text}”, so it is here twice.`),
+    ...conflicts.settingNames.map(
+      name => `They set the ${SETTING_LABELS[name]} to “${base[name] ?? 'none'}”; yours is kept.`,
+    ),
+  ].join('\n');
+}
+
+export function TemplateAlerts({ editor: { template, draft, isOwned, isEditable } }) {
+  const authorName = useSelector(state => selectUsersById(state)[template?.authorId]?.displayName);
+  return (
+    <>
+      <StorageAlert />
+      {isEditable && (
+        <OfflineAlert message="You are offline. Your edits stay on this phone until you can publish." />
+      )}
+      {draft.conflicts && (
+        <InlineAlert
+          color="info"
+          icon="source-merge"
+          title="Someone else changed this template"
+          message={describeConflicts(draft)}
+        />
+      )}
+      {!isOwned && (
+        <InlineAlert
+          color="info"
+          icon="lock-outline"
+          message={`Only ${authorName ?? 'its author'} or an admin can edit this template.`}
+        />
+      )}
+      {template?.status === 'archived' && (
+        <InlineAlert
+          color="neutral"
+          icon="archive-outline"
+          message="An archived template cannot be assigned or edited until it is restored."
+        />
+      )}
+    </>
+  );
+}

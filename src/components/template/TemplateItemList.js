@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+import { formatSectionName } from '../../utils/formatAnswers';
+import { formatCount } from '../../utils/formatNumbers';
+import { GroupedList, IconAction, InlineGroup, LinkButton } from '../ui';
+import { ItemRow } from './ItemRow';
+import { useItemActions } from './useItemActions';
+import { useSectionActions } from './useSectionActions';
+
+const ADD_ROW = { id: 'add' };
+
+/** `editor` is the result of useTemplateDraft. */
+export function TemplateItemList({ editor, header }) {
+  const navigation = useNavigation();
+  const { addItem, editItem, openItemMenu } = useItemActions(editor);
+  const { openSectionMenu, promptForNewSection } = useSectionActions(editor);
+  const { draft, isEditable } = editor;
+
+  const groups = draft.sections.map(section => {
+    const title = formatSectionName(section.name);
+    const points = section.items.reduce((sum, item) => sum + item.points, 0);
+    return {
+      section,
+      title,
+      detail: points > 0 && formatCount(points, 'point'),
+      action: isEditable && (
+        <IconAction
+          icon="dots-horizontal"
+          label={`Actions for section ${title}`}
+          onPress={() => openSectionMenu(section)}
+        />
+      ),
+      items: isEditable ? [...section.items, ADD_ROW] : section.items,
+    };
+  });
+
+  function renderRow(item, { section }) {
+    if (item !== ADD_ROW) {
+      return (
+        <ItemRow
+          item={item}
+          isEditable={isEditable}
+          onEdit={() => editItem(item)}
+          onOpenMenu={() => openItemMenu(item)}
+        />
+      );
+    }
+    const pasteParams = { templateId: draft.id, type: draft.settings.type, section: section.name };
+    return (
+      <InlineGroup isSpread style={styles.addRow}>
+        <LinkButton icon="plus" label="Add item" onPress={() => addItem(section.name)} />
+        <LinkButton
+          icon="content-paste"
+          label="Paste a list"
+          onPress={() => navigation.navigate('PasteList', pasteParams)}
+        />
+      </InlineGroup>
+    );
+  }
+
+  return (
+    <GroupedList
+      groups={groups}
+      renderRow={renderRow}
+      header={header}
+      footer={
+        isEditable && (
+          <LinkButton icon="playlist-plus" label="Add section" onPress={promptForNewSection} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  addRow: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { canEditTemplate, createBlankDraft, createDraft } from '../../domain/templateDrafts';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { selectTemplate } from '../../store/directorySelectors';
+import { selectTemplateDrafts, storeTemplateDraft } from '../../store/templateDraftsSlice';
+
+/** The editor's view of a template. The first edit stores a local copy, which works offline. */
+export function useTemplateDraft({ templateId, type = 'checklist' }) {
+  const dispatch = useDispatch();
+  const user = useCurrentUser();
+  const template = useSelector(state => selectTemplate(state, templateId));
+  const storedDraft = useSelector(state => selectTemplateDrafts(state)[templateId]);
+  const draft = useMemo(
+    () => storedDraft ?? (template ? createDraft(template) : createBlankDraft(templateId, type)),
+    [storedDraft, template, templateId, type],
+  );
+  const isOwned = !template || canEditTemplate(user, template);
+  const updateDraft = fields => dispatch(storeTemplateDraft({ ...draft, ...fields }));
+
+  return {
+    template,
+    draft,
+    isOwned,
+    isEditable: isOwned && template?.status !== 'archived',
+    hasLocalChanges: Boolean(storedDraft),
+    updateSettings: settings => updateDraft({ settings: { ...draft.settings, ...settings } }),
+    /** Applies one of the functions in domain/sectionEditing.js. */
+    editSections: (edit, ...args) => updateDraft({ sections: edit(draft.sections, ...args) }),
+  };
+}

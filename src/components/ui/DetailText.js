@@ -1,0 +1,5 @@
+import { AppText } from './AppText';
+
+export function DetailText(textProps) {
+  return <AppText variant="detail" color="textSecondary" {...textProps} />;
+}

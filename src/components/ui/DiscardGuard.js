@@ -1,0 +1,14 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
+import { useOpenSheet } from '../../hooks/contexts';
+import { DiscardSheet } from './DiscardSheet';
+
+/** Asks before the user leaves a screen whose form has unsaved edits. */
+export function DiscardGuard({ isDirty }) {
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  usePreventRemove(isDirty, ({ data }) =>
+    openSheet(DiscardSheet, { onConfirm: () => navigation.dispatch(data.action) }),
+  );
+  return null;
+}

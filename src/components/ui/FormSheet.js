@@ -1,0 +1,27 @@
+import { useFormState } from 'react-hook-form';
+
+import { useOpenSheet } from '../../hooks/contexts';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { BottomSheet } from './BottomSheet';
+import { DiscardSheet } from './DiscardSheet';
+import { SheetActions } from './SheetActions';
+
+/** A short react-hook-form form. It closes after `onSubmit`, and asks before discarding edits. */
+export function FormSheet({ title, form, onSubmit, onClose, children, ...actionProps }) {
+  const openSheet = useOpenSheet();
+  const { isDirty } = useFormState({ control: form.control });
+  const submission = useFormSubmit(form, async values => {
+    await onSubmit(values);
+    onClose();
+  });
+  const requestClose = () =>
+    isDirty ? openSheet(DiscardSheet, { onConfirm: onClose }) : onClose();
+  return (
+    <BottomSheet
+      title={title}
+      onClose={requestClose}
+      footer={<SheetActions action={submission} onCancel={requestClose} {...actionProps} />}>
+      {children}
+    </BottomSheet>
+  );
+}

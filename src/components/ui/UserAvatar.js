@@ -1,0 +1,19 @@
+import { Avatar } from 'react-native-paper';
+
+import { fontFamilies, useColors } from '../../theme';
+import { getInitials } from '../../utils/formatText';
+
+export function UserAvatar({ name, size = 36 }) {
+  const colors = useColors();
+  return (
+    <Avatar.Text
+      aria-hidden
+      label={getInitials(name)}
+      size={size}
+      color={colors.primary}
+      maxFontSizeMultiplier={1}
+      labelStyle={{ fontFamily: fontFamilies.semibold, fontSize: size * 0.36, lineHeight: size }}
+      style={{ backgroundColor: colors.primaryContainer }}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+// What users read for each of the API's error codes. The server's own messages are never shown.
+import limits from '../domain/limits.json';
+
+const ERROR_MESSAGES = {
+  network_error: 'No connection to the server. Try again when you are back online.',
+  invalid_credentials: 'Wrong login or password',
+  account_inactive: 'Account inactive — contact your manager',
+  unauthenticated: 'You were signed out. Sign in again to continue.',
+  too_many_attempts: 'Too many attempts. Wait 15 minutes, or ask your manager for a new password.',
+  forbidden: 'You are not allowed to do this.',
+  not_found: 'This no longer exists, or you no longer have access to it.',
+  stale_revision: 'Someone changed this in the meantime. Check the latest version and try again.',
+  last_admin: 'This is the only admin. Make someone else an admin first.',
+  department_not_empty: 'Move its people to another department first, inactive ones too.',
+  template_status_conflict: 'This template is archived. Restore it first.',
+  task_accepted: 'This task has been accepted, so its answers can no longer change.',
+  task_submitted: 'This task has already been submitted.',
+  task_not_submitted: 'This task has already been reviewed.',
+  submission_reviewed: 'This task was submitted from another phone and returned in the meantime.',
+  payload_too_large: 'This is too large to send.',
+  service_unavailable: 'The server is busy. Try again in a moment.',
+  photo_file_missing: 'A photo is no longer on this phone.',
+};
+
+const FIELD_MESSAGES = {
+  required: 'Fill in this field.',
+  string_too_short: 'This is too short.',
+  string_too_long: 'This is too long.',
+  login_taken: 'This login is already in use.',
+  name_taken: 'A department with this name already exists.',
+  wrong_password: 'This is not your current password.',
+  password_unchanged: 'Choose a password that differs from the current one.',
+  password_too_long: 'This password is too long.',
+  manager_cycle: 'This manager reports to the person you are editing.',
+  not_a_manager: 'Choose an active manager or admin.',
+  successor_required: 'Choose who takes over their staff.',
+  no_assignees: 'Choose at least one active person.',
+  too_many_assignees: `Choose at most ${limits.MAX_ASSIGNEE_COUNT} people.`,
+  no_items: 'Add at least one item.',
+  type_fixed: 'The type cannot change once the template is published.',
+  not_an_image: 'A photo could not be read as an image.',
+  too_many_pixels: 'A photo is too large.',
+};
+
+export const NUMBER_MESSAGES = {
+  not_a_number: 'Enter a number using digits only.',
+  group_separator: 'Leave out thousands separators and spaces.',
+  ambiguous_separator:
+    'This could mean thousands. Leave out the separator, or use the other one for decimals.',
+  too_many_decimals: `Use at most ${limits.MAX_NUMBER_DECIMALS} decimal places.`,
+  too_many_money_decimals: `Money has at most ${limits.MONEY_DECIMALS} decimal places.`,
+  too_many_digits: `Use at most ${limits.MAX_INTEGER_DIGITS} digits before the decimals.`,
+};
+
+export function getFieldMessage(fieldError) {
+  return FIELD_MESSAGES[fieldError.code] ?? 'This value was not accepted. Check it and try again.';
+}
+
+export function getErrorMessage(error) {
+  if (error.fields?.length > 0) {
+    return getFieldMessage(error.fields[0]);
+  }
+  return ERROR_MESSAGES[error.code] ?? 'Something went wrong. Try again.';
+}

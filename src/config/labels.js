@@ -1,0 +1,35 @@
+// The words and icons for the API's enums. A `color` names a colour of the theme.
+
+export const ROLE_LABELS = { employee: 'Employee', manager: 'Manager', admin: 'Admin' };
+
+export const TASK_STATUSES = {
+  assigned: { label: 'Assigned', color: 'neutral' },
+  draft: { label: 'Draft', color: 'warning' },
+  submitted: { label: 'Submitted', color: 'info' },
+  accepted: { label: 'Accepted', color: 'success' },
+  returned: { label: 'Returned', color: 'error' },
+};
+
+export const FREQUENCY_LABELS = {
+  none: 'None',
+  daily: 'Daily',
+  weekly: 'Weekly',
+  monthly: 'Monthly',
+};
+
+export const ITEM_KINDS = {
+  yesno: { label: 'Yes / No', icon: 'check-circle-outline' },
+  score5: { label: 'Rating', icon: 'star-outline' },
+  number: { label: 'Number', icon: 'numeric' },
+  money: { label: 'Money', icon: 'cash' },
+  text: { label: 'Text', icon: 'text' },
+  choice: { label: 'Choice', icon: 'radiobox-marked' },
+  photo: { label: 'Photo', icon: 'camera-outline' },
+  datetime: { label: 'Date, time', icon: 'calendar-clock-outline' },
+};
+
+export const RATING_LABELS = ['Very poor', 'Poor', 'Fair', 'Good', 'Excellent'];
+
+export function convertToOptions(labels) {
+  return Object.entries(labels).map(([value, label]) => ({ value, label }));
+}

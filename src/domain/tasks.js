@@ -1,0 +1,69 @@
+import { EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
+import { applyChange } from './changes';
+import { scoreForm } from './scoring';
+
+const OPEN_STATUSES = ['assigned', 'draft', 'returned'];
+
+export function isTaskOpen(task) {
+  return OPEN_STATUSES.includes(task.status);
+}
+
+/** Returns the review that sent the task back, for as long as the task awaits resubmission. */
+export function findReturnReview(task) {
+  return isTaskOpen(task) ? task.reviews.at(-1) : undefined;
+}
+
+export function getVersionKey(templateId, version) {
+  return `${templateId}:${version}`;
+}
+
+export function applyAnswerChanges(answers, changes) {
+  const answersByItemId = indexAnswers(answers);
+  for (const change of changes) {
+    const answer = answersByItemId.get(change.itemId) ?? { ...EMPTY_ANSWER, itemId: change.itemId };
+    // A grade applies only to the content that the reviewer saw.
+    const grade = 'comment' in change ? answer.grade : null;
+    answersByItemId.set(change.itemId, { ...applyChange(answer, change), grade });
+  }
+  return [...answersByItemId.values()];
+}
+
+function applySubmission(task, template, submission) {
+  const score = scoreForm(template.items, task.answers, template.passThreshold);
+  const submittedAt = task.submittedAt ?? submission.submittedAt;
+  const earlierSubmissions = task.submissions.slice(0, task.reviews.length);
+  return {
+    ...task,
+    ...score,
+    status: 'submitted',
+    submittedAt,
+    late: Date.parse(submittedAt) > Date.parse(task.dueAt),
+    cancelledAt: null,
+    submissions: [...earlierSubmissions, { ...submission, scorePct: score.scorePct }],
+    isSubmissionPending: true,
+  };
+}
+
+/** Predicts the task that the server will hold after `write`. A failed write keeps the status. */
+export function applyTaskWrite(task, template, write) {
+  const { changes, submission } = write.body;
+  const isSubmitting =
+    write.state !== 'failed' &&
+    task.status !== 'accepted' &&
+    submission?.submissionNumber > task.reviews.length;
+  if (!isTaskOpen(task) && !isSubmitting) {
+    return task;
+  }
+  const draft = { ...task, status: 'draft', answers: applyAnswerChanges(task.answers, changes) };
+  return isSubmitting ? applySubmission(draft, template, submission) : draft;
+}
+
+/** Predicts the task after a review with `grades`, which maps item ids to points. */
+export function applyGrades(task, template, grades) {
+  const answers = pairAnswers(template.items, task.answers).map(({ item, answer }) => ({
+    ...answer,
+    itemId: item.id,
+    grade: grades[item.id] ?? answer.grade,
+  }));
+  return { ...task, answers, ...scoreForm(template.items, answers, template.passThreshold) };
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useFormSubmit } from './useFormSubmit';
+
+/** useFormSubmit for a screen that saves once and then closes. `isSaved` lifts its DiscardGuard. */
+export function useFormScreen(form, submitValues) {
+  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+  const submission = useFormSubmit(form, async values => {
+    if (!isSaved) {
+      await submitValues(values);
+      setIsSaved(true);
+    }
+  });
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  return { ...submission, isSaved };
+}

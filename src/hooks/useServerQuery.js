@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useSelector } from 'react-redux';
+
+import { serverApi } from '../store/serverApi';
+import { selectInvalidationCount } from '../store/syncSlice';
+
+/** Refetches a query after any change on the server, but only while its screen is in view. */
+function useRefetchWhenStale({ refetch, isFetching, isUninitialized }) {
+  const isFocused = useIsFocused();
+  const invalidationCount = useSelector(state =>
+    isFocused ? selectInvalidationCount(state) : null,
+  );
+  const fetchedCountRef = useRef(invalidationCount);
+
+  useEffect(() => {
+    if (
+      isFocused &&
+      !isFetching &&
+      !isUninitialized &&
+      fetchedCountRef.current !== invalidationCount
+    ) {
+      fetchedCountRef.current = invalidationCount;
+      refetch();
+    }
+  }, [invalidationCount, isFetching, isFocused, isUninitialized, refetch]);
+}
+
+/** `data` is the last result for this argument, also while a refetch runs or after it fails. */
+export function useServerQuery(endpointName, argument) {
+  const { useQuery } = serverApi.endpoints[endpointName];
+  const query = useQuery(argument);
+  useRefetchWhenStale(query);
+  return { ...query, data: query.currentData };
+}
+
+/** Like useServerQuery for a paged route: `data` is the first page, and `items` spans all pages. */
+export function useServerList(endpointName, params) {
+  const { useInfiniteQuery } = serverApi.endpoints[endpointName];
+  const query = useInfiniteQuery(params);
+  useRefetchWhenStale(query);
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return { ...query, data: pages?.[0], items, loadNextPage };
+}

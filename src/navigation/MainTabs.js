@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { HomeScreen } from '../screens/employee/HomeScreen';
+import { ManageScreen } from '../screens/manager/ManageScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs() {
+  const isManager = useCurrentUser().role !== 'employee';
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: 'Tasks', icon: 'clipboard-check-outline' }}
+      />
+      {isManager && (
+        <Tabs.Screen
+          name="Manage"
+          component={ManageScreen}
+          options={{ title: 'Manage', icon: 'view-grid-outline' }}
+        />
+      )}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ScreenLayout } from '../components/ui';
+import { useSession } from '../hooks/contexts';
+import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { RootStack } from './RootStack';
+
+function renderRecovery({ resetErrorBoundary }) {
+  return (
+    <RecoveryScreen
+      message="Your drafts and unsent work are safe on this phone."
+      onRetry={resetErrorBoundary}
+    />
+  );
+}
+
+/** Chooses what to show for the session's status. The store outlives a crashed screen. */
+export function SessionRoot({ navigationTheme }) {
+  const { status, runtime, restoreSession } = useSession();
+  if (status === 'loading') {
+    return <ScreenLayout isPlain />;
+  }
+  if (status === 'failed') {
+    return (
+      <RecoveryScreen
+        message="Tickwell could not use this phone’s storage. Free some space, or update the app."
+        onRetry={restoreSession}
+      />
+    );
+  }
+  if (status === 'signedOut') {
+    return <SignInScreen />;
+  }
+  return (
+    <StoreProvider store={runtime.store}>
+      <ErrorBoundary fallbackRender={renderRecovery} onError={runtime.saveState}>
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+          <RootStack />
+        </NavigationContainer>
+      </ErrorBoundary>
+    </StoreProvider>
+  );
+}

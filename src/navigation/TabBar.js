@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { AppIcon, AppText, PressableSurface } from '../components/ui';
+import { createStylesHook, radii, spacing } from '../theme';
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { title, icon } = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <PressableSurface
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={styles.tab}>
+            <View
+              collapsable={false}
+              style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <AppIcon name={icon} color={color} size={24} />
+            </View>
+            <AppText
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}>
+              {title}
+            </AppText>
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  selectedIndicator: { backgroundColor: colors.primaryContainer },
+  label: { fontSize: 11 },
+}));

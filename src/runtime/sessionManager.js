@@ -1,0 +1,124 @@
+import { createLoginSession, revokeLoginSession } from '../services/account.service';
+import { createHttpClient } from '../services/httpClient';
+import { openJsonStorage } from '../store/jsonStorage';
+import { selectUnsentCount } from '../store/queueSelectors';
+import { setStorageError } from '../store/syncSlice';
+import { startUserRuntime } from './userRuntime';
+
+/**
+ * Tracks who is signed in on this phone. Its snapshot is one of:
+ * {status: "loading"}, {status: "failed"}, {status: "signedIn", runtime} and
+ * {status: "signedOut", endCode, unsentCount}, where endCode is why the server ended the session.
+ */
+export function createSessionManager(adapters) {
+  const httpClient = createHttpClient({
+    apiUrl: adapters.config.apiUrl,
+    adapter: adapters.network.httpAdapter,
+  });
+  const listeners = new Set();
+  let snapshot = { status: 'loading' };
+  let deviceStorage;
+
+  function setSnapshot(newSnapshot) {
+    snapshot = newSnapshot;
+    listeners.forEach(listener => listener());
+  }
+
+  function storeSession(userId, refreshToken) {
+    return deviceStorage.writeEntries([['session', { userId, refreshToken }]]);
+  }
+
+  async function endSession(runtime, endCode) {
+    if (!runtime || snapshot.runtime !== runtime) {
+      return;
+    }
+    setSnapshot({ status: 'loading' });
+    await runtime.saveState();
+    runtime.stopRuntime();
+    const unsentCount = selectUnsentCount(runtime.store.getState());
+    try {
+      await deviceStorage.removeKeys(['session']);
+      await runtime.clearSyncedData();
+      setSnapshot({ status: 'signedOut', endCode, unsentCount });
+    } catch {
+      setSnapshot({ status: 'failed' });
+    }
+  }
+
+  async function startSession({ userId, tokens, signedInUser, temporaryPassword }) {
+    let runtime = null;
+    async function saveRefreshToken(refreshToken) {
+      if (snapshot.runtime === runtime) {
+        await storeSession(userId, refreshToken).catch(() =>
+          runtime.store.dispatch(setStorageError(true)),
+        );
+      }
+    }
+    const clientOptions = {
+      initialTokens: tokens,
+      onRefresh: saveRefreshToken,
+      onSessionEnd: code => endSession(runtime, code),
+    };
+    runtime = await startUserRuntime({ adapters, httpClient, userId, signedInUser, clientOptions });
+    setSnapshot({ status: 'signedIn', runtime, temporaryPassword });
+    if (signedInUser) {
+      await saveRefreshToken(tokens.refreshToken);
+    }
+  }
+
+  /** Opens the stored session, if there is one. It needs no network. */
+  async function restoreSession() {
+    setSnapshot({ status: 'loading' });
+    try {
+      deviceStorage = await openJsonStorage(adapters.storage.openStorage('device'));
+      const { session } = await deviceStorage.readAll();
+      if (session) {
+        await startSession({
+          userId: session.userId,
+          tokens: { refreshToken: session.refreshToken },
+        });
+      } else {
+        setSnapshot({ status: 'signedOut', endCode: null, unsentCount: 0 });
+      }
+    } catch {
+      setSnapshot({ status: 'failed' });
+    }
+  }
+
+  async function signIn(credentials) {
+    const { user, ...tokens } = await createLoginSession(httpClient, credentials);
+    // Kept in memory only, so that the user need not type it again to replace it.
+    const temporaryPassword = user.passwordChangeRequired ? credentials.password : undefined;
+    await startSession({ userId: user.id, tokens, signedInUser: user, temporaryPassword });
+  }
+
+  async function signOut() {
+    const { runtime } = snapshot;
+    await endSession(runtime, null);
+    // Offline this fails, and the login session, whose token is now deleted, expires by itself.
+    await Promise.allSettled([
+      revokeLoginSession(httpClient, runtime.client.getTokens().refreshToken),
+    ]);
+  }
+
+  /** Saves and stops syncing, without signing out. */
+  function suspendSession() {
+    snapshot.runtime?.saveState();
+    snapshot.runtime?.stopRuntime();
+    snapshot = { status: 'loading' };
+  }
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return {
+    getSnapshot: () => snapshot,
+    subscribe,
+    restoreSession,
+    suspendSession,
+    signIn,
+    signOut,
+  };
+}

@@ -1,0 +1,79 @@
+// Everything that belongs to one signed-in user. Each sign-in creates its own store, client and
+// sync loop, so a late response can never reach the next user.
+import { AppState } from 'react-native';
+
+import { createAuthorisedClient } from '../services/authorisedClient';
+import { PHOTO_CACHE_DIRECTORY } from '../services/photo.service';
+import { createStore } from '../store/createStore';
+import { openJsonStorage } from '../store/jsonStorage';
+import { startPersistence } from '../store/persistence';
+import { evictRecords, listRecordIds } from '../store/retention';
+import { FORMAT_VERSION, restoreState } from '../store/storageFormat';
+import { invalidateQueries, resetCheckpoint } from '../store/syncSlice';
+import { deleteOrphanedFiles } from '../sync/photoUploads';
+import { startSync } from '../sync/startSync';
+
+/** `signedInUser` is given after a sign-in; after a restart the stored account is used. */
+async function loadState(jsonStorage, signedInUser) {
+  const state = restoreState(await jsonStorage.readAll());
+  if (signedInUser) {
+    state.account = { user: signedInUser, organisation: null };
+    await jsonStorage.writeEntries([
+      ['formatVersion', FORMAT_VERSION],
+      ['account', state.account],
+    ]);
+  }
+  return state;
+}
+
+export async function startUserRuntime({
+  adapters,
+  httpClient,
+  userId,
+  signedInUser,
+  clientOptions,
+}) {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const jsonStorage = await openJsonStorage(adapters.storage.openStorage(`user-${userId}`));
+  const client = createAuthorisedClient(httpClient, clientOptions);
+  const store = createStore({
+    client,
+    adapters,
+    preloadedState: await loadState(jsonStorage, signedInUser),
+  });
+  const persistence = startPersistence(store, jsonStorage);
+  const saveState = async () => !signal.aborted && persistence.saveState();
+  const context = { store, client, adapters, userId, saveState, signal };
+
+  if (signedInUser) {
+    store.dispatch(resetCheckpoint());
+  }
+  await Promise.allSettled([deleteOrphanedFiles(context)]);
+  const { requestSync, requestUploads } = startSync(context);
+
+  const appStateSubscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      store.dispatch(invalidateQueries());
+      requestSync();
+    } else {
+      saveState();
+    }
+  });
+
+  function stopRuntime() {
+    abortController.abort();
+    appStateSubscription.remove();
+    persistence.stopAutosave();
+  }
+
+  /** Deletes everything but the unsent work and the records that it needs. */
+  async function clearSyncedData() {
+    store.dispatch(evictRecords(listRecordIds(store.getState())));
+    await persistence.saveState();
+    await jsonStorage.removeKeys(['account']);
+    await adapters.files.deletePath(PHOTO_CACHE_DIRECTORY);
+  }
+
+  return { store, client, saveState, requestSync, requestUploads, stopRuntime, clearSyncedData };
+}

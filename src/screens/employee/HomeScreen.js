@@ -1,0 +1,120 @@
+import { useMemo, useState } from 'react';
+
+import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { FormTypeFilter } from '../../components/task/FormTypeFilter';
+import { OwnTaskRow } from '../../components/task/OwnTaskRow';
+import { TodaySummary } from '../../components/task/TodaySummary';
+import {
+  EmptyView,
+  GroupedList,
+  ScreenLayout,
+  SegmentedTabs,
+  TabHeader,
+} from '../../components/ui';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { groupHomeTasks } from '../../domain/homeTabs';
+import { useRuntime } from '../../hooks/contexts';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useNow } from '../../hooks/useNow';
+import { selectTasks } from '../../store/taskSelectors';
+import { formatFullDay } from '../../utils/formatDates';
+import { groupByDay } from '../../utils/groupByDay';
+
+const EMPTY_TABS = {
+  today: {
+    icon: 'check-all',
+    title: 'Nothing left for today',
+    message: 'New tasks appear here as soon as they are assigned.',
+  },
+  overdue: {
+    icon: 'clock-check-outline',
+    title: 'Nothing overdue',
+    message: 'Tasks that pass their deadline appear here.',
+  },
+  upcoming: {
+    icon: 'calendar-blank-outline',
+    title: 'Nothing coming up',
+    message: 'Tasks that are due after today appear here.',
+  },
+  done: {
+    icon: 'clipboard-check-outline',
+    title: 'Nothing submitted yet',
+    message: 'Tasks that you submitted in the last 30 days appear here.',
+  },
+};
+const NO_TASKS = {
+  icon: 'clipboard-text-outline',
+  title: 'No tasks assigned',
+  message: 'When a task is assigned to you, it appears here.',
+};
+
+function buildListGroups(tab, groups, now) {
+  if (tab === 'today') {
+    return [
+      { title: 'Needs your attention', items: groups.returned },
+      { title: 'Due today', items: groups.today },
+    ];
+  }
+  return groupByDay(groups[tab], task => (tab === 'done' ? task.submittedAt : task.dueAt), now);
+}
+
+export function HomeScreen() {
+  const now = useNow();
+  const { requestSync } = useRuntime();
+  const tasks = useFocusedSelector(selectTasks);
+  const [tab, setTab] = useState('today');
+  const [type, setType] = useState(null);
+
+  const groups = useMemo(
+    () =>
+      groupHomeTasks(
+        tasks.filter(task => type === null || task.type === type),
+        now,
+      ),
+    [now, tasks, type],
+  );
+  const types = Object.keys(FORM_TYPES).filter(
+    candidate =>
+      candidate === type || tasks.some(task => task.type === candidate && !task.cancelledAt),
+  );
+  const tabs = [
+    { value: 'today', label: 'Today', count: groups.returned.length + groups.today.length },
+    { value: 'overdue', label: 'Overdue', count: groups.overdue.length, countColor: 'error' },
+    { value: 'upcoming', label: 'Upcoming', count: groups.upcoming.length },
+    { value: 'done', label: 'Done' },
+  ];
+  const noMatch = {
+    icon: 'filter-variant',
+    title: 'No tasks of this type here',
+    message: 'Try another tab, or show every type.',
+    action: { label: 'Show all types', variant: 'secondary', onPress: () => setType(null) },
+  };
+  const emptyTab = types.length === 0 ? NO_TASKS : EMPTY_TABS[tab];
+
+  return (
+    <ScreenLayout
+      isTab
+      header={<TabHeader title="Tasks" subtitle={formatFullDay(now)} />}
+      toolbar={<SegmentedTabs label="Tasks" options={tabs} value={tab} onChange={setTab} />}>
+      <GroupedList
+        key={tab}
+        groups={buildListGroups(tab, groups, now)}
+        renderRow={task => <OwnTaskRow task={task} now={now} />}
+        header={
+          <>
+            <SyncBanner />
+            {types.length > 0 && <FormTypeFilter types={types} value={type} onChange={setType} />}
+            {tab === 'today' && <TodaySummary groups={groups} now={now} />}
+          </>
+        }
+        emptyView={
+          <FirstSyncFallback>
+            <EmptyView {...(type ? noMatch : emptyTab)} />
+          </FirstSyncFallback>
+        }
+        onRefresh={requestSync}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import { useSelector } from 'react-redux';
+
+import { ResultHeader } from '../../components/result/ResultHeader';
+import { ResultReport } from '../../components/result/ResultReport';
+import { ServerResult } from '../../components/result/ServerResult';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { AppButton, ScreenLayout } from '../../components/ui';
+import { isTaskOpen } from '../../domain/tasks';
+import { useRuntime } from '../../hooks/contexts';
+import { selectTask, selectTaskTemplate } from '../../store/taskSelectors';
+
+/** Params: taskId; isFromQueue; isManaging, which shows even the user's own task as a manager. */
+export function ResultScreen({ navigation, route }) {
+  const { taskId, isManaging } = route.params;
+  const { requestSync } = useRuntime();
+  const task = useSelector(state => selectTask(state, taskId));
+  const template = useSelector(state => selectTaskTemplate(state, taskId));
+
+  if (!task || isManaging) {
+    return <ServerResult key={taskId} taskId={taskId} />;
+  }
+  return (
+    <ScreenLayout
+      header={<ResultHeader task={task} />}
+      footer={
+        isTaskOpen(task) && (
+          <AppButton
+            label="Edit answers"
+            onPress={() => navigation.replace('TaskFill', { taskId })}
+          />
+        )
+      }>
+      <ResultReport
+        task={task}
+        template={template}
+        header={<SyncBanner />}
+        onRefresh={requestSync}
+      />
+    </ScreenLayout>
+  );
+}

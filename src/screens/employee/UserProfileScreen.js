@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { SignOutButton } from '../../components/account/SignOutButton';
+import {
+  AppText,
+  DetailText,
+  InfoBadge,
+  ListRow,
+  ListSection,
+  ScreenLayout,
+  ScrollBody,
+  StackHeader,
+  UserAvatar,
+} from '../../components/ui';
+import { ROLE_LABELS } from '../../config/labels';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { selectOrganisation } from '../../store/accountSlice';
+import { selectPendingCount } from '../../store/queueSelectors';
+import { spacing } from '../../theme';
+import { joinDetails } from '../../utils/formatText';
+
+export function UserProfileScreen({ navigation }) {
+  const user = useCurrentUser();
+  const organisation = useSelector(selectOrganisation);
+  const pendingCount = useSelector(selectPendingCount);
+  return (
+    <ScreenLayout header={<StackHeader title="Profile" />} footer={<SignOutButton />}>
+      <ScrollBody>
+        <View style={styles.identity}>
+          <UserAvatar name={user.displayName} size={72} />
+          <AppText variant="headline" align="center">
+            {user.displayName}
+          </AppText>
+          <DetailText align="center">
+            {joinDetails(ROLE_LABELS[user.role], organisation?.name)}
+          </DetailText>
+        </View>
+        <ListSection>
+          <ListRow title="Login" value={user.login} />
+          <ListRow title="Department" value={user.departmentName ?? 'None'} />
+        </ListSection>
+        {user.managerName && (
+          <ListSection title="Your manager">
+            <ListRow
+              title={user.managerName}
+              subtitle="Your contact for questions and remarks"
+              leading={<UserAvatar name={user.managerName} />}
+            />
+          </ListSection>
+        )}
+        <ListSection title="Account">
+          <ListRow
+            icon="lock-outline"
+            title="Change password"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <ListRow
+            icon="cloud-sync-outline"
+            title="Unsent changes"
+            trailing={pendingCount > 0 && <InfoBadge label={pendingCount} color="warning" />}
+            onPress={() => navigation.navigate('UnsentChanges')}
+          />
+        </ListSection>
+      </ScrollBody>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+});

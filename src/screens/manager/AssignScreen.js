@@ -1,0 +1,25 @@
+import { AssignmentForm } from '../../components/assignment/AssignmentForm';
+import { createInitialValues } from '../../components/assignment/assignmentValues';
+import { useCreateEndpoint } from '../../hooks/useEndpoint';
+import { useNow } from '../../hooks/useNow';
+import { formatPeopleCount } from '../../utils/formatNumbers';
+import { showMessage } from '../../utils/showMessage';
+
+/** Optional params prefill the form: templateId, people and label. */
+export function AssignScreen({ route }) {
+  const now = useNow();
+  const createAssignment = useCreateEndpoint('createAssignment');
+
+  async function assignTasks(request) {
+    const { items } = await createAssignment(request);
+    showMessage(`Assigned to ${formatPeopleCount(items.length)}`);
+  }
+
+  return (
+    <AssignmentForm
+      title="Assign a task"
+      initialValues={createInitialValues(route.params ?? {}, now)}
+      onSubmit={assignTasks}
+    />
+  );
+}

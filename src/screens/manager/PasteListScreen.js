@@ -1,0 +1,137 @@
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { v4 as generateId } from 'uuid';
+
+import { ItemRuleFields } from '../../components/template/ItemRuleFields';
+import { useTemplateDraft } from '../../components/template/useTemplateDraft';
+import {
+  AppButton,
+  DiscardGuard,
+  FormInput,
+  GroupedList,
+  InfoBadge,
+  ListRow,
+  ScreenLayout,
+  SectionHeading,
+  StackHeader,
+  SurfaceCard,
+} from '../../components/ui';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { BLANK_ITEM, clearUnusedFields } from '../../domain/items';
+import limits from '../../domain/limits.json';
+import { parsePastedList } from '../../domain/pastedList';
+import { appendItems } from '../../domain/sectionEditing';
+import { groupBySection } from '../../domain/sections';
+import { countDraftItems } from '../../domain/templateDrafts';
+import { useFormScreen } from '../../hooks/useFormScreen';
+import { toggleElement } from '../../utils/collections';
+import { formatSectionName } from '../../utils/formatAnswers';
+import { formatCount } from '../../utils/formatNumbers';
+
+function findListError({ entries, error }, freeCount) {
+  const longEntry = entries.find(
+    ({ section, text }) =>
+      text.length > limits.MAX_ITEM_TEXT_LENGTH || section.length > limits.MAX_NAME_LENGTH,
+  );
+  if (error) {
+    return 'There are more than two columns. Copy only the section and question columns, or head them “Section” and “Question”.';
+  }
+  if (longEntry) {
+    return `“${longEntry.text.slice(0, 40)}…” is too long. A question can have ${limits.MAX_ITEM_TEXT_LENGTH} characters, and its section ${limits.MAX_NAME_LENGTH}.`;
+  }
+  if (entries.length > freeCount) {
+    return `This is ${formatCount(entries.length, 'item')}, and the template has room for ${freeCount} more.`;
+  }
+  return entries.length === 0 ? 'Paste or type at least one line.' : undefined;
+}
+
+/** Params: those of the editor, and the section for lines that name none. */
+export function PasteListScreen({ route }) {
+  const { draft, editSections } = useTemplateDraft(route.params);
+  const formType = FORM_TYPES[draft.settings.type];
+  const itemDefaults = { ...BLANK_ITEM, ...formType.itemDefaults };
+  const form = useForm({ mode: 'onChange', defaultValues: { ...itemDefaults, pastedText: '' } });
+  const pastedText = useWatch({ control: form.control, name: 'pastedText' });
+  const { entries } = useMemo(
+    () => parsePastedList(pastedText, route.params.section),
+    [pastedText, route.params.section],
+  );
+  const [flippedTexts, setFlippedTexts] = useState([]);
+  const isYesNo = itemDefaults.kind === 'yesno';
+
+  const submission = useFormScreen(form, ({ pastedText: _, ...sharedFields }) => {
+    const buildItem = entry =>
+      clearUnusedFields({
+        ...sharedFields,
+        ...entry,
+        id: generateId(),
+        correctOption: flippedTexts.includes(entry.text) ? 1 : 0,
+      });
+    editSections(appendItems, entries.map(buildItem));
+  });
+
+  function renderEntry({ text }) {
+    const badge = flippedTexts.includes(text)
+      ? { label: 'No passes', color: 'primary' }
+      : { label: 'Yes passes' };
+    return (
+      <ListRow
+        title={text}
+        trailing={isYesNo && <InfoBadge {...badge} />}
+        hasChevron={false}
+        onPress={isYesNo ? () => setFlippedTexts(toggleElement(flippedTexts, text)) : undefined}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={<StackHeader title="Paste a list" />}
+      footer={
+        <AppButton
+          label={entries.length > 0 ? `Add ${formatCount(entries.length, 'item')}` : 'Add items'}
+          onPress={submission.run}
+        />
+      }>
+      <DiscardGuard isDirty={pastedText !== '' && !submission.isSaved} />
+      <GroupedList
+        groups={groupBySection(entries.map((entry, id) => ({ ...entry, id }))).map(
+          ({ name, items }) => ({
+            title: formatSectionName(name),
+            detail: isYesNo && 'Tap a line to flip it',
+            items,
+          }),
+        )}
+        renderRow={renderEntry}
+        header={
+          <>
+            <FormInput
+              control={form.control}
+              name="pastedText"
+              label="Your list"
+              hint="One item a line. A line that ends with a colon starts a section. From a spreadsheet, copy the section and question columns."
+              rules={{
+                validate: text =>
+                  findListError(
+                    parsePastedList(text),
+                    limits.MAX_ITEM_COUNT - countDraftItems(draft),
+                  ),
+              }}
+              multiline
+              style={styles.input}
+            />
+            <SectionHeading title="For every item" />
+            <SurfaceCard>
+              <ItemRuleFields control={form.control} hasEvidence={isYesNo} />
+            </SurfaceCard>
+          </>
+        }
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 120 },
+});

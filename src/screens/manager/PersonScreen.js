@@ -1,0 +1,75 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { ActivationSheet } from '../../components/people/ActivationSheet';
+import { PasswordResetSheet } from '../../components/people/PasswordResetSheet';
+import { PersonFields } from '../../components/people/PersonFields';
+import { SuccessorField } from '../../components/people/SuccessorField';
+import { OfflineAlert } from '../../components/sync/OfflineAlert';
+import { FormLayout, InlineAlert, ListRow, ListSection } from '../../components/ui';
+import { useOpenSheet } from '../../hooks/contexts';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useEndpoint } from '../../hooks/useEndpoint';
+import { showMessage } from '../../utils/showMessage';
+
+export function PersonScreen({ navigation, route }) {
+  const { user } = route.params;
+  const { displayName, login, role, departmentId, managerId } = user;
+  const openSheet = useOpenSheet();
+  const isSelf = useCurrentUser().id === user.id;
+  const updateUser = useEndpoint('updateUser');
+  const form = useForm({ defaultValues: { displayName, login, role, departmentId, managerId } });
+  const isEmployee = useWatch({ control: form.control, name: 'role' }) === 'employee';
+
+  // Only the changed fields are sent, so that a colleague's edit to the others is kept.
+  async function saveChanges(values) {
+    const changedEntries = Object.entries(values).filter(([name, value]) => value !== user[name]);
+    await updateUser({ ...Object.fromEntries(changedEntries), id: user.id });
+    showMessage('Changes saved');
+  }
+
+  function openActivationSheet() {
+    openSheet(ActivationSheet, {
+      user,
+      onChanged: ({ active }) => navigation.setParams({ user: { ...user, active } }),
+    });
+  }
+
+  return (
+    <FormLayout title={displayName} form={form} submitLabel="Save changes" onSubmit={saveChanges}>
+      <OfflineAlert message="You are offline. Changes need a connection." />
+      {!user.active && (
+        <InlineAlert
+          color="neutral"
+          icon="account-off-outline"
+          message="This person is inactive and cannot sign in."
+        />
+      )}
+      <PersonFields control={form.control} userId={user.id} />
+      {isEmployee && <SuccessorField control={form.control} user={user} />}
+      {!isSelf && (
+        <ListSection title="Access">
+          <ListRow
+            icon="lock-reset"
+            title="Reset password"
+            subtitle={user.passwordChangeRequired && 'They still have a temporary password'}
+            onPress={() => openSheet(PasswordResetSheet, { user })}
+          />
+          {user.active ? (
+            <ListRow
+              icon="account-off-outline"
+              title="Deactivate"
+              titleColor="error"
+              onPress={openActivationSheet}
+            />
+          ) : (
+            <ListRow
+              icon="account-check-outline"
+              title="Reactivate"
+              onPress={openActivationSheet}
+            />
+          )}
+        </ListSection>
+      )}
+    </FormLayout>
+  );
+}

@@ -1,0 +1,65 @@
+import { ServerList } from '../../components/sync/ServerList';
+import { TeamTaskRow } from '../../components/task/TeamTaskRow';
+import { AppButton, ConfirmSheet, EmptyView, ScreenLayout, StackHeader } from '../../components/ui';
+import { useOpenSheet } from '../../hooks/contexts';
+import { useEndpoint } from '../../hooks/useEndpoint';
+import { useNow } from '../../hooks/useNow';
+import { useServerList } from '../../hooks/useServerQuery';
+import { formatCount } from '../../utils/formatNumbers';
+import { showMessage } from '../../utils/showMessage';
+
+export function ReviewQueueScreen({ navigation }) {
+  const now = useNow();
+  const openSheet = useOpenSheet();
+  const list = useServerList('listReviewQueue');
+  const acceptCleanSubmissions = useEndpoint('acceptCleanSubmissions');
+  const { totalCount, cleanCount, revision } = list.data ?? {};
+
+  function confirmBulkAccept() {
+    openSheet(ConfirmSheet, {
+      title: `Accept ${formatCount(cleanCount, 'submission')}?`,
+      message:
+        'This accepts every submission with no failed item, nothing to grade and no photo still uploading. Accepted work cannot be returned.',
+      confirmLabel: 'Accept',
+      onConfirm: async () => {
+        const { acceptedCount } = await acceptCleanSubmissions({ queueRevision: revision });
+        showMessage(`${formatCount(acceptedCount, 'submission')} accepted`);
+      },
+    });
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <StackHeader title="Review queue" subtitle={totalCount > 0 && `${totalCount} waiting`} />
+      }
+      footer={
+        cleanCount > 0 && (
+          <AppButton
+            label={`Accept ${cleanCount} with no problems`}
+            icon="check-all"
+            onPress={confirmBulkAccept}
+          />
+        )
+      }>
+      <ServerList
+        list={list}
+        renderRow={task => (
+          <TeamTaskRow
+            task={task}
+            now={now}
+            onPress={() => navigation.navigate('Result', { taskId: task.id, isFromQueue: true })}
+          />
+        )}
+        emptyView={
+          <EmptyView
+            icon="check-all"
+            color="success"
+            title="Nothing to review"
+            message="When your staff submit a task, it appears here."
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,112 @@
+import { describeRecurrence } from '../../components/assignment/assignmentText';
+import { ServerList } from '../../components/sync/ServerList';
+import {
+  ConfirmSheet,
+  EmptyView,
+  IconTile,
+  ListRow,
+  MenuSheet,
+  ScreenLayout,
+  StackHeader,
+  StatusLabel,
+} from '../../components/ui';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { useOpenSheet } from '../../hooks/contexts';
+import { useEndpoint } from '../../hooks/useEndpoint';
+import { useNow } from '../../hooks/useNow';
+import { useServerList } from '../../hooks/useServerQuery';
+import { formatDayAndTime } from '../../utils/formatDates';
+import { formatPeopleCount } from '../../utils/formatNumbers';
+import { capitaliseText, formatTaskTitle, joinDetails } from '../../utils/formatText';
+import { showError, showMessage } from '../../utils/showMessage';
+
+const CANCELLATION_NOTE = 'Its upcoming tasks that nobody has started are cancelled.';
+
+function describeRule(rule) {
+  const { assignees } = rule;
+  const people =
+    assignees.length === 1 ? assignees[0].displayName : formatPeopleCount(assignees.length);
+  return joinDetails(
+    rule.departmentName ?? people,
+    capitaliseText(describeRecurrence({ ...rule, dueAt: rule.nextDueAt })),
+  );
+}
+
+export function SchedulesScreen({ navigation }) {
+  const now = useNow();
+  const openSheet = useOpenSheet();
+  const list = useServerList('listRules');
+  const pauseRule = useEndpoint('pauseRule');
+  const resumeRule = useEndpoint('resumeRule');
+  const endRule = useEndpoint('endRule');
+
+  function openRuleMenu(rule) {
+    const confirmPause = () =>
+      openSheet(ConfirmSheet, {
+        title: 'Pause this schedule?',
+        message: `${CANCELLATION_NOTE} You can resume it at any time.`,
+        confirmLabel: 'Pause',
+        onConfirm: () => pauseRule(rule.id),
+      });
+    const confirmEnd = () =>
+      openSheet(ConfirmSheet, {
+        title: 'End this schedule?',
+        message: `${CANCELLATION_NOTE} Past results are kept.`,
+        confirmLabel: 'End schedule',
+        isDestructive: true,
+        onConfirm: () => endRule(rule.id),
+      });
+    const handleResume = () =>
+      resumeRule(rule.id).then(() => showMessage('Schedule resumed'), showError);
+    openSheet(MenuSheet, {
+      title: formatTaskTitle(rule),
+      actions: [
+        {
+          label: 'Edit',
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('ScheduleEditor', { rule }),
+        },
+        rule.active
+          ? { label: 'Pause', icon: 'pause-circle-outline', onPress: confirmPause }
+          : { label: 'Resume', icon: 'play-circle-outline', onPress: handleResume },
+        { label: 'End', icon: 'stop-circle-outline', isDestructive: true, onPress: confirmEnd },
+      ],
+    });
+  }
+
+  return (
+    <ScreenLayout header={<StackHeader title="Schedules" />}>
+      <ServerList
+        list={list}
+        renderRow={rule => (
+          <ListRow
+            title={formatTaskTitle(rule)}
+            subtitle={describeRule(rule)}
+            leading={<IconTile icon={FORM_TYPES[rule.type].icon} />}
+            onPress={() => openRuleMenu(rule)}>
+            {rule.active ? (
+              <StatusLabel
+                label={`Next due ${formatDayAndTime(rule.nextDueAt, now)}`}
+                color="success"
+              />
+            ) : (
+              <StatusLabel label="Paused" color="warning" />
+            )}
+          </ListRow>
+        )}
+        emptyView={
+          <EmptyView
+            icon="calendar-sync-outline"
+            title="No schedules"
+            message="Assign a task that repeats daily, weekly or monthly, and it appears here."
+            action={{
+              label: 'Assign a task',
+              icon: 'plus',
+              onPress: () => navigation.navigate('Assign'),
+            }}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+
+import { FormItemList } from '../../components/task/FormItemList';
+import { FormProgress } from '../../components/task/FormProgress';
+import { ItemCard } from '../../components/task/ItemCard';
+import { useTemplateDraft } from '../../components/template/useTemplateDraft';
+import { AppButton, ScreenLayout, SectionHeading, StackHeader } from '../../components/ui';
+import { EMPTY_ANSWER } from '../../domain/answers';
+import { flattenSections } from '../../domain/sections';
+import { formatSectionName } from '../../utils/formatAnswers';
+import { showMessage } from '../../utils/showMessage';
+
+export function TemplatePreviewScreen({ navigation, route }) {
+  const { draft } = useTemplateDraft(route.params);
+  const items = useMemo(() => flattenSections(draft.sections), [draft.sections]);
+  const [answers, setAnswers] = useState({});
+
+  function renderItem(item) {
+    const answer = answers[item.id] ?? { ...EMPTY_ANSWER, itemId: item.id };
+    return (
+      <ItemCard
+        item={item}
+        answer={answer}
+        onChange={fields => setAnswers({ ...answers, [item.id]: { ...answer, ...fields } })}
+        onAddPhoto={() => showMessage('In a real task, this opens the camera or the gallery.')}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <StackHeader
+          title={draft.settings.name || 'New template'}
+          subtitle="Preview · Answers are not saved"
+        />
+      }
+      toolbar={<FormProgress items={items} answers={Object.values(answers)} />}
+      footer={<AppButton label="Close preview" variant="secondary" onPress={navigation.goBack} />}>
+      <FormItemList
+        items={items}
+        renderHeading={section => <SectionHeading title={formatSectionName(section.name)} />}
+        renderItem={renderItem}
+      />
+    </ScreenLayout>
+  );
+}

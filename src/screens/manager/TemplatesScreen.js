@@ -1,0 +1,147 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { v4 as generateId } from 'uuid';
+
+import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
+import { OfflineAlert } from '../../components/sync/OfflineAlert';
+import { describeTemplate, FORM_TYPE_OPTIONS } from '../../components/template/templateLabels';
+import {
+  AppButton,
+  EmptyView,
+  GroupedList,
+  IconTile,
+  ListRow,
+  MenuSheet,
+  NoMatchView,
+  ScreenLayout,
+  SearchInput,
+  SegmentedTabs,
+  StackHeader,
+  StatusLabel,
+} from '../../components/ui';
+import { convertToOptions } from '../../config/labels';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { getDraftContent } from '../../domain/templateDrafts';
+import { useOpenSheet, useRuntime } from '../../hooks/contexts';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectTemplates } from '../../store/directorySelectors';
+import { selectTemplateDrafts } from '../../store/templateDraftsSlice';
+import { matchesSearch } from '../../utils/collections';
+import { joinDetails } from '../../utils/formatText';
+
+const MAX_UNSEARCHED_COUNT = 10;
+const TABS = convertToOptions({ published: 'Published', draft: 'Drafts', archived: 'Archived' });
+const EMPTY_TABS = {
+  published: {
+    icon: 'file-check-outline',
+    title: 'Nothing published',
+    message: 'Publish a draft, and you can assign it to your team.',
+  },
+  draft: {
+    icon: 'file-document-edit-outline',
+    title: 'No drafts',
+    message: 'Templates that are not published yet appear here.',
+  },
+  archived: {
+    icon: 'archive-outline',
+    title: 'Nothing archived',
+    message: 'Archive a template when you no longer assign it.',
+  },
+};
+
+/** The server's templates, and those that exist only on this phone. */
+const selectTemplateRows = createSelector(
+  [selectTemplates, selectTemplateDrafts],
+  (templates, drafts) => [
+    ...Object.values(drafts)
+      .filter(draft => !templates.some(({ id }) => id === draft.id))
+      .map(draft => ({
+        ...getDraftContent(draft),
+        id: draft.id,
+        status: 'draft',
+        hasLocalChanges: true,
+      })),
+    ...templates.map(template => ({ ...template, hasLocalChanges: template.id in drafts })),
+  ],
+);
+
+export function TemplatesScreen({ navigation, route }) {
+  const status = route.params?.status ?? 'published';
+  const openSheet = useOpenSheet();
+  const { requestSync } = useRuntime();
+  const templates = useFocusedSelector(selectTemplateRows);
+  const [search, setSearch] = useState('');
+
+  function chooseType() {
+    const actions = FORM_TYPE_OPTIONS.map(({ value: type, ...option }) => ({
+      ...option,
+      onPress: () => navigation.navigate('TemplateEditor', { templateId: generateId(), type }),
+    }));
+    openSheet(MenuSheet, { title: 'What kind of template?', actions });
+  }
+
+  function renderTemplate(template) {
+    return (
+      <ListRow
+        title={template.name.trim() || 'Untitled'}
+        subtitle={joinDetails(
+          describeTemplate(template),
+          template.version > 0 && `Version ${template.version}`,
+        )}
+        leading={<IconTile icon={FORM_TYPES[template.type].icon} />}
+        onPress={() => navigation.navigate('TemplateEditor', { templateId: template.id })}>
+        {template.hasLocalChanges && <StatusLabel label="Edited on this phone" color="warning" />}
+      </ListRow>
+    );
+  }
+
+  const newAction = { label: 'New template', icon: 'plus', onPress: chooseType };
+  const firstUse = {
+    icon: 'file-document-edit-outline',
+    title: 'Create your first template',
+    message: 'Build a checklist, audit or log once, then assign it to your team.',
+    action: newAction,
+  };
+  return (
+    <ScreenLayout
+      header={<StackHeader title="Templates" />}
+      toolbar={
+        <>
+          <SegmentedTabs
+            label="Status"
+            options={TABS}
+            value={status}
+            onChange={value => navigation.setParams({ status: value })}
+          />
+          {(templates.length > MAX_UNSEARCHED_COUNT || search !== '') && (
+            <SearchInput value={search} onChange={setSearch} />
+          )}
+        </>
+      }
+      footer={templates.length > 0 && <AppButton {...newAction} />}>
+      <GroupedList
+        groups={[
+          {
+            items: templates.filter(
+              template => template.status === status && matchesSearch(template.name, search),
+            ),
+          },
+        ]}
+        renderRow={renderTemplate}
+        header={
+          <OfflineAlert message="You are offline. You can edit templates, and publish them later." />
+        }
+        emptyView={
+          <FirstSyncFallback>
+            {search ? (
+              <NoMatchView />
+            ) : (
+              <EmptyView {...(templates.length === 0 ? firstUse : EMPTY_TABS[status])} />
+            )}
+          </FirstSyncFallback>
+        }
+        onRefresh={requestSync}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,46 @@
+/** A failed API call, in the server's error format. `status` is 0 if no server answered. */
+export class ApiError extends Error {
+  constructor({ status, code, message, fields = [] }) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export function createNetworkError(message) {
+  return new ApiError({ status: 0, code: 'network_error', message });
+}
+
+export function isNetworkError(error) {
+  return error.code === 'network_error';
+}
+
+/** An account error concerns the login session, not the request, so it fails no queued write. */
+export function isAccountError(error) {
+  return ['unauthenticated', 'account_inactive', 'password_change_required'].includes(error.code);
+}
+
+/** Whether the server refused the request's content, so that repeating it cannot help. */
+export function isRejection(error) {
+  return [400, 403, 404, 409, 413, 422].includes(error.status) && !isAccountError(error);
+}
+
+export function serialiseError({ status = 0, code = 'unexpected_error', message, fields = [] }) {
+  return { status, code, message, fields };
+}
+
+/**
+ * Returns the body of a successful response. A response that is not in the API's format comes from
+ * a proxy or a Wi-Fi portal, and counts as a network error whatever its status.
+ */
+export function parseResponse({ status, data }) {
+  const isJsonObject = typeof data === 'object' && data !== null;
+  if (status === 204 || (status < 300 && isJsonObject)) {
+    return data || null;
+  }
+  if (isJsonObject && typeof data.code === 'string' && Array.isArray(data.fields)) {
+    throw new ApiError({ ...data, status });
+  }
+  throw createNetworkError(`The response with status ${status} is not from the API`);
+}

@@ -1,0 +1,31 @@
+// The synced records that only managers hold.
+import { createSelector } from '@reduxjs/toolkit';
+
+import { sortByText } from '../utils/collections';
+
+export const selectTemplates = createSelector([state => state.records.templates], templates =>
+  sortByText(Object.values(templates), template => template.name),
+);
+
+export const selectPublishedTemplates = createSelector([selectTemplates], templates =>
+  templates.filter(template => template.status === 'published'),
+);
+
+export function selectTemplate(state, templateId) {
+  return state.records.templates[templateId];
+}
+
+export const selectDepartments = createSelector([state => state.records.departments], departments =>
+  sortByText(Object.values(departments), department => department.name),
+);
+
+export function selectUsersById(state) {
+  return state.records.users;
+}
+
+export const selectActiveUsers = createSelector([selectUsersById], users =>
+  sortByText(
+    Object.values(users).filter(user => user.active),
+    user => user.displayName,
+  ),
+);

@@ -1,0 +1,8 @@
+// Actions that several slices handle.
+import { createAction } from '@reduxjs/toolkit';
+
+/** Payload: one response of GET /sync. */
+export const storePulledPage = createAction('sync/storePulledPage');
+
+/** Payload: the results of POST /sync, each with its write's `type` and a spare `newWriteId`. */
+export const storePushResults = createAction('sync/storePushResults');

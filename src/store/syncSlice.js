@@ -1,0 +1,78 @@
+import { createSlice, isAnyOf, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
+
+const INITIAL_CHECKPOINT = { cursor: '', role: null, clockOffsetMs: 0, syncedAt: null };
+
+function isSettledMutation(action) {
+  return isAnyOf(isFulfilled, isRejectedWithValue)(action) && action.meta.arg.type === 'mutation';
+}
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState: {
+    checkpoint: INITIAL_CHECKPOINT,
+    // The error code of the last sync, or null if it succeeded.
+    errorCode: null,
+    hasStorageError: false,
+    // Increases whenever data loaded through serverApi may have become stale.
+    invalidationCount: 0,
+  },
+  reducers: {
+    updateCheckpoint(state, { payload: fields }) {
+      if (fields.cursor && fields.cursor !== state.checkpoint.cursor) {
+        state.invalidationCount += 1;
+      }
+      Object.assign(state.checkpoint, fields);
+    },
+    resetCheckpoint(state) {
+      state.checkpoint = { ...INITIAL_CHECKPOINT, clockOffsetMs: state.checkpoint.clockOffsetMs };
+    },
+    setSyncError(state, { payload: errorCode }) {
+      if (state.errorCode && !errorCode) {
+        state.invalidationCount += 1;
+      }
+      state.errorCode = errorCode;
+    },
+    setStorageError(state, { payload: hasStorageError }) {
+      state.hasStorageError = hasStorageError;
+    },
+    invalidateQueries(state) {
+      state.invalidationCount += 1;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isSettledMutation, state => {
+      state.invalidationCount += 1;
+    }),
+  selectors: {
+    selectCheckpoint: state => state.checkpoint,
+    selectSyncedAt: state => state.checkpoint.syncedAt,
+    selectHasSynced: state => state.checkpoint.syncedAt !== null,
+    selectSyncErrorCode: state => state.errorCode,
+    selectIsOffline: state => state.errorCode === 'network_error',
+    selectHasStorageError: state => state.hasStorageError,
+    selectInvalidationCount: state => state.invalidationCount,
+  },
+});
+
+export const {
+  invalidateQueries,
+  resetCheckpoint,
+  setStorageError,
+  setSyncError,
+  updateCheckpoint,
+} = syncSlice.actions;
+
+export const {
+  selectCheckpoint,
+  selectHasStorageError,
+  selectHasSynced,
+  selectInvalidationCount,
+  selectIsOffline,
+  selectSyncedAt,
+  selectSyncErrorCode,
+} = syncSlice.selectors;
+
+/** The device clock, corrected by its offset from the server's at the last pull. */
+export function getCorrectedTime(state) {
+  return new Date(Date.now() + selectCheckpoint(state).clockOffsetMs);
+}

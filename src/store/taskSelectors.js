@@ -1,0 +1,51 @@
+// Screens read a task with its queued writes applied.
+import { createSelector } from '@reduxjs/toolkit';
+
+import { EMPTY_ANSWER, indexAnswers } from '../domain/answers';
+import { applyTaskWrite, getVersionKey } from '../domain/tasks';
+import { selectPendingRecords } from './queueSelectors';
+
+function findVersion(versions, task) {
+  return task && versions[getVersionKey(task.templateId, task.templateVersion)];
+}
+
+const selectEditedTasks = createSelector(
+  [state => state.records.tasks, state => state.records.templateVersions, selectPendingRecords],
+  (tasks, versions, pendingRecords) => {
+    const editedTasks = {};
+    for (const { recordId, writes } of pendingRecords.values()) {
+      const record = tasks[recordId];
+      if (record) {
+        const template = findVersion(versions, record);
+        editedTasks[recordId] = writes.reduce(
+          (task, write) => applyTaskWrite(task, template, write),
+          record,
+        );
+      }
+    }
+    return editedTasks;
+  },
+);
+
+export const selectTasks = createSelector(
+  [state => state.records.tasks, selectEditedTasks],
+  (tasks, editedTasks) => Object.values({ ...tasks, ...editedTasks }),
+);
+
+/** @returns {import('../services/api').components['schemas']['TaskRead'] | undefined} */
+export function selectTask(state, taskId) {
+  return selectEditedTasks(state)[taskId] ?? state.records.tasks[taskId];
+}
+
+export function selectTaskTemplate(state, taskId) {
+  return findVersion(state.records.templateVersions, selectTask(state, taskId));
+}
+
+const selectAnswersByItemId = createSelector(
+  [(state, taskId) => selectTask(state, taskId)?.answers],
+  answers => indexAnswers(answers ?? []),
+);
+
+export function selectAnswer(state, taskId, itemId) {
+  return selectAnswersByItemId(state, taskId).get(itemId) ?? EMPTY_ANSWER;
+}

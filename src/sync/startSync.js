@@ -1,0 +1,74 @@
+import debounce from 'lodash.debounce';
+
+import { isAccountError, serialiseError } from '../services/errors';
+import { selectCurrentUser } from '../store/accountSlice';
+import { watchSelector } from '../store/createStore';
+import { setSyncError } from '../store/syncSlice';
+import { createLiveUpdates } from './liveUpdates';
+import { uploadQueuedPhotos } from './photoUploads';
+import { pullChanges } from './pull';
+import { pushWrites } from './push';
+import { createRetryingRunner } from './retryingRunner';
+
+const WRITE_DELAY_MS = 400;
+const MAX_WRITE_DELAY_MS = 3_000;
+
+function selectIsSyncAllowed(state) {
+  return !selectCurrentUser(state).passwordChangeRequired;
+}
+
+/** Pulls even if the push failed, so that a stuck write does not hide new tasks. */
+async function pushAndPull(context) {
+  const [{ reason: pushError }] = await Promise.allSettled([pushWrites(context)]);
+  if (!pushError || !isAccountError(pushError)) {
+    await pullChanges(context);
+  }
+  if (pushError) {
+    throw pushError;
+  }
+}
+
+/**
+ * Keeps one user's store in sync until `context.signal` aborts.
+ *
+ * @param {{store, client, adapters, userId, saveState, signal}} context
+ */
+export function startSync(context) {
+  const { store, adapters, signal } = context;
+
+  const requestUploads = createRetryingRunner(() => uploadQueuedPhotos(context), signal);
+  const requestSync = createRetryingRunner(async () => {
+    if (!selectIsSyncAllowed(store.getState())) {
+      return;
+    }
+    try {
+      await pushAndPull(context);
+      store.dispatch(setSyncError(null));
+      connectSocket();
+    } catch (error) {
+      store.dispatch(setSyncError(serialiseError(error).code));
+      throw error;
+    } finally {
+      requestUploads();
+    }
+  }, signal);
+  const connectSocket = createLiveUpdates(context, requestSync);
+
+  const scheduleSync = debounce(requestSync, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
+  function handleQueueChange(writes) {
+    if (Object.values(writes).some(write => write.state === 'unsent')) {
+      scheduleSync();
+    }
+  }
+
+  const cleanupFunctions = [
+    scheduleSync.cancel,
+    watchSelector(store, state => state.queue.writes, handleQueueChange),
+    watchSelector(store, selectIsSyncAllowed, requestSync),
+    adapters.network.subscribeToChanges(requestSync),
+  ];
+  signal.addEventListener('abort', () => cleanupFunctions.forEach(cleanUp => cleanUp()));
+
+  requestSync();
+  return { requestSync, requestUploads };
+}

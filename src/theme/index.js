@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { darkColors, lightColors } from './colors';
+
+export { appThemes } from './appThemes';
+export { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
+export { fontFamilies, textStyles } from './textStyles';
+
+export function useColors() {
+  return useTheme().colors;
+}
+
+/** Builds a style sheet for each colour scheme, and returns a hook that picks the current one. */
+export function createStylesHook(buildStyles) {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles() {
+    return useTheme().dark ? darkStyles : lightStyles;
+  };
+}

@@ -1,0 +1,21 @@
+const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
+
+export function sortByText(elements, getText) {
+  return [...elements].sort((first, second) => collator.compare(getText(first), getText(second)));
+}
+
+export function splitIntoBatches(elements, batchSize) {
+  return Array.from({ length: Math.ceil(elements.length / batchSize) }, (_, index) =>
+    elements.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+export function toggleElement(elements, element) {
+  return elements.includes(element)
+    ? elements.filter(candidate => candidate !== element)
+    : [...elements, element];
+}
+
+export function matchesSearch(text, search) {
+  return text.toLocaleLowerCase().includes(search.trim().toLocaleLowerCase());
+}

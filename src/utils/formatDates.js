@@ -1,0 +1,48 @@
+// Dates and times in the phone's locale and time zone. Arguments are Dates or ISO strings.
+import { differenceInCalendarDays, differenceInMinutes, isSameYear, setISODay } from 'date-fns';
+
+const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+function createFormatter(options) {
+  const format = new Intl.DateTimeFormat(undefined, options);
+  return instant => format.format(new Date(instant));
+}
+
+export const formatClockTime = createFormatter({ timeStyle: 'short' });
+export const formatFullDay = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
+export const formatWeekday = createFormatter({ weekday: 'long' });
+export const formatCalendarDate = createFormatter({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+const formatShortWeekday = createFormatter({ weekday: 'short' });
+const formatDayOfYear = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
+
+export function formatIsoWeekday(isoWeekday) {
+  return formatShortWeekday(setISODay(new Date(), isoWeekday));
+}
+
+export function formatDay(instant, now) {
+  return isSameYear(instant, now) ? formatDayOfYear(instant) : formatCalendarDate(instant);
+}
+
+/** "today", "tomorrow", "yesterday" or the date, for use inside a sentence. */
+export function formatRelativeDay(instant, now) {
+  return RELATIVE_DAYS[differenceInCalendarDays(instant, now)] ?? formatDay(instant, now);
+}
+
+export function formatDayAndTime(instant, now) {
+  return `${formatRelativeDay(instant, now)}, ${formatClockTime(instant)}`;
+}
+
+/** Omits the day if it is today. */
+export function formatInstant(instant, now) {
+  const isToday = differenceInCalendarDays(instant, now) === 0;
+  return isToday ? formatClockTime(instant) : formatDayAndTime(instant, now);
+}
+
+export function formatTimeUntil(instant, now) {
+  const minuteCount = differenceInMinutes(instant, now, { roundingMethod: 'ceil' });
+  return minuteCount < 60 ? `in ${minuteCount} min` : `at ${formatClockTime(instant)}`;
+}

@@ -1,0 +1,28 @@
+import { isTaskOpen } from '../domain/tasks';
+import { formatInstant } from './formatDates';
+
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function capitaliseText(text) {
+  return text.charAt(0).toLocaleUpperCase() + text.slice(1);
+}
+
+export function getInitials(name) {
+  const [firstWord, ...otherWords] = name.trim().split(/\s+/);
+  return [firstWord, ...otherWords.slice(-1)]
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toLocaleUpperCase();
+}
+
+export function formatTaskTitle({ templateName, label }) {
+  return joinDetails(templateName, label);
+}
+
+export function formatTaskTime(task, now) {
+  return isTaskOpen(task)
+    ? `Due ${formatInstant(task.dueAt, now)}`
+    : capitaliseText(formatInstant(task.submittedAt, now));
+}
