@@ -1,0 +1,40 @@
+"""Creates and drops the database that DATABASE_URL names: `python -m dev.databases create`."""
+
+import typer
+from sqlalchemy import make_url, text
+
+from tickwell.database import create_database_engine
+from tickwell.migrations import upgrade_database
+from tickwell.settings import DatabaseSettings
+
+cli = typer.Typer()
+
+
+def run_maintenance_command(command: str, *, if_exists: bool) -> None:
+    """Run `command`, with {name} as the database, if the database's existence is `if_exists`."""
+    url = make_url(DatabaseSettings().database_url)
+    engine = create_database_engine(
+        url.set(database="postgres").render_as_string(hide_password=False)
+    )
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        database_names = connection.scalars(text("SELECT datname FROM pg_database")).all()
+        if (url.database in database_names) == if_exists:
+            name = engine.dialect.identifier_preparer.quote(url.database)
+            connection.execute(text(command.format(name=name)))
+    engine.dispose()
+
+
+@cli.command("create")
+def create_migrated_database() -> None:
+    run_maintenance_command("CREATE DATABASE {name}", if_exists=False)
+    with create_database_engine(DatabaseSettings().database_url).begin() as connection:
+        upgrade_database(connection)
+
+
+@cli.command("drop")
+def drop_database() -> None:
+    run_maintenance_command("DROP DATABASE {name} WITH (FORCE)", if_exists=True)
+
+
+if __name__ == "__main__":
+    cli()

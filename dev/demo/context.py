@@ -1,0 +1,54 @@
+import asyncio
+from dataclasses import dataclass, field
+from datetime import date, datetime, time
+from io import BytesIO
+from pathlib import Path
+from random import Random
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from fastapi import UploadFile
+from sqlalchemy.orm import Session
+
+from dev.demo.pictures import draw_picture
+from tickwell.photos.schemas import PhotoUpload
+from tickwell.photos.service import upload_photo
+from tickwell.recurrence.occurrences import combine_to_utc
+from tickwell.scope import Actor
+from tickwell.sync.push import push_writes
+from tickwell.sync.schemas import PushRequest
+
+
+@dataclass
+class DemoContext:
+    session: Session
+    actors: dict[str, Actor]
+    time_zone: ZoneInfo
+    photo_directory: Path
+    now: datetime
+    random: Random = field(default_factory=lambda: Random(7))
+    template_ids: dict[str, UUID] = field(default_factory=dict)
+
+    def build_instant(self, day: date, hour: int) -> datetime:
+        return combine_to_utc(day, time(hour), self.time_zone)
+
+    def push_write(self, login: str, at: datetime, **write: object) -> None:
+        request = PushRequest.model_validate({"writes": [write | {"write_id": uuid4()}]})
+        response = push_writes(
+            self.session, actor=self.actors[login], writes=request.writes, now=at
+        )
+        if error := response.results[0].error:
+            raise RuntimeError(f"The server refused a demo write by {login}: {error}")
+
+    def upload_picture(self, login: str, subject: str, **ids: UUID) -> None:
+        data = PhotoUpload(file=UploadFile(BytesIO(draw_picture(subject))), **ids)
+        actor = self.actors[login]
+        asyncio.run(
+            upload_photo(
+                self.session,
+                actor=actor,
+                data=data,
+                photo_directory=self.photo_directory,
+                now=self.now,
+            )
+        )

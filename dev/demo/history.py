@@ -1,0 +1,107 @@
+"""Plays the restaurant's schedules forward, one day at a time."""
+
+import json
+from datetime import date, datetime, timedelta
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from dev.demo.answers import generate_change
+from dev.demo.context import DemoContext
+from dev.demo.people import PEOPLE
+from tickwell.recurrence.generation import generate_due_occurrences
+from tickwell.reviews.schemas import ReviewCreate
+from tickwell.reviews.service import create_review
+from tickwell.tasks.assignment import create_assignment
+from tickwell.tasks.models import Task
+from tickwell.tasks.schemas import AssignmentCreate
+from tickwell.tasks.writes import AnswerChange
+from tickwell.templates.schemas import TemplateCreate
+from tickwell.templates.service import create_template
+
+TEMPLATES = json.loads(Path(__file__).with_name("templates.json").read_text(encoding="utf-8"))
+REVIEW_DELAY = timedelta(hours=20)
+
+
+def assign_template(
+    demo: DemoContext, name: str, logins: list[str], *, at: datetime, **settings: object
+) -> UUID:
+    """Assign as the first assignee's manager, and return the id of one of the new tasks."""
+    data = AssignmentCreate(
+        id=uuid4(),
+        template_id=demo.template_ids[name],
+        assignee_ids=[demo.actors[login].id for login in logins],
+        **settings,
+    )
+    manager = demo.actors[PEOPLE[logins[0]].manager_login]
+    return create_assignment(demo.session, actor=manager, data=data, now=at).items[0].id
+
+
+def create_templates(demo: DemoContext, start_date: date) -> None:
+    at = demo.build_instant(start_date, 0)
+    for entry in TEMPLATES:
+        data = TemplateCreate.model_validate({"id": uuid4(), "status": "published"} | entry)
+        create_template(demo.session, actor=demo.actors[entry["author"]], data=data, now=at)
+        demo.template_ids[data.name] = data.id
+        for schedule in entry.get("schedules", []):
+            due_at = demo.build_instant(start_date, schedule["hour"])
+            assign_template(
+                demo, data.name, schedule["logins"], at=at, due_at=due_at, **schedule["settings"]
+            )
+
+
+def generate_changes(
+    demo: DemoContext, task: Task, *, failure_rate: float, at: datetime
+) -> list[AnswerChange]:
+    return [
+        generate_change(item, failure_rate=failure_rate, at=at, random=demo.random)
+        for item in task.template.items
+    ]
+
+
+def submit_changes(
+    demo: DemoContext, task: Task, changes: list[AnswerChange], at: datetime
+) -> None:
+    submission = {"submission_number": 1, "submitted_at": at}
+    demo.push_write(
+        task.assignee.login,
+        at,
+        type="task",
+        record_id=task.id,
+        changes=changes,
+        submission=submission,
+    )
+
+
+def review_task(demo: DemoContext, task: Task, at: datetime, **fields: str) -> None:
+    data = ReviewCreate(id=uuid4(), task_id=task.id, task_revision=task.revision, **fields)
+    reviewer = demo.actors[PEOPLE[task.assignee.login].manager_login]
+    create_review(demo.session, actor=reviewer, data=data, now=at)
+
+
+def complete_task(demo: DemoContext, task: Task) -> None:
+    failure_rate = PEOPLE[task.assignee.login].failure_rate
+    sample = demo.random.random()
+    is_missed, is_late = sample < failure_rate / 12, sample < failure_rate * 2
+    at = task.due_at + timedelta(minutes=demo.random.randint(5, 50)) * (1 if is_late else -1)
+    if is_missed or at > demo.now:
+        return
+    submit_changes(demo, task, generate_changes(demo, task, failure_rate=failure_rate, at=at), at)
+    if at + REVIEW_DELAY < demo.now:
+        review_task(demo, task, at + REVIEW_DELAY, decision="accept")
+
+
+def simulate_tasks(demo: DemoContext, day: date) -> None:
+    org_id = demo.actors["ana"].org_id
+    midnight = demo.build_instant(day, 0)
+    generate_due_occurrences(demo.session, org_id=org_id, now=midnight)
+    tasks = demo.session.scalars(
+        select(Task)
+        .options(joinedload(Task.assignee), joinedload(Task.template))
+        .where(Task.org_id == org_id, Task.occurrence_date == day)
+        .execution_options(populate_existing=True)
+    )
+    for task in sorted(tasks, key=lambda task: (task.template.name, task.assignee.login)):
+        complete_task(demo, task)

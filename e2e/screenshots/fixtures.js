@@ -1,0 +1,63 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+
+const { expect, test: baseTest } = require('../support/fixtures');
+
+const VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+];
+const SETTLE_DELAY_MS = 250;
+// These come from react-native-web, about code that is correct on phones.
+const PREVIEW_ONLY_WARNINGS =
+  /useNativeDriver|props\.pointerEvents is deprecated|"shadow\*" style props/;
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
+}
+
+/** Saves the screen at both widths in both colour schemes, and checks its accessibility. */
+async function captureScreen({ page, problems }, name) {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
+    }
+    problems.push(...(await findSeriousViolations(page)).map(violation => `${name}: ${violation}`));
+  }
+}
+
+const test = baseTest.extend({
+  /** Launches the development build, whose warnings fail the run. A string is a demo login. */
+  launchPhone: async ({ server, launchPhone }, use) => {
+    await use(async user => {
+      const phone = await launchPhone(null, { isDevelopmentBuild: true });
+      phone.page.on('console', message => {
+        const isProblem =
+          ['warning', 'error'].includes(message.type()) && message.args().length > 0;
+        if (isProblem && !PREVIEW_ONLY_WARNINGS.test(message.text())) {
+          phone.problems.push(message.text());
+        }
+      });
+      if (user) {
+        await phone.signIn(
+          typeof user === 'string'
+            ? { login: user, password: await server.post('/test/demo') }
+            : user,
+        );
+      }
+      return phone;
+    });
+  },
+});
+
+module.exports = { captureScreen, expect, test };

@@ -1,0 +1,104 @@
+const { buildItem } = require('../support/ApiUser');
+const { expect, test } = require('../support/fixtures');
+
+test('several team tasks are cancelled with one reason', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  const tasks = [await manager.assignTask(employee), await manager.assignTask(employee)];
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Team tasks');
+
+  await phone.pressButtons('Select', 'Select all shown', 'Cancel 2 tasks');
+  await phone.fillInputs({ Reason: 'Day off' });
+  await phone.pressButtons('Cancel tasks');
+
+  await expect(phone.getText('No open tasks')).toBeVisible();
+  expect((await manager.readTask(tasks[1])).cancellationReason).toBe('Day off');
+});
+
+test('a deadline is moved from Team tasks', async ({ manager, employee, launchPhone }) => {
+  await manager.assignTask(employee);
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Team tasks');
+
+  await phone.pressButtons(/^Opening/, 'Move deadline');
+  await phone.pickDateOrTime(/^Deadline/, '2027-03-11');
+  await phone.pressButtons('Save');
+
+  await expect(phone.getText('Due tomorrow, 17:00')).toBeVisible();
+});
+
+test('a paused schedule is resumed', async ({ manager, employee, launchPhone }) => {
+  await manager.assignTask(employee, {}, { freq: 'daily' });
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Schedules');
+
+  await phone.pressButtons(/^Opening/, 'Pause', 'Pause', /Paused$/, 'Resume');
+
+  await expect(phone.getText('Next due today, 17:00')).toBeVisible();
+});
+
+test('editing a schedule changes its next deadline', async ({ manager, employee, launchPhone }) => {
+  await manager.assignTask(employee, {}, { freq: 'daily' });
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Schedules');
+
+  await phone.pressButtons(/^Opening/, 'Edit');
+  await phone.getByRole('checkbox', 'Wed').click();
+  await phone.pressButtons('Save schedule');
+
+  await expect(phone.getText('Next due tomorrow, 17:00')).toBeVisible();
+});
+
+test('a grade given in review changes the score', async ({ manager, employee, launchPhone }) => {
+  const task = await manager.assignTask(employee, {
+    items: [buildItem('Describe it', { kind: 'text', points: 10 })],
+  });
+  await employee.submitTask(task, ['Spotless']);
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Review queue');
+  await phone.pressButtons(/^Opening/);
+
+  await phone.fillInputs({ 'Points out of 10': '7' });
+  await phone.pressButtons('Accept');
+
+  await expect.poll(async () => (await manager.readTask(task)).scorePct).toBe('70.0');
+});
+
+test('the Review queue opens the next submission after a decision', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await employee.submitTask(await manager.assignTask(employee));
+  await employee.submitTask(await manager.assignTask(employee, { name: 'Closing' }));
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Review queue');
+
+  await phone.pressButtons(/^Opening/, 'Accept');
+
+  await expect(phone.getByRole('heading', 'Closing')).toBeVisible();
+});
+
+test('one confirmation accepts the submissions with no problems', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await employee.submitTask(await manager.assignTask(employee));
+  await employee.submitTask(await manager.assignTask(employee, { name: 'Closing' }), [
+    'no',
+    'yes',
+    'yes',
+    'yes',
+  ]);
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Review queue');
+
+  await phone.pressButtons('Accept 1 with no problems', 'Accept');
+
+  await expect(phone.getText('1 waiting')).toBeVisible();
+  await expect(phone.getButton(/^Closing/)).toBeVisible();
+});
