@@ -61,10 +61,19 @@ function interpretRow(cells, isTwoColumnTable) {
   }
   const heading = HEADING_PATTERN.exec(firstText);
   if (heading) {
-    return { section: (heading[1] ?? heading[2]).trim() };
+    return { section: (heading[1] ?? heading[2]).trim(), promptText: heading[2] && firstText };
   }
   const isSectionCell = isTwoColumnTable && cells.length > 1 && cells[0] !== '';
   return isSectionCell ? { section: firstText } : { text: firstText };
+}
+
+function interpretRows(rows) {
+  const isTwoColumnTable = rows.every(cells => cells.length > 1) && rows.some(cells => cells[1]);
+  const entries = rows.map(cells => interpretRow(cells, isTwoColumnTable));
+  // "Fridge temperature:" with no item below it is a prompt, not a heading.
+  return entries.map((entry, index) =>
+    entry.promptText && !entries[index + 1]?.text ? { text: entry.promptText } : entry,
+  );
 }
 
 /**
@@ -85,7 +94,7 @@ export function parsePastedList(pastedText, defaultSection = '') {
   }
   const entries = [];
   let section = defaultSection;
-  for (const row of selectedRows ?? rows.map(cells => interpretRow(cells, columnCount === 2))) {
+  for (const row of selectedRows ?? interpretRows(rows)) {
     section = row.section || section;
     if (row.text) {
       entries.push({ section, text: row.text });

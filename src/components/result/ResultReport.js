@@ -35,8 +35,8 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
     ),
     section: ({ section, isExpanded }) => (
       <SectionScoreRow
-        name={section.name}
-        scorePct={section.scorePct}
+        section={section}
+        isScored={task.submittedAt !== null}
         isExpanded={isExpanded}
         onToggle={() => setExpandedNames(toggleElement(expandedNames, section.name))}
       />

@@ -1,12 +1,23 @@
+import { isAnswered } from '../../domain/answers';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { formatPercent } from '../../utils/formatNumbers';
 import { AppIcon, ListRow } from '../ui';
 
-export function SectionScoreRow({ name, scorePct, isExpanded, onToggle }) {
+export function SectionScoreRow({
+  section: { name, entries, scorePct },
+  isScored,
+  isExpanded,
+  onToggle,
+}) {
+  const answeredCount = entries.filter(({ item, answer }) => isAnswered(item, answer)).length;
   return (
     <ListRow
       title={formatSectionName(name)}
-      value={scorePct === null ? undefined : formatPercent(scorePct)}
+      value={
+        isScored && scorePct !== null
+          ? formatPercent(scorePct)
+          : `${answeredCount} of ${entries.length} answered`
+      }
       trailing={
         <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" size={20} />
       }

@@ -25,14 +25,16 @@ function describeTask(state, { recordId, writes }) {
   const { items } = selectTaskTemplate(state, recordId);
   const changes = writes.flatMap(write => write.body.changes);
   const changedItems = items.filter(item => changes.some(change => change.itemId === item.id));
-  const hasSubmission = !isTaskOpen(task) || writes.some(write => write.body.submission);
+  // Without timestamps, the queued changes show even where the server holds a later edit.
+  const baseAnswers = task.answers.map(answer => ({ ...answer, changedAt: {} }));
+  const hasSubmission = writes.some(write => write.body.submission);
   return {
     title: formatTaskTitle(task),
     icon: FORM_TYPES[task.type].icon,
     activity: hasSubmission ? 'Submitted' : 'Edited',
     items,
     fixRoute: isTaskOpen(task) ? ['TaskFill', { taskId: recordId }] : null,
-    entries: pairAnswers(changedItems, applyAnswerChanges(task.answers, changes)).map(
+    entries: pairAnswers(changedItems, applyAnswerChanges(baseAnswers, changes)).map(
       ({ item, answer }) => ({
         title: formatItemTitle(item),
         text: joinDetails(formatAnswer(item, answer), answer.comment),

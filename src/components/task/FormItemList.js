@@ -20,8 +20,12 @@ export function FormItemList({ ref, items, header, renderHeading, renderItem }) 
   const rows = useMemo(() => buildRows(items), [items]);
 
   useImperativeHandle(ref, () => {
-    const scrollToKey = key =>
-      listRef.current.scrollToIndex({ index: rows.findIndex(row => row.key === key) });
+    async function scrollToKey(key) {
+      const target = { index: rows.findIndex(row => row.key === key), viewOffset: -spacing.sm };
+      // The first jump uses estimated heights for the rows that it skips; the second corrects it.
+      await listRef.current.scrollToIndex(target);
+      await listRef.current?.scrollToIndex(target);
+    }
     return { scrollToItem: scrollToKey, scrollToSection: name => scrollToKey(`section:${name}`) };
   }, [rows]);
 

@@ -10,6 +10,7 @@ import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 
 const ENTRANCE_DURATION_MS = 160;
 const ENTRANCE_DISTANCE = 48;
+const TOP_MARGIN = 56;
 
 /**
  * Open it through useOpenSheet. `layout` is "form" (padded content), "rows" (edge-to-edge rows) or
@@ -34,7 +35,7 @@ export function BottomSheet({ title, layout = 'form', footer, onClose, children 
   }, [progress]);
 
   return (
-    <KeyboardAvoidingArea style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardAvoidingArea style={[styles.overlay, { paddingTop: insets.top + TOP_MARGIN }]}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <Pressable tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       </Animated.View>

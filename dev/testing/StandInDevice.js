@@ -1,0 +1,84 @@
+/** A phone's storage, files and camera, in memory. They outlive a restart of the app. */
+export class StandInDevice {
+  storages = new Map();
+  files = new Set();
+  writtenKeys = [];
+  pickedUris = ['temporary/photo.jpg'];
+  isStorageFull = false;
+  isCameraAllowed = true;
+
+  /** `process.isKilled` cuts the adapters off, as if the operating system had ended the app. */
+  createAdapters(api, process = {}) {
+    const guard =
+      action =>
+      async (...args) =>
+        process.isKilled ? new Promise(() => {}) : action(...args);
+    const guardAll = actions =>
+      Object.fromEntries(Object.entries(actions).map(([name, action]) => [name, guard(action)]));
+    return {
+      config: { apiUrl: 'http://localhost' },
+      storage: { openStorage: name => guardAll(this.openStorage(name)) },
+      files: guardAll(this.createFileActions()),
+      network: {
+        httpAdapter: guard(api.httpAdapter),
+        subscribeToChanges: () => () => {},
+        openSocket: () => ({ close() {} }),
+      },
+      transfers: guardAll({
+        uploadImage: ({ headers, fields }) =>
+          api.handleRequest('POST /photos', { headers, body: fields }),
+      }),
+      camera: guardAll({ pickImages: () => this.pickImages() }),
+      permissions: {
+        requestCameraAccess: async () => this.isCameraAllowed,
+        openAppSettings: this.openAppSettings,
+      },
+    };
+  }
+
+  openAppSettings = jest.fn();
+
+  pickImages() {
+    this.pickedUris.forEach(uri => this.files.add(uri));
+    return { uris: this.pickedUris };
+  }
+
+  listFiles(directory) {
+    return [...this.files].filter(path => `${path}/`.startsWith(`${directory}/`));
+  }
+
+  createFileActions() {
+    return {
+      importFile: (_, path) => this.files.add(path),
+      findFileUri: path => (this.files.has(path) ? path : null),
+      listFileNames: directory => this.listFiles(directory).map(path => path.split('/').at(-1)),
+      deletePath: path => this.listFiles(path).forEach(file => this.files.delete(file)),
+    };
+  }
+
+  openStorage(name) {
+    const values = this.storages.get(name) ?? new Map();
+    this.storages.set(name, values);
+    return {
+      getAllKeys: () => [...values.keys()],
+      getMany: keys => Object.fromEntries(keys.map(key => [key, values.get(key)])),
+      removeMany: keys => keys.forEach(key => values.delete(key)),
+      setMany: entries => {
+        this.checkAndroidLimits(entries);
+        Object.entries(entries).forEach(([key, value]) => values.set(key, value));
+        this.writtenKeys.push(...Object.keys(entries));
+      },
+    };
+  }
+
+  checkAndroidLimits(entries) {
+    const texts = Object.values(entries);
+    if (
+      this.isStorageFull ||
+      texts.length >= 999 ||
+      texts.some(text => Buffer.byteLength(text) > 2_000_000)
+    ) {
+      throw new Error('SQLite refused the statement');
+    }
+  }
+}

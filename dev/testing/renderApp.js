@@ -1,0 +1,38 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { App } from '../../src/App';
+import { Scenario } from './Scenario';
+
+export function advanceTime(durationMs = 1_000) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the whole app on the scenario's phone, killing any that is running. */
+export async function renderApp(scenario) {
+  AppState.addEventListener.mockClear();
+  render(<App adapters={scenario.startProcess()} />);
+  await advanceTime();
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+  await advanceTime();
+}
+
+export function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function moveToBackground() {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await advanceTime(0);
+}
+
+/** Signs in and opens the task of a new scenario. */
+export async function openTask(templateFields, taskFields) {
+  const scenario = await new Scenario(templateFields, taskFields).signIn();
+  await renderApp(scenario);
+  await pressControl('button', /Opening/);
+  return scenario;
+}

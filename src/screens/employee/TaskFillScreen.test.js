@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildItem } from '../../../dev/testing/records';
+import {
+  advanceTime,
+  moveToBackground,
+  openTask,
+  pressControl,
+  typeText,
+} from '../../../dev/testing/renderApp';
+
+const TEXT_TEMPLATE = { items: [buildItem({ kind: 'text' })] };
+
+/** The first key is saved at once; the second is still waiting for the debounce. */
+async function typeWithinDebounce() {
+  typeText('Question', 'T');
+  await advanceTime(10);
+  typeText('Question', 'Torn');
+}
+
+test('"No" and 0 count as answered', async () => {
+  const items = [
+    buildItem({ kind: 'number', text: 'Reading' }),
+    ...Array.from({ length: 5 }, () => buildItem()),
+  ];
+  await openTask({ items });
+
+  typeText('Reading', '0');
+  await pressControl('radio', 'No');
+
+  expect(screen.getByText('2 of 6 answered')).toBeOnTheScreen();
+});
+
+test('text is kept when the app goes to the background and is killed before the debounce', async () => {
+  const scenario = await openTask(TEXT_TEMPLATE);
+  await typeWithinDebounce();
+
+  await moveToBackground();
+  await scenario.restartApp();
+
+  expect(scenario.getAnswer().value).toBe('Torn');
+});
+
+test('the draft is intact when the app is killed while the camera is open', async () => {
+  const scenario = await openTask(TEXT_TEMPLATE);
+  scenario.device.pickImages = () => new Promise(() => scenario.startProcess());
+  await typeWithinDebounce();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Photo' }));
+  await pressControl('button', /Take a photo/);
+  await scenario.restartApp();
+
+  expect(scenario.getAnswer().value).toBe('Torn');
+});
+
+test('a negative number is typed with the sign button and scored', async () => {
+  await openTask({ items: [buildItem({ kind: 'number', max: '-18', points: 1 })] });
+
+  typeText('Question', '18');
+  await pressControl('button', 'Change sign');
+
+  expect(screen.getByText('Score so far 100.0%')).toBeOnTheScreen();
+});
+
+test('a number with a thousands separator gets a field error and keeps its text', async () => {
+  await openTask({ items: [buildItem({ kind: 'number' })] });
+
+  typeText('Question', '12.212,12');
+  await pressControl('button', 'Submit');
+
+  expect(screen.getByText('Leave out thousands separators and spaces.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Question')).toHaveDisplayValue('12.212,12');
+});
+
+test('a failure without its evidence blocks Submit', async () => {
+  const scenario = await openTask({ items: [buildItem({ evidenceOnFail: 'photo' })] });
+  await pressControl('radio', 'No');
+
+  await pressControl('button', 'Submit');
+
+  expect(scenario.task.status).toBe('draft');
+});
+
+test('a comment replaces the evidence photo once camera access is denied', async () => {
+  const scenario = await openTask({ items: [buildItem({ evidenceOnFail: 'photo' })] });
+  scenario.device.isCameraAllowed = false;
+  await pressControl('radio', 'No');
+  await pressControl('button', 'Photo');
+  await pressControl('button', /Take a photo/);
+  await pressControl('button', 'Not now');
+
+  typeText('Comment', 'Torn');
+  await pressControl('button', 'Submit');
+
+  expect(scenario.task.status).toBe('submitted');
+});
+
+test('denied camera access offers a button to Settings', async () => {
+  const { device } = await openTask({ items: [buildItem({ kind: 'photo', required: true })] });
+  device.isCameraAllowed = false;
+
+  await pressControl('button', 'Add a photo');
+  await pressControl('button', /Take a photo/);
+  await pressControl('button', 'Open Settings');
+
+  expect(device.openAppSettings).toHaveBeenCalled();
+});
+
+test('a failed save is shown, and Save draft stays on the form', async () => {
+  const scenario = await openTask();
+  scenario.device.isStorageFull = true;
+  await pressControl('radio', 'Yes');
+
+  await pressControl('button', 'Save draft');
+
+  expect(screen.getByText(/^Due .* · Not saved$/)).toBeOnTheScreen();
+});
