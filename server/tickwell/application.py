@@ -14,6 +14,7 @@ from tickwell.body_limit import BodyLimitMiddleware
 from tickwell.clock import Clock, get_current_time
 from tickwell.database import POOL_SIZE, create_database_engine
 from tickwell.departments.router import router as departments_router
+from tickwell.efficiency.router import router as efficiency_router
 from tickwell.error_handlers import register_error_handlers
 from tickwell.errors import ErrorBody
 from tickwell.events.hub import EventHub
@@ -21,10 +22,13 @@ from tickwell.events.listener import run_listener
 from tickwell.events.router import router as events_router
 from tickwell.photos.router import router as photos_router
 from tickwell.recurrence.router import router as recurrence_router
+from tickwell.reports.router import router as reports_router
 from tickwell.reviews.router import router as reviews_router
 from tickwell.settings import ApiSettings
+from tickwell.shifts.router import router as shifts_router
 from tickwell.sync.router import router as sync_router
 from tickwell.tasks.router import router as tasks_router
+from tickwell.tech_requests.router import router as tech_requests_router
 from tickwell.templates.router import router as templates_router
 from tickwell.users.router import router as users_router
 
@@ -38,6 +42,10 @@ ROUTERS = (
     recurrence_router,
     reviews_router,
     photos_router,
+    shifts_router,
+    tech_requests_router,
+    efficiency_router,
+    reports_router,
     sync_router,
     events_router,
 )

@@ -24,9 +24,10 @@ CODE_BY_HTTP_STATUS = {
 
 def convert_validation_errors(details: Sequence[ErrorDetails]) -> ApiError:
     """Build a 422 error. It omits the rejected input, which can be a password."""
+    # The first element of `loc` is not a field: it is "body", "query", "path" or a write's type.
     fields = [
         FieldError(
-            path=".".join(map(str, detail["loc"])), code=detail["type"], message=detail["msg"]
+            path=".".join(map(str, detail["loc"][1:])), code=detail["type"], message=detail["msg"]
         )
         for detail in details
     ]
@@ -47,9 +48,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        # The first element of `loc` is the request part: "body", "query" or "path".
-        details = [detail | {"loc": detail["loc"][1:]} for detail in error.errors()]
-        return build_response(convert_validation_errors(details))
+        return build_response(convert_validation_errors(error.errors()))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

@@ -24,6 +24,8 @@ class ErrorCode(StrEnum):
     TASK_SUBMITTED = auto()
     TASK_NOT_SUBMITTED = auto()
     SUBMISSION_REVIEWED = auto()
+    NOT_RETURNABLE = auto()
+    SHIFT_CORRECTED = auto()
     PAYLOAD_TOO_LARGE = auto()
     VALIDATION_FAILED = auto()
     TOO_MANY_ATTEMPTS = auto()
@@ -49,6 +51,8 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.TASK_SUBMITTED: 409,
     ErrorCode.TASK_NOT_SUBMITTED: 409,
     ErrorCode.SUBMISSION_REVIEWED: 409,
+    ErrorCode.NOT_RETURNABLE: 409,
+    ErrorCode.SHIFT_CORRECTED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.VALIDATION_FAILED: 422,
     ErrorCode.TOO_MANY_ATTEMPTS: 429,

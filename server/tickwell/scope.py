@@ -9,7 +9,16 @@ from dataclasses import dataclass
 from typing import Self
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, and_, false, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    false,
+    or_,
+    select,
+)
 from sqlalchemy.orm import Session, aliased
 
 from tickwell.errors import ApiError, ErrorCode
@@ -80,6 +89,22 @@ def select_scope_ids(actor: Actor) -> Select[UUID]:
     )
 
 
+def build_scope_condition(
+    actor: Actor,
+    org_id_column: SQLColumnExpression[UUID],
+    user_id_column: SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
+    """Match the records that belong to a user in the actor's scope."""
+    if not actor.is_manager:
+        return user_id_column == actor.id
+    is_in_organisation = org_id_column == actor.org_id
+    return (
+        is_in_organisation
+        if actor.is_admin
+        else is_in_organisation & user_id_column.in_(select_scope_ids(actor))
+    )
+
+
 def select_observer_ids(
     org_id: UUID, user_ids: Select[UUID] | CompoundSelect[UUID]
 ) -> Select[UUID]:
@@ -105,13 +130,18 @@ def get_staff_ids(session: Session, actor: Actor) -> set[UUID]:
     return set(session.scalars(select_staff_ids(actor)))
 
 
+def get_reviewable_ids(session: Session, actor: Actor) -> set[UUID]:
+    """Return every user for whom can_review holds."""
+    return get_staff_ids(session, actor) - {actor.id}
+
+
 def is_staff_member(session: Session, actor: Actor, user_id: UUID) -> bool:
     statement = select(User.id).where(User.id == user_id, User.id.in_(select_staff_ids(actor)))
     return session.scalar(statement) is not None
 
 
 def can_review(session: Session, actor: Actor, assignee_id: UUID) -> bool:
-    """Nobody reviews their own work, not even an admin."""
+    """Nobody reviews their own tasks or corrects their own shifts, not even an admin."""
     return assignee_id != actor.id and is_staff_member(session, actor, assignee_id)
 
 

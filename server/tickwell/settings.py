@@ -1,9 +1,9 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -26,5 +26,24 @@ class ApiSettings(DatabaseSettings):
         return origins.replace(",", " ").split() if isinstance(origins, str) else origins
 
 
-class WorkerSettings(DatabaseSettings):
+class MailSettings(BaseSettings):
+    """Without mail_server, no mail is sent."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    mail_server: str = ""
+    mail_port: int = 587
+    mail_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_from: EmailStr | None = None
+
+    @model_validator(mode="after")
+    def require_sender(self) -> Self:
+        if self.mail_server and not self.mail_from:
+            raise ValueError("MAIL_FROM is required when MAIL_SERVER is set")
+        return self
+
+
+class WorkerSettings(DatabaseSettings, MailSettings):
     redis_url: str

@@ -4,10 +4,12 @@ from celery import Celery
 
 from tickwell.clock import get_current_time
 from tickwell.database import create_database_engine
+from tickwell.digest.job import run_digest_job
 from tickwell.recurrence.job import run_recurrence_job
 from tickwell.settings import WorkerSettings
 
 RECURRENCE_INTERVAL_SECONDS = 30
+DIGEST_INTERVAL_SECONDS = 300
 
 settings = WorkerSettings()
 engine = create_database_engine(settings.database_url)
@@ -20,6 +22,12 @@ def create_recurring_tasks() -> None:
     run_recurrence_job(engine, get_current_time())
 
 
+@app.task
+def send_daily_mail() -> None:
+    run_digest_job(engine, settings, get_current_time())
+
+
 app.add_periodic_task(
     RECURRENCE_INTERVAL_SECONDS, create_recurring_tasks.s(), expires=RECURRENCE_INTERVAL_SECONDS
 )
+app.add_periodic_task(DIGEST_INTERVAL_SECONDS, send_daily_mail.s(), expires=DIGEST_INTERVAL_SECONDS)

@@ -2,12 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, union
+from sqlalchemy import exists, func, or_, select, union
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session, aliased
 
 from tickwell import scope
+from tickwell.shifts.models import Shift
 from tickwell.sync.pull import MANAGER_MODELS
 from tickwell.tasks.models import Task
+from tickwell.tech_requests.models import TechRequest
 from tickwell.users.models import Role, User
 
 
@@ -17,12 +20,17 @@ def get_audience_ids(session: Session, *, org_id: UUID, revision: int) -> set[UU
     has_manager_change = or_(
         *(
             exists().where(model.org_id == org_id, model.revision == revision)
-            for model in MANAGER_MODELS
+            for model in (*MANAGER_MODELS, TechRequest)
         )
     )
     manager = aliased(User)
     manager_ids = select(manager.id).where(
         manager.org_id == org_id, manager.role != Role.EMPLOYEE, has_manager_change
     )
-    observer_ids = scope.select_observer_ids(org_id, assignee_ids)
-    return set(session.scalars(union(observer_ids, changed_user_ids, manager_ids)))
+    shift_user_ids = select(Shift.user_id).where(Shift.org_id == org_id, Shift.revision == revision)
+    request_user_ids = select(
+        func.unnest(array([TechRequest.author_id, TechRequest.assignee_id]))
+    ).where(TechRequest.org_id == org_id, TechRequest.revision == revision)
+    observer_ids = scope.select_observer_ids(org_id, union(assignee_ids, shift_user_ids))
+    user_ids = session.scalars(union(observer_ids, changed_user_ids, request_user_ids, manager_ids))
+    return {user_id for user_id in user_ids if user_id}

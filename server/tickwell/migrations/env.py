@@ -3,7 +3,8 @@
 from alembic import context
 from sqlalchemy import Connection
 
-import tickwell.application  # noqa: F401 (importing the routers registers every model)
+import tickwell.application
+import tickwell.digest.models  # noqa: F401 (these two imports register every model)
 from tickwell.database import Base, create_database_engine
 from tickwell.settings import DatabaseSettings
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey
@@ -24,3 +25,15 @@ class SyncedRecord(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"), sort_order=-1)
     revision: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
+
+
+class ExpiringRecord(SyncedRecord):
+    """A synced record that phones drop some time after it has closed."""
+
+    __abstract__ = True
+
+    updated_at: Mapped[datetime]
+
+    def mark_changed(self, *, revision: int, now: datetime) -> None:
+        self.revision = revision
+        self.updated_at = now

@@ -13,7 +13,8 @@ class PhotoSize(StrEnum):
 
 class PhotoUpload(Schema):
     id: UUID
-    task_id: UUID
+    task_id: UUID | None = None
+    request_id: UUID | None = None
     file: UploadFile
 
 

@@ -7,20 +7,23 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from tickwell import scope
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
 from tickwell.photos.images import render_photo
 from tickwell.photos.models import Photo
 from tickwell.photos.schemas import PhotoRead, PhotoUpload
 from tickwell.photos.storage import build_remote_key, write_photo_files
 from tickwell.scope import Actor
+from tickwell.tasks.conditions import build_task_scope_condition
 from tickwell.tasks.models import Task
-from tickwell.tasks.queries import build_scope_condition
+from tickwell.tech_requests.models import TechRequest
+from tickwell.tech_requests.queries import build_request_scope_condition, read_request
 
 
 def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list[UUID]:
     task = session.execute(
         select(Task.assignee_id, Task.photo_ids).where(
-            Task.id == task_id, build_scope_condition(actor)
+            Task.id == task_id, build_task_scope_condition(actor)
         )
     ).one_or_none()
     if task is None:
@@ -30,12 +33,28 @@ def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list
     return list(task.photo_ids)
 
 
+def get_request_photo_ids(session: Session, *, actor: Actor, request_id: UUID) -> list[UUID]:
+    request = read_request(session, actor=actor, request_id=request_id)
+    if request.author_id != actor.id:
+        scope.require_manager(actor)
+    return request.photo_ids
+
+
 def authorise_upload(session: Session, *, actor: Actor, data: PhotoUpload) -> str:
     """Check that the caller's record names the photo, and return the photo's remote key."""
-    if data.id not in get_task_photo_ids(session, actor=actor, task_id=data.task_id):
-        message = f"The record's photoIds do not include {data.id}"
+    match data.task_id, data.request_id:
+        case UUID() as record_id, None:
+            photo_ids = get_task_photo_ids(session, actor=actor, task_id=record_id)
+        case None, UUID() as record_id:
+            photo_ids = get_request_photo_ids(session, actor=actor, request_id=record_id)
+        case _:
+            raise InvalidFieldError(
+                "taskId", "required", "Send exactly one of taskId and requestId"
+            )
+    if data.id not in photo_ids:
+        message = f"The photoIds of record {record_id} do not include {data.id}"
         raise InvalidFieldError("id", "unreferenced_photo", message)
-    return build_remote_key(org_id=actor.org_id, record_id=data.task_id, photo_id=data.id)
+    return build_remote_key(org_id=actor.org_id, record_id=record_id, photo_id=data.id)
 
 
 async def upload_photo(
@@ -58,7 +77,13 @@ async def upload_photo(
 
 def get_photo(session: Session, *, actor: Actor, photo_id: UUID) -> Photo:
     photo = session.scalar(
-        select(Photo).join(Task).where(Photo.id == photo_id, build_scope_condition(actor))
+        select(Photo)
+        .outerjoin(Task, Task.id == Photo.task_id)
+        .outerjoin(TechRequest, TechRequest.id == Photo.request_id)
+        .where(
+            Photo.id == photo_id,
+            build_task_scope_condition(actor) | build_request_scope_condition(actor),
+        )
     )
     if photo is None:
         raise NotFoundError("Photo", photo_id)

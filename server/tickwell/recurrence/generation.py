@@ -58,6 +58,7 @@ def generate_occurrence(
         occurrence_date=rule.occurrence_date,
         template_id=rule.template_id,
         template_version=rule.template.version,
+        type=rule.template.type,
         assigned_by_id=rule.owner_id,
         completion_mode=rule.completion_mode,
         label=rule.label,

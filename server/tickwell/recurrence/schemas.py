@@ -7,7 +7,7 @@ from tickwell.recurrence.occurrences import Frequency
 from tickwell.schemas import Schema
 from tickwell.tasks.models import CompletionMode
 from tickwell.tasks.schemas import AssignmentSettings
-from tickwell.templates.models import FormType
+from tickwell.templates.form_types import FormType
 
 
 class RuleUpdate(AssignmentSettings):

@@ -13,6 +13,7 @@ from tickwell.photos.models import Photo
 from tickwell.reviews.models import Decision, Review
 from tickwell.reviews.schemas import BulkAcceptRead, ReviewQueuePage
 from tickwell.scope import Actor
+from tickwell.tasks.conditions import IS_CURRENT
 from tickwell.tasks.models import Submission, Task, TaskStatus
 from tickwell.tasks.queries import SUMMARY_LOAD_OPTIONS
 from tickwell.tasks.schemas import TaskSummary
@@ -22,7 +23,7 @@ def build_queue_condition(actor: Actor) -> ColumnElement[bool]:
     return and_(
         Task.org_id == actor.org_id,
         Task.status == TaskStatus.SUBMITTED,
-        Task.cancelled_at.is_(None),
+        IS_CURRENT,
         Task.assignee_id != actor.id,
         Task.assignee_id.in_(scope.select_staff_ids(actor)),
     )

@@ -11,16 +11,17 @@ from tickwell.reviews.schemas import Grade, ReviewCreate
 from tickwell.scope import Actor
 from tickwell.scoring.score import is_gradable, pair_answers
 from tickwell.tasks.models import Task, TaskStatus
-from tickwell.tasks.queries import get_task
+from tickwell.tasks.queries import can_review_task, get_task
 from tickwell.tasks.schemas import ReviewRead
 from tickwell.tasks.submission import update_score
+from tickwell.templates.form_types import FORM_RULES
 from tickwell.users.models import User
 
 STATUS_BY_DECISION = {Decision.ACCEPT: TaskStatus.ACCEPTED, Decision.RETURN: TaskStatus.RETURNED}
 
 
 def require_reviewable(session: Session, task: Task, *, actor: Actor, data: ReviewCreate) -> None:
-    if not scope.can_review(session, actor, task.assignee_id):
+    if not can_review_task(session, actor, task):
         message = f"Only a manager above its assignee can review task {task.id}"
         raise ApiError(ErrorCode.FORBIDDEN, message)
     if task.status is not TaskStatus.SUBMITTED:
@@ -29,6 +30,8 @@ def require_reviewable(session: Session, task: Task, *, actor: Actor, data: Revi
     if data.task_revision != task.revision:
         message = f"taskRevision is {data.task_revision}; the current one is {task.revision}"
         raise ApiError(ErrorCode.STALE_REVISION, message)
+    if data.decision is Decision.RETURN and not FORM_RULES[task.type].is_returnable:
+        raise ApiError(ErrorCode.NOT_RETURNABLE, f"A task of type {task.type} cannot be returned")
     if data.decision is Decision.RETURN and not data.comment.strip():
         raise InvalidFieldError("comment", "required", "decision 'return' requires a comment")
 
@@ -50,7 +53,6 @@ def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
             raise InvalidFieldError(f"grades.{index}.earned", "grade_too_high", message)
         answers[item.id] = answer.model_copy(update={"grade": grade.earned})
     task.answers = list(answers.values())
-    update_score(task)
 
 
 def record_review(
@@ -81,10 +83,11 @@ def create_review(
     if review is None:
         task = get_task(session, actor=actor, task_id=data.task_id)
         require_reviewable(session, task, actor=actor, data=data)
-        if data.grades:
-            apply_grades(task, data.grades)
         reviewer = session.get_one(User, actor.id)
         review = record_review(task, reviewer=reviewer, data=data, revision=revision, now=now)
+        if data.grades or task.ungraded_count:
+            apply_grades(task, data.grades)
+            update_score(task)
     elif (review.reviewer_id, review.task_id) != (actor.id, data.task_id):
         raise IdConflictError(data.id)
     return ReviewRead.model_validate(review)

@@ -7,18 +7,10 @@ from uuid import UUID
 from pydantic import Field
 
 from tickwell.schemas import Schema
+from tickwell.sync.changes import FieldTimestamps
 from tickwell.templates.items import MONEY_PATTERN, NUMBER_PATTERN, ItemKind, TemplateItem
 
 INSTANT_PATTERN = r"[0-9]{4}(-[0-9]{2}){2}T([01][0-9]|2[0-3])(:[0-5][0-9]){2}(\.[0-9]{1,6})?Z"
-
-
-class FieldTimestamps(Schema):
-    """When each field of an answer was last edited. The later edit wins a conflict."""
-
-    value: datetime | None = None
-    not_applicable: datetime | None = None
-    comment: datetime | None = None
-    photo_ids: datetime | None = None
 
 
 class Answer(Schema):
@@ -29,7 +21,9 @@ class Answer(Schema):
     photo_ids: list[UUID] = Field(default_factory=list)
     grade: int | None = Field(default=None, description="Points that the reviewer awarded.")
     earned: str | None = Field(default=None, description="Points earned when last scored.")
-    changed_at: FieldTimestamps = Field(default_factory=FieldTimestamps)
+    answered: bool = Field(default=False, description="It had a valid value when last scored.")
+    failed: bool = Field(default=False, description="It had failed when last scored.")
+    changed_at: FieldTimestamps = Field(default_factory=dict)
 
 
 def has_text(text: str | None) -> bool:

@@ -29,6 +29,12 @@ class FormScore:
     item_scores: dict[UUID, ItemScore]
 
 
+def compute_percentage(part: Decimal | int, whole: int) -> Decimal | None:
+    if whole == 0:
+        return None
+    return (Decimal(part) * 100 / whole).quantize(Decimal("0.1"), ROUND_HALF_UP)
+
+
 def pair_answers(
     items: Sequence[TemplateItem], answers: Sequence[Answer]
 ) -> list[tuple[TemplateItem, Answer]]:
@@ -79,10 +85,9 @@ def score_form(
         elif is_gradable(item, answer):
             ungraded_count += 1
 
-    score_pct = passed = None
-    if possible_points > 0:
-        score_pct = (earned_points * 100 / possible_points).quantize(Decimal("0.1"), ROUND_HALF_UP)
-        passed = score_pct >= (DEFAULT_PASS_THRESHOLD if pass_threshold is None else pass_threshold)
+    score_pct = compute_percentage(earned_points, possible_points)
+    threshold = DEFAULT_PASS_THRESHOLD if pass_threshold is None else pass_threshold
+    passed = None if score_pct is None else score_pct >= threshold
 
     failed_items = [item for item in items if item_scores[item.id].failed]
     critical_failure = any(item.critical for item in failed_items)

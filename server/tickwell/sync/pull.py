@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from typing import TypeVar
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select, union_all
 from sqlalchemy.orm import Session
@@ -9,12 +10,18 @@ from sqlalchemy.orm.interfaces import ORMOption
 
 from tickwell import limits
 from tickwell.departments.models import Department
-from tickwell.organisations.models import Organisation
+from tickwell.organisations.models import Organisation, SyncedRecord
 from tickwell.scope import Actor
+from tickwell.shifts.models import Shift
+from tickwell.shifts.queries import IS_SHIFT_OPEN, SHIFT_LOAD_OPTIONS
 from tickwell.sync.models import Tombstone
 from tickwell.sync.schemas import PullResponse
-from tickwell.tasks.models import OPEN_STATUSES, Task
+from tickwell.tasks.conditions import IS_TASK_OPEN
+from tickwell.tasks.models import Task
 from tickwell.tasks.queries import FULL_LOAD_OPTIONS
+from tickwell.tech_requests.models import TechRequest
+from tickwell.tech_requests.queries import REQUEST_LOAD_OPTIONS, build_request_scope_condition
+from tickwell.templates.answer_keys import serialise_template, serialise_version
 from tickwell.templates.models import Template
 from tickwell.users.models import User
 from tickwell.users.queries import read_current_user
@@ -22,16 +29,23 @@ from tickwell.users.queries import read_current_user
 # Every manager holds all of the organisation's rows of these models.
 MANAGER_MODELS = (Template, User, Department, Tombstone)
 
-PulledRecord = Task | Template | User | Department | Tombstone
-RecordT = TypeVar("RecordT", Task, Template, User, Department, Tombstone)
+
+PulledRecord = SyncedRecord | Tombstone
+RecordT = TypeVar("RecordT", Task, Shift, TechRequest, Template, User, Department, Tombstone)
 Conditions = dict[type[PulledRecord], ColumnElement[bool]]
 
 
 def build_visibility_conditions(actor: Actor, *, since: int, now: datetime) -> Conditions:
     """Map each model that the actor's phone holds to the condition for its changed rows."""
-    is_open = and_(Task.status.in_(OPEN_STATUSES), Task.cancelled_at.is_(None))
-    is_recent = Task.updated_at >= now - timedelta(days=limits.SYNCED_HISTORY_DAYS)
-    conditions: Conditions = {Task: and_(Task.assignee_id == actor.id, or_(is_open, is_recent))}
+    cutoff = now - timedelta(days=limits.SYNCED_HISTORY_DAYS)
+    conditions: Conditions = {
+        Task: and_(Task.assignee_id == actor.id, or_(IS_TASK_OPEN, Task.updated_at >= cutoff)),
+        Shift: and_(Shift.user_id == actor.id, or_(IS_SHIFT_OPEN, Shift.updated_at >= cutoff)),
+        TechRequest: and_(
+            build_request_scope_condition(actor),
+            or_(TechRequest.closed_at.is_(None), TechRequest.updated_at >= cutoff),
+        ),
+    }
     if actor.is_manager:
         for model in MANAGER_MODELS:
             conditions[model] = model.org_id == actor.org_id
@@ -47,6 +61,24 @@ def find_page_end(session: Session, conditions: Conditions) -> int | None:
         select(revisions).order_by("revision").offset(limits.MAX_PAGE_SIZE - 1).limit(1)
     )
     return page_end
+
+
+def list_invisible_ids(
+    session: Session, conditions: Conditions, *, actor: Actor, since: int, until: int
+) -> list[UUID]:
+    """List the changed records that have expired, and the requests that were reassigned."""
+    candidates = {
+        Task: Task.assignee_id == actor.id,
+        Shift: Shift.user_id == actor.id,
+        TechRequest: TechRequest.org_id == actor.org_id,
+    }
+    statements = [
+        select(model.id).where(
+            is_candidate, model.revision.between(since + 1, until), conditions[model].is_not(True)
+        )
+        for model, is_candidate in candidates.items()
+    ]
+    return list(session.scalars(union_all(*statements)))
 
 
 def pull_changes(session: Session, *, actor: Actor, since: int, now: datetime) -> PullResponse:
@@ -66,14 +98,10 @@ def pull_changes(session: Session, *, actor: Actor, since: int, now: datetime) -
     tasks = fetch_records(Task, *FULL_LOAD_OPTIONS)
     removed_ids = [tombstone.record_id for tombstone in fetch_records(Tombstone)]
     if conditions and since > 0:
-        # Tasks that closed and left the synced history while the phone was offline.
-        removed_ids += session.scalars(
-            select(Task.id).where(
-                Task.assignee_id == actor.id,
-                Task.revision.between(since + 1, until),
-                ~conditions[Task],
-            )
+        removed_ids += list_invisible_ids(
+            session, conditions, actor=actor, since=since, until=until
         )
+    versions = {task.template for task in tasks}
     return PullResponse.model_validate(
         {
             "cursor": str(until),
@@ -81,8 +109,14 @@ def pull_changes(session: Session, *, actor: Actor, since: int, now: datetime) -
             "server_time": now,
             "organisation": organisation,
             "tasks": tasks,
-            "template_versions": {task.template for task in tasks},
-            "templates": fetch_records(Template),
+            "template_versions": [
+                serialise_version(version, can_see_key=False) for version in versions
+            ],
+            "templates": [
+                serialise_template(template, actor) for template in fetch_records(Template)
+            ],
+            "shifts": fetch_records(Shift, *SHIFT_LOAD_OPTIONS),
+            "requests": fetch_records(TechRequest, *REQUEST_LOAD_OPTIONS),
             "users": fetch_records(User),
             "departments": fetch_records(Department),
             "removed_ids": removed_ids,

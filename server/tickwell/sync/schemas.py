@@ -10,8 +10,10 @@ from tickwell.departments.schemas import DepartmentRead
 from tickwell.errors import ErrorBody
 from tickwell.organisations.schemas import OrganisationRead
 from tickwell.schemas import Schema
+from tickwell.shifts.schemas import ShiftRead, ShiftWrite
 from tickwell.tasks.schemas import TaskRead
 from tickwell.tasks.writes import TaskWrite
+from tickwell.tech_requests.schemas import TechRequestRead, TechRequestWrite
 from tickwell.templates.schemas import TemplateRead, TemplateVersionRead
 from tickwell.users.schemas import CurrentUserRead, DirectoryEntry
 
@@ -27,6 +29,8 @@ class PullResponse(Schema):
     templates: list[TemplateRead]
     users: list[DirectoryEntry]
     departments: list[DepartmentRead]
+    shifts: list[ShiftRead]
+    requests: list[TechRequestRead]
     removed_ids: list[UUID]
 
 
@@ -38,7 +42,9 @@ class MalformedWrite(Schema):
     write_id: UUID
 
 
-Write = Annotated[TaskWrite | SkipJsonSchema[MalformedWrite], Field(union_mode="left_to_right")]
+ValidWrite = Annotated[TaskWrite | ShiftWrite | TechRequestWrite, Field(discriminator="type")]
+RecordRead = TaskRead | ShiftRead | TechRequestRead
+Write = Annotated[ValidWrite | SkipJsonSchema[MalformedWrite], Field(union_mode="left_to_right")]
 
 
 class PushRequest(Schema):
@@ -49,7 +55,7 @@ class WriteResult(Schema):
     write_id: UUID
     status: int = Field(description="The HTTP status that the write would have by itself.")
     error: ErrorBody | None = None
-    record: TaskRead | None = Field(default=None, description="The record's current state.")
+    record: RecordRead | None = Field(default=None, description="The record's current state.")
 
 
 class PushResponse(Schema):

@@ -47,6 +47,7 @@ def insert_assignment(
         recurrence_rule_id=None,
         occurrence_date=data.due_at.date(),
         template_version=template.version,
+        type=template.type,
         assigned_by_id=actor.id,
     )
     create_tasks(session, occurrence, assignee_ids=assignee_ids, revision=revision, now=now)

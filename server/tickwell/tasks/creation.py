@@ -16,6 +16,7 @@ from tickwell.recurrence.occurrences import Frequency
 from tickwell.scope import Actor
 from tickwell.tasks.models import CancellationCause, CompletionMode, Task
 from tickwell.tasks.schemas import AssignmentSettings
+from tickwell.templates.form_types import FormType
 from tickwell.users.models import User
 
 # A task cancelled for one of these causes is restored if its rule assigns it again.
@@ -34,6 +35,7 @@ class Occurrence:
     occurrence_date: date
     template_id: UUID
     template_version: int
+    type: FormType
     assigned_by_id: UUID
     completion_mode: CompletionMode
     label: str

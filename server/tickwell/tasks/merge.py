@@ -1,22 +1,17 @@
-"""Last-writer-wins merging of answers, field by field."""
+"""Merges a write's changes into a task's answers."""
 
 from collections.abc import Sequence
 from datetime import datetime
 
 from tickwell.errors import InvalidFieldError
 from tickwell.scoring.answers import Answer
-from tickwell.tasks.writes import ANSWER_FIELDS, AnswerChange
+from tickwell.sync.changes import resolve_changes
+from tickwell.tasks.writes import AnswerChange
 from tickwell.templates.items import TemplateItem
 
 
 def merge_change(answer: Answer, change: AnswerChange, now: datetime) -> Answer:
-    changed_at = min(change.changed_at, now)
-    values = {
-        name: getattr(change, name)
-        for name in ANSWER_FIELDS & change.model_fields_set
-        if changed_at >= (getattr(answer.changed_at, name) or changed_at)
-    }
-    timestamps = answer.changed_at.model_copy(update=dict.fromkeys(values, changed_at))
+    values, timestamps = resolve_changes(answer.changed_at, [change], now)
     # A grade applies only to the content that the reviewer saw.
     is_edited = any(getattr(answer, name) != values[name] for name in values.keys() - {"comment"})
     grade = None if is_edited else answer.grade

@@ -18,11 +18,12 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwell.database import Base, JsonDocument
-from tickwell.organisations.models import SyncedRecord
+from tickwell.organisations.models import ExpiringRecord
 from tickwell.recurrence.occurrences import Frequency
 from tickwell.reviews.models import Review
 from tickwell.scoring.answers import Answer
-from tickwell.templates.models import FormType, TemplateVersion
+from tickwell.templates.form_types import FormType
+from tickwell.templates.models import TemplateVersion
 from tickwell.users.models import User
 
 
@@ -61,7 +62,7 @@ class Submission(Base):
     score_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
 
 
-class Task(SyncedRecord):
+class Task(ExpiringRecord):
     __tablename__ = "tasks"
     __table_args__ = (
         ForeignKeyConstraint(
@@ -81,12 +82,15 @@ class Task(SyncedRecord):
             "org_id",
             "status",
             "due_at",
-            postgresql_where=text("status <> 'accepted' AND cancelled_at IS NULL"),
+            postgresql_where=text(
+                "status <> 'accepted' AND cancelled_at IS NULL AND parent_task_id IS NULL"
+            ),
         ),
     )
 
     template_id: Mapped[UUID]
     template_version: Mapped[int]
+    type: Mapped[FormType]
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     assigned_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The copies that several assignees get for one deadline share these two values.
@@ -98,11 +102,18 @@ class Task(SyncedRecord):
     label: Mapped[str]
     due_at: Mapped[datetime]
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.ASSIGNED)
-    updated_at: Mapped[datetime]
+
+    started_at: Mapped[datetime | None]
+    # Set on each survey response after the first, which is the assigned task itself.
+    parent_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    anonymous: Mapped[bool] = mapped_column(default=False)
+    respondent_name: Mapped[str | None]
 
     submitted_at: Mapped[datetime | None]
     received_at: Mapped[datetime | None]
     score_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
+    # The score, if the template counts towards quality.
+    quality_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
     passed: Mapped[bool | None]
     critical_failure: Mapped[bool] = mapped_column(default=False)
     failed_count: Mapped[int] = mapped_column(default=0)
@@ -137,17 +148,9 @@ class Task(SyncedRecord):
         return self.template.name
 
     @property
-    def type(self) -> FormType:
-        return self.template.type
-
-    @property
     def assignee_name(self) -> str:
         return self.assignee.display_name
 
     @property
     def assigned_by_name(self) -> str:
         return self.assigned_by.display_name
-
-    def mark_changed(self, *, revision: int, now: datetime) -> None:
-        self.revision = revision
-        self.updated_at = now

@@ -2,20 +2,27 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, defer, joinedload, selectinload
 
 from tickwell import scope
 from tickwell.errors import NotFoundError
 from tickwell.pagination import fetch_page
+from tickwell.periods import resolve_period
 from tickwell.photos.models import Photo
 from tickwell.reviews.models import Review
 from tickwell.schemas import Page
 from tickwell.scope import Actor
-from tickwell.tasks.models import OPEN_STATUSES, Task, TaskStatus
-from tickwell.tasks.schemas import StatusFilter, TaskDetail, TaskListItem, TaskQuery, TaskRead
-from tickwell.templates.models import TemplateVersion
-from tickwell.templates.schemas import TemplateVersionRead
+from tickwell.tasks.conditions import (
+    build_counted_condition,
+    build_status_condition,
+    build_task_scope_condition,
+)
+from tickwell.tasks.models import Task
+from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
+from tickwell.tech_requests.queries import list_task_requests
+from tickwell.templates.answer_keys import serialise_version
+from tickwell.templates.models import Template, TemplateVersion
 from tickwell.users.models import User
 
 SUMMARY_LOAD_OPTIONS = (
@@ -32,34 +39,9 @@ FULL_LOAD_OPTIONS = (
 )
 
 
-def build_scope_condition(actor: Actor) -> ColumnElement[bool]:
-    if actor.is_admin:
-        return Task.org_id == actor.org_id
-    if not actor.is_manager:
-        return Task.assignee_id == actor.id
-    return and_(Task.org_id == actor.org_id, Task.assignee_id.in_(scope.select_scope_ids(actor)))
-
-
-def build_status_condition(status: StatusFilter | None, now: datetime) -> ColumnElement[bool]:
-    is_current = Task.cancelled_at.is_(None)
-    match status:
-        case None:
-            return is_current
-        case "cancelled":
-            return ~is_current
-        case "open":
-            return and_(is_current, Task.status.in_(OPEN_STATUSES), Task.due_at >= now)
-        case "overdue":
-            return and_(is_current, Task.status.in_(OPEN_STATUSES), Task.due_at < now)
-        case "done":
-            return Task.status.in_((TaskStatus.SUBMITTED, TaskStatus.ACCEPTED))
-        case _:
-            return and_(is_current, Task.status == status)
-
-
 def select_summaries(actor: Actor) -> Select[Task]:
     """Select the tasks in the actor's scope, with what TaskSummary needs."""
-    return select(Task).options(*SUMMARY_LOAD_OPTIONS).where(build_scope_condition(actor))
+    return select(Task).options(*SUMMARY_LOAD_OPTIONS).where(build_task_scope_condition(actor))
 
 
 def load_tasks(session: Session, *, actor: Actor, task_ids: Collection[UUID]) -> dict[UUID, Task]:
@@ -67,7 +49,7 @@ def load_tasks(session: Session, *, actor: Actor, task_ids: Collection[UUID]) ->
     tasks = session.scalars(
         select(Task)
         .options(*FULL_LOAD_OPTIONS)
-        .where(Task.id.in_(task_ids), build_scope_condition(actor))
+        .where(Task.id.in_(task_ids), build_task_scope_condition(actor))
         .execution_options(populate_existing=True)
     )
     return {task.id: task for task in tasks}
@@ -80,13 +62,22 @@ def get_task(session: Session, *, actor: Actor, task_id: UUID) -> Task:
     return task
 
 
+def can_review_task(session: Session, actor: Actor, task: Task) -> bool:
+    return task.parent_task_id is None and scope.can_review(session, actor, task.assignee_id)
+
+
 def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
     task = get_task(session, actor=actor, task_id=task_id)
     uploaded_ids = session.scalars(select(Photo.id).where(Photo.task_id == task_id))
+    author_id = session.scalars(
+        select(Template.author_id).where(Template.id == task.template_id)
+    ).one()
+    can_see_key = task.assignee_id != actor.id and scope.can_edit_authored_record(actor, author_id)
     return TaskDetail(
         **dict(TaskRead.model_validate(task)),
-        template=TemplateVersionRead.model_validate(task.template),
-        can_review=scope.can_review(session, actor, task.assignee_id),
+        template=serialise_version(task.template, can_see_key=can_see_key),
+        requests=list_task_requests(session, actor=actor, task_id=task_id),
+        can_review=can_review_task(session, actor, task),
         can_manage=scope.can_manage_task(actor, task.assignee_id, task.assigned_by_id),
         pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),
     )
@@ -97,10 +88,13 @@ def list_tasks(
 ) -> Page[TaskListItem]:
     """List tasks by deadline: earliest first for the filter "open", otherwise latest first."""
     statement = select_summaries(actor).where(build_status_condition(query.status, now))
-    if query.assignee_id:
-        statement = statement.where(Task.assignee_id == query.assignee_id)
-    if query.template_id:
-        statement = statement.where(Task.template_id == query.template_id)
+    column_filters = query.model_dump(
+        include={"assignee_id", "template_id", "type", "passed"}, exclude_none=True
+    )
+    statement = statement.filter_by(**column_filters)
+    if query.period:
+        period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+        statement = statement.where(build_counted_condition(period.start, period.end, now))
     tasks, next_cursor = fetch_page(
         session,
         statement,

@@ -7,12 +7,14 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from tickwell import limits
 from tickwell.pagination import PageQuery
+from tickwell.periods import CalendarDate, PeriodUnit
 from tickwell.recurrence.occurrences import Frequency
 from tickwell.reviews.models import Decision
 from tickwell.schemas import Instant, Name, Schema, ShortText
 from tickwell.scoring.answers import Answer
 from tickwell.tasks.models import CancellationCause, CompletionMode, TaskStatus
-from tickwell.templates.models import FormType
+from tickwell.tech_requests.schemas import TechRequestRead
+from tickwell.templates.form_types import FormType
 from tickwell.templates.schemas import TemplateVersionRead
 
 StatusFilter = TaskStatus | Literal["open", "overdue", "done", "cancelled"]
@@ -62,6 +64,12 @@ class TaskQuery(PageQuery):
     )
     assignee_id: UUID | None = None
     template_id: UUID | None = None
+    type: FormType | None = None
+    passed: bool | None = None
+    period: PeriodUnit | None = Field(
+        default=None, description="Selects the tasks that count towards the period's efficiency."
+    )
+    date: CalendarDate | None = None
 
 
 class SubmissionRead(Schema):
@@ -120,6 +128,10 @@ class TaskListItem(TaskSummary):
 
 class TaskRead(TaskSummary):
     assigned_by_name: str
+    started_at: datetime | None
+    parent_task_id: UUID | None
+    anonymous: bool
+    respondent_name: str | None
     answers: list[Answer]
     submissions: list[SubmissionRead]
     reviews: list[ReviewRead]
@@ -127,6 +139,7 @@ class TaskRead(TaskSummary):
 
 class TaskDetail(TaskRead):
     template: TemplateVersionRead
+    requests: list[TechRequestRead] = Field(description="Those raised from its items.")
     can_review: bool
     can_manage: bool
     pending_photo_ids: list[UUID] = Field(description="Named by an answer but not yet uploaded.")

@@ -6,12 +6,16 @@ from sqlalchemy.orm import Session
 
 from tickwell.errors import ApiError, ErrorCode
 from tickwell.scope import Actor
-from tickwell.scoring.score import score_form
+from tickwell.scoring.answers import Answer, has_valid_value, is_not_applicable
+from tickwell.scoring.score import ItemScore, score_form
 from tickwell.scoring.validation import validate_answers
 from tickwell.tasks.cancellation import cancel_open_tasks
+from tickwell.tasks.examinations import complete_answers, enforce_time_limit
 from tickwell.tasks.merge import merge_answers
 from tickwell.tasks.models import CancellationCause, CompletionMode, Submission, Task, TaskStatus
 from tickwell.tasks.writes import TaskWrite
+from tickwell.templates.form_types import FORM_RULES
+from tickwell.templates.items import TemplateItem
 
 
 def require_writable(task: Task, *, actor: Actor, write: TaskWrite) -> None:
@@ -19,28 +23,38 @@ def require_writable(task: Task, *, actor: Actor, write: TaskWrite) -> None:
         raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignee can fill in task {task.id}")
     if task.status is TaskStatus.ACCEPTED:
         raise ApiError(ErrorCode.TASK_ACCEPTED, f"Task {task.id} is accepted and cannot change")
-    if task.status is TaskStatus.SUBMITTED and write.submission is None:
-        message = f"Task {task.id} awaits review and takes no draft edits"
+    is_mergeable = write.submission is not None and not FORM_RULES[task.type].is_examination
+    if task.status is TaskStatus.SUBMITTED and not is_mergeable:
+        message = f"Task {task.id} is submitted and takes no further edits"
         raise ApiError(ErrorCode.TASK_SUBMITTED, message)
     if write.submission and write.submission.submission_number <= len(task.reviews):
         message = f"submissionNumber {write.submission.submission_number} is already reviewed"
         raise ApiError(ErrorCode.SUBMISSION_REVIEWED, message)
 
 
+def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Answer:
+    """Store the outcome with the answer, for reports and for clients that lack the answer key."""
+    return answer.model_copy(
+        update={
+            "earned": None if score.earned is None else str(score.earned),
+            "answered": has_valid_value(item, answer) and not is_not_applicable(item, answer),
+            "failed": score.failed,
+        }
+    )
+
+
 def update_score(task: Task) -> None:
     """Score the task's answers, and store the result on it and on its latest submission."""
     score = score_form(task.template.items, task.answers, task.template.pass_threshold)
-    earned_by_item_id = {
-        item_id: str(item_score.earned)
-        for item_id, item_score in score.item_scores.items()
-        if item_score.earned is not None
-    }
+    items_by_id = {item.id: item for item in task.template.items}
     task.answers = [
-        answer.model_copy(update={"earned": earned_by_item_id.get(answer.item_id)})
+        annotate_answer(items_by_id[answer.item_id], answer, score.item_scores[answer.item_id])
         for answer in task.answers
     ]
     task.score_pct = task.submissions[-1].score_pct = score.score_pct
-    task.passed = score.passed
+    task.quality_pct = score.score_pct if task.template.counts_towards_quality else None
+    awaits_grading = score.ungraded_count > 0 and task.status is TaskStatus.SUBMITTED
+    task.passed = None if awaits_grading and FORM_RULES[task.type].is_examination else score.passed
     task.critical_failure = score.critical_failure
     task.failed_count = score.failed_count
     task.ungraded_count = score.ungraded_count
@@ -68,10 +82,20 @@ def apply_task_write(
 ) -> None:
     """Apply `write` whole. Every check precedes the first change, so a failure changes nothing."""
     require_writable(task, actor=actor, write=write)
+    rules = FORM_RULES[task.type]
+    if rules.is_examination:
+        write = enforce_time_limit(task, write, now)
     answers = merge_answers(task.template.items, task.answers, write.changes, now)
-    if write.submission:
+    if write.submission and rules.is_examination:
+        answers = complete_answers(task.template.items, answers)
+    elif write.submission:
         validate_answers(task.template.items, answers)
 
+    if rules.is_examination:
+        task.started_at = write.started_at
+    if rules.collects_responses:
+        task.anonymous = write.anonymous
+        task.respondent_name = None if write.anonymous else write.respondent_name or None
     task.answers = answers
     task.photo_ids = sorted({photo_id for answer in answers for photo_id in answer.photo_ids})
     task.mark_changed(revision=revision, now=now)

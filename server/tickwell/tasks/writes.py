@@ -6,16 +6,16 @@ from uuid import UUID
 from pydantic import Field
 
 from tickwell import limits
-from tickwell.schemas import Instant, LongText, Schema
+from tickwell.schemas import Instant, LongText, Schema, ShortText
+from tickwell.sync.changes import FieldChange
 
-ANSWER_FIELDS = frozenset({"value", "not_applicable", "comment", "photo_ids"})
+ANSWER_FIELD_COUNT = 4
 
 
-class AnswerChange(Schema):
-    """An edit to the fields that are present; omitted fields keep their values."""
+class AnswerChange(FieldChange):
+    metadata_fields = FieldChange.metadata_fields | {"item_id"}
 
     item_id: UUID
-    changed_at: Instant
     value: LongText | None = None
     not_applicable: bool = False
     comment: LongText | None = None
@@ -33,5 +33,11 @@ class TaskWrite(Schema):
     write_id: UUID
     type: Literal["task"]
     record_id: UUID
-    changes: list[AnswerChange] = Field(max_length=limits.MAX_ITEM_COUNT * len(ANSWER_FIELDS))
+    changes: list[AnswerChange] = Field(max_length=limits.MAX_ITEM_COUNT * ANSWER_FIELD_COUNT)
     submission: SubmissionCreate | None = None
+    started_at: Instant | None = None
+    parent_task_id: UUID | None = Field(
+        default=None, description="Adds a response, with the id recordId, to this survey task."
+    )
+    anonymous: bool = True
+    respondent_name: ShortText | None = None

@@ -65,6 +65,9 @@ class TemplateItem(Schema):
     allow_not_applicable: bool = False
     critical: bool = False
     evidence_on_fail: Evidence = Evidence.NONE
+    key_hidden: bool = Field(
+        default=False, description="The server has withheld correctOption, min and max."
+    )
 
     def is_in_range(self, value: Decimal) -> bool:
         is_above_min = self.min is None or value >= Decimal(self.min)

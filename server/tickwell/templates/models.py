@@ -8,15 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwell.database import Base, JsonDocument
 from tickwell.organisations.models import SyncedRecord
+from tickwell.templates.form_types import FormType
 from tickwell.templates.items import TemplateItem
-
-
-class FormType(StrEnum):
-    CHECKLIST = auto()
-    AUDIT = auto()
-    INSPECTION = auto()
-    LOG = auto()
-    FINANCIAL = auto()
 
 
 class TemplateStatus(StrEnum):
@@ -31,6 +24,7 @@ class TemplateContentColumns:
     name: Mapped[str]
     type: Mapped[FormType]
     pass_threshold: Mapped[int | None]
+    time_limit_min: Mapped[int | None]
     counts_towards_quality: Mapped[bool]
     items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))
 

@@ -7,6 +7,7 @@ from tickwell.auth.dependencies import CurrentActor
 from tickwell.dependencies import DatabaseSession, RequestTime
 from tickwell.schemas import Page
 from tickwell.templates import service
+from tickwell.templates.answer_keys import serialise_template
 from tickwell.templates.schemas import TemplateCreate, TemplateQuery, TemplateRead, TemplateUpdate
 
 router = APIRouter(prefix="/templates", tags=["templates"])
@@ -29,7 +30,7 @@ def create_template(
 @router.get("/{template_id}")
 def read_template(template_id: UUID, session: DatabaseSession, actor: CurrentActor) -> TemplateRead:
     template = service.get_template(session, actor=actor, template_id=template_id)
-    return TemplateRead.model_validate(template)
+    return serialise_template(template, actor)
 
 
 @router.put("/{template_id}")

@@ -7,14 +7,18 @@ from pydantic import Field, field_validator
 from tickwell import limits
 from tickwell.pagination import PageQuery
 from tickwell.schemas import Name, Schema
+from tickwell.templates.form_types import FormType
 from tickwell.templates.items import TemplateItem
-from tickwell.templates.models import FormType, TemplateStatus
+from tickwell.templates.models import TemplateStatus
 
 
 class TemplateContent(Schema):
     name: Name
     type: FormType
     pass_threshold: int | None = Field(default=None, ge=0, le=100, description="Null means 80.")
+    time_limit_min: int | None = Field(
+        default=None, ge=1, le=limits.MAX_TIME_LIMIT_MINUTES, description="Applies to tests."
+    )
     counts_towards_quality: bool = True
     items: list[TemplateItem] = Field(max_length=limits.MAX_ITEM_COUNT)
 
@@ -24,9 +28,10 @@ class TemplateSave(TemplateContent):
 
     @field_validator("items")
     @classmethod
-    def assign_order(cls, items: list[TemplateItem]) -> list[TemplateItem]:
+    def set_server_fields(cls, items: list[TemplateItem]) -> list[TemplateItem]:
         for index, item in enumerate(items):
             item.order = index
+            item.key_hidden = False
         return items
 
 

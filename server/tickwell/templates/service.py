@@ -14,6 +14,8 @@ from tickwell.recurrence.cascades import pause_template_rules
 from tickwell.schemas import Page
 from tickwell.scope import Actor
 from tickwell.sync.tombstones import delete_synced_record
+from tickwell.templates.answer_keys import serialise_template
+from tickwell.templates.form_types import FORM_RULES
 from tickwell.templates.models import Template, TemplateStatus, TemplateVersion
 from tickwell.templates.schemas import (
     TemplateContent,
@@ -56,7 +58,10 @@ def list_templates(session: Session, *, actor: Actor, query: TemplateQuery) -> P
         statement = statement.where(Template.status == query.status)
     sort_key = (func.lower(Template.name, type_=Text), Template.id)
     templates, next_cursor = fetch_page(session, statement, query=query, sort_key=sort_key)
-    return Page(items=list(map(TemplateRead.model_validate, templates)), next_cursor=next_cursor)
+    return Page(
+        items=[serialise_template(template, actor) for template in templates],
+        next_cursor=next_cursor,
+    )
 
 
 def get_content(source: Template | TemplateContent) -> dict[str, Any]:
@@ -68,7 +73,7 @@ def save_content(
 ) -> None:
     """Store `data` in `template` and, if its status is published, as the next version."""
     is_publishing = data.status is TemplateStatus.PUBLISHED
-    validate_items(data.items, is_publishing=is_publishing)
+    validate_items(data.items, FORM_RULES[data.type], is_publishing=is_publishing)
     content = get_content(data)
     assign_attributes(template, content)
     template.status = data.status
@@ -96,7 +101,7 @@ def create_template(
         save_content(session, template, data=data, revision=revision, now=now)
     elif template.author_id != actor.id:
         raise IdConflictError(data.id)
-    return TemplateRead.model_validate(template)
+    return serialise_template(template, actor)
 
 
 def update_template(
@@ -106,7 +111,7 @@ def update_template(
     revision = advance_revision(session, actor.org_id)
     template = get_editable_template(session, actor=actor, template_id=template_id)
     if data.status is template.status and get_content(data) == get_content(template):
-        return TemplateRead.model_validate(template)
+        return serialise_template(template, actor)
     if data.base_revision != template.revision:
         message = f"baseRevision is {data.base_revision}; the current one is {template.revision}"
         raise ApiError(ErrorCode.STALE_REVISION, message)
@@ -114,7 +119,7 @@ def update_template(
     if template.version > 0 and data.type is not template.type:
         raise InvalidFieldError("type", "type_fixed", "type cannot change once published")
     save_content(session, template, data=data, revision=revision, now=now)
-    return TemplateRead.model_validate(template)
+    return serialise_template(template, actor)
 
 
 def set_template_archived(
@@ -128,7 +133,7 @@ def set_template_archived(
         pause_template_rules(session, template_id)
     template.revision = revision
     template.updated_at = now
-    return TemplateRead.model_validate(template)
+    return serialise_template(template, actor)
 
 
 def delete_draft(session: Session, *, actor: Actor, template_id: UUID) -> None:

@@ -26,6 +26,7 @@ class User(SyncedRecord):
     login: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
     role: Mapped[Role]
+    email: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
     password_hash: Mapped[str]
     password_change_required: Mapped[bool] = mapped_column(default=True)

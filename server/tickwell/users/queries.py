@@ -11,6 +11,8 @@ from tickwell.scope import Actor
 from tickwell.users.models import User
 from tickwell.users.schemas import CurrentUserRead, UserProfile, UserQuery, UserRead
 
+NAME_SORT_KEY = (func.lower(User.display_name, type_=Text), User.id)
+
 
 def select_users() -> Select[User]:
     """Select users with their department and manager, reloading any that the session holds."""
@@ -58,12 +60,7 @@ def list_users(session: Session, *, actor: Actor, query: UserQuery) -> Page[User
         has_name = User.display_name.icontains(query.search, autoescape=True)
         has_login = User.login.icontains(query.search, autoescape=True)
         statement = statement.where(or_(has_name, has_login & is_staff))
-    users, next_cursor = fetch_page(
-        session,
-        statement,
-        query=query,
-        sort_key=(func.lower(User.display_name, type_=Text), User.id),
-    )
+    users, next_cursor = fetch_page(session, statement, query=query, sort_key=NAME_SORT_KEY)
     staff_ids = scope.get_staff_ids(session, actor)
     items = [serialise_user(user, actor=actor, staff_ids=staff_ids) for user in users]
     return Page(items=items, next_cursor=next_cursor)

@@ -7,7 +7,15 @@ from tickwell.auth.dependencies import CurrentActor
 from tickwell.dependencies import DatabaseSession, RequestTime
 from tickwell.schemas import Page
 from tickwell.users import queries, service
-from tickwell.users.schemas import PasswordReset, UserCreate, UserQuery, UserRead, UserUpdate
+from tickwell.users.schemas import (
+    CurrentUserRead,
+    PasswordReset,
+    ProfileUpdate,
+    UserCreate,
+    UserQuery,
+    UserRead,
+    UserUpdate,
+)
 
 router = APIRouter(prefix="/users", tags=["users"])
 
@@ -22,6 +30,13 @@ def list_users(
 @router.post("", status_code=201)
 def create_user(data: UserCreate, session: DatabaseSession, actor: CurrentActor) -> UserRead:
     return service.create_user(session, actor=actor, data=data)
+
+
+@router.put("/me/profile")
+def update_profile(
+    data: ProfileUpdate, session: DatabaseSession, actor: CurrentActor
+) -> CurrentUserRead:
+    return service.update_profile(session, actor=actor, data=data)
 
 
 @router.get("/{user_id}")

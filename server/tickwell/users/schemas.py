@@ -2,7 +2,7 @@ import unicodedata
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, EmailStr, Field
 
 from tickwell.auth.passwords import NewPassword
 from tickwell.pagination import PageQuery
@@ -43,6 +43,10 @@ class UserUpdate(Schema):
     )
 
 
+class ProfileUpdate(Schema):
+    email: EmailStr | None = Field(description="Receives the daily mail; null stops it.")
+
+
 class PasswordReset(Schema):
     temporary_password: NewPassword
 
@@ -74,6 +78,7 @@ class UserProfile(DirectoryEntry):
 class CurrentUserRead(UserProfile):
     org_id: UUID
     login: str
+    email: str | None
 
 
 class UserRead(UserProfile):

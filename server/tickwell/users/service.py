@@ -18,8 +18,8 @@ from tickwell.tasks.cancellation import cancel_untouched_tasks
 from tickwell.tasks.models import CancellationCause, Task
 from tickwell.users import hierarchy
 from tickwell.users.models import Role, User
-from tickwell.users.queries import get_user, read_user
-from tickwell.users.schemas import UserCreate, UserRead, UserUpdate
+from tickwell.users.queries import get_user, read_current_user, read_user
+from tickwell.users.schemas import CurrentUserRead, ProfileUpdate, UserCreate, UserRead, UserUpdate
 
 
 def flush_login(session: Session, login: str) -> None:
@@ -130,3 +130,12 @@ def reset_password(
     user.revision = revision
     throttling.clear_attempts(session, login=user.login)
     revoke_login_sessions(session, user_id=user_id, now=now)
+
+
+def update_profile(session: Session, *, actor: Actor, data: ProfileUpdate) -> CurrentUserRead:
+    scope.require_manager(actor)
+    revision = advance_revision(session, actor.org_id)
+    user = session.get_one(User, actor.id)
+    user.email = data.email
+    user.revision = revision
+    return read_current_user(session, actor.id)

@@ -75,6 +75,7 @@ def upgrade() -> None:
             sa.Enum("employee", "manager", "admin", name="role", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("email", sa.Text(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
         sa.Column("password_change_required", sa.Boolean(), nullable=False),
@@ -99,6 +100,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "write_id", name=op.f("pk_applied_writes")),
     )
     op.create_table(
+        "digest_runs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_digest_runs_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_digest_runs")),
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -117,6 +125,40 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("break_minutes", sa.Integer(), nullable=False),
+        sa.Column("break_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("changed_at", postgresql.JSONB(), nullable=False),
+        sa.Column("overlapping", sa.Boolean(), nullable=False),
+        sa.Column("locked", sa.Boolean(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint('"end" >= start', name=op.f("ck_shifts_end_after_start")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_shifts_org_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_shifts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_org_id_revision"), "shifts", ["org_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shifts_user_id_revision"), "shifts", ["user_id", "revision"], unique=False
+    )
+    op.create_index(op.f("ix_shifts_user_id_start"), "shifts", ["user_id", "start"], unique=False)
+    op.create_index(
+        "uq_shifts_open",
+        "shifts",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text('"end" IS NULL AND NOT overlapping AND voided_at IS NULL'),
+    )
     op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -143,6 +185,8 @@ def upgrade() -> None:
             sa.Enum(
                 "checklist",
                 "audit",
+                "test",
+                "survey",
                 "inspection",
                 "log",
                 "financial",
@@ -153,6 +197,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("pass_threshold", sa.Integer(), nullable=True),
+        sa.Column("time_limit_min", sa.Integer(), nullable=True),
         sa.Column("counts_towards_quality", sa.Boolean(), nullable=False),
         sa.Column("items", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_templates_author_id")),
@@ -211,6 +256,31 @@ def upgrade() -> None:
         op.f("ix_recurrence_rules_org_id"), "recurrence_rules", ["org_id"], unique=False
     )
     op.create_table(
+        "shift_corrections",
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "add", "correct", "void", name="correctionaction", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("corrector_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_break_minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["corrector_id"], ["users.id"], name=op.f("fk_shift_corrections_corrector_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_shift_corrections_shift_id")
+        ),
+        sa.PrimaryKeyConstraint("shift_id", "revision", name=op.f("pk_shift_corrections")),
+    )
+    op.create_table(
         "template_versions",
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
@@ -221,6 +291,8 @@ def upgrade() -> None:
             sa.Enum(
                 "checklist",
                 "audit",
+                "test",
+                "survey",
                 "inspection",
                 "log",
                 "financial",
@@ -231,6 +303,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("pass_threshold", sa.Integer(), nullable=True),
+        sa.Column("time_limit_min", sa.Integer(), nullable=True),
         sa.Column("counts_towards_quality", sa.Boolean(), nullable=False),
         sa.Column("items", postgresql.JSONB(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -245,6 +318,22 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("template_version", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "checklist",
+                "audit",
+                "test",
+                "survey",
+                "inspection",
+                "log",
+                "financial",
+                name="formtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("assignee_id", sa.Uuid(), nullable=False),
         sa.Column("assigned_by_id", sa.Uuid(), nullable=False),
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
@@ -278,10 +367,14 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("parent_task_id", sa.Uuid(), nullable=True),
+        sa.Column("anonymous", sa.Boolean(), nullable=False),
+        sa.Column("respondent_name", sa.Text(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("score_pct", sa.Numeric(precision=4, scale=1), nullable=True),
+        sa.Column("quality_pct", sa.Numeric(precision=4, scale=1), nullable=True),
         sa.Column("passed", sa.Boolean(), nullable=True),
         sa.Column("critical_failure", sa.Boolean(), nullable=False),
         sa.Column("failed_count", sa.Integer(), nullable=False),
@@ -303,6 +396,7 @@ def upgrade() -> None:
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column("answers", postgresql.JSONB(), nullable=False),
         sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "status IN ('assigned', 'draft') OR submitted_at IS NOT NULL",
             name=op.f("ck_tasks_submitted_at_set"),
@@ -313,6 +407,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["assignee_id"], ["users.id"], name=op.f("fk_tasks_assignee_id")),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_tasks_org_id")),
+        sa.ForeignKeyConstraint(
+            ["parent_task_id"], ["tasks.id"], name=op.f("fk_tasks_parent_task_id")
+        ),
         sa.ForeignKeyConstraint(
             ["recurrence_rule_id"],
             ["recurrence_rules.id"],
@@ -343,18 +440,10 @@ def upgrade() -> None:
         "tasks",
         ["org_id", "status", "due_at"],
         unique=False,
-        postgresql_where=sa.text("status <> 'accepted' AND cancelled_at IS NULL"),
+        postgresql_where=sa.text(
+            "status <> 'accepted' AND cancelled_at IS NULL AND parent_task_id IS NULL"
+        ),
     )
-    op.create_table(
-        "photos",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("task_id", sa.Uuid(), nullable=False),
-        sa.Column("remote_key", sa.Text(), nullable=False),
-        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_photos_task_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
-    )
-    op.create_index(op.f("ix_photos_task_id"), "photos", ["task_id"], unique=False)
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -385,30 +474,128 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_submissions_task_id")),
         sa.PrimaryKeyConstraint("task_id", "submission_number", name=op.f("pk_submissions")),
     )
+    op.create_table(
+        "tech_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("low", "normal", "high", name="priority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "in_progress",
+                "done",
+                "rejected",
+                name="requeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("item_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("changed_at", postgresql.JSONB(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status IN ('done', 'rejected')) = (closed_at IS NOT NULL)",
+            name=op.f("ck_tech_requests_closed_at_set"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_tech_requests_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_tech_requests_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_tech_requests_org_id")
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_tech_requests_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tech_requests")),
+    )
+    op.create_index(
+        op.f("ix_tech_requests_org_id_created_at"),
+        "tech_requests",
+        ["org_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tech_requests_org_id_revision"),
+        "tech_requests",
+        ["org_id", "revision"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tech_requests_task_id"), "tech_requests", ["task_id"], unique=False)
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("remote_key", sa.Text(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(task_id, request_id) = 1", name=op.f("ck_photos_one_record")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["tech_requests.id"], name=op.f("fk_photos_request_id")
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_photos_task_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_task_id"), "photos", ["task_id"], unique=False)
 
 
 def downgrade() -> None:
-    op.drop_table("submissions")
-    op.drop_table("reviews")
     op.drop_index(op.f("ix_photos_task_id"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_tech_requests_task_id"), table_name="tech_requests")
+    op.drop_index(op.f("ix_tech_requests_org_id_revision"), table_name="tech_requests")
+    op.drop_index(op.f("ix_tech_requests_org_id_created_at"), table_name="tech_requests")
+    op.drop_table("tech_requests")
+    op.drop_table("submissions")
+    op.drop_table("reviews")
     op.drop_index(
         "ix_tasks_unfinished",
         table_name="tasks",
-        postgresql_where=sa.text("status <> 'accepted' AND cancelled_at IS NULL"),
+        postgresql_where=sa.text(
+            "status <> 'accepted' AND cancelled_at IS NULL AND parent_task_id IS NULL"
+        ),
     )
     op.drop_index(op.f("ix_tasks_org_id_revision"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_due_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id_revision"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("template_versions")
+    op.drop_table("shift_corrections")
     op.drop_index(op.f("ix_recurrence_rules_org_id"), table_name="recurrence_rules")
     op.drop_index(op.f("ix_recurrence_rules_next_run_at"), table_name="recurrence_rules")
     op.drop_table("recurrence_rules")
     op.drop_index(op.f("ix_templates_org_id_revision"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(
+        "uq_shifts_open",
+        table_name="shifts",
+        postgresql_where=sa.text('"end" IS NULL AND NOT overlapping AND voided_at IS NULL'),
+    )
+    op.drop_index(op.f("ix_shifts_user_id_start"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_user_id_revision"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_org_id_revision"), table_name="shifts")
+    op.drop_table("shifts")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
+    op.drop_table("digest_runs")
     op.drop_table("applied_writes")
     op.drop_index(op.f("ix_users_org_id_revision"), table_name="users")
     op.drop_index(op.f("ix_users_manager_id"), table_name="users")

@@ -1,0 +1,156 @@
+"""Templates of type "test"."""
+
+import pytest
+
+from tests.support.api import get_ids, parse_error, parse_field_errors
+from tests.support.clock import START_TIME
+from tests.support.tasks import (
+    apply_write,
+    assign_task,
+    build_change,
+    build_item,
+    build_submission,
+    build_template,
+    build_write,
+    create_template,
+    post_review,
+    push_write,
+    read_task,
+    review_task,
+    submit_task,
+)
+
+SECRET_BOUND = "4242.4242"
+CORRECT_ANSWERS = ["1", SECRET_BOUND]
+EXPIRY = "2027-01-08T08:01:00Z"
+AFTER_EXPIRY = "2027-01-08T08:01:10Z"
+
+
+@pytest.fixture
+def template(admin):
+    items = [
+        build_item(kind="choice", options=["A", "B"], correctOption=1),
+        build_item(kind="number", min=SECRET_BOUND, max=SECRET_BOUND),
+    ]
+    return create_template(admin, type="test", timeLimitMin=1, items=items)
+
+
+@pytest.fixture
+def essay_task(manager, employee):
+    template = create_template(manager, type="test", items=[build_item(), build_item(kind="text")])
+    return assign_task(manager, template, employee)
+
+
+@pytest.mark.parametrize("taker_name", ["employee", "manager"])
+def test_no_response_to_the_taker_holds_the_key_or_earned_points(
+    request, admin, template, taker_name
+):
+    taker = request.getfixturevalue(taker_name)
+    task = assign_task(admin, template, taker)
+    draft_write = build_write(task, build_change(task["items"][0], value="0"))
+    paths = [
+        "/sync",
+        "/tasks",
+        f"/tasks/{task['id']}",
+        "/templates",
+        f"/templates/{template['id']}",
+        f"/reports/templates/{template['id']}",
+    ]
+
+    responses = [taker.post("/sync", writes=[draft_write]), *map(taker.get, paths)]
+
+    text = "".join(response.text for response in responses)
+    secrets = (SECRET_BOUND, '"correctOption":1', '"earned":"', '"failed":true')
+    assert '"keyHidden":true' in text
+    assert [secret for secret in secrets if secret in text] == []
+
+
+def test_author_sees_the_key(admin, template):
+    assert admin.get_json("/sync")["templates"][0]["items"][0]["correctOption"] == 1
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_code"),
+    [
+        ({"kind": "choice", "options": ["A", "B"]}, "no_answer_key"),
+        ({"kind": "number"}, "no_answer_key"),
+        ({"kind": "score5"}, "kind_not_allowed"),
+        ({"evidenceOnFail": "comment"}, "evidence_not_allowed"),
+        ({"points": 0}, "no_points"),
+    ],
+)
+def test_unscorable_test_cannot_be_published(manager, fields, expected_code):
+    response = manager.post(
+        "/templates", **build_template(type="test", items=[build_item(**fields)])
+    )
+
+    assert list(parse_field_errors(response).values()) == [expected_code]
+
+
+def test_missing_and_unparsed_answers_earn_zero(employee, task):
+    record = submit_task(employee, task, ["not an index"])
+
+    assert [answer["earned"] for answer in record["answers"]] == ["0", "0"]
+
+
+def test_first_start_time_is_final(clock, employee, task):
+    apply_write(employee, build_write(task, startedAt=START_TIME))
+    clock.set_time(AFTER_EXPIRY)
+
+    assert (
+        apply_write(employee, build_write(task, startedAt=AFTER_EXPIRY))["startedAt"] == START_TIME
+    )
+
+
+def test_answers_after_the_expiry_are_ignored(clock, employee, task):
+    apply_write(
+        employee, build_write(task, build_change(task["items"][0], value="1"), startedAt=START_TIME)
+    )
+    clock.set_time(AFTER_EXPIRY)
+
+    record = submit_task(employee, task, CORRECT_ANSWERS, at=AFTER_EXPIRY)
+
+    assert (record["scorePct"], record["submittedAt"]) == ("50.0", EXPIRY)
+
+
+def test_no_route_changes_restarts_or_returns_a_submitted_test(admin, employee, task):
+    submitted_task = submit_task(employee, task, ["0"])
+    expected = read_task(admin, task)
+
+    push_write(employee, build_write(task, startedAt=START_TIME))
+    push_write(employee, build_submission(task, CORRECT_ANSWERS))
+    push_write(employee, build_submission(task, CORRECT_ANSWERS, number=2))
+    push_write(employee, build_submission(task, CORRECT_ANSWERS, parentTaskId=task["id"]))
+    post_review(admin, submitted_task, "return")
+    admin.patch(f"/tasks/{task['id']}", dueAt=AFTER_EXPIRY)
+    admin.post("/tasks/cancel", taskIds=[task["id"]], reason="Retake")
+
+    assert read_task(admin, task) == expected
+
+
+def test_returning_a_test_names_the_cause(manager, employee, task):
+    response = post_review(manager, submit_task(employee, task), "return")
+
+    assert parse_error(response) == (409, "not_returnable")
+
+
+def test_test_with_an_item_to_grade_has_no_verdict_until_accepted(manager, employee, essay_task):
+    submitted_task = submit_task(employee, essay_task, ["yes", "An essay"])
+    grades = [{"itemId": essay_task["items"][1]["id"], "earned": 4}]
+
+    accepted_task = review_task(manager, essay_task, "accept", grades=grades)
+
+    assert (submitted_task["passed"], accepted_task["passed"]) == (None, True)
+
+
+def test_unanswered_text_item_earns_zero_without_grading(employee, essay_task):
+    record = submit_task(employee, essay_task, ["yes"])
+
+    assert (record["scorePct"], record["passed"]) == ("50.0", False)
+
+
+def test_certificates_are_the_passed_tests(manager, employee, template, task):
+    submit_task(employee, assign_task(manager, template, employee), ["0"])
+    submit_task(employee, task, CORRECT_ANSWERS)
+
+    assert get_ids(employee.get_items("/tasks", type="test", passed=True)) == [task["id"]]

@@ -1,0 +1,114 @@
+import pytest
+
+from tests.support.api import generate_id, get_ids, parse_error, parse_field_errors, parse_success
+from tests.support.clock import START_TIME
+from tests.support.photos import post_photo
+from tests.support.tasks import apply_write, read_task
+
+EARLIER = "2027-01-08T06:00:00Z"
+
+
+def create_request(user, **fields):
+    return parse_success(user.post("/requests", id=generate_id(), title="Leaking tap", **fields))
+
+
+def patch_request(user, tech_request, **fields):
+    return user.patch(f"/requests/{tech_request['id']}", **fields)
+
+
+def push_earlier_change(user, request_id, **fields):
+    changes = [{"changedAt": EARLIER} | fields]
+    return apply_write(
+        user,
+        {
+            "writeId": generate_id(),
+            "type": "techRequest",
+            "recordId": request_id,
+            "changes": changes,
+        },
+    )
+
+
+@pytest.fixture
+def tech_request(manager, employee, coworker):
+    """A new request that `employee` wrote and that is assigned to `coworker`."""
+    return patch_request(manager, create_request(employee), assigneeId=coworker.id).json()
+
+
+def test_request_created_offline_keeps_its_creation_time(employee):
+    assert push_earlier_change(employee, generate_id(), title="Leak")["createdAt"] == EARLIER
+
+
+def test_title_is_required(employee):
+    assert parse_field_errors(employee.post("/requests", id=generate_id(), title=" ")) == {
+        "title": "required"
+    }
+
+
+@pytest.mark.parametrize("status", ["done", "rejected"])
+def test_closing_sets_closed_at(manager, tech_request, status):
+    assert patch_request(manager, tech_request, status=status).json()["closedAt"] == START_TIME
+
+
+def test_reopening_clears_closed_at(manager, tech_request):
+    patch_request(manager, tech_request, status="done")
+
+    assert patch_request(manager, tech_request, status="new").json()["closedAt"] is None
+
+
+def test_earlier_offline_status_loses(manager, coworker, tech_request):
+    patch_request(manager, tech_request, status="rejected")
+
+    assert (
+        push_earlier_change(coworker, tech_request["id"], status="in_progress")["status"]
+        == "rejected"
+    )
+
+
+def test_author_edits_only_while_it_is_new(employee, coworker, tech_request):
+    first_edit = patch_request(employee, tech_request, title="Dripping tap")
+    patch_request(coworker, tech_request, status="in_progress")
+
+    second_edit = patch_request(employee, tech_request, title="Broken tap")
+
+    assert (first_edit.status_code, second_edit.status_code) == (200, 403)
+
+
+@pytest.mark.parametrize(
+    "fields", [{"status": "rejected"}, {"title": "Mine"}, {"assigneeId": None}]
+)
+def test_assignee_can_only_start_and_finish(coworker, tech_request, fields):
+    assert parse_error(patch_request(coworker, tech_request, **fields)) == (403, "forbidden")
+
+
+def test_author_cannot_change_the_status(employee, tech_request):
+    assert parse_error(patch_request(employee, tech_request, status="done")) == (403, "forbidden")
+
+
+def test_unassigned_request_leaves_the_former_assignees_phone(manager, coworker, tech_request):
+    cursor = coworker.get_json("/sync")["cursor"]
+
+    patch_request(manager, tech_request, assigneeId=None)
+
+    assert coworker.get_json("/sync", since=cursor)["removedIds"] == [tech_request["id"]]
+
+
+def test_every_manager_pulls_every_request(unrelated_manager, tech_request):
+    assert get_ids(unrelated_manager.get_json("/sync")["requests"]) == [tech_request["id"]]
+
+
+def test_task_lists_the_requests_raised_from_it(manager, employee, task):
+    tech_request = create_request(employee, taskId=task["id"], itemId=task["items"][0]["id"])
+
+    assert read_task(manager, task)["requests"] == [tech_request]
+
+
+def test_photo_is_visible_to_those_who_see_its_request(employee, coworker, unrelated_manager):
+    photo_id = generate_id()
+    post_photo(employee, id=photo_id, requestId=create_request(employee, photoIds=[photo_id])["id"])
+
+    statuses = [
+        user.get(f"/photos/{photo_id}").status_code for user in (unrelated_manager, coworker)
+    ]
+
+    assert statuses == [200, 404]

@@ -1,0 +1,109 @@
+"""The plain text of a manager's morning mail."""
+
+from collections.abc import Callable
+from datetime import datetime, timedelta
+from typing import TypeVar
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Select, func, or_
+from sqlalchemy.orm import Session
+
+from tickwell.reviews.queue import build_queue_condition
+from tickwell.scope import Actor
+from tickwell.shifts.models import Shift
+from tickwell.shifts.queries import (
+    build_flagged_condition,
+    build_shift_scope_condition,
+    select_shifts,
+)
+from tickwell.tasks.conditions import build_status_condition
+from tickwell.tasks.models import Task, TaskStatus
+from tickwell.tasks.queries import select_summaries
+from tickwell.tech_requests.models import Priority, TechRequest
+from tickwell.tech_requests.queries import select_requests
+
+MAX_LINE_COUNT = 10
+
+RecordT = TypeVar("RecordT")
+
+
+def join_details(*details: str) -> str:
+    """Join users' text on one line, so that it can add neither a header nor an entry."""
+    return ", ".join(" ".join(detail.split()) for detail in details if detail)
+
+
+def build_section(
+    session: Session,
+    title: str,
+    statement: Select[RecordT],
+    describe_record: Callable[[RecordT], str],
+) -> str:
+    rows = session.execute(statement.add_columns(func.count().over()).limit(MAX_LINE_COUNT)).all()
+    if not rows:
+        return ""
+    total_count = rows[0][1]
+    lines = [f"{title} ({total_count})", *(f"- {describe_record(row[0])}" for row in rows)]
+    if total_count > len(rows):
+        lines.append(f"- and {total_count - len(rows)} more")
+    return "\n".join(lines)
+
+
+def build_sections(
+    session: Session, *, actor: Actor, time_zone: ZoneInfo, now: datetime
+) -> list[str]:
+    """Return a paragraph for each subject that needs the manager, and none if nothing does."""
+
+    def format_instant(instant: datetime) -> str:
+        return f"{instant.astimezone(time_zone):%a %d %b %H:%M}"
+
+    def describe_task(task: Task) -> str:
+        return join_details(
+            task.template_name, task.label, task.assignee_name, f"due {format_instant(task.due_at)}"
+        )
+
+    def describe_request(request: TechRequest) -> str:
+        return join_details(
+            request.title, request.location, request.assignee_name or "not assigned"
+        )
+
+    def describe_shift(shift: Shift) -> str:
+        return join_details(shift.user_name, f"started {format_instant(shift.start)}")
+
+    tasks = select_summaries(actor).order_by(Task.due_at.desc())
+    is_unreviewed_or_recent = or_(
+        Task.status == TaskStatus.SUBMITTED, Task.received_at >= now - timedelta(days=1)
+    )
+    requests = select_requests(actor).where(
+        TechRequest.priority == Priority.HIGH, TechRequest.closed_at.is_(None)
+    )
+    shifts = select_shifts().where(build_shift_scope_condition(actor), build_flagged_condition(now))
+    sections = [
+        build_section(
+            session,
+            "Critical failures",
+            tasks.where(Task.critical_failure, is_unreviewed_or_recent),
+            describe_task,
+        ),
+        build_section(
+            session,
+            "Overdue tasks",
+            tasks.where(build_status_condition("overdue", now)),
+            describe_task,
+        ),
+        build_section(
+            session,
+            "Waiting for your review",
+            tasks.where(build_queue_condition(actor)),
+            describe_task,
+        ),
+        build_section(
+            session,
+            "High-priority requests",
+            requests.order_by(TechRequest.created_at),
+            describe_request,
+        ),
+        build_section(
+            session, "Long or overlapping shifts", shifts.order_by(Shift.start), describe_shift
+        ),
+    ]
+    return [section for section in sections if section]

@@ -1,0 +1,83 @@
+"""Sends each manager who gave an address at most one mail a morning."""
+
+import logging
+from datetime import date, datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Engine, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tickwell.digest.content import build_sections, join_details
+from tickwell.digest.mailer import send_mail
+from tickwell.digest.models import DigestRun
+from tickwell.organisations.models import Organisation
+from tickwell.scope import Actor
+from tickwell.settings import MailSettings
+from tickwell.users.models import Role, User
+
+# It is sent at 07:00 local time; the later hours cover downtime and failed attempts.
+SENDING_HOURS = range(7, 12)
+FOOTER = "Open Tickwell to deal with these. To stop this mail, remove your address in Profile."
+
+logger = logging.getLogger(__name__)
+
+
+def claim_date(session: Session, user_id: UUID, local_date: date) -> bool:
+    """Return False if this or a concurrent worker has already handled `local_date`."""
+    statement = (
+        insert(DigestRun)
+        .values(user_id=user_id, local_date=local_date)
+        .on_conflict_do_update(
+            index_elements=[DigestRun.user_id],
+            set_={"local_date": local_date},
+            where=DigestRun.local_date < local_date,
+        )
+    )
+    return session.scalar(statement.returning(DigestRun.user_id)) is not None
+
+
+def send_digest(
+    session: Session,
+    settings: MailSettings,
+    *,
+    user: User,
+    organisation: Organisation,
+    now: datetime,
+) -> None:
+    time_zone = ZoneInfo(organisation.time_zone)
+    local_now = now.astimezone(time_zone)
+    if local_now.hour not in SENDING_HOURS or not claim_date(session, user.id, local_now.date()):
+        return
+    sections = build_sections(session, actor=Actor.from_user(user), time_zone=time_zone, now=now)
+    if sections and user.email:
+        send_mail(
+            settings,
+            recipient=user.email,
+            subject=f"What needs you today at {join_details(organisation.name)}",
+            body="\n\n".join([join_details("Good morning", user.display_name), *sections, FOOTER]),
+        )
+
+
+def run_digest_job(engine: Engine, settings: MailSettings, now: datetime) -> None:
+    if not settings.mail_server:
+        return
+    with Session(engine) as session:
+        recipients = session.execute(
+            select(User, Organisation)
+            .join(Organisation)
+            .where(
+                User.email.is_not(None),
+                User.role != Role.EMPLOYEE,
+                User.active,
+                Organisation.active,
+            )
+        ).all()
+    for user, organisation in recipients:
+        try:
+            with Session(engine) as session, session.begin():
+                send_digest(session, settings, user=user, organisation=organisation, now=now)
+        except Exception:
+            # The rollback releases the date, so the next run retries without delaying other users.
+            logger.exception("The daily mail to user %s failed", user.id)

@@ -1,0 +1,23 @@
+import asyncio
+
+from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+
+from tickwell.settings import MailSettings
+
+
+def send_mail(settings: MailSettings, *, recipient: str, subject: str, body: str) -> None:
+    config = ConnectionConfig(
+        MAIL_SERVER=settings.mail_server,
+        MAIL_PORT=settings.mail_port,
+        MAIL_USERNAME=settings.mail_username,
+        MAIL_PASSWORD=settings.mail_password,
+        MAIL_FROM=settings.mail_from,
+        MAIL_FROM_NAME="Tickwell",
+        MAIL_STARTTLS=settings.mail_security == "starttls",
+        MAIL_SSL_TLS=settings.mail_security == "tls",
+        USE_CREDENTIALS=bool(settings.mail_username),
+    )
+    message = MessageSchema(
+        recipients=[recipient], subject=subject, body=body, subtype=MessageType.plain
+    )
+    asyncio.run(FastMail(config).send_message(message))

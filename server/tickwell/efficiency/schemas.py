@@ -1,0 +1,44 @@
+import datetime as dt
+from decimal import Decimal
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from tickwell.periods import PeriodQuery
+from tickwell.schemas import Schema
+from tickwell.templates.form_types import FormType
+
+
+class EfficiencyQuery(PeriodQuery):
+    type: FormType | None = None
+    user_id: UUID | None = None
+    department_id: UUID | Literal["none"] | None = Field(
+        default=None, description='"none" selects the users without a department.'
+    )
+
+
+class EfficiencySummary(Schema):
+    efficiency: Decimal | None = None
+    average_score_pct: Decimal | None = None
+    on_time_pct: Decimal | None = None
+    task_count: int = 0
+    on_time_count: int = 0
+    scored_count: int = 0
+
+
+class TrendPoint(EfficiencySummary):
+    date: dt.date = Field(description="A day or, for a quarter, the first day of a week.")
+
+
+class RankedEntry(EfficiencySummary):
+    id: UUID | None = Field(description="Null for the users without a department.")
+    name: str | None
+
+
+class EfficiencyRead(Schema):
+    summary: EfficiencySummary
+    previous: EfficiencySummary = Field(description="The summary of the period before.")
+    trend: list[TrendPoint]
+    users: list[RankedEntry]
+    departments: list[RankedEntry]

@@ -1,0 +1,102 @@
+from collections.abc import Mapping
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.departments.models import Department
+from tickwell.departments.service import get_department
+from tickwell.efficiency.formula import Grouping, compute_summaries
+from tickwell.efficiency.schemas import (
+    EfficiencyQuery,
+    EfficiencyRead,
+    EfficiencySummary,
+    RankedEntry,
+    TrendPoint,
+)
+from tickwell.periods import PeriodUnit, resolve_period
+from tickwell.scope import Actor
+from tickwell.tasks.conditions import build_counted_condition, build_task_scope_condition
+from tickwell.tasks.models import Task
+from tickwell.users.models import Role, User
+from tickwell.users.queries import get_user
+
+
+def build_user_filters(
+    session: Session, *, actor: Actor, query: EfficiencyQuery
+) -> list[ColumnElement[bool]]:
+    filters = []
+    if query.user_id:
+        filters.append(User.id == get_user(session, actor=actor, user_id=query.user_id).id)
+    if query.department_id == "none":
+        filters.append(User.department_id.is_(None))
+    elif query.department_id:
+        department = get_department(session, actor=actor, department_id=query.department_id)
+        filters.append(User.department_id == department.id)
+    return filters
+
+
+def rank_entries(
+    names: Mapping[UUID | None, str | None], summaries: Mapping[str | None, EfficiencySummary]
+) -> list[RankedEntry]:
+    """Order by efficiency, with the entries that have none last."""
+    entries = [
+        RankedEntry(
+            id=entry_id, name=name, **summaries[str(entry_id) if entry_id else None].model_dump()
+        )
+        for entry_id, name in names.items()
+    ]
+    return sorted(
+        entries,
+        key=lambda entry: (entry.efficiency is None, -(entry.efficiency or 0), entry.name or ""),
+    )
+
+
+def read_efficiency(
+    session: Session, *, actor: Actor, query: EfficiencyQuery, now: datetime
+) -> EfficiencyRead:
+    period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+    user_filters = build_user_filters(session, actor=actor, query=query)
+    condition = and_(
+        build_task_scope_condition(actor),
+        build_counted_condition(period.shift_by(-1).start, period.end, now),
+    )
+    if user_filters:
+        condition &= Task.assignee_id.in_(select(User.id).where(*user_filters))
+    if query.type:
+        condition &= Task.type == query.type
+
+    dates = period.list_dates()
+    if period.unit is PeriodUnit.QUARTER:
+        dates = [day for day in dates if day.weekday() == 0 or day == period.first_date]
+    summaries = compute_summaries(session, condition, list(map(period.get_midnight, dates)))
+
+    users = session.execute(
+        select(
+            User.id, User.display_name, User.active, User.role, User.department_id, Department.name
+        )
+        .outerjoin(Department)
+        .where(User.id.in_(scope.select_scope_ids(actor)), *user_filters)
+    )
+    listed_users = [
+        user
+        for user in users
+        if str(user.id) in summaries[Grouping.USER] or (user.active and user.role is Role.EMPLOYEE)
+    ]
+    interval_summaries = summaries[Grouping.INTERVAL]
+    return EfficiencyRead(
+        summary=summaries[Grouping.TOTAL][None],
+        previous=interval_summaries["0"],
+        trend=[
+            TrendPoint(date=day, **interval_summaries[str(index)].model_dump())
+            for index, day in enumerate(dates, start=1)
+        ],
+        users=rank_entries(
+            {user.id: user.display_name for user in listed_users}, summaries[Grouping.USER]
+        ),
+        departments=rank_entries(
+            {user.department_id: user.name for user in listed_users}, summaries[Grouping.DEPARTMENT]
+        ),
+    )

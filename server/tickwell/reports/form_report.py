@@ -1,0 +1,72 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import and_, func, select
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.departments.service import get_department
+from tickwell.periods import resolve_period
+from tickwell.reports.item_reports import build_item_reports
+from tickwell.reports.schemas import FormReport, FormReportQuery
+from tickwell.scope import Actor
+from tickwell.scoring.score import compute_percentage
+from tickwell.tasks.conditions import (
+    IS_DONE,
+    IS_ON_TIME,
+    build_counted_condition,
+    build_task_scope_condition,
+)
+from tickwell.tasks.models import Task
+from tickwell.templates.form_types import FORM_RULES
+from tickwell.templates.models import TemplateVersion
+from tickwell.templates.service import get_template
+from tickwell.users.models import User
+
+
+def read_form_report(
+    session: Session, *, actor: Actor, template_id: UUID, query: FormReportQuery, now: datetime
+) -> FormReport:
+    template = get_template(session, actor=actor, template_id=template_id)
+    period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+    condition = and_(
+        build_task_scope_condition(actor),
+        Task.template_id == template_id,
+        period.build_condition(Task.due_at),
+    )
+    if query.department_id:
+        department = get_department(session, actor=actor, department_id=query.department_id)
+        condition &= Task.assignee_id.in_(
+            select(User.id).where(User.department_id == department.id)
+        )
+
+    is_counted = build_counted_condition(period.start, period.end, now)
+    task_count, completed_count, on_time_count, response_count, average_score_pct = session.execute(
+        select(
+            func.count().filter(is_counted),
+            func.count().filter(is_counted, IS_DONE),
+            func.count().filter(is_counted, IS_ON_TIME),
+            func.count().filter(IS_DONE),
+            func.round(func.avg(Task.score_pct).filter(IS_DONE), 1),
+        ).where(condition)
+    ).one()
+    versions = session.scalars(
+        select(TemplateVersion)
+        .where(TemplateVersion.template_id == template_id)
+        .order_by(TemplateVersion.version.desc())
+    ).all()
+    # The spread of a test's answers, beside their failure rate, would reveal its key.
+    includes_values = not FORM_RULES[
+        template.type
+    ].is_examination or scope.can_edit_authored_record(actor, template.author_id)
+    return FormReport(
+        task_count=task_count,
+        completed_count=completed_count,
+        response_count=response_count,
+        completion_pct=compute_percentage(completed_count, task_count),
+        on_time_pct=compute_percentage(on_time_count, task_count),
+        average_score_pct=average_score_pct,
+        items=build_item_reports(
+            session, condition & IS_DONE, versions=versions, includes_values=includes_values
+        ),
+    )

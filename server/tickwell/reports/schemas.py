@@ -1,0 +1,65 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from pydantic import Field
+
+from tickwell.periods import PeriodQuery
+from tickwell.schemas import Schema
+from tickwell.templates.items import ItemKind
+
+
+class FormReportQuery(PeriodQuery):
+    department_id: UUID | None = None
+
+
+class OptionCount(Schema):
+    value: str = Field(description='"yes" or "no", a rating, or the text of a choice\'s option.')
+    count: int
+
+
+class NumberStatistics(Schema):
+    min: Decimal
+    mean: Decimal
+    max: Decimal
+    total: Decimal
+
+
+class TextAnswer(Schema):
+    task_id: UUID
+    text: str
+    author_name: str | None = Field(description="Null for a survey response without a name.")
+    submitted_at: datetime
+
+
+class ItemReport(Schema):
+    id: UUID
+    kind: ItemKind
+    text: str
+    unit: str
+    answer_count: int = 0
+    failed_count: int = 0
+    failure_pct: Decimal | None = None
+    spread: list[OptionCount] = Field(default_factory=list)
+    statistics: NumberStatistics | None = None
+    recent_answers: list[TextAnswer] = Field(default_factory=list)
+
+
+class FormReport(Schema):
+    task_count: int
+    completed_count: int
+    response_count: int = Field(description="Completed tasks plus additional survey responses.")
+    completion_pct: Decimal | None
+    on_time_pct: Decimal | None
+    average_score_pct: Decimal | None
+    items: list[ItemReport] = Field(description="The highest failure rate first.")
+
+
+class TeamDay(Schema):
+    done_count: int = Field(description="Due today and submitted.")
+    open_count: int = Field(description="Due later today.")
+    overdue_count: int = Field(description="Past their deadline, whatever its day.")
+    review_count: int
+    on_shift_count: int
+    flagged_shift_count: int
+    people_count: int

@@ -1,0 +1,35 @@
+from datetime import datetime
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from tickwell import scope
+from tickwell.periods import PeriodUnit, resolve_period
+from tickwell.reports.schemas import TeamDay
+from tickwell.reviews.queue import build_queue_condition
+from tickwell.scope import Actor
+from tickwell.shifts import queries as shifts
+from tickwell.tasks.conditions import build_status_condition, build_task_scope_condition
+from tickwell.tasks.models import Task
+from tickwell.users.models import User
+
+
+def read_team_day(session: Session, *, actor: Actor, now: datetime) -> TeamDay:
+    scope.require_manager(actor)
+    today = resolve_period(session, actor.org_id, PeriodUnit.DAY, now=now)
+    is_team_task = build_task_scope_condition(actor)
+    is_due_today = is_team_task & today.build_condition(Task.due_at)
+    is_team_shift = shifts.build_shift_scope_condition(actor)
+    conditions = {
+        "done_count": is_due_today & build_status_condition("done", now),
+        "open_count": is_due_today & build_status_condition("open", now),
+        "overdue_count": is_team_task & build_status_condition("overdue", now),
+        "review_count": build_queue_condition(actor),
+        "on_shift_count": is_team_shift & shifts.IS_SHIFT_OPEN,
+        "flagged_shift_count": is_team_shift & shifts.build_flagged_condition(now),
+        "people_count": User.active & User.id.in_(scope.select_scope_ids(actor)),
+    }
+    counts = [
+        select(func.count()).where(condition).label(name) for name, condition in conditions.items()
+    ]
+    return TeamDay.model_validate(session.execute(select(*counts)).one())

@@ -1,0 +1,102 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, extract, func, or_, select
+from sqlalchemy.orm import Session, joinedload, selectinload
+
+from tickwell import limits, scope
+from tickwell.pagination import fetch_page
+from tickwell.periods import resolve_period
+from tickwell.schemas import Page
+from tickwell.scope import Actor
+from tickwell.shifts.models import Shift, ShiftCorrection
+from tickwell.shifts.schemas import HoursQuery, HoursRead, ShiftListItem, ShiftQuery, ShiftRead
+from tickwell.users.models import User
+from tickwell.users.queries import NAME_SORT_KEY
+
+SHIFT_LOAD_OPTIONS = (
+    joinedload(Shift.user, innerjoin=True),
+    selectinload(Shift.corrections).joinedload(ShiftCorrection.corrector),
+)
+MAX_SHIFT_DURATION = timedelta(hours=limits.MAX_SHIFT_HOURS)
+
+IS_COUNTED = and_(~Shift.overlapping, Shift.voided_at.is_(None))
+IS_SHIFT_OPEN = and_(Shift.end.is_(None), IS_COUNTED)
+
+
+def build_flagged_condition(now: datetime) -> ColumnElement[bool]:
+    """Overlapping and overlong shifts, until a manager corrects, confirms or voids them."""
+    is_too_long = func.coalesce(Shift.end, now) - Shift.start > MAX_SHIFT_DURATION
+    return and_(~Shift.locked, or_(Shift.overlapping, is_too_long))
+
+
+def build_shift_scope_condition(actor: Actor) -> ColumnElement[bool]:
+    return scope.build_scope_condition(actor, Shift.org_id, Shift.user_id)
+
+
+def select_shifts() -> Select[Shift]:
+    return select(Shift).options(*SHIFT_LOAD_OPTIONS).execution_options(populate_existing=True)
+
+
+def find_shift(session: Session, shift_id: UUID) -> Shift | None:
+    return session.scalar(select_shifts().where(Shift.id == shift_id))
+
+
+def find_own_shift(session: Session, *, actor: Actor, shift_id: UUID) -> ShiftRead | None:
+    shift = find_shift(session, shift_id)
+    return ShiftRead.model_validate(shift) if shift and shift.user_id == actor.id else None
+
+
+def list_shifts(
+    session: Session, *, actor: Actor, query: ShiftQuery, now: datetime
+) -> Page[ShiftListItem]:
+    if query.state:
+        condition = IS_SHIFT_OPEN if query.state == "open" else build_flagged_condition(now)
+    else:
+        period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+        condition = period.build_condition(Shift.start)
+    statement = select_shifts().where(build_shift_scope_condition(actor), condition)
+    if query.user_id:
+        statement = statement.where(Shift.user_id == query.user_id)
+    shifts, next_cursor = fetch_page(
+        session, statement, query=query, sort_key=(Shift.start, Shift.id)
+    )
+    correctable_ids = scope.get_reviewable_ids(session, actor)
+    items = list(map(ShiftListItem.model_validate, shifts))
+    for item in items:
+        item.can_correct = item.user_id in correctable_ids
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def list_hours(
+    session: Session, *, actor: Actor, query: HoursQuery, now: datetime
+) -> Page[HoursRead]:
+    """Sum the shifts that start in the period, for each user who is active or has any."""
+    period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+    is_summed = and_(Shift.user_id == User.id, IS_COUNTED, period.build_condition(Shift.start))
+    user_ids, next_cursor = fetch_page(
+        session,
+        select(User.id).where(
+            User.id.in_(scope.select_scope_ids(actor)),
+            or_(User.active, select(Shift.id).where(is_summed).exists()),
+        ),
+        query=query,
+        sort_key=NAME_SORT_KEY,
+    )
+    duration = func.coalesce(Shift.end, Shift.break_started_at, now) - Shift.start
+    worked_seconds = func.greatest(extract("epoch", duration) - Shift.break_minutes * 60, 0)
+    rows = session.execute(
+        select(
+            User.id,
+            User.display_name,
+            func.round(func.sum(worked_seconds) / 60).label("worked_minutes"),
+            func.count(Shift.id).label("shift_count"),
+        )
+        .outerjoin(Shift, is_summed)
+        .where(User.id.in_(user_ids))
+        .group_by(User.id)
+        .order_by(*NAME_SORT_KEY)
+    )
+    correctable_ids = scope.get_reviewable_ids(session, actor)
+    items = [HoursRead(**row._asdict(), can_correct=row.id in correctable_ids) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

@@ -1,0 +1,63 @@
+"""Applies a user's own clock-in, breaks and clock-out."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tickwell.database import assign_attributes
+from tickwell.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from tickwell.scope import Actor
+from tickwell.shifts.models import Shift
+from tickwell.shifts.overlaps import save_shift
+from tickwell.shifts.queries import find_shift
+from tickwell.shifts.schemas import ShiftWrite
+from tickwell.sync.changes import resolve_changes
+
+
+def build_shift(*, shift_id: UUID, org_id: UUID, user_id: UUID) -> Shift:
+    return Shift(
+        id=shift_id,
+        org_id=org_id,
+        user_id=user_id,
+        break_minutes=0,
+        changed_at={},
+        locked=False,
+        corrections=[],
+    )
+
+
+def end_open_break(shift: Shift) -> None:
+    if shift.end and shift.break_started_at:
+        shift.break_minutes += max(
+            0, round((shift.end - shift.break_started_at) / timedelta(minutes=1))
+        )
+        shift.break_started_at = None
+
+
+def apply_shift_write(
+    session: Session, *, actor: Actor, write: ShiftWrite, revision: int, now: datetime
+) -> None:
+    shift = find_shift(session, write.record_id) or build_shift(
+        shift_id=write.record_id, org_id=actor.org_id, user_id=actor.id
+    )
+    if shift.user_id != actor.id:
+        raise NotFoundError("Shift", shift.id)
+    if shift.locked:
+        raise ApiError(ErrorCode.SHIFT_CORRECTED, f"A manager has corrected shift {shift.id}")
+
+    values, timestamps = resolve_changes(shift.changed_at, write.changes, now)
+    values |= {
+        name: min(value, now) for name, value in values.items() if isinstance(value, datetime)
+    }
+    if shift.corrections:
+        values.pop("start", None)
+    start, end = values.get("start", shift.start), values.get("end", shift.end)
+    if start is None:
+        raise InvalidFieldError("start", "required", "A shift needs a start")
+    if end is not None and end < start:
+        raise InvalidFieldError("end", "end_before_start", f"end {end} is before start {start}")
+
+    assign_attributes(shift, values | {"changed_at": timestamps})
+    end_open_break(shift)
+    save_shift(session, shift, revision=revision, now=now)

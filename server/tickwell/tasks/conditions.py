@@ -1,0 +1,43 @@
+"""SQL conditions on tasks that lists, efficiency, reports and the daily mail share."""
+
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, and_, or_
+
+from tickwell import scope
+from tickwell.scope import Actor
+from tickwell.tasks.models import OPEN_STATUSES, Task, TaskStatus
+from tickwell.tasks.schemas import StatusFilter
+
+# Work that someone was given: neither cancelled nor an additional survey response.
+IS_CURRENT = and_(Task.cancelled_at.is_(None), Task.parent_task_id.is_(None))
+IS_TASK_OPEN = and_(IS_CURRENT, Task.status.in_(OPEN_STATUSES))
+IS_DONE = Task.status.in_((TaskStatus.ACCEPTED, TaskStatus.SUBMITTED))
+IS_ON_TIME = and_(IS_DONE, Task.submitted_at <= Task.due_at)
+
+
+def build_task_scope_condition(actor: Actor) -> ColumnElement[bool]:
+    return scope.build_scope_condition(actor, Task.org_id, Task.assignee_id)
+
+
+def build_counted_condition(start: datetime, end: datetime, now: datetime) -> ColumnElement[bool]:
+    """Work that is not yet due counts only once it is submitted."""
+    return and_(
+        IS_CURRENT, Task.due_at >= start, Task.due_at < end, or_(Task.due_at < now, IS_DONE)
+    )
+
+
+def build_status_condition(status: StatusFilter | None, now: datetime) -> ColumnElement[bool]:
+    match status:
+        case None:
+            return IS_CURRENT
+        case "cancelled":
+            return Task.cancelled_at.is_not(None)
+        case "open":
+            return and_(IS_TASK_OPEN, Task.due_at >= now)
+        case "overdue":
+            return and_(IS_TASK_OPEN, Task.due_at < now)
+        case "done":
+            return and_(IS_CURRENT, IS_DONE)
+        case _:
+            return and_(IS_CURRENT, Task.status == status)
