@@ -18,10 +18,12 @@ from tickwell.tasks.assignment import create_assignment
 from tickwell.tasks.models import Task
 from tickwell.tasks.schemas import AssignmentCreate
 from tickwell.tasks.writes import AnswerChange
+from tickwell.templates.form_types import FORM_RULES
 from tickwell.templates.schemas import TemplateCreate
 from tickwell.templates.service import create_template
 
 TEMPLATES = json.loads(Path(__file__).with_name("templates.json").read_text(encoding="utf-8"))
+CUSTOMER_NAMES = (None, None, None, "Mrs Albright", "Kenji")
 REVIEW_DELAY = timedelta(hours=20)
 
 
@@ -81,6 +83,21 @@ def review_task(demo: DemoContext, task: Task, at: datetime, **fields: str) -> N
     create_review(demo.session, actor=reviewer, data=data, now=at)
 
 
+def add_responses(demo: DemoContext, task: Task, at: datetime) -> None:
+    for name in demo.random.sample(CUSTOMER_NAMES, 2):
+        demo.push_write(
+            task.assignee.login,
+            at,
+            type="task",
+            record_id=uuid4(),
+            parent_task_id=task.id,
+            anonymous=name is None,
+            respondent_name=name,
+            changes=generate_changes(demo, task, failure_rate=0.1, at=at),
+            submission={"submission_number": 1, "submitted_at": at},
+        )
+
+
 def complete_task(demo: DemoContext, task: Task) -> None:
     failure_rate = PEOPLE[task.assignee.login].failure_rate
     sample = demo.random.random()
@@ -89,6 +106,8 @@ def complete_task(demo: DemoContext, task: Task) -> None:
     if is_missed or at > demo.now:
         return
     submit_changes(demo, task, generate_changes(demo, task, failure_rate=failure_rate, at=at), at)
+    if FORM_RULES[task.type].collects_responses:
+        add_responses(demo, task, at)
     if at + REVIEW_DELAY < demo.now:
         review_task(demo, task, at + REVIEW_DELAY, decision="accept")
 

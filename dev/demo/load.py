@@ -9,6 +9,8 @@ from tzlocal import get_localzone
 from dev.demo.context import DemoContext
 from dev.demo.history import create_templates, simulate_tasks
 from dev.demo.people import ADMIN_LOGIN, create_people
+from dev.demo.shifts import create_current_shifts, simulate_shifts
+from dev.demo.tech_requests import create_requests
 from dev.demo.today import create_finding, create_open_tasks
 from tickwell.auth.passwords import password_context
 from tickwell.database import create_database_engine
@@ -34,6 +36,9 @@ def load_demo(settings: ApiSettings, now: datetime) -> None:
         start_date = now.astimezone(time_zone).date() - timedelta(days=HISTORY_DAYS)
         create_templates(demo, start_date)
         for day_index in range(HISTORY_DAYS + 1):
-            simulate_tasks(demo, start_date + timedelta(days=day_index))
+            day = start_date + timedelta(days=day_index)
+            simulate_tasks(demo, day)
+            simulate_shifts(demo, day)
         create_open_tasks(demo)
-        create_finding(demo)
+        create_current_shifts(demo)
+        create_requests(demo, create_finding(demo))

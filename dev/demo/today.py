@@ -22,6 +22,8 @@ def assign_task(
 def create_open_tasks(demo: DemoContext) -> None:
     earlier = demo.now - timedelta(minutes=25)
     assign_task(demo, "Fire safety walk", "ana", due_in_hours=-1)
+    assign_task(demo, "Allergen awareness", "ana", due_in_hours=6, label="Refresher")
+    assign_task(demo, "Guest feedback", "ana", due_in_hours=5)
     assign_task(demo, "Food hygiene audit", "ana", due_in_hours=52)
     assign_task(demo, "Daily cash-up", "ana", due_in_hours=7, label="Takeaway till")
     assign_task(demo, "Fridge temperatures", "ana", due_in_hours=4, label="Pastry")

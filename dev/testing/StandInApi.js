@@ -3,8 +3,6 @@ import { v4 as generateId } from 'uuid';
 import { applyAnswerChanges } from '../../src/domain/tasks';
 import { findResponseError } from './openapi';
 
-const NO_TIMESTAMPS = { value: null, notApplicable: null, comment: null, photoIds: null };
-
 export function buildErrorResponse(status, code, fields = []) {
   return { status, data: { code, message: code, fields } };
 }
@@ -76,6 +74,8 @@ export class StandInApi {
       templates: [],
       users: [],
       departments: [],
+      shifts: [],
+      requests: [],
       removedIds: [],
     };
   }
@@ -92,12 +92,8 @@ export class StandInApi {
 
   updateTask({ recordId, changes, submission }) {
     const task = this.tasks.find(({ id }) => id === recordId);
-    const answers = applyAnswerChanges(task.answers, changes);
     return Object.assign(task, {
-      answers: answers.map(answer => ({
-        ...answer,
-        changedAt: { ...NO_TIMESTAMPS, ...answer.changedAt },
-      })),
+      answers: applyAnswerChanges(task.answers, changes),
       status: submission ? 'submitted' : 'draft',
       submittedAt: submission?.submittedAt ?? null,
       revision: this.appliedWrites.length + 1,

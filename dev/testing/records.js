@@ -18,6 +18,7 @@ export function buildUser(fields) {
     departmentName: null,
     managerId: null,
     managerName: null,
+    email: null,
     passwordChangeRequired: false,
     revision: 1,
     ...fields,
@@ -25,7 +26,14 @@ export function buildUser(fields) {
 }
 
 export function buildItem(fields) {
-  return { ...BLANK_ITEM, id: generateId(), order: 0, text: 'Question', ...fields };
+  return {
+    ...BLANK_ITEM,
+    id: generateId(),
+    order: 0,
+    keyHidden: false,
+    text: 'Question',
+    ...fields,
+  };
 }
 
 export function buildAnswer(item, fields) {
@@ -39,6 +47,7 @@ export function buildTemplateVersion({ items = [buildItem()], ...fields } = {}) 
     name: 'Opening',
     type: 'checklist',
     passThreshold: null,
+    timeLimitMin: null,
     countsTowardsQuality: true,
     items: items.map((item, order) => ({ ...item, order })),
     ...fields,
@@ -75,6 +84,10 @@ export function buildTask(user, template, fields) {
     cancellationReason: null,
     updatedAt: NOW,
     revision: 1,
+    startedAt: null,
+    parentTaskId: null,
+    anonymous: false,
+    respondentName: null,
     answers: [],
     submissions: [],
     reviews: [],

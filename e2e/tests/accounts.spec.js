@@ -146,3 +146,13 @@ test('deactivating a manager asks who takes over their staff', async ({
   await expect(phone.getButton('Reactivate')).toBeVisible();
   expect((await admin.sendRequest('GET', `/users/${employee.id}`)).managerId).toBe(admin.id);
 });
+
+test('a manager gives an address for the morning mail', async ({ manager, launchPhone }) => {
+  const phone = await launchPhone(manager);
+  await phone.pressButtons('Profile', 'Morning mail Off');
+
+  await phone.fillInputs({ 'Email address': ' mara@example.com ' });
+  await phone.pressButtons('Save');
+
+  await expect(phone.getButton('Morning mail mara@example.com')).toBeVisible();
+});

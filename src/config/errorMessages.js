@@ -17,6 +17,7 @@ const ERROR_MESSAGES = {
   task_submitted: 'This task has already been submitted.',
   task_not_submitted: 'This task has already been reviewed.',
   submission_reviewed: 'This task was submitted from another phone and returned in the meantime.',
+  shift_corrected: 'A manager has corrected this shift. If its times are wrong, tell them.',
   payload_too_large: 'This is too large to send.',
   service_unavailable: 'The server is busy. Try again in a moment.',
   photo_file_missing: 'A photo is no longer on this phone.',
@@ -38,8 +39,20 @@ const FIELD_MESSAGES = {
   too_many_assignees: `Choose at most ${limits.MAX_ASSIGNEE_COUNT} people.`,
   no_items: 'Add at least one item.',
   type_fixed: 'The type cannot change once the template is published.',
+  end_before_start: 'The end must be after the start.',
+  in_future: 'This time has not come yet.',
+  break_too_long: 'The breaks are longer than the shift.',
+  shift_overlap: 'This overlaps another of their shifts. Correct that one first.',
   not_an_image: 'A photo could not be read as an image.',
   too_many_pixels: 'A photo is too large.',
+};
+
+export const TEMPLATE_MESSAGES = {
+  no_name: 'Give the template a name.',
+  no_items: 'Add at least one item before you publish.',
+  no_points: 'A test needs at least one question with points.',
+  no_answer_key: 'Needs a correct answer',
+  kind_not_allowed: 'Needs another kind of answer',
 };
 
 export const NUMBER_MESSAGES = {
@@ -53,6 +66,9 @@ export const NUMBER_MESSAGES = {
 };
 
 export function getFieldMessage(fieldError) {
+  if (fieldError.path === 'email') {
+    return 'Enter an address such as name@example.com.';
+  }
   return FIELD_MESSAGES[fieldError.code] ?? 'This value was not accepted. Check it and try again.';
 }
 

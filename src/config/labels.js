@@ -28,6 +28,21 @@ export const ITEM_KINDS = {
   datetime: { label: 'Date, time', icon: 'calendar-clock-outline' },
 };
 
+export const REQUEST_STATUSES = {
+  new: { label: 'New', color: 'info' },
+  in_progress: { label: 'In progress', color: 'warning' },
+  done: { label: 'Done', color: 'success' },
+  rejected: { label: 'Rejected', color: 'neutral' },
+};
+
+export const PRIORITIES = {
+  low: { label: 'Low', color: 'neutral' },
+  normal: { label: 'Normal', color: 'neutral' },
+  high: { label: 'High', color: 'error' },
+};
+
+export const CORRECTION_VERBS = { add: 'Added', correct: 'Corrected', void: 'Voided' };
+
 export const RATING_LABELS = ['Very poor', 'Poor', 'Fair', 'Good', 'Excellent'];
 
 export function convertToOptions(labels) {

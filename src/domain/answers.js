@@ -11,6 +11,8 @@ export const EMPTY_ANSWER = Object.freeze({
   photoIds: [],
   grade: null,
   earned: null,
+  answered: false,
+  failed: false,
   changedAt: {},
 });
 

@@ -1,5 +1,18 @@
 const BASE_TYPE = {
+  flow: 'form',
   itemDefaults: { kind: 'yesno', points: 5, required: true },
+  settingDefaults: {},
+  excludedKinds: [],
+  allowsEvidence: true,
+  allowsNotApplicable: true,
+  isReturnable: true,
+  // The key is required and hidden, the attempt is timed, and a submission is final.
+  isExamination: false,
+  // Customers answer it, as often as the assignee hands it to one.
+  collectsResponses: false,
+  leadsWithSections: false,
+  findingsTitle: 'Failed items',
+  answersTitle: 'All answers',
 };
 
 /** Everything that differs between form types. */
@@ -14,6 +27,8 @@ export const FORM_TYPES = {
   audit: {
     ...BASE_TYPE,
     label: 'Audit',
+    leadsWithSections: true,
+    findingsTitle: 'Findings',
     pluralLabel: 'Audits',
     icon: 'clipboard-search-outline',
     description: 'A scored check against your standards, section by section.',
@@ -23,9 +38,41 @@ export const FORM_TYPES = {
       evidenceOnFail: 'comment',
     },
   },
+  test: {
+    ...BASE_TYPE,
+    label: 'Test',
+    pluralLabel: 'Tests',
+    icon: 'school-outline',
+    description: 'Training questions with a timer. A pass earns a certificate.',
+    flow: 'examination',
+    itemDefaults: { kind: 'choice', points: 1, required: true },
+    settingDefaults: { timeLimitMin: 10 },
+    excludedKinds: ['score5'],
+    allowsEvidence: false,
+    allowsNotApplicable: false,
+    isReturnable: false,
+    isExamination: true,
+    findingsTitle: 'Missed questions',
+  },
+  survey: {
+    ...BASE_TYPE,
+    label: 'Survey',
+    pluralLabel: 'Surveys',
+    icon: 'comment-account-outline',
+    description: 'Questions that customers answer on an employee’s phone.',
+    flow: 'survey',
+    itemDefaults: { kind: 'score5', points: 0, required: true },
+    excludedKinds: ['photo'],
+    allowsEvidence: false,
+    isReturnable: false,
+    collectsResponses: true,
+    findingsTitle: 'Negative answers',
+  },
   inspection: {
     ...BASE_TYPE,
     label: 'Inspection',
+    leadsWithSections: true,
+    findingsTitle: 'Findings',
     pluralLabel: 'Inspections',
     icon: 'shield-search',
     description: 'The state of premises or equipment, with photos of findings.',
@@ -38,6 +85,8 @@ export const FORM_TYPES = {
     icon: 'notebook-outline',
     description: 'Readings with units. Any outside their range are flagged.',
     itemDefaults: { ...BASE_TYPE.itemDefaults, kind: 'number' },
+    findingsTitle: 'Flagged readings',
+    answersTitle: 'All readings',
   },
   financial: {
     ...BASE_TYPE,
@@ -46,5 +95,7 @@ export const FORM_TYPES = {
     icon: 'cash-multiple',
     description: 'Takings, floats and expenses, exact to two decimal places.',
     itemDefaults: { ...BASE_TYPE.itemDefaults, kind: 'money', points: 0 },
+    findingsTitle: 'Flagged entries',
+    answersTitle: 'All entries',
   },
 };

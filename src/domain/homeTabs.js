@@ -34,7 +34,7 @@ function sortByInstant(tasks, field) {
 export function groupHomeTasks(tasks, now) {
   const groups = { returned: [], today: [], overdue: [], upcoming: [], done: [] };
   for (const task of sortByInstant(tasks, 'dueAt')) {
-    if (!task.cancelledAt) {
+    if (!task.cancelledAt && !task.parentTaskId) {
       groups[getHomeGroup(task, now)].push(task);
     }
   }

@@ -27,6 +27,9 @@ export function isEmptyRange(min, max) {
 
 /** Whether an answer can fail the item without a reviewer's grade. */
 export function canFailOnAnswer(item) {
+  if (item.keyHidden) {
+    return false;
+  }
   if (isNumericKind(item.kind)) {
     return Boolean(item.min || item.max);
   }
@@ -46,4 +49,9 @@ export function clearUnusedFields(item) {
     evidenceOnFail: canFailOnAnswer(item) ? item.evidenceOnFail : 'none',
     ...(!isNumericKind(item.kind) && { min: null, max: null, unit: '' }),
   };
+}
+
+/** The item as the person taking a test receives it. */
+export function hideAnswerKey(item) {
+  return { ...item, correctOption: null, min: null, max: null, keyHidden: true };
 }

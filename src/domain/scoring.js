@@ -3,10 +3,14 @@ import Big from 'big.js';
 
 import { getAnsweredItems, hasValidValue, isNotApplicable, pairAnswers } from './answers';
 
-export const DEFAULT_PASS_THRESHOLD = 80;
+const DEFAULT_PASS_THRESHOLD = 80;
 export const MAX_RATING = 5;
 export const GRADED_KINDS = ['text', 'photo', 'datetime'];
 const MAX_FAILING_RATING = 2;
+
+export function getPassThreshold({ passThreshold }) {
+  return passThreshold ?? DEFAULT_PASS_THRESHOLD;
+}
 
 export function isGradable(item, answer) {
   return GRADED_KINDS.includes(item.kind) && item.points > 0 && !isNotApplicable(item, answer);
@@ -27,6 +31,13 @@ function isCorrect(item, value) {
 export function scoreItem(item, answer) {
   if (isGradable(item, answer) && answer.grade !== null) {
     return { earned: new Big(answer.grade), failed: answer.grade === 0 };
+  }
+  if (item.keyHidden) {
+    // Only the server can score it, and it does so on submission.
+    return {
+      earned: answer.earned === null ? null : new Big(answer.earned),
+      failed: answer.failed,
+    };
   }
   const isUnscoredChoice = item.kind === 'choice' && item.correctOption === null;
   if (isNotApplicable(item, answer) || GRADED_KINDS.includes(item.kind) || isUnscoredChoice) {
@@ -68,7 +79,7 @@ export function scoreForm(items, answers, passThreshold) {
   const scorePct = computeScorePct(entries);
   const failedEntries = entries.filter(({ failed }) => failed);
   const criticalFailure = failedEntries.some(({ item }) => item.critical);
-  const threshold = passThreshold ?? DEFAULT_PASS_THRESHOLD;
+  const threshold = getPassThreshold({ passThreshold });
   const meetsThreshold = scorePct === null ? null : Number(scorePct) >= threshold;
   return {
     scorePct,

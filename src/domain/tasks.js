@@ -46,7 +46,13 @@ function applySubmission(task, template, submission) {
 
 /** Predicts the task that the server will hold after `write`. A failed write keeps the status. */
 export function applyTaskWrite(task, template, write) {
-  const { changes, submission } = write.body;
+  const {
+    changes,
+    submission,
+    startedAt = null,
+    anonymous = task.anonymous,
+    respondentName,
+  } = write.body;
   const isSubmitting =
     write.state !== 'failed' &&
     task.status !== 'accepted' &&
@@ -54,16 +60,41 @@ export function applyTaskWrite(task, template, write) {
   if (!isTaskOpen(task) && !isSubmitting) {
     return task;
   }
-  const draft = { ...task, status: 'draft', answers: applyAnswerChanges(task.answers, changes) };
+  const draft = {
+    ...task,
+    status: 'draft',
+    startedAt: task.startedAt ?? startedAt,
+    anonymous,
+    respondentName: respondentName || task.respondentName,
+    answers: applyAnswerChanges(task.answers, changes),
+  };
   return isSubmitting ? applySubmission(draft, template, submission) : draft;
 }
 
 /** Predicts the task after a review with `grades`, which maps item ids to points. */
 export function applyGrades(task, template, grades) {
+  if (Object.keys(grades).length === 0) {
+    return task;
+  }
   const answers = pairAnswers(template.items, task.answers).map(({ item, answer }) => ({
     ...answer,
     itemId: item.id,
     grade: grades[item.id] ?? answer.grade,
   }));
   return { ...task, answers, ...scoreForm(template.items, answers, template.passThreshold) };
+}
+
+/** The empty task that the server creates for a further response to the survey `parent`. */
+export function buildSurveyResponse(parent, id) {
+  return {
+    ...parent,
+    id,
+    parentTaskId: parent.id,
+    status: 'assigned',
+    submittedAt: null,
+    respondentName: null,
+    answers: [],
+    submissions: [],
+    reviews: [],
+  };
 }

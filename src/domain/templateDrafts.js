@@ -1,6 +1,6 @@
 // A draft is the editor's local copy of a template: {id, base, settings, sections}. `base` is the
 // server's template from which editing started, or null for a new template.
-import { hasText } from './answers';
+import { FORM_TYPES } from './formTypes';
 import { BLANK_ITEM } from './items';
 import { flattenSections, groupBySection } from './sections';
 
@@ -8,6 +8,7 @@ const DEFAULT_SETTINGS = {
   name: '',
   type: 'checklist',
   passThreshold: null,
+  timeLimitMin: null,
   countsTowardsQuality: true,
 };
 
@@ -23,7 +24,12 @@ export function createSections(items) {
 }
 
 export function createBlankDraft(id, type) {
-  return { id, base: null, settings: { ...DEFAULT_SETTINGS, type }, sections: createSections([]) };
+  return {
+    id,
+    base: null,
+    settings: { ...DEFAULT_SETTINGS, ...FORM_TYPES[type].settingDefaults, type },
+    sections: createSections([]),
+  };
 }
 
 export function createDraft(template) {
@@ -35,8 +41,15 @@ export function createDraft(template) {
   };
 }
 
+/** Drops item settings that the form type lacks, which remain if the type was changed. */
 export function getDraftContent(draft) {
-  return { ...draft.settings, items: flattenSections(draft.sections) };
+  const { allowsEvidence, allowsNotApplicable } = FORM_TYPES[draft.settings.type];
+  const items = flattenSections(draft.sections).map(item => ({
+    ...item,
+    evidenceOnFail: allowsEvidence ? item.evidenceOnFail : 'none',
+    allowNotApplicable: allowsNotApplicable && item.allowNotApplicable,
+  }));
+  return { ...draft.settings, items };
 }
 
 export function countDraftItems(draft) {
@@ -55,12 +68,4 @@ export function hasEqualContent(first, second) {
 
 export function canEditTemplate(user, template) {
   return user.role === 'admin' || template.authorId === user.id;
-}
-
-/** Returns what prevents saving the draft with `status`, or null. */
-export function findDraftProblem(draft, status) {
-  if (!hasText(draft.settings.name)) {
-    return { code: 'no_name' };
-  }
-  return status === 'published' && countDraftItems(draft) === 0 ? { code: 'no_items' } : null;
 }

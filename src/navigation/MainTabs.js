@@ -2,6 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { HomeScreen } from '../screens/employee/HomeScreen';
+import { MyResultsScreen } from '../screens/employee/MyResultsScreen';
+import { RequestsScreen } from '../screens/employee/RequestsScreen';
+import { TimeClockScreen } from '../screens/employee/TimeClockScreen';
 import { ManageScreen } from '../screens/manager/ManageScreen';
 import { TabBar } from './TabBar';
 
@@ -19,6 +22,21 @@ export function MainTabs() {
         name="Home"
         component={HomeScreen}
         options={{ title: 'Tasks', icon: 'clipboard-check-outline' }}
+      />
+      <Tabs.Screen
+        name="TimeClock"
+        component={TimeClockScreen}
+        options={{ title: 'Time clock', icon: 'clock-outline' }}
+      />
+      <Tabs.Screen
+        name="Requests"
+        component={RequestsScreen}
+        options={{ title: 'Requests', icon: 'wrench-outline' }}
+      />
+      <Tabs.Screen
+        name="MyResults"
+        component={MyResultsScreen}
+        options={{ title: 'My results', icon: 'chart-line' }}
       />
       {isManager && (
         <Tabs.Screen

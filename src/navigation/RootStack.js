@@ -4,19 +4,29 @@ import { SheetHost } from '../components/ui';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { SetPasswordScreen } from '../screens/auth/SetPasswordScreen';
+import { CertificateScreen } from '../screens/employee/CertificateScreen';
+import { CountedTasksScreen } from '../screens/employee/CountedTasksScreen';
+import { RequestDetailScreen } from '../screens/employee/RequestDetailScreen';
+import { RequestEditorScreen } from '../screens/employee/RequestEditorScreen';
 import { ResultScreen } from '../screens/employee/ResultScreen';
 import { TaskFillScreen } from '../screens/employee/TaskFillScreen';
 import { UnsentChangesScreen } from '../screens/employee/UnsentChangesScreen';
 import { UserProfileScreen } from '../screens/employee/UserProfileScreen';
 import { AssignScreen } from '../screens/manager/AssignScreen';
 import { DepartmentsScreen } from '../screens/manager/DepartmentsScreen';
+import { EfficiencyScreen } from '../screens/manager/EfficiencyScreen';
+import { FormReportScreen } from '../screens/manager/FormReportScreen';
 import { NewPersonScreen } from '../screens/manager/NewPersonScreen';
 import { PasteListScreen } from '../screens/manager/PasteListScreen';
 import { PeopleScreen } from '../screens/manager/PeopleScreen';
+import { PersonResultsScreen } from '../screens/manager/PersonResultsScreen';
 import { PersonScreen } from '../screens/manager/PersonScreen';
+import { PersonShiftsScreen } from '../screens/manager/PersonShiftsScreen';
 import { ReviewQueueScreen } from '../screens/manager/ReviewQueueScreen';
 import { ScheduleEditorScreen } from '../screens/manager/ScheduleEditorScreen';
 import { SchedulesScreen } from '../screens/manager/SchedulesScreen';
+import { ShiftEditorScreen } from '../screens/manager/ShiftEditorScreen';
+import { TeamShiftsScreen } from '../screens/manager/TeamShiftsScreen';
 import { TeamTasksScreen } from '../screens/manager/TeamTasksScreen';
 import { TemplateEditorScreen } from '../screens/manager/TemplateEditorScreen';
 import { TemplatePreviewScreen } from '../screens/manager/TemplatePreviewScreen';
@@ -29,6 +39,10 @@ const EMPLOYEE_SCREENS = {
   Main: MainTabs,
   TaskFill: TaskFillScreen,
   Result: ResultScreen,
+  Certificate: CertificateScreen,
+  CountedTasks: CountedTasksScreen,
+  RequestEditor: RequestEditorScreen,
+  RequestDetail: RequestDetailScreen,
   UserProfile: UserProfileScreen,
   ChangePassword: ChangePasswordScreen,
   UnsentChanges: UnsentChangesScreen,
@@ -45,6 +59,13 @@ const MANAGER_SCREENS = {
   Assign: AssignScreen,
   Schedules: SchedulesScreen,
   ScheduleEditor: ScheduleEditorScreen,
+  TeamShifts: TeamShiftsScreen,
+  PersonShifts: PersonShiftsScreen,
+  ShiftEditor: ShiftEditorScreen,
+  Efficiency: EfficiencyScreen,
+  DepartmentEfficiency: EfficiencyScreen,
+  PersonResults: PersonResultsScreen,
+  FormReport: FormReportScreen,
   People: PeopleScreen,
   NewPerson: NewPersonScreen,
   Person: PersonScreen,

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { createAuthorisedClient } from '../services/authorisedClient';
 import { PHOTO_CACHE_DIRECTORY } from '../services/photo.service';
 import { createStore } from '../store/createStore';
+import { finishExpiredTests } from '../store/examinationThunks';
 import { openJsonStorage } from '../store/jsonStorage';
 import { startPersistence } from '../store/persistence';
 import { evictRecords, listRecordIds } from '../store/retention';
@@ -12,6 +13,8 @@ import { FORMAT_VERSION, restoreState } from '../store/storageFormat';
 import { invalidateQueries, resetCheckpoint } from '../store/syncSlice';
 import { deleteOrphanedFiles } from '../sync/photoUploads';
 import { startSync } from '../sync/startSync';
+
+const EXPIRY_CHECK_INTERVAL_MS = 500;
 
 /** `signedInUser` is given after a sign-in; after a restart the stored account is used. */
 async function loadState(jsonStorage, signedInUser) {
@@ -50,6 +53,11 @@ export async function startUserRuntime({
     store.dispatch(resetCheckpoint());
   }
   await Promise.allSettled([deleteOrphanedFiles(context)]);
+  store.dispatch(finishExpiredTests());
+  const expiryTimer = setInterval(
+    () => store.dispatch(finishExpiredTests()),
+    EXPIRY_CHECK_INTERVAL_MS,
+  );
   const { requestSync, requestUploads } = startSync(context);
 
   const appStateSubscription = AppState.addEventListener('change', appState => {
@@ -63,6 +71,7 @@ export async function startUserRuntime({
 
   function stopRuntime() {
     abortController.abort();
+    clearInterval(expiryTimer);
     appStateSubscription.remove();
     persistence.stopAutosave();
   }

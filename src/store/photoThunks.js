@@ -50,3 +50,13 @@ export function loadPhotoUri(photoId, size) {
   return (dispatch, getState, dependencies) =>
     resolvePhotoUri(dependencies, { userId: selectCurrentUser(getState()).id, photoId, size });
 }
+
+/** Copies those of the photos that can be loaded, and returns the copies' ids. */
+export function copyPhotos(photoIds) {
+  return async dispatch => {
+    const results = await Promise.allSettled(
+      photoIds.map(id => dispatch(loadPhotoUri(id, 'full'))),
+    );
+    return dispatch(importPhotos(results.map(result => result.value).filter(Boolean)));
+  };
+}

@@ -1,3 +1,4 @@
+import { buildChanges } from '../domain/changes';
 import { selectFailedWrite, selectPendingRecords } from './queueSelectors';
 import { dequeuePhoto, discardWrite, enqueueWrite, retryWrite, setPhotoError } from './queueSlice';
 import { getCorrectedTime } from './syncSlice';
@@ -9,6 +10,11 @@ export function queueEdit(type, recordId, buildBody) {
     const body = { changes: [], ...buildBody(getState(), now) };
     dispatch(enqueueWrite({ type, recordId, queuedAt: now.toISOString(), body }));
   };
+}
+
+/** Queues new values for fields of a shift or request. For a new record, pass only its id. */
+export function queueFieldEdit(type, { id, changedAt = {} }, fields) {
+  return queueEdit(type, id, (_, now) => ({ changes: buildChanges({ changedAt }, fields, now) }));
 }
 
 function listFailedPhotoIds(state, recordId) {

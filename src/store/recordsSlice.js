@@ -5,7 +5,14 @@ import { getVersionKey } from '../domain/tasks';
 import { RECORD_TYPES } from './recordTypes';
 import { storePulledPage, storePushResults } from './syncActions';
 
-export const PULLED_COLLECTIONS = ['tasks', 'templates', 'users', 'departments'];
+export const PULLED_COLLECTIONS = [
+  'tasks',
+  'shifts',
+  'requests',
+  'templates',
+  'users',
+  'departments',
+];
 export const RECORD_COLLECTIONS = ['templateVersions', ...PULLED_COLLECTIONS];
 
 export const recordsSlice = createSlice({

@@ -2,9 +2,10 @@
 import { subDays } from 'date-fns';
 
 import limits from '../domain/limits.json';
-import { getVersionKey, isTaskOpen } from '../domain/tasks';
+import { getVersionKey } from '../domain/tasks';
 import { selectPendingRecords } from './queueSelectors';
 import { PULLED_COLLECTIONS, removeRecords } from './recordsSlice';
+import { RECORD_TYPES } from './recordTypes';
 import { getCorrectedTime } from './syncSlice';
 
 export function listRecordIds(state) {
@@ -13,9 +14,13 @@ export function listRecordIds(state) {
 
 export function listExpiredIds(state) {
   const cutoff = subDays(getCorrectedTime(state), limits.SYNCED_HISTORY_DAYS).toISOString();
-  return Object.values(state.records.tasks)
-    .filter(task => task.updatedAt < cutoff && (task.cancelledAt || !isTaskOpen(task)))
-    .map(task => task.id);
+  return Object.values(RECORD_TYPES)
+    .flatMap(({ collection, isClosed }) =>
+      Object.values(state.records[collection]).filter(
+        record => record.updatedAt < cutoff && isClosed(record),
+      ),
+    )
+    .map(record => record.id);
 }
 
 function listUnusedVersionKeys({ tasks, templateVersions }) {
@@ -29,7 +34,8 @@ function listUnusedVersionKeys({ tasks, templateVersions }) {
 export function evictRecords(recordIds) {
   return (dispatch, getState) => {
     const pendingRecords = selectPendingRecords(getState());
-    const removableIds = recordIds.filter(id => !pendingRecords.has(id));
+    const parentIds = Object.values(getState().queue.writes).map(write => write.body.parentTaskId);
+    const removableIds = recordIds.filter(id => !pendingRecords.has(id) && !parentIds.includes(id));
     if (removableIds.length > 0) {
       dispatch(removeRecords(removableIds));
       dispatch(removeRecords(listUnusedVersionKeys(getState().records)));

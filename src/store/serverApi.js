@@ -25,6 +25,13 @@ function defineRead(builder, path) {
   return builder.query({ query: id => ({ url: path.replace('{id}', id) }) });
 }
 
+/** The query's argument holds the parameters, and the `id` for the path. */
+function defineReport(builder, path) {
+  return builder.query({
+    query: ({ id, ...params } = {}) => ({ url: path.replace('{id}', id), params }),
+  });
+}
+
 /** The mutation's argument is the request body, whose `id` also fills in the path. */
 function defineWrite(builder, method, path) {
   return builder.mutation({
@@ -43,6 +50,7 @@ export const serverApi = createApi({
   refetchOnMountOrArgChange: true,
   endpoints: builder => ({
     changePassword: defineWrite(builder, 'POST', '/auth/password'),
+    updateProfile: defineWrite(builder, 'PUT', '/users/me/profile'),
 
     listDepartments: defineList(builder, '/departments'),
     createDepartment: defineWrite(builder, 'POST', '/departments'),
@@ -72,6 +80,16 @@ export const serverApi = createApi({
     pauseRule: defineCommand(builder, 'POST', '/recurrence-rules/{id}/pause'),
     resumeRule: defineCommand(builder, 'POST', '/recurrence-rules/{id}/resume'),
     endRule: defineCommand(builder, 'DELETE', '/recurrence-rules/{id}'),
+
+    listShifts: defineList(builder, '/shifts'),
+    listHours: defineList(builder, '/shifts/hours'),
+    addShift: defineWrite(builder, 'POST', '/shifts'),
+    correctShift: defineWrite(builder, 'PUT', '/shifts/{id}'),
+    voidShift: defineWrite(builder, 'POST', '/shifts/{id}/void'),
+
+    getEfficiency: defineReport(builder, '/efficiency'),
+    getFormReport: defineReport(builder, '/reports/templates/{id}'),
+    getTeamDay: defineReport(builder, '/reports/team-day'),
 
     listReviewQueue: defineList(builder, '/reviews/queue'),
     createReview: defineWrite(builder, 'POST', '/reviews'),

@@ -1,5 +1,6 @@
 // The layout of a user's storage: "formatVersion", "account", "checkpoint", and one key
-// "<slice>/<collection>/<id>" per record, write, photo and template draft.
+// "<slice>/<collection>/<id>" per record, write, photo and draft.
+import { deviceSlice } from './deviceSlice';
 import { RECORD_COLLECTIONS } from './recordsSlice';
 import { syncSlice } from './syncSlice';
 
@@ -11,6 +12,8 @@ export const PERSISTED_COLLECTIONS = [
   ['queue', 'photos'],
   ['queue', 'writes'],
   ['templateDrafts', 'byId'],
+  ['device', 'runningTests'],
+  ['device', 'requestDrafts'],
 ];
 
 /** Lists the entries to write and the keys to remove so that storage holds `state`. */
@@ -41,6 +44,7 @@ export function restoreState({ formatVersion = FORMAT_VERSION, account, checkpoi
   }
   const state = {
     account,
+    device: deviceSlice.getInitialState(),
     sync: { ...syncSlice.getInitialState(), ...(checkpoint && { checkpoint }) },
   };
   for (const [slice, collection] of PERSISTED_COLLECTIONS) {

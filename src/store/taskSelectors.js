@@ -2,7 +2,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_ANSWER, indexAnswers } from '../domain/answers';
-import { applyTaskWrite, getVersionKey } from '../domain/tasks';
+import { applyTaskWrite, buildSurveyResponse, getVersionKey } from '../domain/tasks';
 import { selectPendingRecords } from './queueSelectors';
 
 function findVersion(versions, task) {
@@ -14,7 +14,8 @@ const selectEditedTasks = createSelector(
   (tasks, versions, pendingRecords) => {
     const editedTasks = {};
     for (const { recordId, writes } of pendingRecords.values()) {
-      const record = tasks[recordId];
+      const parent = tasks[writes[0]?.body.parentTaskId];
+      const record = tasks[recordId] ?? (parent && buildSurveyResponse(parent, recordId));
       if (record) {
         const template = findVersion(versions, record);
         editedTasks[recordId] = writes.reduce(
@@ -48,4 +49,9 @@ const selectAnswersByItemId = createSelector(
 
 export function selectAnswer(state, taskId, itemId) {
   return selectAnswersByItemId(state, taskId).get(itemId) ?? EMPTY_ANSWER;
+}
+
+/** Counts a submitted survey task's own response and the further ones. */
+export function selectResponseCount(state, taskId) {
+  return 1 + selectTasks(state).filter(task => task.parentTaskId === taskId).length;
 }

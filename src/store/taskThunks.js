@@ -1,7 +1,10 @@
+import { v4 as generateId } from 'uuid';
+
 import { findInvalidItemIds } from '../domain/answerValidation';
 import { buildChanges } from '../domain/changes';
 import { isTaskOpen } from '../domain/tasks';
 import { selectIsPhotoAccessDenied } from './deviceSlice';
+import { selectFailedWrite } from './queueSelectors';
 import { queueEdit } from './queueThunks';
 import { selectAnswer, selectTask, selectTaskTemplate } from './taskSelectors';
 
@@ -33,5 +36,25 @@ export function submitTask(taskId) {
       );
     }
     return invalidItemIds;
+  };
+}
+
+/** The first response submits the survey task itself; each later one is a record of its own. */
+export function submitSurveyResponse(taskId, fieldsByItemId, respondent) {
+  return (dispatch, getState) => {
+    const isFirst =
+      isTaskOpen(selectTask(getState(), taskId)) && !selectFailedWrite(getState(), taskId);
+    dispatch(
+      queueEdit('task', isFirst ? taskId : generateId(), (_, now) => ({
+        ...respondent,
+        parentTaskId: isFirst ? null : taskId,
+        changes: Object.entries(fieldsByItemId).map(([itemId, fields]) => ({
+          itemId,
+          changedAt: now.toISOString(),
+          ...fields,
+        })),
+        submission: { submissionNumber: 1, submittedAt: now.toISOString() },
+      })),
+    );
   };
 }

@@ -5,6 +5,7 @@ import {
   getUploadPath,
   uploadPhoto,
 } from '../services/photo.service';
+import { selectRequestDrafts } from '../store/deviceSlice';
 import { selectRecordWrites } from '../store/queueSelectors';
 import { dequeuePhoto, setPhotoError } from '../store/queueSlice';
 import { RECORD_TYPES } from '../store/recordTypes';
@@ -74,12 +75,15 @@ export async function uploadQueuedPhotos(context) {
   }
 }
 
-/** Deletes the files that the queue does not list. Call it before the user can pick a photo. */
+/** Deletes the files that nothing refers to. Call it before the user can pick a photo. */
 export async function deleteOrphanedFiles({ store, adapters, userId }) {
   const directory = getUploadDirectory(userId);
-  const { photos } = store.getState().queue;
+  const draftPhotoIds = Object.values(selectRequestDrafts(store.getState())).flatMap(
+    draft => draft.photoIds,
+  );
+  const usedIds = new Set([...Object.keys(store.getState().queue.photos), ...draftPhotoIds]);
   for (const fileName of await adapters.files.listFileNames(directory)) {
-    if (!photos[fileName.split('.')[0]]) {
+    if (!usedIds.has(fileName.split('.')[0])) {
       await adapters.files.deletePath(`${directory}/${fileName}`);
     }
   }

@@ -59,9 +59,6 @@ test('an edit wins over a value whose timestamp is in the future', async () => {
     value: 'no',
     changedAt: {
       value: '2030-01-01T00:00:00Z',
-      notApplicable: null,
-      comment: null,
-      photoIds: null,
     },
   });
   const scenario = await new Scenario({ items: [item] }, { answers: [answer] }).signIn();

@@ -11,6 +11,8 @@ function defineStyle(weight, fontSize, lineHeight, letterSpacing = 0) {
 }
 
 export const textStyles = {
+  timer: { ...defineStyle('bold', 44, 52, -0.5), fontVariant: ['tabular-nums'] },
+  total: defineStyle('bold', 32, 38, -0.5),
   headline: defineStyle('bold', 24, 30, -0.3),
   figure: defineStyle('semibold', 20, 26),
   title: defineStyle('semibold', 17, 22),

@@ -19,3 +19,12 @@ export function toggleElement(elements, element) {
 export function matchesSearch(text, search) {
   return text.toLocaleLowerCase().includes(search.trim().toLocaleLowerCase());
 }
+
+/** Sending only these keeps what someone else has changed in the other fields. */
+export function pickChangedFields(original, values) {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(original[name]),
+    ),
+  );
+}

@@ -1,5 +1,14 @@
 // Dates and times in the phone's locale and time zone. Arguments are Dates or ISO strings.
-import { differenceInCalendarDays, differenceInMinutes, isSameYear, setISODay } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  differenceInMinutes,
+  getQuarter,
+  isSameYear,
+  setISODay,
+} from 'date-fns';
+
+import { getPeriodStart } from '../domain/periods';
 
 const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -16,7 +25,10 @@ export const formatCalendarDate = createFormatter({
   month: 'short',
   year: 'numeric',
 });
-const formatShortWeekday = createFormatter({ weekday: 'short' });
+export const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+export const formatNarrowWeekday = createFormatter({ weekday: 'narrow' });
+export const formatShortWeekday = createFormatter({ weekday: 'short' });
+const formatMonth = createFormatter({ month: 'long', year: 'numeric' });
 const formatDayOfYear = createFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
 
 export function formatIsoWeekday(isoWeekday) {
@@ -45,4 +57,15 @@ export function formatInstant(instant, now) {
 export function formatTimeUntil(instant, now) {
   const minuteCount = differenceInMinutes(instant, now, { roundingMethod: 'ceil' });
   return minuteCount < 60 ? `in ${minuteCount} min` : `at ${formatClockTime(instant)}`;
+}
+
+export function formatPeriod(period, now) {
+  const start = getPeriodStart(period, now);
+  if (period.unit === 'week') {
+    const formatEnd = isSameYear(start, now) ? formatDayAndMonth : formatCalendarDate;
+    return `${formatDayAndMonth(start)} – ${formatEnd(addDays(start, 6))}`;
+  }
+  return period.unit === 'month'
+    ? formatMonth(start)
+    : `Quarter ${getQuarter(start)}, ${start.getFullYear()}`;
 }

@@ -1,3 +1,4 @@
+import { FORM_TYPES } from '../domain/formTypes';
 import { isTaskOpen } from '../domain/tasks';
 import { formatInstant } from './formatDates';
 
@@ -25,4 +26,8 @@ export function formatTaskTime(task, now) {
   return isTaskOpen(task)
     ? `Due ${formatInstant(task.dueAt, now)}`
     : capitaliseText(formatInstant(task.submittedAt, now));
+}
+
+export function formatTypeFilter(type) {
+  return FORM_TYPES[type]?.pluralLabel ?? 'All form types';
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasText, isAnswered, isNotApplicable } from '../../domain/answers';
 import { isGradable } from '../../domain/scoring';
 import { spacing } from '../../theme';
-import { formatAnswer, formatRange } from '../../utils/formatAnswers';
+import { formatAnswer, formatItemTitle, formatRange } from '../../utils/formatAnswers';
 import { formatCount, formatDecimal } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { PhotoGrid } from '../photos/PhotoGrid';
@@ -41,7 +41,7 @@ export function AnswerRow({ entry, showsSection, children }) {
   return (
     <View style={styles.row}>
       <ItemHeading
-        item={item}
+        title={formatItemTitle(item)}
         details={[
           joinDetails(
             showsSection && item.section,

@@ -1,13 +1,17 @@
 import { useState } from 'react';
 
-import { scoreItems } from '../../domain/scoring';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { getPassThreshold, scoreItems } from '../../domain/scoring';
 import { findReturnReview } from '../../domain/tasks';
 import { useNow } from '../../hooks/useNow';
 import { toggleElement } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumbers';
+import { PercentBar } from '../charts/PercentBar';
+import { RepairLink } from '../requests/RepairLink';
 import { CancellationAlert } from '../task/CancellationAlert';
+import { FORM_FLOWS } from '../task/formFlows';
 import { ReturnAlert } from '../task/ReturnAlert';
-import { GroupedList, InlineAlert, NumberStepper } from '../ui';
+import { GroupedList, InlineAlert, LinkRow, NumberStepper, PaddedRow } from '../ui';
 import { AnswerRow } from './AnswerRow';
 import { HistoryRow } from './HistoryRow';
 import { buildReportGroups } from './reportGroups';
@@ -19,10 +23,34 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
   const now = useNow();
   const [expandedNames, setExpandedNames] = useState([]);
   const entries = scoreItems(template.items, task.answers);
+  const formType = FORM_TYPES[task.type];
+  const { Outcome } = FORM_FLOWS[formType.flow];
   const pendingPhotoCount = task.pendingPhotoIds?.length ?? 0;
 
   const rowRenderers = {
-    answer: ({ entry, isFinding }) => <AnswerRow entry={entry} showsSection={isFinding} />,
+    answer: ({ entry, isFinding }) => (
+      <AnswerRow entry={entry} showsSection={isFinding}>
+        {isFinding && formType.allowsEvidence && (
+          <LinkRow>
+            <RepairLink
+              taskId={task.id}
+              item={entry.item}
+              answer={entry.answer}
+              serverRequests={task.requests}
+            />
+          </LinkRow>
+        )}
+      </AnswerRow>
+    ),
+    sectionScore: ({ section: { name, scorePct } }) => (
+      <PaddedRow>
+        <PercentBar
+          label={name}
+          percent={scorePct}
+          color={Number(scorePct) >= getPassThreshold(template) ? 'success' : 'error'}
+        />
+      </PaddedRow>
+    ),
     grade: ({ entry }) => (
       <AnswerRow entry={entry} showsSection>
         <NumberStepper
@@ -55,6 +83,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
           {header}
           <CancellationAlert task={task} />
           <ReturnAlert review={findReturnReview(task)} />
+          {Outcome && <Outcome task={task} template={template} />}
           <ResultSummary task={task} entries={entries} now={now} />
           {pendingPhotoCount > 0 && (
             <InlineAlert

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { isAnswered, isNotApplicable } from '../../domain/answers';
+import { FORM_TYPES } from '../../domain/formTypes';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
@@ -13,8 +14,15 @@ import { AppText, DetailText, InfoBadge, InlineGroup, MetricRow, SurfaceCard } f
 const MAX_UNMENTIONED_DELAY_MINUTES = 5;
 const RING_COLORS = { true: 'success', false: 'error', null: 'primary' };
 
-function buildMetrics(entries) {
+function buildMetrics(entries, { allowsEvidence }) {
   const countEntries = predicate => entries.filter(predicate).length;
+  const failedCount = countEntries(({ failed }) => failed);
+  if (!allowsEvidence) {
+    return [
+      { label: 'Questions', value: entries.length },
+      { label: 'Answered', value: countEntries(({ item, answer }) => isAnswered(item, answer)) },
+    ];
+  }
   return [
     {
       label: 'Passed',
@@ -23,7 +31,7 @@ function buildMetrics(entries) {
           earned !== null && !failed && isAnswered(item, answer),
       ),
     },
-    { label: 'Failed', value: countEntries(({ failed }) => failed), color: 'error' },
+    { label: 'Failed', value: failedCount, color: 'error' },
     { label: 'N/A', value: countEntries(({ item, answer }) => isNotApplicable(item, answer)) },
     { label: 'Photos', value: entries.flatMap(({ answer }) => answer.photoIds).length },
   ];
@@ -68,7 +76,7 @@ export function ResultSummary({ task, entries, now }) {
         </View>
       </View>
       <Divider bold />
-      <MetricRow metrics={buildMetrics(entries)} />
+      <MetricRow metrics={buildMetrics(entries, FORM_TYPES[task.type])} />
     </SurfaceCard>
   );
 }

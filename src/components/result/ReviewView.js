@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import { FORM_TYPES } from '../../domain/formTypes';
 import { applyGrades } from '../../domain/tasks';
+import { RetakeButton } from '../examination/RetakeButton';
 import { AppButton, EqualColumns, ErrorAlert, IconAction, ScreenLayout } from '../ui';
 import { ResultHeader } from './ResultHeader';
 import { ResultReport } from './ResultReport';
@@ -8,6 +10,7 @@ import { useReviewActions } from './useReviewActions';
 
 /** The report of a submission that the user can grade, accept or return. */
 export function ReviewView({ task, ...reportProps }) {
+  const formType = FORM_TYPES[task.type];
   const [grades, setGrades] = useState({});
   const { acceptance, promptForReturn, promptForAcceptance } = useReviewActions(task, grades);
   return (
@@ -28,7 +31,10 @@ export function ReviewView({ task, ...reportProps }) {
         <>
           <ErrorAlert error={acceptance.error} />
           <EqualColumns>
-            <AppButton label="Return" variant="secondary" onPress={promptForReturn} />
+            {formType.isReturnable && (
+              <AppButton label="Return" variant="secondary" onPress={promptForReturn} />
+            )}
+            {formType.isExamination && <RetakeButton task={task} />}
             <AppButton label="Accept" isLoading={acceptance.isRunning} onPress={acceptance.run} />
           </EqualColumns>
         </>

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 
+import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { RetakeButton } from '../examination/RetakeButton';
 import { QueryFallback } from '../sync/QueryFallback';
 import { StaleDataAlert } from '../sync/StaleDataAlert';
 import { ScreenLayout, ScrollBody, StackHeader } from '../ui';
@@ -11,6 +13,13 @@ import { ResultReport } from './ResultReport';
 import { ReviewView } from './ReviewView';
 
 const PHOTO_POLL_INTERVAL_MS = 5_000;
+
+function renderManagerActions(task) {
+  if (isTaskOpen(task)) {
+    return !task.cancelledAt && <OpenTaskActions task={task} />;
+  }
+  return FORM_TYPES[task.type].isExamination && <RetakeButton task={task} />;
+}
 
 /** The result of a task that this phone does not hold: someone else's, or an older one. */
 export function ServerResult({ taskId }) {
@@ -37,11 +46,10 @@ export function ServerResult({ taskId }) {
   if (task.canReview && task.status === 'submitted') {
     return <ReviewView key={task.revision} {...reportProps} />;
   }
-  const isManageable = task.canManage && isTaskOpen(task) && !task.cancelledAt;
   return (
     <ScreenLayout
       header={<ResultHeader task={task} />}
-      footer={isManageable && <OpenTaskActions task={task} />}>
+      footer={task.canManage && renderManagerActions(task)}>
       <ResultReport template={task.template} {...reportProps} />
     </ScreenLayout>
   );

@@ -1,4 +1,6 @@
 // The rows of the standard report, as groups for GroupedList.
+import { isAnswered } from '../../domain/answers';
+import { FORM_TYPES } from '../../domain/formTypes';
 import { computeScorePct, isGradable } from '../../domain/scoring';
 import { groupBySection } from '../../domain/sections';
 
@@ -6,7 +8,7 @@ function buildAnswerRows(entries, fields) {
   return entries.map(entry => ({ id: entry.item.id, type: 'answer', entry, ...fields }));
 }
 
-export function groupEntriesBySection(entries) {
+function groupEntriesBySection(entries) {
   return groupBySection(entries.map(entry => ({ ...entry, section: entry.item.section }))).map(
     ({ name, items }) => ({
       name,
@@ -38,15 +40,29 @@ function buildHistoryRows({ submissions, reviews }) {
 }
 
 export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
+  const formType = FORM_TYPES[task.type];
+  // In a submitted test, an unanswered question was missed too.
+  const isFinding = ({ item, answer, failed }) =>
+    failed || (formType.isExamination && task.scorePct !== null && !isAnswered(item, answer));
   const gradableEntries = isGrading
     ? entries.filter(({ item, answer }) => isGradable(item, answer))
     : [];
   // An item being graded stays in its own group, so that rows do not move under the finger.
-  const failedEntries = entries.filter(entry => entry.failed && !gradableEntries.includes(entry));
+  const failedEntries = entries.filter(
+    entry => isFinding(entry) && !gradableEntries.includes(entry),
+  );
+  const scoredSections =
+    formType.leadsWithSections && task.submittedAt
+      ? groupEntriesBySection(entries).filter(({ name }) => name !== '')
+      : [];
   return [
-    { title: 'Failed items', items: buildAnswerRows(failedEntries, { isFinding: true }) },
+    {
+      title: 'Section scores',
+      items: scoredSections.map(section => ({ id: section.name, type: 'sectionScore', section })),
+    },
+    { title: formType.findingsTitle, items: buildAnswerRows(failedEntries, { isFinding: true }) },
     { title: 'To grade', items: buildAnswerRows(gradableEntries, { type: 'grade' }) },
-    { title: 'All answers', items: buildSectionRows(entries, expandedNames) },
+    { title: formType.answersTitle, items: buildSectionRows(entries, expandedNames) },
     { title: 'History', items: buildHistoryRows(task) },
   ];
 }

@@ -5,6 +5,7 @@ import limits from '../../domain/limits.json';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
+import { waitForDoubleTapWindow } from '../../hooks/useSingleTap';
 import { callEndpoint } from '../../store/serverApi';
 import { createRequiredRule } from '../../utils/formRules';
 import { showMessage } from '../../utils/showMessage';
@@ -16,8 +17,6 @@ const COMMENT_INPUT = {
   multiline: true,
   maxLength: limits.MAX_LONG_TEXT_LENGTH,
 };
-// The next submission opens no sooner than this, so that a double tap cannot accept it unseen.
-const DOUBLE_TAP_WINDOW_MS = 500;
 
 /** `grades` maps item ids to points. Opened from the queue, a decision leads to the next task. */
 export function useReviewActions(task, grades) {
@@ -33,7 +32,8 @@ export function useReviewActions(task, grades) {
   }
 
   async function submitDecision(decision, comment) {
-    const doubleTapDelay = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS));
+    // A double tap must not accept the next submission unseen.
+    const doubleTapDelay = waitForDoubleTapWindow();
     await createReview({
       taskId: task.id,
       taskRevision: task.revision,

@@ -1,10 +1,15 @@
 // How the Unsent changes screen presents each type of queued record.
 import { getErrorMessage } from '../../config/errorMessages';
+import { PRIORITIES, REQUEST_STATUSES } from '../../config/labels';
 import { pairAnswers } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { applyAnswerChanges, isTaskOpen } from '../../domain/tasks';
+import { canEditRequest } from '../../domain/techRequests';
+import { selectCurrentUser } from '../../store/accountSlice';
+import { selectRequest } from '../../store/recordSelectors';
 import { selectTask, selectTaskTemplate } from '../../store/taskSelectors';
 import { formatAnswer, formatItemTitle } from '../../utils/formatAnswers';
+import { formatCalendarDate, formatClockTime } from '../../utils/formatDates';
 import { formatTaskTitle, joinDetails } from '../../utils/formatText';
 
 const ANSWER_PROBLEMS = {
@@ -44,7 +49,52 @@ function describeTask(state, { recordId, writes }) {
   };
 }
 
-const DESCRIBERS = { task: describeTask };
+const formatTimestamp = instant =>
+  instant && `${formatCalendarDate(instant)}, ${formatClockTime(instant)}`;
+
+/** Lists the queued values of the fields in `formatters`, which maps a field to [title, format]. */
+function listFieldEntries(writes, formatters) {
+  const values = Object.assign({}, ...writes.flatMap(write => write.body.changes));
+  return Object.entries(formatters)
+    .filter(([field]) => values[field])
+    .map(([field, [title, formatValue = String]]) => ({ title, text: formatValue(values[field]) }));
+}
+
+function describeShift(_, { writes }) {
+  const entries = listFieldEntries(writes, {
+    start: ['Clocked in', formatTimestamp],
+    breakStartedAt: ['Break started', formatTimestamp],
+    breakMinutes: ['Break ended', minuteCount => `${minuteCount} min in total`],
+    end: ['Clocked out', formatTimestamp],
+  });
+  return {
+    title: 'Shift',
+    icon: 'clock-outline',
+    activity: entries.at(-1)?.title ?? 'Changed',
+    entries,
+  };
+}
+
+function describeRequest(state, { recordId, writes }) {
+  const request = selectRequest(state, recordId);
+  const entries = listFieldEntries(writes, {
+    title: ['Title'],
+    location: ['Location'],
+    description: ['Description'],
+    priority: ['Priority', priority => PRIORITIES[priority].label],
+    status: ['Status', status => REQUEST_STATUSES[status].label],
+  });
+  const isFixable = request && canEditRequest(selectCurrentUser(state), request);
+  return {
+    title: request?.title ?? 'Request',
+    icon: 'wrench-outline',
+    activity: 'Request ·',
+    fixRoute: isFixable ? ['RequestDetail', { request }] : null,
+    entries,
+  };
+}
+
+const DESCRIBERS = { task: describeTask, shift: describeShift, techRequest: describeRequest };
 
 /** @returns {{title, icon, activity, items?, fixRoute, entries: {title, text, photoIds?}[]}} */
 export function describePendingRecord(state, pendingRecord) {

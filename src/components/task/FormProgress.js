@@ -4,13 +4,13 @@ import { computeProgress } from '../../domain/scoring';
 import { formatPercent } from '../../utils/formatNumbers';
 import { AppText, DetailText, InlineGroup, ProgressTrack } from '../ui';
 
-export function FormProgress({ items, answers, showsScore = true }) {
+export function FormProgress({ items, answers }) {
   const { answeredCount, runningScorePct } = computeProgress(items, answers);
   return (
     <View style={styles.progress}>
       <InlineGroup isSpread>
         <DetailText>{`${answeredCount} of ${items.length} answered`}</DetailText>
-        {showsScore && runningScorePct !== null && (
+        {runningScorePct !== null && (
           <DetailText>
             Score so far <AppText variant="label">{formatPercent(runningScorePct)}</AppText>
           </DetailText>

@@ -1,7 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '../../theme';
-import { LinkButton } from '../ui';
+import { LinkButton, LinkRow } from '../ui';
 
 /** The links below an item's control. Each shows only where it can do something. */
 export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, children }) {
@@ -10,7 +7,7 @@ export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, 
   const isClearable =
     hasAnswer && (!item.required || (hasNotApplicableLink && answer.notApplicable));
   return (
-    <View style={styles.actions}>
+    <LinkRow>
       {onAddComment && (
         <LinkButton icon="comment-text-outline" label="Comment" onPress={onAddComment} />
       )}
@@ -32,16 +29,6 @@ export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, 
         />
       )}
       {children}
-    </View>
+    </LinkRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: -spacing.sm,
-    marginTop: -10,
-    marginBottom: -14,
-  },
-});

@@ -28,7 +28,6 @@ export function ItemCard({
   item,
   answer,
   showsErrors,
-  showsVerdict,
   isPhotoAccessDenied,
   extraActions,
   onChange,
@@ -51,7 +50,7 @@ export function ItemCard({
   return (
     <SurfaceCard role="group" aria-label={formatItemTitle(item)} hasError={hasError}>
       <ItemHeading
-        item={item}
+        title={formatItemTitle(item)}
         details={[
           item.instructions,
           joinDetails(range && `Allowed: ${range}`, !item.required && 'Optional'),
@@ -61,7 +60,7 @@ export function ItemCard({
       <AnswerControl
         item={item}
         answer={answer}
-        showsVerdict={showsVerdict}
+
         hasError={hasError}
         onChange={onChange}
         onBlur={onBlur}

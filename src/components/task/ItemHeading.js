@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { formatItemTitle } from '../../utils/formatAnswers';
 import { AppText, DetailText } from '../ui';
 
-export function ItemHeading({ item, details, badge }) {
+export function ItemHeading({ title, details, badge }) {
   return (
     <View style={styles.heading}>
       <View style={styles.titleRow}>
         <AppText variant="bodyMedium" style={styles.title}>
-          {formatItemTitle(item)}
+          {title}
         </AppText>
         {badge && <View style={styles.badge}>{badge}</View>}
       </View>

@@ -6,6 +6,7 @@ import { findReturnReview, isTaskOpen } from '../../domain/tasks';
 import { formatTaskTime, formatTaskTitle, joinDetails } from '../../utils/formatText';
 import { DetailText, IconTile, InlineGroup, ListRow } from '../ui';
 import { DraftProgress } from './DraftProgress';
+import { FormTypeBadges } from './FormTypeBadges';
 import { TaskBadges } from './TaskBadges';
 import { TaskScore } from './TaskScore';
 
@@ -24,6 +25,7 @@ export function OwnTaskRow({ task, now }) {
       }>
       <InlineGroup style={styles.status}>
         <TaskBadges task={task} />
+        <FormTypeBadges task={task} />
         {review && (
           <DetailText numberOfLines={1} style={styles.comment}>{`“${review.comment}”`}</DetailText>
         )}

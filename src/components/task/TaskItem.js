@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
+import { scoreItem } from '../../domain/scoring';
 import { useRuntime } from '../../hooks/contexts';
 import { selectIsPhotoAccessDenied } from '../../store/deviceSlice';
 import { attachAnswerPhotos } from '../../store/photoThunks';
 import { selectAnswer } from '../../store/taskSelectors';
 import { changeAnswer } from '../../store/taskThunks';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { RepairLink } from '../requests/RepairLink';
 import { ItemCard } from './ItemCard';
 
 function isSameAnswer(first, second) {
@@ -49,6 +51,9 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
       onChange={fields => dispatch(changeAnswer(taskId, item.id, fields))}
       onBlur={saveState}
       onAddPhoto={addPhoto}
+      extraActions={
+        scoreItem(item, answer).failed && <RepairLink taskId={taskId} item={item} answer={answer} />
+      }
       {...cardProps}
     />
   );

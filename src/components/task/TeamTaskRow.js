@@ -1,3 +1,4 @@
+import { isTaskOpen } from '../../domain/tasks';
 import { formatCount } from '../../utils/formatNumbers';
 import { formatTaskTime, formatTaskTitle, joinDetails } from '../../utils/formatText';
 import { InfoBadge, InlineGroup, ListRow, SelectableRow, UserAvatar } from '../ui';
@@ -9,6 +10,7 @@ export function TeamTaskRow({ task, now, isSelected, onPress }) {
   const isSelectable = isSelected !== undefined;
   const RowComponent = isSelectable ? SelectableRow : ListRow;
   const awaitsReview = task.status === 'submitted';
+  const isOverdue = isTaskOpen(task) && !task.cancelledAt && new Date(task.dueAt) < now;
   return (
     <RowComponent
       {...(isSelectable && { role: 'checkbox', isSelected })}
@@ -19,6 +21,7 @@ export function TeamTaskRow({ task, now, isSelected, onPress }) {
       onPress={onPress}>
       <InlineGroup>
         <TaskBadges task={task} />
+        {isOverdue && <InfoBadge label="Overdue" color="error" />}
         {awaitsReview && !task.criticalFailure && task.failedCount > 0 && (
           <InfoBadge label={formatCount(task.failedCount, 'failed item')} color="error" />
         )}

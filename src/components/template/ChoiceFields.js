@@ -17,7 +17,7 @@ function validateChoices(choices) {
   );
 }
 
-function ChoiceList({ value: choices, error, onChange }) {
+function ChoiceList({ value: choices, hint, error, onChange }) {
   const changeText = (index, text) =>
     onChange(
       choices.map((choice, otherIndex) => (otherIndex === index ? { ...choice, text } : choice)),
@@ -32,10 +32,7 @@ function ChoiceList({ value: choices, error, onChange }) {
   const removeChoice = index => onChange(choices.filter((_, otherIndex) => otherIndex !== index));
 
   return (
-    <LabelledControl
-      label="Options"
-      hint="Tick the correct option. With none ticked, the item is not scored."
-      error={error}>
+    <LabelledControl label="Options" hint={hint} error={error}>
       {choices.map(({ text, isCorrect }, index) => (
         <View key={index} style={styles.choice}>
           <IconAction
@@ -80,12 +77,13 @@ function ChoiceList({ value: choices, error, onChange }) {
   );
 }
 
-export function ChoiceFields({ control }) {
+export function ChoiceFields({ control, needsKey }) {
   return (
     <FormField
       component={ChoiceList}
       control={control}
       name="choices"
+      hint={`Tick the correct option.${needsKey ? '' : ' With none ticked, the item is not scored.'}`}
       rules={{ validate: validateChoices }}
     />
   );

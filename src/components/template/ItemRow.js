@@ -1,8 +1,10 @@
+import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
 import { ITEM_KINDS } from '../../config/labels';
+import { findItemProblem } from '../../domain/templateValidation';
 import { formatRange } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
-import { AppIcon, IconAction, ListRow } from '../ui';
+import { AppIcon, FieldError, IconAction, ListRow } from '../ui';
 
 const EVIDENCE_LABELS = { comment: 'Comment if it fails', photo: 'Photo if it fails' };
 
@@ -17,7 +19,7 @@ function describeItem(item) {
   );
 }
 
-export function ItemRow({ item, isEditable, onEdit, onOpenMenu }) {
+export function ItemRow({ item, formType, isEditable, onEdit, onOpenMenu }) {
   return (
     <ListRow
       title={item.text}
@@ -32,7 +34,8 @@ export function ItemRow({ item, isEditable, onEdit, onOpenMenu }) {
           />
         )
       }
-      onPress={isEditable ? onEdit : undefined}
-    />
+      onPress={isEditable ? onEdit : undefined}>
+      <FieldError message={TEMPLATE_MESSAGES[findItemProblem(item, formType)]} />
+    </ListRow>
   );
 }

@@ -5,7 +5,7 @@ import { FormField, NumberStepper, SegmentedInput, SwitchRow } from '../ui';
 import { EVIDENCE_OPTIONS } from './templateLabels';
 
 /** The settings that the item sheet shares with "Paste a list". `children` are further switches. */
-export function ItemRuleFields({ control, hasEvidence, children }) {
+export function ItemRuleFields({ control, formType, canFail, children }) {
   return (
     <>
       <FormField
@@ -16,16 +16,20 @@ export function ItemRuleFields({ control, hasEvidence, children }) {
         max={limits.MAX_POINTS}
       />
       <View>
-        <FormField component={SwitchRow} control={control} name="required" label="Required" />
-        <FormField
-          component={SwitchRow}
-          control={control}
-          name="allowNotApplicable"
-          label="Allow N/A"
-        />
+        {!formType.isExamination && (
+          <FormField component={SwitchRow} control={control} name="required" label="Required" />
+        )}
+        {formType.allowsNotApplicable && (
+          <FormField
+            component={SwitchRow}
+            control={control}
+            name="allowNotApplicable"
+            label="Allow N/A"
+          />
+        )}
         {children}
       </View>
-      {hasEvidence && (
+      {formType.allowsEvidence && canFail && (
         <FormField
           component={SegmentedInput}
           control={control}

@@ -16,7 +16,7 @@ const PASSING_OPTIONS = [
   { value: 1, label: 'No' },
 ];
 
-export function ItemSheet({ item, onSave, onClose }) {
+export function ItemSheet({ item, formType, onSave, onClose }) {
   const form = useForm({ defaultValues: convertToFormValues(item) });
   const { control } = form;
   const editedItem = convertToItem(useWatch({ control }));
@@ -38,17 +38,22 @@ export function ItemSheet({ item, onSave, onClose }) {
         maxLength={limits.MAX_ITEM_TEXT_LENGTH}
         autoFocus={isNew}
       />
-      <FormField component={KindPicker} control={control} name="kind" />
+      <FormField
+        component={KindPicker}
+        control={control}
+        name="kind"
+        excludedKinds={formType.excludedKinds}
+      />
       {kind === 'yesno' && (
         <FormField
           component={SegmentedInput}
           control={control}
           name="passingOption"
-          label="Passing answer"
+          label={formType.isExamination ? 'Correct answer' : 'Passing answer'}
           options={PASSING_OPTIONS}
         />
       )}
-      {kind === 'choice' && <ChoiceFields control={control} />}
+      {kind === 'choice' && <ChoiceFields control={control} needsKey={formType.isExamination} />}
       {isNumericKind(kind) && <RangeFields control={control} isMoney={kind === 'money'} />}
       {GRADED_KINDS.includes(kind) && (
         <DetailText>
@@ -56,7 +61,7 @@ export function ItemSheet({ item, onSave, onClose }) {
           grade.
         </DetailText>
       )}
-      <ItemRuleFields control={control} hasEvidence={canFailOnAnswer(editedItem)}>
+      <ItemRuleFields control={control} formType={formType} canFail={canFailOnAnswer(editedItem)}>
         <FormField
           component={SwitchRow}
           control={control}
@@ -68,7 +73,7 @@ export function ItemSheet({ item, onSave, onClose }) {
         control={control}
         name="instructions"
         label="Instructions"
-        placeholder="Optional guidance, shown below the question"
+        placeholder={`Optional ${formType.isExamination ? 'training text' : 'guidance'}, shown below the question`}
         maxLength={limits.MAX_LONG_TEXT_LENGTH}
         multiline
       />

@@ -5,9 +5,14 @@ import { spacing } from '../../theme';
 import { splitIntoBatches } from '../../utils/collections';
 import { AppIcon, AppText, EqualColumns, OptionButton } from '../ui';
 
-const KIND_ROWS = splitIntoBatches(Object.keys(ITEM_KINDS), 4);
+const COLUMN_COUNT = 4;
 
-export function KindPicker({ value, onChange }) {
+export function KindPicker({ value, excludedKinds, onChange }) {
+  const kindRows = splitIntoBatches(
+    Object.keys(ITEM_KINDS).filter(kind => !excludedKinds.includes(kind)),
+    COLUMN_COUNT,
+  );
+
   function renderKind(kind) {
     const { label, icon } = ITEM_KINDS[kind];
     const color = kind === value ? 'primary' : 'textSecondary';
@@ -28,7 +33,7 @@ export function KindPicker({ value, onChange }) {
 
   return (
     <View role="radiogroup" aria-label="Kind of answer" style={styles.grid}>
-      {KIND_ROWS.map(kinds => (
+      {kindRows.map(kinds => (
         <EqualColumns key={kinds[0]}>{kinds.map(renderKind)}</EqualColumns>
       ))}
     </View>

@@ -5,7 +5,12 @@ import { OfflineAlert } from '../sync/OfflineAlert';
 import { StorageAlert } from '../sync/StorageAlert';
 import { InlineAlert } from '../ui';
 
-const SETTING_LABELS = { name: 'name', type: 'type', passThreshold: 'pass mark' };
+const SETTING_LABELS = {
+  name: 'name',
+  type: 'type',
+  passThreshold: 'pass mark',
+  timeLimitMin: 'time limit',
+};
 
 function describeConflicts({ conflicts, base }) {
   return [

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { findDraftProblem } from '../../domain/templateDrafts';
+import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
+import { findDraftProblem } from '../../domain/templateValidation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { saveTemplate, setTemplateArchived } from '../../store/templateThunks';
+import { joinDetails } from '../../utils/formatText';
 import { showError, showMessage } from '../../utils/showMessage';
 import { AppButton, EqualColumns } from '../ui';
-
-const PROBLEM_MESSAGES = {
-  no_name: () => 'Give the template a name.',
-  no_items: () => 'Add at least one item before you publish.',
-};
 
 export function TemplateFooter({ editor: { template, draft, hasLocalChanges }, onInvalid }) {
   const dispatch = useDispatch();
@@ -19,7 +16,7 @@ export function TemplateFooter({ editor: { template, draft, hasLocalChanges }, o
   async function saveWithStatus(status) {
     const problem = findDraftProblem(draft, status);
     if (problem) {
-      showMessage(PROBLEM_MESSAGES[problem.code](problem), 'error');
+      showMessage(joinDetails(problem.item?.text, TEMPLATE_MESSAGES[problem.code]), 'error');
       onInvalid();
       return;
     }

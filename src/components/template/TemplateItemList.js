@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { FORM_TYPES } from '../../domain/formTypes';
 import { spacing } from '../../theme';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
@@ -41,6 +42,7 @@ export function TemplateItemList({ editor, header }) {
       return (
         <ItemRow
           item={item}
+          formType={FORM_TYPES[draft.settings.type]}
           isEditable={isEditable}
           onEdit={() => editItem(item)}
           onOpenMenu={() => openItemMenu(item)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
+import { FORM_TYPES } from '../../domain/formTypes';
 import { useOpenSheet } from '../../hooks/contexts';
 import { discardTemplateDraft } from '../../store/templateDraftsSlice';
 import { deleteTemplate, duplicateTemplate, setTemplateArchived } from '../../store/templateThunks';
@@ -56,7 +57,16 @@ export function TemplateMenuButton({ editor: { template, draft, isOwned, hasLoca
 
   const status = template?.status ?? 'draft';
   const actions = [
-    { label: 'Duplicate', icon: 'content-copy', onPress: openCopy },
+    template?.version > 0 && {
+      label: 'Report',
+      icon: 'file-chart-outline',
+      onPress: () => navigation.navigate('FormReport', { templateId: draft.id }),
+    },
+    (isOwned || !FORM_TYPES[template.type].isExamination) && {
+      label: 'Duplicate',
+      icon: 'content-copy',
+      onPress: openCopy,
+    },
     template &&
       hasLocalChanges && {
         label: 'Discard my changes',

@@ -1,6 +1,6 @@
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
-import { DEFAULT_PASS_THRESHOLD } from '../../domain/scoring';
+import { getPassThreshold } from '../../domain/scoring';
 import {
   InputBox,
   LabelledControl,
@@ -15,8 +15,12 @@ import { FORM_TYPE_OPTIONS } from './templateLabels';
 
 export function TemplateSettings({ editor, nameError }) {
   const { template, draft, isEditable, updateSettings } = editor;
-  const { name, type, countsTowardsQuality } = draft.settings;
-  const passThreshold = draft.settings.passThreshold ?? DEFAULT_PASS_THRESHOLD;
+  const { name, type, timeLimitMin, countsTowardsQuality } = draft.settings;
+  const passThreshold = getPassThreshold(draft.settings);
+  const { isExamination, itemDefaults } = FORM_TYPES[type];
+  const isScored =
+    itemDefaults.points > 0 ||
+    draft.sections.some(({ items }) => items.some(item => item.points > 0));
   const fixedTypeRow = <ListRow title="Type" value={FORM_TYPES[type].label} />;
   const createHandler = setting => value => updateSettings({ [setting]: value });
 
@@ -51,23 +55,37 @@ export function TemplateSettings({ editor, nameError }) {
             onChange={createHandler('type')}
           />
         )}
-        <PaddedRow>
-          <NumberStepper
-            label="Pass mark, %"
-            value={passThreshold}
-            max={100}
-            step={5}
-            onChange={createHandler('passThreshold')}
-          />
-        </PaddedRow>
-        <PaddedRow>
-          <SwitchRow
-            label="Score counts towards efficiency"
-            hint="Turn off if reporting a fault should not lower the reporter’s results."
-            value={countsTowardsQuality}
-            onChange={createHandler('countsTowardsQuality')}
-          />
-        </PaddedRow>
+        {isExamination && (
+          <PaddedRow>
+            <NumberStepper
+              label="Minutes allowed (0 for no limit)"
+              value={timeLimitMin ?? 0}
+              max={limits.MAX_TIME_LIMIT_MINUTES}
+              onChange={minuteCount => updateSettings({ timeLimitMin: minuteCount || null })}
+            />
+          </PaddedRow>
+        )}
+        {isScored && (
+          <PaddedRow>
+            <NumberStepper
+              label="Pass mark, %"
+              value={passThreshold}
+              max={100}
+              step={5}
+              onChange={createHandler('passThreshold')}
+            />
+          </PaddedRow>
+        )}
+        {isScored && (
+          <PaddedRow>
+            <SwitchRow
+              label="Score counts towards efficiency"
+              hint="Turn off if reporting a fault should not lower the reporter’s results."
+              value={countsTowardsQuality}
+              onChange={createHandler('countsTowardsQuality')}
+            />
+          </PaddedRow>
+        )}
       </ListSection>
     </>
   );

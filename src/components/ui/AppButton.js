@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.control },
   content: { minHeight: CONTROL_HEIGHT },
   outlinedContent: { minHeight: CONTROL_HEIGHT - 2 },
-  label: { marginHorizontal: spacing.sm },
+  label: { marginHorizontal: spacing.xs },
 });

@@ -9,7 +9,7 @@ export function LinkButton({ label, icon, color = 'primary', onPress }) {
   return (
     <PressableSurface aria-label={label} onPress={() => onPress()} style={styles.button}>
       {icon && <AppIcon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </PressableSurface>
@@ -17,7 +17,9 @@ export function LinkButton({ label, icon, color = 'primary', onPress }) {
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   button: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

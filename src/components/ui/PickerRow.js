@@ -4,13 +4,21 @@ import { ListRow } from './ListRow';
 import { PickerSheet } from './PickerSheet';
 
 /** A row that shows the chosen option, and opens a PickerSheet to change it. */
-export function PickerRow({ title, icon, options, value, error, onChange }) {
+export function PickerRow({
+  title,
+  icon,
+  options,
+  value,
+  placeholder = 'Choose',
+  error,
+  onChange,
+}) {
   const openSheet = useOpenSheet();
   return (
     <ListRow
       title={title}
       icon={icon}
-      value={options.find(option => option.value === value)?.label ?? 'Choose'}
+      value={options.find(option => option.value === value)?.label ?? placeholder}
       onPress={() => openSheet(PickerSheet, { title, options, value, onSelect: onChange })}>
       <FieldError message={error} />
     </ListRow>

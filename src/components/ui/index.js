@@ -27,6 +27,7 @@ export { InputBox } from './InputBox';
 export { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 export { LabelledControl } from './LabelledControl';
 export { LinkButton } from './LinkButton';
+export { LinkRow } from './LinkRow';
 export { ListRow } from './ListRow';
 export { ListSection } from './ListSection';
 export { MenuSheet } from './MenuSheet';

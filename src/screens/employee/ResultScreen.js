@@ -5,9 +5,17 @@ import { ResultReport } from '../../components/result/ResultReport';
 import { ServerResult } from '../../components/result/ServerResult';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { AppButton, ScreenLayout } from '../../components/ui';
+import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
 import { useRuntime } from '../../hooks/contexts';
 import { selectTask, selectTaskTemplate } from '../../store/taskSelectors';
+
+function getFillLabel(task) {
+  if (FORM_TYPES[task.type].collectsResponses) {
+    return 'Next customer';
+  }
+  return isTaskOpen(task) && (task.submittedAt ? 'Edit answers' : 'Open task');
+}
 
 /** Params: taskId; isFromQueue; isManaging, which shows even the user's own task as a manager. */
 export function ResultScreen({ navigation, route }) {
@@ -19,15 +27,13 @@ export function ResultScreen({ navigation, route }) {
   if (!task || isManaging) {
     return <ServerResult key={taskId} taskId={taskId} />;
   }
+  const fillLabel = getFillLabel(task);
   return (
     <ScreenLayout
       header={<ResultHeader task={task} />}
       footer={
-        isTaskOpen(task) && (
-          <AppButton
-            label="Edit answers"
-            onPress={() => navigation.replace('TaskFill', { taskId })}
-          />
+        fillLabel && (
+          <AppButton label={fillLabel} onPress={() => navigation.replace('TaskFill', { taskId })} />
         )
       }>
       <ResultReport

@@ -2,16 +2,18 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
+import { FORM_FLOWS } from '../../components/task/formFlows';
 import { MissingTaskView } from '../../components/task/MissingTaskView';
-import { TaskForm } from '../../components/task/TaskForm';
 import { useTaskOutline } from '../../components/task/useTaskOutline';
+import { FORM_TYPES } from '../../domain/formTypes';
 import { selectTaskTemplate } from '../../store/taskSelectors';
 
 export function TaskFillScreen({ navigation, route }) {
   const { taskId } = route.params;
   const task = useTaskOutline(taskId);
   const template = useSelector(state => selectTaskTemplate(state, taskId));
-  const isSubmitted = task?.isOpen === false;
+  const formType = FORM_TYPES[task?.type];
+  const isSubmitted = task?.isOpen === false && !formType.collectsResponses;
 
   // This also follows a submission from another device.
   useFocusEffect(
@@ -22,5 +24,9 @@ export function TaskFillScreen({ navigation, route }) {
     }, [isSubmitted, navigation, taskId]),
   );
 
-  return task ? <TaskForm task={task} template={template} /> : <MissingTaskView />;
+  if (!task) {
+    return <MissingTaskView />;
+  }
+  const { Fill } = FORM_FLOWS[formType.flow];
+  return <Fill task={task} template={template} />;
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { DailyMailRow } from '../../components/account/DailyMailRow';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import {
   AppText,
@@ -50,6 +51,7 @@ export function UserProfileScreen({ navigation }) {
           </ListSection>
         )}
         <ListSection title="Account">
+          {user.role !== 'employee' && <DailyMailRow email={user.email} />}
           <ListRow
             icon="lock-outline"
             title="Change password"

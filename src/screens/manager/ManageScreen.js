@@ -1,32 +1,62 @@
 import { useSelector } from 'react-redux';
 
+import { StaleDataAlert } from '../../components/sync/StaleDataAlert';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   AppButton,
   InfoBadge,
   ListRow,
   ListSection,
+  MetricRow,
   ScreenLayout,
   ScrollBody,
   TabHeader,
 } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useServerList } from '../../hooks/useServerQuery';
+import { useServerQuery } from '../../hooks/useServerQuery';
 import { selectOrganisation } from '../../store/accountSlice';
 import { selectPublishedTemplates } from '../../store/directorySelectors';
+import { formatPeopleCount } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 
 export function ManageScreen({ navigation }) {
   const user = useCurrentUser();
   const organisation = useSelector(selectOrganisation);
   const templateCount = useSelector(selectPublishedTemplates).length;
-  const reviewCount = useServerList('listReviewQueue').data?.totalCount;
+  const query = useServerQuery('getTeamDay');
+  const {
+    doneCount,
+    openCount,
+    overdueCount,
+    onShiftCount,
+    reviewCount,
+    flaggedShiftCount,
+    peopleCount,
+  } = query.data ?? {};
+  const metrics = [
+    { label: 'Done', value: doneCount },
+    { label: 'Open', value: openCount },
+    { label: 'Overdue', value: overdueCount, color: 'error' },
+    { label: 'On shift', value: onShiftCount },
+  ];
   const scopeName = (user.role !== 'admin' && user.departmentName) || organisation?.name;
   const linkTo = screenName => () => navigation.navigate(screenName);
 
   return (
-    <ScreenLayout isTab header={<TabHeader title="Manage" subtitle={scopeName} />}>
+    <ScreenLayout
+      isTab
+      header={
+        <TabHeader
+          title="Manage"
+          subtitle={joinDetails(scopeName, peopleCount && formatPeopleCount(peopleCount))}
+        />
+      }>
       <ScrollBody>
         <SyncBanner />
+        <StaleDataAlert query={query} />
+        <ListSection title="Team today">
+          <MetricRow metrics={metrics} />
+        </ListSection>
         <AppButton label="Assign a task" icon="plus" onPress={linkTo('Assign')} />
         <ListSection title="Waiting for you">
           <ListRow
@@ -34,6 +64,16 @@ export function ManageScreen({ navigation }) {
             title="Review queue"
             trailing={reviewCount > 0 && <InfoBadge label={reviewCount} color="primary" />}
             onPress={linkTo('ReviewQueue')}
+          />
+          <ListRow
+            icon="clock-alert-outline"
+            title="Team shifts"
+            trailing={
+              flaggedShiftCount > 0 && (
+                <InfoBadge label={`${flaggedShiftCount} flagged`} color="warning" />
+              )
+            }
+            onPress={linkTo('TeamShifts')}
           />
         </ListSection>
         <ListSection title="Work">
@@ -47,6 +87,7 @@ export function ManageScreen({ navigation }) {
           <ListRow icon="calendar-sync-outline" title="Schedules" onPress={linkTo('Schedules')} />
         </ListSection>
         <ListSection title="Team">
+          <ListRow icon="chart-bar" title="Efficiency" onPress={linkTo('Efficiency')} />
           <ListRow icon="account-multiple-outline" title="People" onPress={linkTo('People')} />
           <ListRow
             icon="office-building-outline"

@@ -50,7 +50,9 @@ function findListError({ entries, error }, freeCount) {
 export function PasteListScreen({ route }) {
   const { draft, editSections } = useTemplateDraft(route.params);
   const formType = FORM_TYPES[draft.settings.type];
-  const itemDefaults = { ...BLANK_ITEM, ...formType.itemDefaults };
+  // A pasted line has no options, so it cannot be a choice.
+  const kind = formType.itemDefaults.kind === 'choice' ? 'yesno' : formType.itemDefaults.kind;
+  const itemDefaults = { ...BLANK_ITEM, ...formType.itemDefaults, kind };
   const form = useForm({ mode: 'onChange', defaultValues: { ...itemDefaults, pastedText: '' } });
   const pastedText = useWatch({ control: form.control, name: 'pastedText' });
   const { entries } = useMemo(
@@ -58,7 +60,7 @@ export function PasteListScreen({ route }) {
     [pastedText, route.params.section],
   );
   const [flippedTexts, setFlippedTexts] = useState([]);
-  const isYesNo = itemDefaults.kind === 'yesno';
+  const isYesNo = kind === 'yesno';
 
   const submission = useFormScreen(form, ({ pastedText: _, ...sharedFields }) => {
     const buildItem = entry =>
@@ -123,7 +125,7 @@ export function PasteListScreen({ route }) {
             />
             <SectionHeading title="For every item" />
             <SurfaceCard>
-              <ItemRuleFields control={form.control} hasEvidence={isYesNo} />
+              <ItemRuleFields control={form.control} formType={formType} canFail={isYesNo} />
             </SurfaceCard>
           </>
         }

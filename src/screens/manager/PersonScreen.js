@@ -9,6 +9,7 @@ import { FormLayout, InlineAlert, ListRow, ListSection } from '../../components/
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEndpoint } from '../../hooks/useEndpoint';
+import { pickChangedFields } from '../../utils/collections';
 import { showMessage } from '../../utils/showMessage';
 
 export function PersonScreen({ navigation, route }) {
@@ -20,10 +21,8 @@ export function PersonScreen({ navigation, route }) {
   const form = useForm({ defaultValues: { displayName, login, role, departmentId, managerId } });
   const isEmployee = useWatch({ control: form.control, name: 'role' }) === 'employee';
 
-  // Only the changed fields are sent, so that a colleague's edit to the others is kept.
   async function saveChanges(values) {
-    const changedEntries = Object.entries(values).filter(([name, value]) => value !== user[name]);
-    await updateUser({ ...Object.fromEntries(changedEntries), id: user.id });
+    await updateUser({ ...pickChangedFields(user, values), id: user.id });
     showMessage('Changes saved');
   }
 

@@ -1,18 +1,25 @@
 import { useMemo, useState } from 'react';
 
+import { SurveyQuestions } from '../../components/survey/SurveyQuestions';
 import { FormItemList } from '../../components/task/FormItemList';
 import { FormProgress } from '../../components/task/FormProgress';
 import { ItemCard } from '../../components/task/ItemCard';
 import { useTemplateDraft } from '../../components/template/useTemplateDraft';
 import { AppButton, ScreenLayout, SectionHeading, StackHeader } from '../../components/ui';
 import { EMPTY_ANSWER } from '../../domain/answers';
-import { flattenSections } from '../../domain/sections';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { hideAnswerKey } from '../../domain/items';
+import { getDraftContent } from '../../domain/templateDrafts';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { showMessage } from '../../utils/showMessage';
 
 export function TemplatePreviewScreen({ navigation, route }) {
   const { draft } = useTemplateDraft(route.params);
-  const items = useMemo(() => flattenSections(draft.sections), [draft.sections]);
+  const { isExamination, collectsResponses } = FORM_TYPES[draft.settings.type];
+  const items = useMemo(
+    () => getDraftContent(draft).items.map(item => (isExamination ? hideAnswerKey(item) : item)),
+    [draft, isExamination],
+  );
   const [answers, setAnswers] = useState({});
 
   function renderItem(item) {
@@ -27,6 +34,16 @@ export function TemplatePreviewScreen({ navigation, route }) {
     );
   }
 
+  if (collectsResponses) {
+    return (
+      <SurveyQuestions
+        items={items}
+        isAnonymous
+        onFinish={() => navigation.goBack()}
+        onExit={() => navigation.goBack()}
+      />
+    );
+  }
   return (
     <ScreenLayout
       header={

@@ -99,7 +99,7 @@ export function TemplatesScreen({ navigation, route }) {
   const firstUse = {
     icon: 'file-document-edit-outline',
     title: 'Create your first template',
-    message: 'Build a checklist, audit or log once, then assign it to your team.',
+    message: 'Build a checklist, audit or test once, then assign it to your team.',
     action: newAction,
   };
   return (

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { convertToPeriodParams } from '../../domain/periods';
+import { useNow } from '../../hooks/useNow';
+import { useServerList, useServerQuery } from '../../hooks/useServerQuery';
+import { formatPeriod, formatRelativeDay } from '../../utils/formatDates';
+import { formatPercent } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
+import { TrendChart } from '../charts/TrendChart';
+import { AppText, IconTile, ListRow, SurfaceCard } from '../ui';
+import { EfficiencyCard } from './EfficiencyCard';
+import { ReportList } from './ReportList';
+
+const NO_CERTIFICATES_ROW = { id: 'none' };
+
+/** One person's efficiency, trend and certificates. `type` limits efficiency to a form type. */
+export function PersonalResults({ userId, type, period, banner, onPeriodChange }) {
+  const now = useNow();
+  const navigation = useNavigation();
+  const params = { ...convertToPeriodParams(period, now), type };
+  const query = useServerQuery('getEfficiency', { ...params, userId });
+  const certificates = useServerList('listTeamTasks', {
+    assigneeId: userId,
+    type: 'test',
+    passed: true,
+  });
+  const hasNoCertificates = certificates.data?.items.length === 0;
+
+  function renderCertificate(task) {
+    if (task === NO_CERTIFICATES_ROW) {
+      return (
+        <ListRow
+          title="No certificates yet"
+          subtitle="Each passed test earns one."
+          leading={<IconTile icon="certificate-outline" color="neutral" />}
+        />
+      );
+    }
+    return (
+      <ListRow
+        title={task.templateName}
+        subtitle={joinDetails(
+          `Passed ${formatRelativeDay(task.submittedAt, now)}`,
+          formatPercent(task.scorePct),
+        )}
+        leading={<IconTile icon="certificate-outline" />}
+        onPress={() => navigation.navigate('Certificate', { task })}
+      />
+    );
+  }
+
+  const showTasks = () =>
+    navigation.navigate('CountedTasks', {
+      filters: { ...params, assigneeId: userId },
+      subtitle: formatPeriod(period, now),
+    });
+  return (
+    <ReportList
+      query={query}
+      period={period}
+      banner={banner}
+      renderSummary={efficiency => (
+        <>
+          <EfficiencyCard efficiency={efficiency} period={period} onShowTasks={showTasks} />
+          <SurfaceCard>
+            <AppText variant="bodyMedium" role="heading">
+              Trend
+            </AppText>
+            <TrendChart trend={efficiency.trend} unit={period.unit} />
+          </SurfaceCard>
+        </>
+      )}
+      groups={[
+        {
+          title: 'Certificates',
+          items: hasNoCertificates ? [NO_CERTIFICATES_ROW] : certificates.items,
+        },
+      ]}
+      renderRow={renderCertificate}
+      onEndReached={certificates.loadNextPage}
+      onPeriodChange={onPeriodChange}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { formatCount, formatDecimal, formatPercent } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
+import { AppText, DetailText, IconTile, ListRow, ProgressTrack, UserAvatar } from '../ui';
+
+const LOW_EFFICIENCY = 70;
+
+export function RankRow({
+  entry: { rank, name, efficiency, taskCount, onTimePct },
+  isPerson,
+  onPress,
+}) {
+  return (
+    <ListRow
+      title={name}
+      subtitle={
+        taskCount > 0
+          ? joinDetails(formatCount(taskCount, 'task'), `${formatPercent(onTimePct)} on time`)
+          : 'No tasks due'
+      }
+      leading={
+        <View style={styles.leading}>
+          <DetailText style={styles.rank}>{taskCount > 0 ? rank : ''}</DetailText>
+          {isPerson ? (
+            <UserAvatar name={name} />
+          ) : (
+            <IconTile icon="office-building-outline" size={36} />
+          )}
+        </View>
+      }
+      trailing={
+        <View style={styles.figure}>
+          <AppText variant="button" align="right">
+            {formatDecimal(efficiency)}
+          </AppText>
+          <ProgressTrack
+            fraction={Number(efficiency) / 100}
+            color={Number(efficiency) < LOW_EFFICIENCY ? 'warning' : 'primary'}
+          />
+        </View>
+      }
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  rank: { minWidth: spacing.lg },
+  figure: { minWidth: 48, gap: spacing.xs },
+});

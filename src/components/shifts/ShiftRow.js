@@ -1,0 +1,47 @@
+import { CORRECTION_VERBS } from '../../config/labels';
+import limits from '../../domain/limits.json';
+import { isShiftCounted, isShiftOpen, isShiftTooLong, sumWorkedMinutes } from '../../domain/shifts';
+import { formatClockTime, formatRelativeDay } from '../../utils/formatDates';
+import { formatMinutes } from '../../utils/formatDurations';
+import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
+import { capitaliseText, joinDetails } from '../../utils/formatText';
+import { InfoBadge, InlineGroup, ListRow, UserAvatar } from '../ui';
+
+function listBadges(shift, now) {
+  const correction = shift.corrections.at(-1);
+  return [
+    shift.overlapping && { label: 'Overlap: not counted', color: 'error' },
+    !shift.overlapping &&
+      isShiftTooLong(shift, now) && { label: `Over ${limits.MAX_SHIFT_HOURS} h`, color: 'warning' },
+    isShiftOpen(shift) && shift.breakStartedAt && { label: 'On a break', color: 'info' },
+    correction && {
+      label: `${CORRECTION_VERBS[correction.action]} by ${correction.correctorName}: ${correction.reason}`,
+    },
+  ].filter(Boolean);
+}
+
+export function ShiftRow({ shift, now, showsName, onPress }) {
+  const missingEnd = isShiftOpen(shift) ? 'now' : 'no clock-out';
+  const times = `${formatClockTime(shift.start)} – ${shift.end ? formatClockTime(shift.end) : missingEnd}`;
+  const badges = listBadges(shift, now);
+  return (
+    <ListRow
+      title={showsName ? shift.userName : times}
+      subtitle={joinDetails(
+        capitaliseText(formatRelativeDay(shift.start, now)),
+        showsName && times,
+        shift.breakMinutes > 0 && `${shift.breakMinutes} min break`,
+      )}
+      value={isShiftCounted(shift) ? formatMinutes(sumWorkedMinutes([shift], now)) : UNKNOWN_FIGURE}
+      leading={showsName && <UserAvatar name={shift.userName} />}
+      onPress={onPress}>
+      {badges.length > 0 && (
+        <InlineGroup>
+          {badges.map(badge => (
+            <InfoBadge key={badge.label} {...badge} />
+          ))}
+        </InlineGroup>
+      )}
+    </ListRow>
+  );
+}

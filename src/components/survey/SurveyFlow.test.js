@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { buildItem } from '../../../dev/testing/records';
+import { advanceTime, openTask, pressControl, typeText } from '../../../dev/testing/renderApp';
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+let scenario;
+
+beforeEach(async () => {
+  scenario = await openTask({ type: 'survey', items: [buildItem({ required: true })] });
+});
+
+async function finishResponse() {
+  await pressControl('button', 'Start survey');
+  await pressControl('radio', 'Yes');
+  await pressControl('button', 'Finish');
+}
+
+test('the hardware back button does not leave customer mode', async () => {
+  await pressControl('button', 'Start survey');
+
+  act(() => addBackListener.mock.lastCall[1]());
+  await advanceTime();
+
+  expect(screen.getByRole('heading', { name: 'Question' })).toBeOnTheScreen();
+});
+
+test('holding the close button leaves and discards the partial response', async () => {
+  await pressControl('button', 'Start survey');
+  await pressControl('radio', 'Yes');
+
+  fireEvent(screen.getByRole('button', { name: 'Hold to leave the survey' }), 'longPress');
+  await advanceTime();
+
+  expect(screen.getByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
+  expect(scenario.api.appliedWrites).toEqual([]);
+});
+
+test('a required question must be answered', async () => {
+  await pressControl('button', 'Start survey');
+
+  await pressControl('button', 'Finish');
+
+  expect(screen.getByText('Please answer this question to continue.')).toBeOnTheScreen();
+});
+
+test('the next customer does not see the previous answers', async () => {
+  await finishResponse();
+
+  await pressControl('button', 'Next customer');
+  await pressControl('button', 'Start survey');
+
+  expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
+});
+
+test('a customer who is not anonymous can give a name', async () => {
+  await pressControl('switch', 'Anonymous');
+  typeText('Customer’s name', 'Kim');
+
+  await finishResponse();
+
+  expect(scenario.api.appliedWrites).toMatchObject([{ anonymous: false, respondentName: 'Kim' }]);
+});

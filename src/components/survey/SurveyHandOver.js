@@ -1,0 +1,80 @@
+import { FORM_TYPES } from '../../domain/formTypes';
+import limits from '../../domain/limits.json';
+import { formatCount } from '../../utils/formatNumbers';
+import { CancellationAlert } from '../task/CancellationAlert';
+import { FormIntroduction } from '../task/FormIntroduction';
+import {
+  AppButton,
+  InlineAlert,
+  InputBox,
+  LabelledControl,
+  ScreenLayout,
+  ScrollBody,
+  StackHeader,
+  SurfaceCard,
+  SwitchRow,
+} from '../ui';
+import { CustomerLayout } from './CustomerLayout';
+
+/** Between two customers this page stays locked, so that a customer cannot go back from it. */
+export function SurveyHandOver({
+  task,
+  itemCount,
+  respondent,
+  isLocked,
+  onChange,
+  onStart,
+  onExit,
+}) {
+  const footer = <AppButton label="Start survey" onPress={onStart} />;
+  const content = (
+    <>
+      <FormIntroduction
+        icon={FORM_TYPES.survey.icon}
+        title={task.templateName}
+        message={`${formatCount(itemCount, 'question')}. Start the survey, then hand the phone to the customer.`}
+      />
+      <SurfaceCard>
+        <SwitchRow
+          label="Anonymous"
+          hint="No name is stored with the answers."
+          value={respondent.anonymous}
+          onChange={anonymous => onChange({ anonymous, respondentName: '' })}
+        />
+        {!respondent.anonymous && (
+          <LabelledControl label="Customer’s name">
+            <InputBox
+              label="Customer’s name"
+              placeholder="Optional"
+              value={respondent.respondentName}
+              maxLength={limits.MAX_NAME_LENGTH}
+              autoCapitalize="words"
+              autoComplete="off"
+              onChangeText={respondentName => onChange({ ...respondent, respondentName })}
+            />
+          </LabelledControl>
+        )}
+      </SurfaceCard>
+    </>
+  );
+  if (isLocked) {
+    return (
+      <CustomerLayout footer={footer} onExit={onExit}>
+        {content}
+      </CustomerLayout>
+    );
+  }
+  return (
+    <ScreenLayout header={<StackHeader title="Survey" />} footer={footer}>
+      <ScrollBody>
+        <CancellationAlert task={task} />
+        {content}
+        <InlineAlert
+          color="info"
+          icon="gesture-tap-hold"
+          message="The customer sees only the survey. To leave it, press and hold the close button; an unfinished response is discarded."
+        />
+      </ScrollBody>
+    </ScreenLayout>
+  );
+}

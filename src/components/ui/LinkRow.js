@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+
+/** Aligns the text of its LinkButtons with the content above, without shrinking their targets. */
+export function LinkRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+});

@@ -1,0 +1,36 @@
+import { hasText } from './answers';
+import { FORM_TYPES } from './formTypes';
+import { canFailOnAnswer } from './items';
+import { GRADED_KINDS } from './scoring';
+import { getDraftContent } from './templateDrafts';
+
+/** Returns the code of what prevents publishing the item, or null. */
+export function findItemProblem(item, formType) {
+  if (formType.excludedKinds.includes(item.kind)) {
+    return 'kind_not_allowed';
+  }
+  const needsKey = formType.isExamination && !item.keyHidden && !GRADED_KINDS.includes(item.kind);
+  return needsKey && !canFailOnAnswer(item) ? 'no_answer_key' : null;
+}
+
+/** Returns what prevents saving the draft with `status`, as {code, item?}, or null. */
+export function findDraftProblem(draft, status) {
+  const { name, type, items } = getDraftContent(draft);
+  const formType = FORM_TYPES[type];
+  if (!hasText(name)) {
+    return { code: 'no_name' };
+  }
+  if (status === 'draft') {
+    return null;
+  }
+  if (items.length === 0) {
+    return { code: 'no_items' };
+  }
+  const item = items.find(candidate => findItemProblem(candidate, formType));
+  if (item) {
+    return { code: findItemProblem(item, formType), item };
+  }
+  return formType.isExamination && items.every(({ points }) => points === 0)
+    ? { code: 'no_points' }
+    : null;
+}

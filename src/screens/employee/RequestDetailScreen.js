@@ -1,0 +1,117 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import {
+  AppButton,
+  AppText,
+  EqualColumns,
+  InfoBadge,
+  InlineGroup,
+  LinkButton,
+  ListRow,
+  ListSection,
+  PickerRow,
+  ScreenLayout,
+  ScrollBody,
+  StackHeader,
+  StatusLabel,
+  SurfaceCard,
+} from '../../components/ui';
+import { PRIORITIES, REQUEST_STATUSES } from '../../config/labels';
+import { canEditRequest, listNextStatuses } from '../../domain/techRequests';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useNow } from '../../hooks/useNow';
+import { useSingleTap } from '../../hooks/useSingleTap';
+import { selectActiveUsers } from '../../store/directorySelectors';
+import { selectRequest } from '../../store/recordSelectors';
+import { updateRequest } from '../../store/requestThunks';
+import { formatDayAndTime } from '../../utils/formatDates';
+import { capitaliseText } from '../../utils/formatText';
+
+const STATUS_BUTTONS = {
+  rejected: { label: 'Reject', variant: 'secondary' },
+  new: { label: 'Reopen', variant: 'secondary' },
+  in_progress: { label: 'Start', variant: 'secondary' },
+  done: { label: 'Mark done' },
+};
+
+/** A request that has left the phone's 30 days is shown read-only from the `request` param. */
+export function RequestDetailScreen({ navigation, route }) {
+  const now = useNow();
+  const dispatch = useDispatch();
+  const user = useCurrentUser();
+  const users = useSelector(selectActiveUsers);
+  const syncedRequest = useSelector(state => selectRequest(state, route.params.request.id));
+  const request = syncedRequest ?? route.params.request;
+  const changeStatus = useSingleTap(status => dispatch(updateRequest(request, { status })));
+  const nextStatuses = syncedRequest
+    ? Object.keys(STATUS_BUTTONS).filter(status => listNextStatuses(user, request).includes(status))
+    : [];
+  const priority = PRIORITIES[request.priority];
+  const assigneeRowProps = { icon: 'account-wrench-outline', title: 'Assigned to' };
+  const assigneeName = request.assigneeName ?? 'Nobody';
+
+  const editButton = syncedRequest && canEditRequest(user, request) && (
+    <LinkButton label="Edit" onPress={() => navigation.navigate('RequestEditor', { request })} />
+  );
+  const statusButtons = nextStatuses.map(status => (
+    <AppButton key={status} {...STATUS_BUTTONS[status]} onPress={() => changeStatus(status)} />
+  ));
+  return (
+    <ScreenLayout
+      header={<StackHeader title="Request" action={editButton} />}
+      footer={statusButtons.length > 0 && <EqualColumns>{statusButtons}</EqualColumns>}>
+      <ScrollBody>
+        <SyncBanner />
+        <SurfaceCard>
+          <AppText variant="figure" role="heading">
+            {request.title}
+          </AppText>
+          <InlineGroup>
+            <StatusLabel {...REQUEST_STATUSES[request.status]} />
+            <InfoBadge label={`${priority.label} priority`} color={priority.color} />
+          </InlineGroup>
+          {request.description !== '' && (
+            <AppText color="textSecondary" selectable>
+              {request.description}
+            </AppText>
+          )}
+          <PhotoGrid photoIds={request.photoIds} />
+        </SurfaceCard>
+        <ListSection>
+          {request.location !== '' && (
+            <ListRow icon="map-marker-outline" title="Location" value={request.location} />
+          )}
+          {syncedRequest && user.role !== 'employee' ? (
+            <PickerRow
+              {...assigneeRowProps}
+              options={[
+                { value: null, label: 'Nobody' },
+                ...users.map(({ id, displayName }) => ({ value: id, label: displayName })),
+              ]}
+              value={request.assigneeId}
+              placeholder={assigneeName}
+              onChange={assigneeId => dispatch(updateRequest(request, { assigneeId }))}
+            />
+          ) : (
+            <ListRow {...assigneeRowProps} value={assigneeName} />
+          )}
+          <ListRow icon="account-outline" title="Raised by" value={request.authorName} />
+          <ListRow
+            icon="calendar-outline"
+            title="Raised"
+            value={capitaliseText(formatDayAndTime(request.createdAt, now))}
+          />
+          {request.closedAt && (
+            <ListRow
+              icon="calendar-check-outline"
+              title="Closed"
+              value={capitaliseText(formatDayAndTime(request.closedAt, now))}
+            />
+          )}
+        </ListSection>
+      </ScrollBody>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,162 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { TrendChart } from '../../components/charts/TrendChart';
+import { ChangeBadge } from '../../components/reports/ChangeBadge';
+import { PeriodTabs } from '../../components/reports/PeriodTabs';
+import { RankRow } from '../../components/reports/RankRow';
+import { ReportList } from '../../components/reports/ReportList';
+import { convertToTemplateOption } from '../../components/template/templateLabels';
+import {
+  AppText,
+  DetailText,
+  EmptyView,
+  IconAction,
+  InlineGroup,
+  ListRow,
+  PickerSheet,
+  ScreenLayout,
+  SegmentedTabs,
+  StackHeader,
+  SurfaceCard,
+} from '../../components/ui';
+import { convertToOptions } from '../../config/labels';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
+import { useOpenSheet } from '../../hooks/contexts';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useNow } from '../../hooks/useNow';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { selectTemplates } from '../../store/directorySelectors';
+import { formatDecimal } from '../../utils/formatNumbers';
+import { formatTypeFilter } from '../../utils/formatText';
+
+const TABS = convertToOptions({
+  users: 'Employees',
+  departments: 'Departments',
+  templates: 'Forms',
+});
+const TYPE_OPTIONS = [null, ...Object.keys(FORM_TYPES)].map(value => ({
+  value,
+  label: formatTypeFilter(value),
+}));
+
+/** With the params department, period and type, it shows the employees of one department. */
+export function EfficiencyScreen({ navigation, route }) {
+  const { department, ...initialFilters } = route.params ?? { period: CURRENT_WEEK, type: null };
+  const now = useNow();
+  const openSheet = useOpenSheet();
+  const scopeName = useCurrentUser().role === 'admin' ? 'Organisation' : 'Your team';
+  const [period, setPeriod] = useState(initialFilters.period);
+  const [type, setType] = useState(initialFilters.type);
+  const [tab, setTab] = useState('users');
+  const query = useServerQuery('getEfficiency', {
+    ...convertToPeriodParams(period, now),
+    type,
+    departmentId: department?.id,
+  });
+  const templates = useSelector(selectTemplates).filter(
+    template => template.version > 0 && (type === null || template.type === type),
+  );
+  const entries = query.data?.[tab]?.map((entry, index) => ({
+    ...entry,
+    rank: index + 1,
+    id: entry.id ?? 'none',
+    name: entry.name ?? 'No department',
+  }));
+
+  const rowRenderers = {
+    users: entry => (
+      <RankRow
+        entry={entry}
+        isPerson
+        onPress={() =>
+          navigation.navigate('PersonResults', { userId: entry.id, name: entry.name, period, type })
+        }
+      />
+    ),
+    departments: entry => (
+      <RankRow
+        entry={entry}
+        onPress={() =>
+          navigation.navigate('DepartmentEfficiency', { department: entry, period, type })
+        }
+      />
+    ),
+    templates: template => {
+      const { label, subtitle, leading } = convertToTemplateOption(template);
+      return (
+        <ListRow
+          title={label}
+          subtitle={subtitle}
+          leading={leading}
+          onPress={() => navigation.navigate('FormReport', { templateId: template.id, period })}
+        />
+      );
+    },
+  };
+
+  const renderSummary = efficiency => (
+    <>
+      <SurfaceCard>
+        <InlineGroup isSpread>
+          <View accessible>
+            <DetailText>{department ? 'Department' : scopeName}</DetailText>
+            <AppText variant="total">{formatDecimal(efficiency.summary.efficiency)}</AppText>
+          </View>
+          <ChangeBadge efficiency={efficiency} period={period} />
+        </InlineGroup>
+        <TrendChart trend={efficiency.trend} unit={period.unit} />
+      </SurfaceCard>
+      {!department && (
+        <SegmentedTabs label="Ranking" options={TABS} value={tab} onChange={setTab} />
+      )}
+    </>
+  );
+
+  const pickType = () =>
+    openSheet(PickerSheet, {
+      title: 'Form type',
+      options: TYPE_OPTIONS,
+      value: type,
+      isSearchable: false,
+      onSelect: setType,
+    });
+  return (
+    <ScreenLayout
+      header={
+        <StackHeader
+          title={department?.name ?? 'Efficiency'}
+          subtitle={formatTypeFilter(type)}
+          action={
+            <IconAction
+              icon="filter-variant"
+              label="Filter by form type"
+              color={type ? 'primary' : undefined}
+              onPress={pickType}
+            />
+          }
+        />
+      }
+      toolbar={<PeriodTabs period={period} onChange={setPeriod} />}>
+      <ReportList
+        query={query}
+        period={period}
+        renderSummary={renderSummary}
+        groups={query.data ? [{ items: entries ?? templates }] : []}
+        renderRow={rowRenderers[tab]}
+        emptyView={
+          query.data && (
+            <EmptyView
+              icon="chart-bar"
+              title="Nothing to show yet"
+              message="Add people, publish a template and assign it, and results appear here."
+            />
+          )
+        }
+        onPeriodChange={setPeriod}
+      />
+    </ScreenLayout>
+  );
+}

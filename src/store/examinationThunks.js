@@ -1,0 +1,50 @@
+import { min } from 'date-fns';
+
+import { getExpiryTime, hasExpired } from '../domain/examinations';
+import { isTaskOpen } from '../domain/tasks';
+import { addRunningTest, removeRunningTest, selectRunningTests } from './deviceSlice';
+import { queueEdit } from './queueThunks';
+import { getCorrectedTime } from './syncSlice';
+import { selectTask, selectTaskTemplate } from './taskSelectors';
+
+/** Starts a test, or takes over one that was started on another phone. */
+export function startTest(taskId) {
+  return (dispatch, getState) => {
+    dispatch(addRunningTest(taskId));
+    if (!selectTask(getState(), taskId).startedAt) {
+      dispatch(queueEdit('task', taskId, (_, now) => ({ startedAt: now.toISOString() })));
+    }
+  };
+}
+
+/** Submits whatever is answered. After the time limit, the submission is dated at the expiry. */
+export function finishTest(taskId) {
+  return (dispatch, getState) => {
+    const task = selectTask(getState(), taskId);
+    const expiryTime = getExpiryTime(task, selectTaskTemplate(getState(), taskId));
+    if (isTaskOpen(task)) {
+      dispatch(
+        queueEdit('task', taskId, (_, now) => ({
+          submission: {
+            submissionNumber: 1,
+            submittedAt: min([now, expiryTime ?? now]).toISOString(),
+          },
+        })),
+      );
+    }
+    dispatch(removeRunningTest(taskId));
+  };
+}
+
+/** Only the phone on which a test is taken finishes it, because that phone holds the answers. */
+export function finishExpiredTests() {
+  return (dispatch, getState) => {
+    const state = getState();
+    for (const taskId of Object.keys(selectRunningTests(state))) {
+      const task = selectTask(state, taskId);
+      if (task && hasExpired(task, selectTaskTemplate(state, taskId), getCorrectedTime(state))) {
+        dispatch(finishTest(taskId));
+      }
+    }
+  };
+}

@@ -1,0 +1,12 @@
+const padNumber = number => String(number).padStart(2, '0');
+
+/** 485 becomes "8:05". */
+export function formatMinutes(minuteCount) {
+  return `${Math.floor(minuteCount / 60)}:${padNumber(minuteCount % 60)}`;
+}
+
+/** 48 becomes "0:48", or "0:00:48" with `showsHours`. */
+export function formatTimer(secondCount, showsHours = secondCount >= 3600) {
+  const minuteCount = Math.floor(secondCount / 60);
+  return `${showsHours ? formatMinutes(minuteCount) : minuteCount}:${padNumber(secondCount % 60)}`;
+}
