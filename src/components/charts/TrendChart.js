@@ -37,6 +37,9 @@ export function TrendChart({ trend, unit }) {
       <DetailText>{`The trend appears once a task in this ${unit} is submitted or due.`}</DetailText>
     );
   }
+  const line = runs.flat();
+  const baseline = [line.at(-1), line[0]].map(({ x }) => ({ x, y: PLOT.bottom }));
+  const lineProps = { fill: 'none', stroke: colors.primary, strokeLinejoin: 'round' };
   return (
     <View
       accessible
@@ -52,25 +55,14 @@ export function TrendChart({ trend, unit }) {
             </SvgText>
           </G>
         ))}
+        <Polygon
+          points={joinPoints([...line, ...baseline])}
+          fill={colors.primary}
+          fillOpacity={0.12}
+        />
+        <Polyline points={joinPoints(line)} {...lineProps} strokeDasharray="3 3" />
         {runs.map(run => (
-          <G key={run[0].x}>
-            <Polygon
-              points={joinPoints([
-                ...run,
-                { ...run.at(-1), y: PLOT.bottom },
-                { ...run[0], y: PLOT.bottom },
-              ])}
-              fill={colors.primary}
-              fillOpacity={0.12}
-            />
-            <Polyline
-              points={joinPoints(run)}
-              fill="none"
-              stroke={colors.primary}
-              strokeWidth={2.5}
-              strokeLinejoin="round"
-            />
-          </G>
+          <Polyline key={run[0].x} points={joinPoints(run)} {...lineProps} strokeWidth={2.5} />
         ))}
         {points.map(({ x, y }, index) => (
           <G key={trend[index].date}>

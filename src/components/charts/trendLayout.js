@@ -6,7 +6,7 @@ const SCALE_STEP = 20;
 const MAX_SCALE_FLOOR = 60;
 const EDGE_INSET = 10;
 
-/** Splits points into runs without a gap, so that no line crosses an interval without tasks. */
+/** Splits points into runs without a gap, which are drawn solid; the line across a gap is dashed. */
 function splitAtGaps(points) {
   const runs = [[]];
   for (const point of points) {

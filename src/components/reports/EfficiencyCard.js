@@ -27,12 +27,12 @@ export function EfficiencyCard({ efficiency, period, onShowTasks }) {
         <View style={styles.figures}>
           <PercentBar label="Average quality" percent={summary.averageScorePct} />
           <PercentBar label="On time" percent={summary.onTimePct} />
-          <InlineGroup isSpread>
-            <View>
-              <ChangeBadge efficiency={efficiency} period={period} />
-            </View>
-            <AppIcon name="information-outline" size={18} color="textMuted" />
+          <InlineGroup>
+            <ChangeBadge efficiency={efficiency} period={period} />
           </InlineGroup>
+        </View>
+        <View style={styles.hint}>
+          <AppIcon name="information-outline" size={18} color="textMuted" />
         </View>
       </PressableSurface>
     </SurfaceCard>
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
+  hint: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   figures: { flex: 1, minWidth: 160, gap: spacing.sm },
 });

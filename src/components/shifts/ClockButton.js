@@ -10,7 +10,7 @@ export function ClockButton({ label, icon, disabled, onPress }) {
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, disabled && styles.disabledButton]}>
-      <AppIcon name={icon} size={26} color={color} />
+      <AppIcon name={icon} size={24} color={color} />
       <AppText variant="title" color={color} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
@@ -25,7 +25,7 @@ const useStyles = createStylesHook(colors => ({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 6,
+    columnGap: spacing.xs,
     minHeight: 72,
     padding: spacing.xs,
     borderRadius: radii.sheet,

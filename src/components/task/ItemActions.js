@@ -2,16 +2,18 @@ import { LinkButton, LinkRow } from '../ui';
 
 /** The links below an item's control. Each shows only where it can do something. */
 export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, children }) {
+  // A test question takes only its answer.
+  const takesAttachments = !item.keyHidden;
   const hasNotApplicableLink = item.allowNotApplicable && item.kind !== 'yesno';
   const hasAnswer = answer.value !== null || answer.notApplicable;
   const isClearable =
     hasAnswer && (!item.required || (hasNotApplicableLink && answer.notApplicable));
   return (
     <LinkRow>
-      {onAddComment && (
+      {takesAttachments && onAddComment && (
         <LinkButton icon="comment-text-outline" label="Comment" onPress={onAddComment} />
       )}
-      {item.kind !== 'photo' && (
+      {takesAttachments && item.kind !== 'photo' && (
         <LinkButton icon="camera-outline" label="Photo" onPress={onAddPhoto} />
       )}
       {hasNotApplicableLink && !answer.notApplicable && (

@@ -20,6 +20,7 @@ export function OwnTaskRow({ task, now }) {
       subtitle={joinDetails(formType.label, formatTaskTime(task, now))}
       leading={<IconTile icon={formType.icon} />}
       trailing={<TaskScore task={task} />}
+      hasChevron={false}
       onPress={() =>
         navigation.navigate(isTaskOpen(task) ? 'TaskFill' : 'Result', { taskId: task.id })
       }>

@@ -37,6 +37,7 @@ test('an answer and its sync re-render only its own item and the progress header
     'No',
     'Comment',
     'Photo',
+    'Request repair',
   ]);
 });
 

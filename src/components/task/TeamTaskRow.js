@@ -18,6 +18,7 @@ export function TeamTaskRow({ task, now, isSelected, onPress }) {
       subtitle={joinDetails(task.assigneeName, formatTaskTime(task, now))}
       leading={<UserAvatar name={task.assigneeName} />}
       trailing={<TaskScore task={task} />}
+      hasChevron={false}
       onPress={onPress}>
       <InlineGroup>
         <TaskBadges task={task} />

@@ -37,6 +37,9 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
         rules={createRequiredRule('Enter the question.')}
         maxLength={limits.MAX_ITEM_TEXT_LENGTH}
         autoFocus={isNew}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
       />
       <FormField
         component={KindPicker}
