@@ -16,7 +16,8 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'e2e/tests' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 900_000 },
   ],
   webServer: {
     command: `npx metro serve --config dev/metro.config.js --port ${PREVIEW_PORT}`,

@@ -16,7 +16,9 @@ class Phone {
 
   async launch({ browser, server, time, isDevelopmentBuild, contextOptions }) {
     const context = await browser.newContext({ ...CONTEXT_OPTIONS, ...contextOptions });
-    await context.clock.setSystemTime(time);
+    if (time) {
+      await context.clock.setSystemTime(time);
+    }
     // Only the API is blocked, so that the page can still reload.
     await context.route(`${server.url}/**`, route =>
       this.isOffline ? route.abort() : route.fallback(),

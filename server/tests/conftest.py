@@ -1,17 +1,16 @@
-import os
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import make_url, text
 
 from tests.support.accounts import create_department, create_organisation, create_user
 from tests.support.clock import FakeClock
+from tests.support.databases import create_temporary_database
 from tests.support.tasks import assign_task, create_template
 from tickwell.application import create_app
 from tickwell.auth.passwords import password_context
-from tickwell.database import Base, create_database_engine
+from tickwell.database import Base
 from tickwell.migrations import upgrade_database
 from tickwell.settings import ApiSettings
 
@@ -22,25 +21,10 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
-def build_database_url(database_name):
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://"))
-    return server_url.set(database=database_name).render_as_string(hide_password=False)
-
-
-def run_maintenance_command(command):
-    engine = create_database_engine(build_database_url("postgres"))
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        connection.execute(text(command))
-    engine.dispose()
-
-
 @pytest.fixture(scope="session")
 def database_url():
-    """A temporary database on the PostgreSQL server that DATABASE_URL names."""
-    database_name = f"tickwell_test_{uuid4().hex}"
-    run_maintenance_command(f"CREATE DATABASE {database_name}")
-    yield build_database_url(database_name)
-    run_maintenance_command(f"DROP DATABASE {database_name} WITH (FORCE)")
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
