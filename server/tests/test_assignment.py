@@ -1,5 +1,5 @@
 from tests.support.api import generate_id, parse_error, parse_field_errors
-from tests.support.tasks import assign_tasks, post_assignment, read_task, submit_task
+from tests.support.tasks import assign_tasks, post_assignment, read_task, review_task, submit_task
 
 
 def get_assignee_ids(response):
@@ -48,24 +48,33 @@ def test_assignee_outside_the_scope_is_not_found(unrelated_manager, template, em
 def test_first_submission_cancels_the_other_copies_in_any_mode(
     manager, template, employee, coworker
 ):
-    own, other = assign_tasks(manager, template, employee, coworker, completionMode="any")
+    own_task, other_task = assign_tasks(manager, template, employee, coworker, completionMode="any")
 
-    submit_task(employee, own)
+    submit_task(employee, own_task)
 
-    causes = [read_task(manager, task)["cancellationCause"] for task in (own, other)]
+    causes = [read_task(manager, task)["cancellationCause"] for task in (own_task, other_task)]
     assert causes == [None, "completed_by_other"]
 
 
 def test_submission_keeps_the_other_copies_by_default(manager, template, employee, coworker):
-    own, other = assign_tasks(manager, template, employee, coworker)
+    own_task, other_task = assign_tasks(manager, template, employee, coworker)
 
-    submit_task(employee, own)
+    submit_task(employee, own_task)
 
-    assert read_task(manager, other)["cancelledAt"] is None
+    assert read_task(manager, other_task)["cancelledAt"] is None
 
 
 def test_submission_restores_a_cancelled_copy(manager, template, employee, coworker):
-    own, other = assign_tasks(manager, template, employee, coworker, completionMode="any")
-    submit_task(employee, own)
+    own_task, other_task = assign_tasks(manager, template, employee, coworker, completionMode="any")
+    submit_task(employee, own_task)
 
-    assert submit_task(coworker, other)["cancelledAt"] is None
+    assert submit_task(coworker, other_task)["cancelledAt"] is None
+
+
+def test_later_submission_keeps_a_returned_copy(manager, template, employee, coworker):
+    own_task, other_task = assign_tasks(manager, template, employee, coworker, completionMode="any")
+    review_task(manager, submit_task(employee, own_task), "return")
+
+    submit_task(coworker, other_task)
+
+    assert read_task(manager, own_task)["cancelledAt"] is None

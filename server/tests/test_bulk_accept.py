@@ -22,10 +22,15 @@ def test_clean_submission_is_accepted_with_a_review(manager, employee, task):
 
 @pytest.mark.parametrize(
     ("kind", "answer"),
-    [("yesno", "no"), ("text", "To be graded"), ("yesno", {"photoIds": [generate_id()]})],
-    ids=["failed item", "ungraded item", "pending photo"],
+    [
+        ("yesno", "no"),
+        ("text", "To be graded"),
+        ("yesno", {"value": "yes", "photoIds": [generate_id()]}),
+        ("yesno", None),
+    ],
+    ids=["failed item", "ungraded item", "pending photo", "below the pass mark"],
 )
-def test_submission_that_needs_attention_is_left(manager, employee, kind, answer):
+def test_submission_that_needs_attention_is_skipped(manager, employee, kind, answer):
     template = create_template(manager, items=[build_item(kind=kind, required=False)])
     submit_task(employee, assign_task(manager, template, employee), [answer])
 
@@ -39,7 +44,9 @@ def test_submission_is_clean_once_its_photos_are_uploaded(manager, employee, tas
     assert manager.get_json("/reviews/queue")["cleanCount"] == 1
 
 
-def test_submission_that_arrives_after_the_confirmation_is_left(manager, employee, template, task):
+def test_submission_that_arrives_after_the_confirmation_is_skipped(
+    manager, employee, template, task
+):
     submit_task(employee, task)
     confirmed_queue = manager.get_json("/reviews/queue")
     submit_task(employee, assign_task(manager, template, employee))
@@ -47,7 +54,7 @@ def test_submission_that_arrives_after_the_confirmation_is_left(manager, employe
     assert accept_clean_submissions(manager, confirmed_queue) == 1
 
 
-def test_submission_outside_the_staff_is_left(manager, unrelated_manager, employee, task):
+def test_submission_outside_the_staff_is_skipped(manager, unrelated_manager, employee, task):
     submit_task(employee, task)
 
     assert accept_clean_submissions(unrelated_manager, manager.get_json("/reviews/queue")) == 0

@@ -41,12 +41,12 @@ def essay_task(manager, employee):
     return assign_task(manager, template, employee)
 
 
-@pytest.mark.parametrize("taker_name", ["employee", "manager"])
-def test_no_response_to_the_taker_holds_the_key_or_earned_points(
-    request, admin, template, taker_name
+@pytest.mark.parametrize("assignee_name", ["employee", "manager"])
+def test_no_response_to_the_assignee_holds_the_key_or_earned_points(
+    request, admin, template, assignee_name
 ):
-    taker = request.getfixturevalue(taker_name)
-    task = assign_task(admin, template, taker)
+    assignee = request.getfixturevalue(assignee_name)
+    task = assign_task(admin, template, assignee)
     draft_write = build_write(task, build_change(task["items"][0], value="0"))
     paths = [
         "/sync",
@@ -57,7 +57,7 @@ def test_no_response_to_the_taker_holds_the_key_or_earned_points(
         f"/reports/templates/{template['id']}",
     ]
 
-    responses = [taker.post("/sync", writes=[draft_write]), *map(taker.get, paths)]
+    responses = [assignee.post("/sync", writes=[draft_write]), *map(assignee.get, paths)]
 
     text = "".join(response.text for response in responses)
     secrets = (SECRET_BOUND, '"correctOption":1', '"earned":"', '"failed":true')
@@ -154,3 +154,25 @@ def test_certificates_are_the_passed_tests(manager, employee, template, task):
     submit_task(employee, task, CORRECT_ANSWERS)
 
     assert get_ids(employee.get_items("/tasks", type="test", passed=True)) == [task["id"]]
+
+
+def test_skipped_critical_question_fails_the_test(manager, employee):
+    template = create_template(
+        manager, type="test", items=[build_item(points=9), build_item(points=1, critical=True)]
+    )
+
+    assert (
+        submit_task(employee, assign_task(manager, template, employee), ["yes"])["passed"] is False
+    )
+
+
+def test_disallowed_not_applicable_earns_zero(employee, task):
+    assert submit_task(employee, task, ["1", {"notApplicable": True}])["scorePct"] == "50.0"
+
+
+def test_test_cannot_be_accepted_without_its_grades(manager, employee, essay_task):
+    response = post_review(
+        manager, submit_task(employee, essay_task, ["yes", "An essay"]), "accept"
+    )
+
+    assert parse_field_errors(response) == {"grades": "grades_required"}

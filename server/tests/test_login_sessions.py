@@ -81,3 +81,12 @@ def test_reactivation_does_not_restore_old_login_sessions(manager, employee):
     manager.patch(f"/users/{employee.id}", active=True)
 
     assert parse_error(employee.get("/sync")) == (401, "unauthenticated")
+
+
+def test_delayed_copy_of_a_refresh_keeps_its_successor_valid(admin):
+    delayed_copy = replace(admin)
+    admin.refresh_session()
+
+    delayed_copy.refresh_session()
+
+    assert admin.refresh_session().is_success

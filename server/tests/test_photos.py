@@ -134,3 +134,13 @@ def test_naming_another_users_photo_grants_no_access(
     apply_write(coworker, build_write(own_task, change))
 
     assert parse_error(coworker.get(f"/photos/{photo_id}")) == (404, "not_found")
+
+
+def test_malformed_exif_tag_does_not_prevent_rotation(upload_photo, download_image):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.XResolution] = 72.0
+    rational_entry, ascii_entry = bytes.fromhex("011a0005"), bytes.fromhex("011a0002")
+
+    upload_photo(encode_image((64, 48), exif=exif).replace(rational_entry, ascii_entry))
+
+    assert download_image().size == (48, 64)

@@ -121,7 +121,7 @@ def test_manager_cannot_fill_in_the_task_of_their_staff(manager, task):
     assert parse_write_error(push_write(manager, build_submission(task))) == (403, "forbidden")
 
 
-def test_task_outside_the_scope_is_not_found_and_not_returned(coworker, task):
+def test_task_outside_the_scope_is_not_disclosed(coworker, task):
     result = push_write(coworker, build_submission(task))
 
     assert (result["status"], result["record"]) == (404, None)

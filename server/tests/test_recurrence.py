@@ -125,10 +125,16 @@ def test_resume_restores_the_cancelled_occurrence(manager, employee, rule):
     assert list_deadlines(employee) == [FIRST_DEADLINE]
 
 
-def test_ended_rule_and_its_upcoming_tasks_leave_the_lists(manager, employee, rule):
+def test_ended_rule_is_not_listed(manager, rule):
     manager.delete(f"/recurrence-rules/{rule['id']}")
 
-    assert manager.get_items("/recurrence-rules") == list_deadlines(employee) == []
+    assert manager.get_items("/recurrence-rules") == []
+
+
+def test_ending_a_rule_cancels_its_upcoming_tasks(manager, employee, rule):
+    manager.delete(f"/recurrence-rules/{rule['id']}")
+
+    assert list_deadlines(employee) == []
 
 
 def test_edit_moves_the_untouched_task(manager, employee, rule):
@@ -153,7 +159,7 @@ def test_edit_in_february_keeps_a_monthly_rule_on_the_31st(run_job_at, manager, 
     assert list_deadlines(employee)[-1] == "2027-03-31T11:00:00Z"
 
 
-def test_archiving_stops_the_rule_and_keeps_its_tasks(run_job_at, manager, employee, rule):
+def test_rule_of_an_archived_template_creates_no_further_task(run_job_at, manager, employee, rule):
     manager.post(f"/templates/{rule['templateId']}/archive")
 
     run_job_at(FIRST_DEADLINE)
@@ -184,3 +190,33 @@ def test_deleting_a_department_ends_its_rules(admin, template):
     admin.delete(f"/departments/{department['id']}")
 
     assert admin.get_items("/recurrence-rules") == []
+
+
+def test_rule_skips_a_user_who_has_left_its_owners_scope(
+    run_job_at, admin, employee, unrelated_manager, rule
+):
+    admin.patch(f"/users/{employee.id}", managerId=unrelated_manager.id, departmentId=None)
+
+    run_job_at(FIRST_DEADLINE)
+
+    assert list_deadlines(employee) == [FIRST_DEADLINE]
+
+
+def test_rule_keeps_assignees_whom_the_successor_cannot_see(
+    run_job_at, admin, manager, unrelated_manager, template, department
+):
+    member = create_user(admin, departmentId=department["id"])
+    create_rule(manager, template, departmentId=department["id"], freq="daily")
+    admin.patch(f"/users/{manager.id}", active=False, successorId=unrelated_manager.id)
+
+    run_job_at(FIRST_DEADLINE)
+
+    assert list_deadlines(member) == [FIRST_DEADLINE, SECOND_DEADLINE]
+
+
+def test_edit_keeps_a_deadline_that_was_moved(manager, employee, rule):
+    manager.patch(f"/tasks/{employee.get_items('/tasks')[0]['id']}", dueAt=LOCAL_MIDNIGHT)
+
+    put_rule(manager, rule, label="Van 2")
+
+    assert list_deadlines(employee) == [LOCAL_MIDNIGHT]

@@ -56,7 +56,7 @@ def test_worst_item_comes_first(manager, employee, template, task):
     assert read_report(manager, template)["items"][0]["id"] == template["items"][2]["id"]
 
 
-def test_failure_rate_leaves_out_empty_and_not_applicable_answers(report_answers):
+def test_failure_rate_excludes_empty_and_not_applicable_answers(report_answers):
     answers = ["yes", "no", None, {"value": "no", "notApplicable": True}]
 
     assert report_answers(answers, allowNotApplicable=True)["failurePct"] == "50.0"
@@ -106,19 +106,19 @@ def test_item_whose_kind_changed_is_reported_once_per_kind(manager, employee, te
     ]
 
 
-def test_returned_task_is_left_out(manager, employee, template, task):
+def test_returned_task_is_excluded(manager, employee, template, task):
     review_task(manager, submit_task(employee, task), "return")
 
     assert read_report(manager, template)["items"][0]["answerCount"] == 0
 
 
-def test_tasks_outside_the_scope_are_left_out(unrelated_manager, employee, template, task):
+def test_tasks_outside_the_scope_are_excluded(unrelated_manager, employee, template, task):
     submit_task(employee, task)
 
     assert read_report(unrelated_manager, template)["responseCount"] == 0
 
 
-def test_department_filter_leaves_out_other_departments(admin, employee, template, task):
+def test_department_filter_excludes_other_departments(admin, employee, template, task):
     submit_task(employee, task)
 
     assert (

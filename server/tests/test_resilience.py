@@ -72,16 +72,16 @@ def open_socket(server, user):
 @pytest.mark.parametrize("cause_failure", [restart_server, terminate_connections])
 def test_nothing_acknowledged_is_lost(server, engine, manager, employee, template, cause_failure):
     tasks = [assign_task(manager, template, employee) for _ in range(TASK_COUNT)]
-    phone = sign_in(server.client, employee.login, employee.password)
+    api_user = sign_in(server.client, employee.login, employee.password)
 
     with ThreadPoolExecutor(4) as executor:
-        futures = [executor.submit(submit_with_photo, phone, task) for task in tasks]
+        futures = [executor.submit(submit_with_photo, api_user, task) for task in tasks]
         for future in futures[4::12]:
             future.result()
             cause_failure(server, engine)
 
-    assert {len(read_task(phone, task)["submissions"]) for task in tasks} == {1}
-    assert {phone.get(f"/photos/{future.result()}").status_code for future in futures} == {200}
+    assert {len(read_task(api_user, task)["submissions"]) for task in tasks} == {1}
+    assert {api_user.get(f"/photos/{future.result()}").status_code for future in futures} == {200}
 
 
 def test_change_reaches_a_socket_on_another_process(server, manager, employee, task):
@@ -99,14 +99,14 @@ def test_socket_is_told_to_sync_after_the_listener_reconnects(server, engine, ma
 
 
 def test_log_holds_no_password_or_token(server, admin):
-    phone = sign_in(server.client, admin.login, admin.password)
+    api_user = sign_in(server.client, admin.login, admin.password)
     new_password = generate_password()
     post_sign_in(server.client, admin.password, new_password)
-    phone.refresh_session()
-    phone.post("/auth/password", currentPassword=admin.password, newPassword=new_password)
+    api_user.refresh_session()
+    api_user.post("/auth/password", currentPassword=admin.password, newPassword=new_password)
 
     log = server.log_path.read_text()
 
-    secrets = (admin.password, new_password, phone.access_token, phone.refresh_token)
+    secrets = (admin.password, new_password, api_user.access_token, api_user.refresh_token)
     assert "POST /auth/refresh" in log
     assert [secret for secret in secrets if secret in log] == []

@@ -114,7 +114,7 @@ def test_queue_holds_only_submissions_of_the_staff(manager, template, submitted_
     assert get_ids(manager.get_items("/reviews/queue")) == [submitted_task["id"]]
 
 
-def test_critical_failure_leads_the_queue_across_pages(manager, employee, task):
+def test_critical_failure_sorts_first_across_pages(manager, employee, task):
     submit_task(employee, task, at="2027-01-08T07:00:00Z")
     template = create_template(manager, items=[build_item(critical=True)])
     critical_task = submit_task(employee, assign_task(manager, template, employee), ["no"])

@@ -23,7 +23,12 @@ def clock_out(user, shift, time_of_day):
 
 
 def put_correction(manager, shift, **fields):
-    body = {"start": shift["start"], "end": build_instant("16:00"), "reason": "Forgot"} | fields
+    body = {
+        "start": shift["start"],
+        "end": build_instant("16:00"),
+        "reason": "Forgot",
+        "baseRevision": shift["revision"],
+    } | fields
     return manager.put(f"/shifts/{shift['id']}", **body)
 
 
@@ -73,14 +78,18 @@ def test_clock_in_from_a_second_device_is_stored_as_overlapping(employee, shift)
     assert clock_in(employee, "08:05")["overlapping"] is True
 
 
-def test_overlapping_shift_is_flagged_and_not_counted(manager, employee, shift):
+def test_overlapping_shift_is_flagged(manager, employee, shift):
     second_shift = clock_out(employee, clock_in(employee, "08:05"), "17:00")
     clock_out(employee, shift, "16:00")
 
-    assert (list_shift_ids(manager, "flagged"), read_worked_minutes(employee)) == (
-        [second_shift["id"]],
-        8 * 60,
-    )
+    assert list_shift_ids(manager, "flagged") == [second_shift["id"]]
+
+
+def test_overlapping_shift_is_not_counted(employee, shift):
+    clock_out(employee, clock_in(employee, "08:05"), "17:00")
+    clock_out(employee, shift, "16:00")
+
+    assert read_worked_minutes(employee) == 8 * 60
 
 
 def test_clock_out_that_arrives_after_the_next_clock_in_resolves_the_overlap(
@@ -168,3 +177,37 @@ def test_added_shift_cannot_overlap_another(manager, employee, shift):
 
 def test_admin_cannot_correct_their_own_shift(admin):
     assert parse_error(put_correction(admin, clock_in(admin, "08:00"))) == (403, "forbidden")
+
+
+def test_phone_cannot_change_a_closed_shift(employee, shift):
+    clock_out(employee, shift, "16:00")
+
+    result = push_write(employee, build_shift_write(shift["id"], end=build_instant("23:00")))
+
+    assert parse_write_error(result) == (409, "shift_closed")
+
+
+def test_phone_cannot_change_a_stored_start(employee, shift):
+    write = build_shift_write(shift["id"], start=build_instant("05:00"))
+
+    assert apply_write(employee, write)["start"] == shift["start"]
+
+
+def test_stale_correction_does_not_erase_a_clock_out(manager, employee, shift):
+    clock_out(employee, shift, "16:00")
+
+    assert parse_error(put_correction(manager, shift, end=None)) == (409, "stale_revision")
+
+
+def test_repeated_correction_is_recorded_once(manager, shift):
+    put_correction(manager, shift)
+
+    assert len(put_correction(manager, shift).json()["corrections"]) == 1
+
+
+def test_earlier_break_from_the_phone_loses_to_a_correction(manager, employee, shift):
+    put_correction(manager, shift, end=None, breakMinutes=60)
+
+    write = build_shift_write(shift["id"], build_instant("09:00"), breakMinutes=5)
+
+    assert apply_write(employee, write)["breakMinutes"] == 60

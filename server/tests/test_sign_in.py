@@ -26,8 +26,19 @@ def test_sign_in_returns_the_user_with_manager_and_department(client, employee):
     assert (user["managerName"], user["departmentName"]) == ("Mara Manager", "Kitchen")
 
 
-def test_login_is_trimmed_and_case_insensitive(client, admin):
-    assert sign_in(client, f"  {admin.login.upper()} ", admin.password).id == admin.id
+def test_login_is_trimmed(client, admin):
+    assert sign_in(client, f"  {admin.login} ", admin.password).id == admin.id
+
+
+def test_login_is_case_insensitive(client, admin):
+    assert sign_in(client, admin.login.upper(), admin.password).id == admin.id
+
+
+def test_password_change_can_be_repeated_after_a_lost_response(admin):
+    new_password = generate_password()
+    post_password_change(admin, new_password)
+
+    assert post_password_change(admin, new_password).is_success
 
 
 def test_unknown_login_and_wrong_password_get_the_same_response(client, admin):

@@ -7,6 +7,7 @@ from tests.support.tasks import (
     build_change,
     build_write,
     create_template,
+    review_task,
     submit_task,
 )
 
@@ -87,3 +88,12 @@ def test_manager_cannot_cancel_their_own_task_from_another_assigner(admin, manag
     own_task = assign_task(admin, template, manager)
 
     assert parse_error(cancel_tasks(manager, own_task)) == (403, "forbidden")
+
+
+def test_deadline_of_a_returned_task_cannot_move(manager, employee, task):
+    review_task(manager, submit_task(employee, task), "return")
+
+    assert parse_error(manager.patch(f"/tasks/{task['id']}", dueAt=FUTURE)) == (
+        409,
+        "task_submitted",
+    )

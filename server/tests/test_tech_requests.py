@@ -85,7 +85,7 @@ def test_author_cannot_change_the_status(employee, tech_request):
     assert parse_error(patch_request(employee, tech_request, status="done")) == (403, "forbidden")
 
 
-def test_unassigned_request_leaves_the_former_assignees_phone(manager, coworker, tech_request):
+def test_unassigned_request_is_in_the_former_assignees_removed_ids(manager, coworker, tech_request):
     cursor = coworker.get_json("/sync")["cursor"]
 
     patch_request(manager, tech_request, assigneeId=None)
@@ -112,3 +112,19 @@ def test_photo_is_visible_to_those_who_see_its_request(employee, coworker, unrel
     ]
 
     assert statuses == [200, 404]
+
+
+def test_request_of_others_is_not_in_an_employees_removed_ids(employee, coworker):
+    cursor = coworker.get_json("/sync")["cursor"]
+
+    create_request(employee)
+
+    assert coworker.get_json("/sync", since=cursor)["removedIds"] == []
+
+
+def test_renaming_its_author_resends_an_open_request(manager, employee, coworker, tech_request):
+    cursor = coworker.get_json("/sync")["cursor"]
+
+    manager.patch(f"/users/{employee.id}", displayName="Eli Renamed")
+
+    assert coworker.get_json("/sync", since=cursor)["requests"][0]["authorName"] == "Eli Renamed"

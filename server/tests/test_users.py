@@ -1,8 +1,16 @@
+from uuid import UUID
+
 import pytest
+from sqlalchemy.orm import Session
 
 from tests.support.accounts import build_user, create_user
 from tests.support.api import get_ids, parse_error, parse_field_errors, post_sign_in
 from tests.support.tasks import apply_write, build_change, build_write, read_task
+from tickwell.errors import ApiError
+from tickwell.scope import Actor
+from tickwell.users.models import Role
+from tickwell.users.schemas import UserUpdate
+from tickwell.users.service import update_user
 
 
 def read_manager_id(admin, user):
@@ -50,9 +58,12 @@ def test_manager_cannot_edit_a_manager_on_their_staff(admin, manager):
 
 def test_staff_includes_every_depth(admin, manager):
     team_lead = create_user(admin, role="manager", managerId=manager.id, displayName="A")
-    cook = create_user(team_lead, displayName="B")
+    indirect_report = create_user(team_lead, displayName="B")
 
-    assert get_ids(manager.get_items("/users", relation="staff")) == [team_lead.id, cook.id]
+    assert get_ids(manager.get_items("/users", relation="staff")) == [
+        team_lead.id,
+        indirect_report.id,
+    ]
 
 
 def test_department_employee_is_in_scope_without_a_visible_login(admin, manager, department):
@@ -156,3 +167,22 @@ def test_deactivation_keeps_a_draft(manager, employee, task):
     manager.patch(f"/users/{employee.id}", active=False)
 
     assert read_task(manager, task)["cancelledAt"] is None
+
+
+def test_admin_who_was_demoted_during_the_request_cannot_undo_it(engine, clock, manager):
+    stale_actor = Actor(UUID(manager.id), UUID(manager.org_id), Role.ADMIN, None)
+
+    with Session(engine) as session, pytest.raises(ApiError, match="no longer has the role"):
+        update_user(
+            session,
+            actor=stale_actor,
+            user_id=stale_actor.id,
+            data=UserUpdate(role="admin"),
+            now=clock.get_time(),
+        )
+
+
+def test_search_does_not_match_a_hidden_login(admin, manager):
+    team_lead = create_user(admin, role="manager", managerId=manager.id)
+
+    assert manager.get_items("/users", search=team_lead.login) == []

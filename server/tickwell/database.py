@@ -74,7 +74,8 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_MS}"},
+        # JIT compilation takes longer than the report queries that trigger it.
+        connect_args={"options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_MS}"},
     )
 
 

@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     TASK_NOT_SUBMITTED = auto()
     SUBMISSION_REVIEWED = auto()
     NOT_RETURNABLE = auto()
+    SHIFT_CLOSED = auto()
     SHIFT_CORRECTED = auto()
     PAYLOAD_TOO_LARGE = auto()
     VALIDATION_FAILED = auto()
@@ -52,6 +53,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.TASK_NOT_SUBMITTED: 409,
     ErrorCode.SUBMISSION_REVIEWED: 409,
     ErrorCode.NOT_RETURNABLE: 409,
+    ErrorCode.SHIFT_CLOSED: 409,
     ErrorCode.SHIFT_CORRECTED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.VALIDATION_FAILED: 422,
@@ -92,6 +94,13 @@ class IdConflictError(ApiError):
 
     def __init__(self, record_id: object) -> None:
         super().__init__(ErrorCode.ID_CONFLICT, f"id {record_id} is already in use")
+
+
+class StaleRevisionError(ApiError):
+    def __init__(self, path: str, revision: int, current_revision: int) -> None:
+        super().__init__(
+            ErrorCode.STALE_REVISION, f"{path} is {revision}; the current one is {current_revision}"
+        )
 
 
 class InvalidFieldError(ApiError):

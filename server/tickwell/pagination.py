@@ -15,12 +15,14 @@ from tickwell import limits
 from tickwell.errors import InvalidFieldError
 from tickwell.schemas import Schema, remove_unstorable_characters
 
+MAX_CURSOR_LENGTH = 1_200
+
 RecordT = TypeVar("RecordT")
 SortKey = Sequence[SQLColumnExpression[Any]]
 
 
 class PageQuery(Schema):
-    cursor: str | None = None
+    cursor: str | None = Field(default=None, max_length=MAX_CURSOR_LENGTH)
     limit: Annotated[int, Field(ge=1, le=limits.MAX_PAGE_SIZE)] = 50
 
 

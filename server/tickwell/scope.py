@@ -155,5 +155,5 @@ def can_edit_authored_record(actor: Actor, author_id: UUID) -> bool:
 
 def can_manage_task(actor: Actor, assignee_id: UUID, assigned_by_id: UUID) -> bool:
     """Whether `actor` may cancel a task that is in their scope, or move its deadline."""
-    is_assigned_by_other_user = assignee_id == actor.id and assigned_by_id != actor.id
-    return actor.is_admin or (actor.is_manager and not is_assigned_by_other_user)
+    is_own_task_from_other_assigner = assignee_id == actor.id and assigned_by_id != actor.id
+    return actor.is_admin or (actor.is_manager and not is_own_task_from_other_assigner)

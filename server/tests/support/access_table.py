@@ -9,17 +9,22 @@ from tests.support.clock import START_TIME
 
 PUBLIC_ROUTES = {"GET /health", "POST /auth/login", "POST /auth/refresh", "POST /auth/logout"}
 
-NEW = {"id": "$new_id"}
-USER = NEW | {"displayName": "A", "login": "$new_id", "temporaryPassword": "$new_id"}
+NEW_ID_FIELDS = {"id": "$new_id"}
+USER = NEW_ID_FIELDS | {"displayName": "A", "login": "$new_id", "temporaryPassword": "$new_id"}
 TEMPLATE = {"name": "A", "type": "checklist", "status": "draft", "items": [], "baseRevision": 1}
-ASSIGNMENT = NEW | {
+ASSIGNMENT = NEW_ID_FIELDS | {
     "templateId": "$own_template_id",
     "assigneeIds": ["$own_id"],
     "dueAt": START_TIME,
 }
-REVIEW = NEW | {"taskId": "$task_id", "taskRevision": 1, "decision": "accept"}
-SHIFT = {"start": "2027-01-04T08:00:00Z", "end": "2027-01-04T09:00:00Z", "reason": "A"}
-REQUEST = NEW | {"title": "A"}
+REVIEW = NEW_ID_FIELDS | {"taskId": "$task_id", "taskRevision": 1, "decision": "accept"}
+SHIFT = {
+    "start": "2027-01-04T08:00:00Z",
+    "end": "2027-01-04T09:00:00Z",
+    "reason": "A",
+    "baseRevision": 1,
+}
+REQUEST = NEW_ID_FIELDS | {"title": "A"}
 RESPONSE = {
     "parentTaskId": "$task_id",
     "submission": {"submissionNumber": 1, "submittedAt": START_TIME},
@@ -79,7 +84,7 @@ ACCESS_ROWS = [
     ("GET /photos/{photo_id}", {}, (404, 404, 404)),
     ("GET /shifts", {"userId": "$user_id"}, (200, 200, 200)),
     ("GET /shifts/hours", {}, (200, 200, 200)),
-    ("POST /shifts", NEW | SHIFT | {"userId": "$user_id"}, (403, 404, 404)),
+    ("POST /shifts", NEW_ID_FIELDS | SHIFT | {"userId": "$user_id"}, (403, 404, 404)),
     ("PUT /shifts/{shift_id}", SHIFT, (403, 404, 404)),
     ("POST /shifts/{shift_id}/void", SHIFT, (403, 404, 404)),
     ("GET /requests", {}, (200, 200, 200)),

@@ -1,11 +1,13 @@
 """Creation, rotation and revocation of login sessions."""
 
+import hmac
 import secrets
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+from pydantic import SecretStr
 from sqlalchemy import or_, select, update
 from sqlalchemy.orm import Session
 
@@ -92,10 +94,13 @@ def find_login_session(session: Session, refresh_token: str) -> LoginSession | N
     return session.scalar(select(LoginSession).where(has_token).with_for_update())
 
 
-def rotate_refresh_token(session: Session, *, refresh_token: str, now: datetime) -> IssuedSession:
+def rotate_refresh_token(
+    session: Session, *, refresh_token: str, secret: SecretStr, now: datetime
+) -> IssuedSession:
     """Issue a successor to `refresh_token`, which stays valid until the successor is used.
 
-    A phone that never received the response can therefore repeat the request.
+    A phone that never received the response can therefore repeat the request. The successor is
+    derived from `refresh_token`, so a delayed copy of the request cannot replace it either.
     """
     login_session = find_login_session(session, refresh_token)
     if login_session is None:
@@ -103,7 +108,10 @@ def rotate_refresh_token(session: Session, *, refresh_token: str, now: datetime)
     authenticate_session(session, login_session.id)
     if now - login_session.refreshed_at > IDLE_TIMEOUT:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "refreshToken has expired")
-    issued = IssuedSession(login_session.id, login_session.user_id, secrets.token_urlsafe())
+    successor = hmac.digest(
+        secret.get_secret_value().encode(), f"refresh:{refresh_token}".encode(), "sha256"
+    ).hex()
+    issued = IssuedSession(login_session.id, login_session.user_id, successor)
     login_session.previous_refresh_token_hash = compute_sha256(refresh_token)
     login_session.refresh_token_hash = compute_sha256(issued.refresh_token)
     login_session.refreshed_at = now

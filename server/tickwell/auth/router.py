@@ -41,7 +41,9 @@ def sign_in(
 def refresh_session(
     data: RefreshTokenRequest, session: DatabaseSession, settings: Settings, now: RequestTime
 ) -> SessionRead:
-    issued = login_sessions.rotate_refresh_token(session, refresh_token=data.refresh_token, now=now)
+    issued = login_sessions.rotate_refresh_token(
+        session, refresh_token=data.refresh_token, secret=settings.jwt_secret, now=now
+    )
     return serialise_session(session, issued, settings, now)
 
 

@@ -60,10 +60,18 @@ def change_password(
 ) -> None:
     """Replace the caller's password and revoke their other login sessions."""
     actor = authentication.actor
-    login = session.scalars(select(User.login).where(User.id == actor.id)).one()
+    login, stored_hash = session.execute(
+        select(User.login, User.password_hash).where(User.id == actor.id)
+    ).one()
     credentials = verify_credentials(
         session, login=login, password=data.current_password, client_address=client_address, now=now
     )
+    if (
+        credentials is None
+        and not authentication.password_change_required
+        and verify_password(data.new_password, stored_hash)
+    ):
+        return  # The request repeats one whose response was lost.
     password_hash = hash_password(data.new_password)
     revision = advance_revision(session, actor.org_id)
     if credentials is None or not lock_credentials(session, credentials):

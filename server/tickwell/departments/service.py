@@ -10,7 +10,7 @@ from tickwell.departments.schemas import DepartmentCreate, DepartmentRead, Depar
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
 from tickwell.organisations.revisions import advance_revision
 from tickwell.pagination import PageQuery, fetch_page
-from tickwell.recurrence.cascades import end_department_rules
+from tickwell.recurrence.cascades import detach_department
 from tickwell.schemas import Page
 from tickwell.scope import Actor
 from tickwell.sync.tombstones import delete_synced_record
@@ -96,5 +96,5 @@ def delete_department(
     department = get_department(session, actor=actor, department_id=department_id)
     if session.scalar(select(exists().where(User.department_id == department_id))):
         raise ApiError(ErrorCode.DEPARTMENT_NOT_EMPTY, f"Department {department_id} has members")
-    end_department_rules(session, department_id, now)
+    detach_department(session, department_id, revision=revision, now=now)
     delete_synced_record(session, department, revision=revision)

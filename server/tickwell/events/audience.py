@@ -29,7 +29,10 @@ def get_audience_ids(session: Session, *, org_id: UUID, revision: int) -> set[UU
     )
     shift_user_ids = select(Shift.user_id).where(Shift.org_id == org_id, Shift.revision == revision)
     request_user_ids = select(
-        func.unnest(array([TechRequest.author_id, TechRequest.assignee_id]))
+        func.unnest(
+            array([TechRequest.author_id, TechRequest.assignee_id])
+            + TechRequest.former_assignee_ids
+        )
     ).where(TechRequest.org_id == org_id, TechRequest.revision == revision)
     observer_ids = scope.select_observer_ids(org_id, union(assignee_ids, shift_user_ids))
     user_ids = session.scalars(union(observer_ids, changed_user_ids, request_user_ids, manager_ids))

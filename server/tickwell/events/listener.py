@@ -5,7 +5,6 @@ import logging
 from uuid import UUID
 
 import psycopg
-from sqlalchemy.exc import SQLAlchemyError
 
 from tickwell.events.channels import CHANGE_CHANNEL, REVOCATION_CHANNEL
 from tickwell.events.hub import EventHub
@@ -33,6 +32,6 @@ async def run_listener(hub: EventHub, database_url: str) -> None:
     while True:
         try:
             await relay_notifications(hub, database_url)
-        except (psycopg.Error, SQLAlchemyError) as error:
-            logger.warning("The notification listener lost its connection: %s", error)
+        except Exception:
+            logger.exception("The notification listener failed and will reconnect")
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from tickwell import limits
 from tickwell.errors import ApiError, ErrorCode, InvalidFieldError
@@ -19,7 +19,8 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > limits.MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
         image.thumbnail((limits.MAX_PHOTO_EDGE, limits.MAX_PHOTO_EDGE))
-        ImageOps.exif_transpose(image, in_place=True)
+        image.load()
+        apply_orientation(image)
     except Image.DecompressionBombError as error:
         message = f"file has more than {limits.MAX_PHOTO_PIXELS} pixels"
         raise InvalidFieldError("file", "too_many_pixels", message) from error
@@ -27,6 +28,14 @@ def decode_image(content: bytes) -> Image.Image:
         message = "file is not a complete JPEG, PNG or WebP image"
         raise InvalidFieldError("file", "not_an_image", message) from error
     return image
+
+
+def apply_orientation(image: Image.Image) -> None:
+    """Pillow re-serialises the other EXIF tags while rotating, and fails on a malformed one."""
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -6,6 +6,7 @@ from fastapi.responses import FileResponse
 
 from tickwell.auth.dependencies import CurrentActor
 from tickwell.dependencies import DatabaseSession, RequestTime, Settings
+from tickwell.errors import NotFoundError
 from tickwell.photos import service
 from tickwell.photos.schemas import PhotoRead, PhotoSize, PhotoUpload
 from tickwell.photos.storage import get_photo_path
@@ -38,4 +39,6 @@ def download_photo(
 ) -> FileResponse:
     photo = service.get_photo(session, actor=actor, photo_id=photo_id)
     path = get_photo_path(settings.photo_directory, photo.remote_key, size)
+    if not path.is_file():
+        raise NotFoundError("The file of photo", photo_id)
     return FileResponse(path, media_type="image/jpeg", headers={"Cache-Control": "no-store"})

@@ -1,12 +1,14 @@
-"""How rules follow changes to their template, department or owner."""
+"""How changes to a template or department reach rules, and changes to rules reach tasks."""
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
 from tickwell.recurrence.models import RecurrenceRule
+from tickwell.tasks.cancellation import cancel_untouched_tasks
+from tickwell.tasks.models import CancellationCause, Task
 
 
 def pause_template_rules(session: Session, template_id: UUID) -> None:
@@ -15,17 +17,28 @@ def pause_template_rules(session: Session, template_id: UUID) -> None:
     )
 
 
-def end_department_rules(session: Session, department_id: UUID, now: datetime) -> None:
-    session.execute(
-        update(RecurrenceRule)
-        .where(RecurrenceRule.department_id == department_id)
-        .values(department_id=None, active=False, ended_at=now)
+def cancel_upcoming_tasks(
+    session: Session, rule_id: UUID, *conditions: ColumnElement[bool], revision: int, now: datetime
+) -> None:
+    cancel_untouched_tasks(
+        session,
+        Task.assignment_id == rule_id,
+        *conditions,
+        cause=CancellationCause.SCHEDULE_CHANGED,
+        revision=revision,
+        now=now,
     )
 
 
-def transfer_rules(session: Session, *, owner_id: UUID, new_owner_id: UUID) -> None:
-    session.execute(
-        update(RecurrenceRule)
-        .where(RecurrenceRule.owner_id == owner_id)
-        .values(owner_id=new_owner_id)
-    )
+def detach_department(
+    session: Session, department_id: UUID, *, revision: int, now: datetime
+) -> None:
+    """Remove the department from its rules, and end those that name nobody else."""
+    for rule in session.scalars(
+        select(RecurrenceRule).where(RecurrenceRule.department_id == department_id)
+    ).all():
+        rule.department_id = None
+        if not rule.assignee_ids:
+            rule.active, rule.ended_at = False, rule.ended_at or now
+            cancel_upcoming_tasks(session, rule.id, revision=revision, now=now)
+    session.flush()

@@ -31,6 +31,14 @@ def select_rules() -> Select[RecurrenceRule]:
     )
 
 
+def resolve_rule_assignees(session: Session, rule: RecurrenceRule, owner: Actor) -> set[UUID]:
+    return set(
+        resolve_assignee_ids(
+            session, assigner=owner, user_ids=rule.assignee_ids, department_id=rule.department_id
+        )
+    )
+
+
 def is_occurrence_completed(session: Session, rule: RecurrenceRule) -> bool:
     has_submission = exists().where(
         Task.assignment_id == rule.id,
@@ -65,12 +73,7 @@ def generate_occurrence(
         freq=rule.freq,
         due_at=due_at,
     )
-    assignee_ids = resolve_assignee_ids(
-        session,
-        assigner=Actor.from_user(rule.owner),
-        user_ids=rule.assignee_ids,
-        department_id=rule.department_id,
-    )
+    assignee_ids = resolve_rule_assignees(session, rule, Actor.from_user(rule.owner))
     create_tasks(session, occurrence, assignee_ids=assignee_ids, revision=revision, now=now)
 
 

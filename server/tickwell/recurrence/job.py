@@ -2,7 +2,6 @@ import logging
 from datetime import datetime
 
 from sqlalchemy import Engine
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from tickwell.recurrence.generation import generate_due_occurrences, list_due_organisation_ids
@@ -18,5 +17,5 @@ def run_recurrence_job(engine: Engine, now: datetime) -> None:
         try:
             with Session(engine) as session, session.begin():
                 generate_due_occurrences(session, org_id=org_id, now=now)
-        except OperationalError:
+        except Exception:
             logger.exception("Recurrence failed for organisation %s; the next run retries", org_id)

@@ -19,7 +19,7 @@ class RecurrenceRule(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"), index=True)
-    # Of a department, the rule assigns the members who are in its owner's scope.
+    # The rule assigns only users who are in its owner's current scope.
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     template_id: Mapped[UUID] = mapped_column(ForeignKey("templates.id"))
     assignee_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))

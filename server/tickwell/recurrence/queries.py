@@ -40,11 +40,13 @@ def compute_next_deadline(rule: RecurrenceRule, now: datetime) -> datetime:
 
 
 def serialise_rules(
-    session: Session, rules: Sequence[RecurrenceRule], now: datetime
+    session: Session, actor: Actor, rules: Sequence[RecurrenceRule], now: datetime
 ) -> list[RuleRead]:
     user_ids = {user_id for rule in rules for user_id in rule.assignee_ids}
     rows = session.execute(
-        select(User.id, User.display_name).where(User.id.in_(user_ids), User.active)
+        select(User.id, User.display_name).where(
+            User.id.in_(user_ids), User.id.in_(scope.select_scope_ids(actor)), User.active
+        )
     )
     assignees = {row.id: AssigneeRead.model_validate(row) for row in rows}
     return [
@@ -69,4 +71,4 @@ def list_rules(
         query=query,
         sort_key=(func.lower(Template.name, type_=Text), RecurrenceRule.id),
     )
-    return Page(items=serialise_rules(session, rules, now), next_cursor=next_cursor)
+    return Page(items=serialise_rules(session, actor, rules, now), next_cursor=next_cursor)

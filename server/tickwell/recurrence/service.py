@@ -2,19 +2,20 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickwell.database import assign_attributes
 from tickwell.organisations.models import Organisation
 from tickwell.organisations.revisions import advance_revision
-from tickwell.recurrence.generation import generate_occurrence
+from tickwell.recurrence.cascades import cancel_upcoming_tasks
+from tickwell.recurrence.generation import generate_occurrence, resolve_rule_assignees
 from tickwell.recurrence.models import RecurrenceRule
 from tickwell.recurrence.queries import compute_next_deadline, get_rule, serialise_rules
 from tickwell.recurrence.schemas import RuleRead, RuleUpdate
 from tickwell.scope import Actor
-from tickwell.tasks.cancellation import cancel_untouched_tasks
 from tickwell.tasks.creation import validate_assignees
-from tickwell.tasks.models import CancellationCause, Task
+from tickwell.tasks.models import Task
 from tickwell.tasks.schemas import AssignmentCreate
 from tickwell.templates.models import TemplateStatus
 from tickwell.templates.service import require_status
@@ -40,16 +41,6 @@ def create_rule(
     generate_occurrence(session, rule, revision=revision, now=now)
 
 
-def cancel_upcoming_tasks(session: Session, rule_id: UUID, *, revision: int, now: datetime) -> None:
-    cancel_untouched_tasks(
-        session,
-        Task.assignment_id == rule_id,
-        cause=CancellationCause.SCHEDULE_CHANGED,
-        revision=revision,
-        now=now,
-    )
-
-
 def reschedule_rule(rule: RecurrenceRule, *, data: RuleUpdate, now: datetime) -> None:
     """Adopt only the parts of dueAt that changed, so a rule for the 31st survives February."""
     time_zone = rule.schedule.time_zone
@@ -68,17 +59,20 @@ def update_rule(
     """Change a rule, and with it the untouched tasks of its next occurrence."""
     revision = advance_revision(session, actor.org_id)
     rule = get_rule(session, actor=actor, rule_id=rule_id)
-    validate_assignees(session, actor=actor, data=data, existing_ids=rule.assignee_ids)
-    if data.department_id not in (None, rule.department_id):
-        # The new department was validated against the editor's scope, not the owner's.
-        rule.owner_id = actor.id
+    assignee_ids = set(validate_assignees(session, actor=actor, data=data))
+    # A task whose deadline a manager has moved is kept, unless its assignee is removed.
+    is_replaced = (Task.due_at == compute_next_deadline(rule, now)) | Task.assignee_id.not_in(
+        assignee_ids
+    )
     reschedule_rule(rule, data=data, now=now)
     assign_attributes(rule, data.model_dump(exclude={"due_at"}))
+    if not assignee_ids <= resolve_rule_assignees(session, rule, Actor.from_user(rule.owner)):
+        rule.owner_id = actor.id
     updated_rule = get_rule(session, actor=actor, rule_id=rule_id)
     if updated_rule.active:
-        cancel_upcoming_tasks(session, rule_id, revision=revision, now=now)
+        cancel_upcoming_tasks(session, rule_id, is_replaced, revision=revision, now=now)
         generate_occurrence(session, updated_rule, revision=revision, now=now)
-    return serialise_rules(session, [updated_rule], now)[0]
+    return serialise_rules(session, actor, [updated_rule], now)[0]
 
 
 def set_rule_active(
@@ -92,9 +86,19 @@ def set_rule_active(
         generate_occurrence(session, rule, revision=revision, now=now)
     else:
         cancel_upcoming_tasks(session, rule_id, revision=revision, now=now)
-    return serialise_rules(session, [rule], now)[0]
+    return serialise_rules(session, actor, [rule], now)[0]
 
 
 def end_rule(session: Session, *, actor: Actor, rule_id: UUID, now: datetime) -> None:
     set_rule_active(session, actor=actor, rule_id=rule_id, active=False, now=now)
     session.get_one(RecurrenceRule, rule_id).ended_at = now
+
+
+def transfer_rules(session: Session, *, owner: Actor, successor: Actor, admin_id: UUID) -> None:
+    """Give each of `owner`'s rules to `successor`, or to an admin if it would lose assignees."""
+    for rule in session.scalars(
+        select(RecurrenceRule).where(RecurrenceRule.owner_id == owner.id)
+    ).all():
+        assignee_ids = resolve_rule_assignees(session, rule, owner) - {owner.id}
+        is_covered = assignee_ids <= resolve_rule_assignees(session, rule, successor)
+        rule.owner_id = successor.id if is_covered else admin_id

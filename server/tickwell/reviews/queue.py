@@ -36,6 +36,7 @@ def build_clean_condition() -> ColumnElement[bool]:
     )
     return and_(
         Task.failed_count == 0,
+        Task.passed.is_not(False),
         Task.ungraded_count == 0,
         or_(photo_count == 0, photo_count == uploaded_count.scalar_subquery()),
     )

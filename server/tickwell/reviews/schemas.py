@@ -26,7 +26,7 @@ class ReviewCreate(Schema):
 class ReviewQueuePage(Page[TaskSummary]):
     total_count: int
     clean_count: int = Field(
-        description="Submissions with no failed item, nothing to grade and no pending photo."
+        description="Submissions with no failure, nothing to grade and no pending photo."
     )
     revision: int
 

@@ -4,7 +4,13 @@ from datetime import datetime
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell import scope
-from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
+from tickwell.errors import (
+    ApiError,
+    ErrorCode,
+    IdConflictError,
+    InvalidFieldError,
+    StaleRevisionError,
+)
 from tickwell.organisations.revisions import advance_revision
 from tickwell.reviews.models import Decision, Review
 from tickwell.reviews.schemas import Grade, ReviewCreate
@@ -28,8 +34,7 @@ def require_reviewable(session: Session, task: Task, *, actor: Actor, data: Revi
         message = f"Task {task.id} has status {task.status}; expected submitted"
         raise ApiError(ErrorCode.TASK_NOT_SUBMITTED, message)
     if data.task_revision != task.revision:
-        message = f"taskRevision is {data.task_revision}; the current one is {task.revision}"
-        raise ApiError(ErrorCode.STALE_REVISION, message)
+        raise StaleRevisionError("taskRevision", data.task_revision, task.revision)
     if data.decision is Decision.RETURN and not FORM_RULES[task.type].is_returnable:
         raise ApiError(ErrorCode.NOT_RETURNABLE, f"A task of type {task.type} cannot be returned")
     if data.decision is Decision.RETURN and not data.comment.strip():
@@ -53,6 +58,10 @@ def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
             raise InvalidFieldError(f"grades.{index}.earned", "grade_too_high", message)
         answers[item.id] = answer.model_copy(update={"grade": grade.earned})
     task.answers = list(answers.values())
+    update_score(task)
+    if task.ungraded_count and FORM_RULES[task.type].is_examination:
+        message = f"Accepting this test requires {task.ungraded_count} more grades"
+        raise InvalidFieldError("grades", "grades_required", message)
 
 
 def record_review(
@@ -87,7 +96,6 @@ def create_review(
         review = record_review(task, reviewer=reviewer, data=data, revision=revision, now=now)
         if data.grades or task.ungraded_count:
             apply_grades(task, data.grades)
-            update_score(task)
     elif (review.reviewer_id, review.task_id) != (actor.id, data.task_id):
         raise IdConflictError(data.id)
     return ReviewRead.model_validate(review)

@@ -72,13 +72,21 @@ def score_item(item: TemplateItem, answer: Answer) -> ItemScore:
 
 
 def score_form(
-    items: Sequence[TemplateItem], answers: Sequence[Answer], pass_threshold: int | None
+    items: Sequence[TemplateItem],
+    answers: Sequence[Answer],
+    pass_threshold: int | None,
+    *,
+    is_examination: bool = False,
 ) -> FormScore:
+    """In an examination, a missing answer fails like a wrong one, so skipping gains nothing."""
     item_scores = {}
     earned_points = Decimal(0)
     possible_points = ungraded_count = 0
     for item, answer in pair_answers(items, answers):
-        item_score = item_scores[item.id] = score_item(item, answer)
+        item_score = score_item(item, answer)
+        if is_examination and item_score.earned == 0 and not has_valid_value(item, answer):
+            item_score = ItemScore(item_score.earned, failed=True)
+        item_scores[item.id] = item_score
         if item_score.earned is not None:
             earned_points += item_score.earned
             possible_points += item.points

@@ -6,13 +6,20 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from tickwell import scope
-from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
+from tickwell.errors import (
+    ApiError,
+    ErrorCode,
+    IdConflictError,
+    InvalidFieldError,
+    NotFoundError,
+    StaleRevisionError,
+)
 from tickwell.organisations.revisions import advance_revision
 from tickwell.scope import Actor
 from tickwell.shifts.models import CorrectionAction, Shift, ShiftCorrection
 from tickwell.shifts.overlaps import save_shift
 from tickwell.shifts.queries import build_shift_scope_condition, find_shift, select_shifts
-from tickwell.shifts.schemas import ShiftCreate, ShiftRead, ShiftUpdate
+from tickwell.shifts.schemas import ShiftCreate, ShiftRead, ShiftTimes, ShiftUpdate
 from tickwell.shifts.time_clock import build_shift
 from tickwell.users.queries import get_user
 
@@ -35,7 +42,7 @@ def get_correctable_shift(session: Session, *, actor: Actor, shift_id: UUID) -> 
     return shift
 
 
-def validate_times(data: ShiftUpdate, now: datetime) -> None:
+def validate_times(data: ShiftTimes, now: datetime) -> None:
     end = data.end or now
     for path, instant in (("start", data.start), ("end", end)):
         if instant > now:
@@ -74,9 +81,11 @@ def record_correction(
 
 
 def set_times(
-    session: Session, shift: Shift, *, data: ShiftUpdate, revision: int, now: datetime
+    session: Session, shift: Shift, *, data: ShiftTimes, revision: int, now: datetime
 ) -> None:
     validate_times(data, now)
+    if data.break_minutes != shift.break_minutes:
+        shift.changed_at = shift.changed_at | {"breakMinutes": now}
     shift.start, shift.end, shift.break_minutes = data.start, data.end, data.break_minutes
     shift.voided_at = None
     shift.locked = data.end is not None
@@ -111,6 +120,14 @@ def correct_shift(
 ) -> ShiftRead:
     revision = advance_revision(session, actor.org_id)
     shift = get_correctable_shift(session, actor=actor, shift_id=shift_id)
+    if data.base_revision != shift.revision:
+        if (data.start, data.end, data.break_minutes) == (
+            shift.start,
+            shift.end,
+            shift.break_minutes,
+        ):
+            return ShiftRead.model_validate(shift)
+        raise StaleRevisionError("baseRevision", data.base_revision, shift.revision)
     record_correction(
         shift, CorrectionAction.CORRECT, actor=actor, reason=data.reason, revision=revision, now=now
     )

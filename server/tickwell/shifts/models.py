@@ -48,6 +48,7 @@ class Shift(ExpiringRecord):
             unique=True,
             postgresql_where=text('"end" IS NULL AND NOT overlapping AND voided_at IS NULL'),
         ),
+        Index(None, "org_id", "start"),
         Index(None, "user_id", "start"),
         Index(None, "user_id", "revision"),
         Index(None, "org_id", "revision"),

@@ -33,13 +33,17 @@ class ShiftVoid(Schema):
     reason: Name
 
 
-class ShiftUpdate(ShiftVoid):
+class ShiftTimes(ShiftVoid):
     start: Instant
     end: Instant | None = Field(description="Null leaves the shift open.")
     break_minutes: BreakMinutes = 0
 
 
-class ShiftCreate(ShiftUpdate):
+class ShiftUpdate(ShiftTimes):
+    base_revision: int = Field(description="The revision that the manager saw.")
+
+
+class ShiftCreate(ShiftTimes):
     id: UUID
     user_id: UUID
 

@@ -45,12 +45,15 @@ def apply_shift_write(
         raise NotFoundError("Shift", shift.id)
     if shift.locked:
         raise ApiError(ErrorCode.SHIFT_CORRECTED, f"A manager has corrected shift {shift.id}")
+    if shift.end:
+        raise ApiError(ErrorCode.SHIFT_CLOSED, f"Shift {shift.id} has already ended")
 
     values, timestamps = resolve_changes(shift.changed_at, write.changes, now)
     values |= {
         name: min(value, now) for name, value in values.items() if isinstance(value, datetime)
     }
-    if shift.corrections:
+    # Only a recorded correction changes a stored start or end.
+    if shift.start:
         values.pop("start", None)
     start, end = values.get("start", shift.start), values.get("end", shift.end)
     if start is None:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select, union_all
+from sqlalchemy import ColumnElement, and_, any_, or_, select, union_all
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.interfaces import ORMOption
 
@@ -70,7 +70,11 @@ def list_invisible_ids(
     candidates = {
         Task: Task.assignee_id == actor.id,
         Shift: Shift.user_id == actor.id,
-        TechRequest: TechRequest.org_id == actor.org_id,
+        TechRequest: and_(
+            TechRequest.org_id == actor.org_id,
+            build_request_scope_condition(actor)
+            | (any_(TechRequest.former_assignee_ids) == actor.id),
+        ),
     }
     statements = [
         select(model.id).where(

@@ -46,21 +46,19 @@ class Occurrence:
 def resolve_assignee_ids(
     session: Session, *, assigner: Actor, user_ids: Collection[UUID], department_id: UUID | None
 ) -> list[UUID]:
-    """Return the active ones of `user_ids` and of the department's members in scope."""
+    """Return the active ones of `user_ids` and of the department's members, if in scope."""
     is_assignee = and_(User.id.in_(user_ids))
     if department_id:
-        is_in_scope = User.id.in_(scope.select_scope_ids(assigner))
-        is_assignee |= and_(User.department_id == department_id, is_in_scope)
-    return list(session.scalars(select(User.id).where(is_assignee, User.active)))
+        is_assignee |= User.department_id == department_id
+    is_in_scope = User.id.in_(scope.select_scope_ids(assigner))
+    return list(session.scalars(select(User.id).where(is_assignee, is_in_scope, User.active)))
 
 
-def validate_assignees(
-    session: Session, *, actor: Actor, data: AssignmentSettings, existing_ids: Collection[UUID] = ()
-) -> list[UUID]:
-    """Return the assignees' ids. Those not in `existing_ids` must be in the actor's scope."""
+def validate_assignees(session: Session, *, actor: Actor, data: AssignmentSettings) -> list[UUID]:
+    """Return the assignees' ids. All of assigneeIds must be in the actor's scope."""
     if data.department_id:
         get_department(session, actor=actor, department_id=data.department_id)
-    allowed_ids = {*existing_ids, *session.scalars(scope.select_scope_ids(actor))}
+    allowed_ids = set(session.scalars(scope.select_scope_ids(actor)))
     if unknown_ids := set(data.assignee_ids) - allowed_ids:
         raise NotFoundError("User", unknown_ids.pop())
     assignee_ids = resolve_assignee_ids(

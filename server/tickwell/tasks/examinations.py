@@ -16,6 +16,18 @@ def resolve_start_time(task: Task, write: TaskWrite, now: datetime) -> datetime:
     return task.started_at or min(write.started_at or first_edit_at, now)
 
 
+def drop_invalid_changes(task: Task, write: TaskWrite) -> TaskWrite:
+    """A test is never refused for its answers."""
+    items_by_id = {item.id: item for item in task.template.items}
+    changes = [
+        change
+        for change in write.changes
+        if (item := items_by_id.get(change.item_id))
+        and (item.allow_not_applicable or not change.not_applicable)
+    ]
+    return write.model_copy(update={"changes": changes})
+
+
 def enforce_time_limit(task: Task, write: TaskWrite, now: datetime) -> TaskWrite:
     """Return `write` with the final start time, and without what happened after the expiry."""
     write = write.model_copy(deep=True)

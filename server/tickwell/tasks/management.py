@@ -35,8 +35,8 @@ def move_deadline(
 ) -> TaskSummary:
     revision = advance_revision(session, actor.org_id)
     [task] = get_manageable_tasks(session, actor=actor, task_ids=[task_id])
-    if task.status not in OPEN_STATUSES:
-        raise ApiError(ErrorCode.TASK_SUBMITTED, f"Task {task_id} has status {task.status}")
+    if task.submitted_at:
+        raise ApiError(ErrorCode.TASK_SUBMITTED, f"Task {task_id} has been submitted")
     task.due_at = due_at
     task.mark_changed(revision=revision, now=now)
     return TaskSummary.model_validate(task)

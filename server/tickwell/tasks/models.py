@@ -77,6 +77,15 @@ class Task(ExpiringRecord):
         Index(None, "assignee_id", "revision"),
         Index(None, "org_id", "revision"),
         Index(None, "org_id", "due_at", "id"),
+        Index(None, "template_id", "due_at"),
+        # Lets efficiency read the index alone, and not rows that hold answers.
+        Index(
+            "ix_tasks_efficiency",
+            "assignee_id",
+            "due_at",
+            postgresql_include=["type", "status", "submitted_at", "quality_pct"],
+            postgresql_where=text("cancelled_at IS NULL AND parent_task_id IS NULL"),
+        ),
         Index(
             "ix_tasks_unfinished",
             "org_id",

@@ -10,7 +10,7 @@ from tickwell.scoring.answers import Answer, has_valid_value, is_not_applicable
 from tickwell.scoring.score import ItemScore, score_form
 from tickwell.scoring.validation import validate_answers
 from tickwell.tasks.cancellation import cancel_open_tasks
-from tickwell.tasks.examinations import complete_answers, enforce_time_limit
+from tickwell.tasks.examinations import complete_answers, drop_invalid_changes, enforce_time_limit
 from tickwell.tasks.merge import merge_answers
 from tickwell.tasks.models import CancellationCause, CompletionMode, Submission, Task, TaskStatus
 from tickwell.tasks.writes import TaskWrite
@@ -45,7 +45,13 @@ def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Ans
 
 def update_score(task: Task) -> None:
     """Score the task's answers, and store the result on it and on its latest submission."""
-    score = score_form(task.template.items, task.answers, task.template.pass_threshold)
+    is_examination = FORM_RULES[task.type].is_examination
+    score = score_form(
+        task.template.items,
+        task.answers,
+        task.template.pass_threshold,
+        is_examination=is_examination,
+    )
     items_by_id = {item.id: item for item in task.template.items}
     task.answers = [
         annotate_answer(items_by_id[answer.item_id], answer, score.item_scores[answer.item_id])
@@ -53,8 +59,7 @@ def update_score(task: Task) -> None:
     ]
     task.score_pct = task.submissions[-1].score_pct = score.score_pct
     task.quality_pct = score.score_pct if task.template.counts_towards_quality else None
-    awaits_grading = score.ungraded_count > 0 and task.status is TaskStatus.SUBMITTED
-    task.passed = None if awaits_grading and FORM_RULES[task.type].is_examination else score.passed
+    task.passed = None if is_examination and score.ungraded_count > 0 else score.passed
     task.critical_failure = score.critical_failure
     task.failed_count = score.failed_count
     task.ungraded_count = score.ungraded_count
@@ -84,7 +89,7 @@ def apply_task_write(
     require_writable(task, actor=actor, write=write)
     rules = FORM_RULES[task.type]
     if rules.is_examination:
-        write = enforce_time_limit(task, write, now)
+        write = enforce_time_limit(task, drop_invalid_changes(task, write), now)
     answers = merge_answers(task.template.items, task.answers, write.changes, now)
     if write.submission and rules.is_examination:
         answers = complete_answers(task.template.items, answers)
@@ -109,6 +114,7 @@ def apply_task_write(
             Task.assignment_id == task.assignment_id,
             Task.occurrence_date == task.occurrence_date,
             Task.org_id == task.org_id,
+            Task.submitted_at.is_(None),
             cause=CancellationCause.COMPLETED_BY_OTHER,
             revision=revision,
             now=now,

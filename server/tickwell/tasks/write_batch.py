@@ -37,7 +37,7 @@ def build_survey_response(parent: Task, *, response_id: UUID, submitted_at: date
     return Task(
         **{name: getattr(parent, name) for name in INHERITED_ATTRIBUTES},
         id=response_id,
-        assignment_id=response_id,
+        assignment_id=uuid4(),
         parent_task_id=parent.parent_task_id or parent.id,
         freq=Frequency.NONE,
         completion_mode=CompletionMode.ALL,

@@ -40,6 +40,8 @@ class TechRequest(ExpiringRecord):
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Their phones are told to drop the request.
+    former_assignee_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     title: Mapped[str]
     location: Mapped[str]
     description: Mapped[str]

@@ -77,6 +77,8 @@ def apply_request_changes(
     edits = {name: value for name, value in values.items() if value != getattr(request, name)}
     validate_edits(session, request, actor=actor, edits=edits)
 
+    if "assignee_id" in edits and request.assignee_id:
+        request.former_assignee_ids = [*request.former_assignee_ids, request.assignee_id]
     assign_attributes(request, edits | {"changed_at": timestamps})
     if "status" in edits:
         request.closed_at = timestamps["status"] if request.status in CLOSED_STATUSES else None

@@ -7,7 +7,14 @@ from sqlalchemy.orm import Session
 
 from tickwell import scope
 from tickwell.database import assign_attributes
-from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
+from tickwell.errors import (
+    ApiError,
+    ErrorCode,
+    IdConflictError,
+    InvalidFieldError,
+    NotFoundError,
+    StaleRevisionError,
+)
 from tickwell.organisations.revisions import advance_revision
 from tickwell.pagination import fetch_page
 from tickwell.recurrence.cascades import pause_template_rules
@@ -113,8 +120,7 @@ def update_template(
     if data.status is template.status and get_content(data) == get_content(template):
         return serialise_template(template, actor)
     if data.base_revision != template.revision:
-        message = f"baseRevision is {data.base_revision}; the current one is {template.revision}"
-        raise ApiError(ErrorCode.STALE_REVISION, message)
+        raise StaleRevisionError("baseRevision", data.base_revision, template.revision)
     require_status(template, TemplateStatus.DRAFT, data.status)
     if template.version > 0 and data.type is not template.type:
         raise InvalidFieldError("type", "type_fixed", "type cannot change once published")

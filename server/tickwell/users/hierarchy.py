@@ -56,9 +56,9 @@ def transfer_staff(
     A successor is required if any report is active; otherwise the reports move up one level.
     A successor who is among the staff takes the position of `manager` in the chain.
     """
-    reports = session.scalars(select(User).where(User.manager_id == manager.id)).all()
+    direct_reports = session.scalars(select(User).where(User.manager_id == manager.id)).all()
     if successor_id is None:
-        if any(report.active for report in reports):
+        if any(report.active for report in direct_reports):
             message = f"successorId is required: user {manager.id} has active staff"
             raise InvalidFieldError("successorId", "successor_required", message)
         successor_id = manager.manager_id
@@ -69,7 +69,7 @@ def transfer_staff(
         if is_descendant(session, user_id=successor.id, ancestor_id=manager.id):
             successor.manager_id = manager.manager_id
             successor.revision = revision
-    for report in reports:
+    for report in direct_reports:
         if report.id != successor_id:
             report.manager_id = successor_id
             report.revision = revision

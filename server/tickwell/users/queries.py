@@ -8,7 +8,7 @@ from tickwell.errors import NotFoundError
 from tickwell.pagination import fetch_page
 from tickwell.schemas import Page
 from tickwell.scope import Actor
-from tickwell.users.models import User
+from tickwell.users.models import Role, User
 from tickwell.users.schemas import CurrentUserRead, UserProfile, UserQuery, UserRead
 
 NAME_SORT_KEY = (func.lower(User.display_name, type_=Text), User.id)
@@ -57,9 +57,10 @@ def list_users(session: Session, *, actor: Actor, query: UserQuery) -> Page[User
     if query.active is not None:
         statement = statement.where(User.active == query.active)
     if query.search:
+        is_editable = is_staff if actor.is_admin else is_staff & (User.role == Role.EMPLOYEE)
         has_name = User.display_name.icontains(query.search, autoescape=True)
         has_login = User.login.icontains(query.search, autoescape=True)
-        statement = statement.where(or_(has_name, has_login & is_staff))
+        statement = statement.where(or_(has_name, has_login & is_editable))
     users, next_cursor = fetch_page(session, statement, query=query, sort_key=NAME_SORT_KEY)
     staff_ids = scope.get_staff_ids(session, actor)
     items = [serialise_user(user, actor=actor, staff_ids=staff_ids) for user in users]

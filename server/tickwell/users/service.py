@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -12,14 +13,37 @@ from tickwell.database import assign_attributes
 from tickwell.departments.service import get_department
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
 from tickwell.organisations.revisions import advance_revision
-from tickwell.recurrence.cascades import transfer_rules
+from tickwell.recurrence.service import transfer_rules
 from tickwell.scope import Actor
 from tickwell.tasks.cancellation import cancel_untouched_tasks
+from tickwell.tasks.conditions import IS_TASK_OPEN
 from tickwell.tasks.models import CancellationCause, Task
+from tickwell.tech_requests.models import TechRequest
 from tickwell.users import hierarchy
 from tickwell.users.models import Role, User
 from tickwell.users.queries import get_user, read_current_user, read_user
 from tickwell.users.schemas import CurrentUserRead, ProfileUpdate, UserCreate, UserRead, UserUpdate
+
+
+def begin_user_change(session: Session, actor: Actor) -> int:
+    """Advance the revision, and refuse an actor who was demoted while waiting for its lock."""
+    revision = advance_revision(session, actor.org_id)
+    if session.scalar(select(User.role).where(User.id == actor.id, User.active)) is not actor.role:
+        raise ApiError(ErrorCode.FORBIDDEN, f"The caller no longer has the role {actor.role}")
+    return revision
+
+
+def resend_embedded_name(session: Session, user_id: UUID, revision: int) -> None:
+    """Make phones pull the open records that embed the user's name again."""
+    is_involved = (TechRequest.author_id == user_id) | (TechRequest.assignee_id == user_id)
+    session.execute(
+        update(TechRequest)
+        .where(is_involved, TechRequest.closed_at.is_(None))
+        .values(revision=revision)
+    )
+    session.execute(
+        update(Task).where(Task.assignee_id == user_id, IS_TASK_OPEN).values(revision=revision)
+    )
 
 
 def flush_login(session: Session, login: str) -> None:
@@ -65,7 +89,7 @@ def validate_position(
 def create_user(session: Session, *, actor: Actor, data: UserCreate) -> UserRead:
     scope.require_manager(actor)
     password_hash = hash_password(data.temporary_password)
-    revision = advance_revision(session, actor.org_id)
+    revision = begin_user_change(session, actor)
     if session.get(User, data.id) is None:
         validate_position(session, actor=actor, user_id=data.id, data=data)
         user = User(
@@ -85,9 +109,10 @@ def update_user(
     session: Session, *, actor: Actor, user_id: UUID, data: UserUpdate, now: datetime
 ) -> UserRead:
     scope.require_manager(actor)
-    revision = advance_revision(session, actor.org_id)
+    revision = begin_user_change(session, actor)
     user = get_editable_user(session, actor=actor, user_id=user_id)
     validate_position(session, actor=actor, user_id=user_id, data=data)
+    previous_state = Actor.from_user(user)
 
     assign_attributes(
         user,
@@ -105,7 +130,12 @@ def update_user(
         hierarchy.transfer_staff(
             session, actor=actor, manager=user, successor_id=data.successor_id, revision=revision
         )
-        transfer_rules(session, owner_id=user_id, new_owner_id=data.successor_id or admin_id)
+        successor = Actor.from_user(session.get_one(User, data.successor_id or admin_id))
+        transfer_rules(session, owner=previous_state, successor=successor, admin_id=admin_id)
+    if data.display_name:
+        resend_embedded_name(session, user_id, revision)
+    if data.active:
+        throttling.clear_attempts(session, login=user.login)
     if data.active is False:
         revoke_login_sessions(session, user_id=user_id, now=now)
         cancel_untouched_tasks(
@@ -123,7 +153,7 @@ def reset_password(
 ) -> None:
     scope.require_manager(actor)
     password_hash = hash_password(temporary_password)
-    revision = advance_revision(session, actor.org_id)
+    revision = begin_user_change(session, actor)
     user = get_editable_user(session, actor=actor, user_id=user_id)
     user.password_hash = password_hash
     user.password_change_required = True
@@ -134,7 +164,7 @@ def reset_password(
 
 def update_profile(session: Session, *, actor: Actor, data: ProfileUpdate) -> CurrentUserRead:
     scope.require_manager(actor)
-    revision = advance_revision(session, actor.org_id)
+    revision = begin_user_change(session, actor)
     user = session.get_one(User, actor.id)
     user.email = data.email
     user.revision = revision

@@ -148,6 +148,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_shifts_org_id_revision"), "shifts", ["org_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_shifts_org_id_start"), "shifts", ["org_id", "start"], unique=False)
     op.create_index(
         op.f("ix_shifts_user_id_revision"), "shifts", ["user_id", "revision"], unique=False
     )
@@ -432,9 +433,20 @@ def upgrade() -> None:
         op.f("ix_tasks_assignee_id_revision"), "tasks", ["assignee_id", "revision"], unique=False
     )
     op.create_index(
+        "ix_tasks_efficiency",
+        "tasks",
+        ["assignee_id", "due_at"],
+        unique=False,
+        postgresql_include=["type", "status", "submitted_at", "quality_pct"],
+        postgresql_where=sa.text("cancelled_at IS NULL AND parent_task_id IS NULL"),
+    )
+    op.create_index(
         op.f("ix_tasks_org_id_due_at_id"), "tasks", ["org_id", "due_at", "id"], unique=False
     )
     op.create_index(op.f("ix_tasks_org_id_revision"), "tasks", ["org_id", "revision"], unique=False)
+    op.create_index(
+        op.f("ix_tasks_template_id_due_at"), "tasks", ["template_id", "due_at"], unique=False
+    )
     op.create_index(
         "ix_tasks_unfinished",
         "tasks",
@@ -481,6 +493,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("former_assignee_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("location", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
@@ -573,8 +586,15 @@ def downgrade() -> None:
             "status <> 'accepted' AND cancelled_at IS NULL AND parent_task_id IS NULL"
         ),
     )
+    op.drop_index(op.f("ix_tasks_template_id_due_at"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_revision"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_due_at_id"), table_name="tasks")
+    op.drop_index(
+        "ix_tasks_efficiency",
+        table_name="tasks",
+        postgresql_include=["type", "status", "submitted_at", "quality_pct"],
+        postgresql_where=sa.text("cancelled_at IS NULL AND parent_task_id IS NULL"),
+    )
     op.drop_index(op.f("ix_tasks_assignee_id_revision"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("template_versions")
@@ -591,6 +611,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_shifts_user_id_start"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_user_id_revision"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_org_id_start"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_org_id_revision"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
