@@ -26,9 +26,9 @@ test('test and survey', async ({ launchPhone }) => {
   await captureScreen(phone, 'survey-question');
   for (const option of ['4, Good', '5, Excellent', 'Online', 'Yes']) {
     await phone.selectOption(option);
-    await phone.getButton('Next').click({ delay: 450 });
+    await phone.pressButtons('Next');
   }
-  await phone.getButton('Finish').click({ delay: 450 });
+  await phone.pressButtons('Finish');
   await captureScreen(phone, 'survey-thanks');
 });
 

@@ -12,7 +12,7 @@ const CONTEXT_OPTIONS = {
 class Phone {
   isOffline = false;
   sockets = [];
-  problems = [];
+  pageErrors = [];
 
   async launch({ browser, server, time, isDevelopmentBuild, contextOptions }) {
     const context = await browser.newContext({ ...CONTEXT_OPTIONS, ...contextOptions });
@@ -28,7 +28,7 @@ class Phone {
       return this.isOffline ? socket.close() : socket.connectToServer();
     });
     this.page = await context.newPage();
-    this.page.on('pageerror', error => this.problems.push(error.stack));
+    this.page.on('pageerror', error => this.pageErrors.push(error.stack));
     await this.page.goto(
       `${PREVIEW_URL}/?apiUrl=${server.url}${isDevelopmentBuild ? '' : '&release'}`,
       { timeout: 180_000 },

@@ -70,7 +70,7 @@ const test = baseTest.extend({
       }
       await page.context().close();
     }
-    expect(clock.phones.flatMap(phone => phone.problems)).toEqual([]);
+    expect(clock.phones.flatMap(phone => phone.pageErrors)).toEqual([]);
   },
 });
 

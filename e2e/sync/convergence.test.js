@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { isTaskOpen } from '../../src/domain/tasks';
+import { retryFailedWork } from '../../src/store/failureThunks';
 import { selectFailedWrite } from '../../src/store/queueSelectors';
-import { retryFailedWork } from '../../src/store/queueThunks';
 import { selectTask } from '../../src/store/taskSelectors';
 import { changeAnswer, submitTask } from '../../src/store/taskThunks';
 import { ApiUser, buildItem } from '../support/ApiUser';

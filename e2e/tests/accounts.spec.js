@@ -23,7 +23,7 @@ test('acceptance 1: an admin adds a department and an employee, who signs in on 
   });
   await adminPhone.pressButtons(/^Department/);
   await adminPhone.selectOption('Kitchen');
-  await adminPhone.pressButtons('Add person');
+  await adminPhone.pressButtons('Add person', 'Done');
   await expect(adminPhone.getButton(/^Nia New/)).toBeVisible();
 
   const phone = await launchPhone();
@@ -107,7 +107,7 @@ test('a reset password must be replaced at the next sign-in', async ({
   await managerPhone.pressButtons(/^Eli Employee/, 'Reset password');
   const password = await managerPhone.getInput('Temporary password').inputValue();
   await managerPhone.pressButtons('Reset');
-  await expect(managerPhone.getText('Password reset')).toBeVisible();
+  await expect(managerPhone.getText(password)).toBeVisible();
 
   const phone = await launchPhone();
   await phone.submitSignIn({ login: employee.login, password });

@@ -180,3 +180,19 @@ test('a financial report goes from the editor to an exact amount', async ({
 
   await expect(phone.getText('123,456,789,012.10 EUR')).toBeVisible();
 });
+
+test('a double tap on Finish test does not pass through its confirmation', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await manager.assignTask(employee, { type: 'test' });
+  const phone = await launchPhone(employee);
+  await phone.pressButtons(/^Opening/, 'Start test');
+  const { x, y, width } = await phone.getButton('Finish test').boundingBox();
+
+  await phone.page.mouse.dblclick(x + width - 20, y + 20, { delay: 60 });
+
+  await phone.pressButtons('Keep going');
+  await expect(phone.getButton('Finish test')).toBeVisible();
+});

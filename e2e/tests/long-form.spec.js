@@ -11,8 +11,14 @@ async function pasteTemplate(phone) {
   await phone.fillInputs({
     'Your list': QUESTIONS.map((text, index) => `${index + 1}.\t${text}\r\n`).join('\r\n'),
   });
+  await phone.pressButtons('Item settings');
   await phone.getByRole('switch', 'Allow N/A').click();
-  await phone.pressButtons('Add 57 items', 'Actions for Check 4', 'Start a new section here');
+  await phone.pressButtons(
+    'Close',
+    'Add 57 items',
+    'Actions for Check 4',
+    'Start a new section here',
+  );
   await phone.fillInputs({ 'Section name': 'Storage' });
   await phone.pressButtons('Save', 'Publish');
 }

@@ -102,3 +102,35 @@ test('one confirmation accepts the submissions with no problems', async ({
   await expect(phone.getText('1 waiting')).toBeVisible();
   await expect(phone.getButton(/^Closing/)).toBeVisible();
 });
+
+test('a deadline in the past blocks the assignment with a visible message', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await manager.assignTask(employee, {}, { freq: 'daily' });
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Schedules');
+  await phone.pressButtons(/^Opening/, 'Edit');
+  await phone.pickDateOrTime(/^Time/, '08:00');
+
+  await phone.pressButtons('Save schedule');
+
+  await expect(phone.page.getByRole('status')).toContainText('This time has already passed.');
+});
+
+test('leaving a review with unsaved grades asks first', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await employee.submitTask(
+    await manager.assignTask(employee, { items: [buildItem('Describe it', { kind: 'text' })] }),
+  );
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Review queue');
+
+  await phone.pressButtons(/^Opening/, 'Increase Points out of 5', 'Back');
+
+  await expect(phone.getText('Discard your changes?')).toBeVisible();
+});

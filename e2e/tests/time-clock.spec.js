@@ -43,7 +43,7 @@ test('acceptance 7: Clock out is disabled without a shift, and 8 hours add 8:00 
   await clock.setTime('10:00');
   await phone.pressButtons('Clock in');
   await clock.setTime('18:00');
-  await phone.pressButtons('Clock out');
+  await phone.pressButtons('Clock out', 'End shift');
 
   await expect(phone.getByRole('heading', 'Week total 8:00')).toBeVisible();
 });
@@ -76,7 +76,7 @@ test('a shift left open for 24 hours is flagged and corrected, and the next day 
   const phone = await launchPhone(employee);
   await clockIn(phone);
   await clock.setTime('09:05', '2027-03-11');
-  await phone.pressButtons('Clock out', 'Clock in');
+  await phone.pressButtons('Clock out', 'End shift', 'Clock in');
 
   const managerPhone = await launchPhone(manager);
   await managerPhone.openManageScreen('Team shifts');

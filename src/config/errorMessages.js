@@ -17,9 +17,14 @@ const ERROR_MESSAGES = {
   task_submitted: 'This task has already been submitted.',
   task_not_submitted: 'This task has already been reviewed.',
   submission_reviewed: 'This task was submitted from another phone and returned in the meantime.',
+  shift_closed: 'This shift was already ended on another phone.',
   shift_corrected: 'A manager has corrected this shift. If its times are wrong, tell them.',
   payload_too_large: 'This is too large to send.',
   service_unavailable: 'The server is busy. Try again in a moment.',
+  storage_unavailable:
+    'Tickwell could not use this phone’s storage. Free some space, or update the app.',
+  photo_replaced:
+    'Another phone changed these photos. Retry adds yours back, if the form is still open.',
   photo_file_missing: 'A photo is no longer on this phone.',
 };
 
@@ -37,6 +42,7 @@ const FIELD_MESSAGES = {
   successor_required: 'Choose who takes over their staff.',
   no_assignees: 'Choose at least one active person.',
   too_many_assignees: `Choose at most ${limits.MAX_ASSIGNEE_COUNT} people.`,
+  grades_required: 'Grade every answer under “To grade” first.',
   no_items: 'Add at least one item.',
   type_fixed: 'The type cannot change once the template is published.',
   end_before_start: 'The end must be after the start.',

@@ -10,6 +10,11 @@ export const TASK_STATUSES = {
   returned: { label: 'Returned', color: 'error' },
 };
 
+export const REVIEW_DECISIONS = {
+  accept: { verb: 'Accepted', icon: 'check-circle-outline', color: 'success' },
+  return: { verb: 'Returned', icon: 'undo-variant', color: 'error' },
+};
+
 export const FREQUENCY_LABELS = {
   none: 'None',
   daily: 'Daily',
@@ -25,7 +30,7 @@ export const ITEM_KINDS = {
   text: { label: 'Text', icon: 'text' },
   choice: { label: 'Choice', icon: 'radiobox-marked' },
   photo: { label: 'Photo', icon: 'camera-outline' },
-  datetime: { label: 'Date, time', icon: 'calendar-clock-outline' },
+  datetime: { label: 'Date', icon: 'calendar-clock-outline' },
 };
 
 export const REQUEST_STATUSES = {

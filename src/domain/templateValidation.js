@@ -5,7 +5,7 @@ import { GRADED_KINDS } from './scoring';
 import { getDraftContent } from './templateDrafts';
 
 /** Returns the code of what prevents publishing the item, or null. */
-export function findItemProblem(item, formType) {
+export function findItemError(item, formType) {
   if (formType.excludedKinds.includes(item.kind)) {
     return 'kind_not_allowed';
   }
@@ -14,7 +14,7 @@ export function findItemProblem(item, formType) {
 }
 
 /** Returns what prevents saving the draft with `status`, as {code, item?}, or null. */
-export function findDraftProblem(draft, status) {
+export function findDraftError(draft, status) {
   const { name, type, items } = getDraftContent(draft);
   const formType = FORM_TYPES[type];
   if (!hasText(name)) {
@@ -26,9 +26,9 @@ export function findDraftProblem(draft, status) {
   if (items.length === 0) {
     return { code: 'no_items' };
   }
-  const item = items.find(candidate => findItemProblem(candidate, formType));
+  const item = items.find(candidate => findItemError(candidate, formType));
   if (item) {
-    return { code: findItemProblem(item, formType), item };
+    return { code: findItemError(item, formType), item };
   }
   return formType.isExamination && items.every(({ points }) => points === 0)
     ? { code: 'no_points' }

@@ -1,6 +1,6 @@
 import { useAsyncAction } from './useAsyncAction';
 
-const DOUBLE_TAP_WINDOW_MS = 400;
+export const DOUBLE_TAP_WINDOW_MS = 350;
 
 export function waitForDoubleTapWindow() {
   return new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS));

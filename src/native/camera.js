@@ -3,7 +3,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import limits from '../domain/limits.json';
 
 // iOS converts HEIC to JPEG only if both edges are limited and quality is below 1.
-const PICKER_OPTIONS = {
+const IMAGE_OPTIONS = {
   mediaType: 'photo',
   maxWidth: limits.MAX_PHOTO_EDGE,
   maxHeight: limits.MAX_PHOTO_EDGE,
@@ -15,7 +15,7 @@ const PICKER_OPTIONS = {
 export async function pickImages({ source, maxCount }) {
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   const { assets = [], errorCode } = await launchPicker({
-    ...PICKER_OPTIONS,
+    ...IMAGE_OPTIONS,
     selectionLimit: maxCount,
   });
   if (errorCode) {

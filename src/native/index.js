@@ -9,6 +9,10 @@ import * as network from './network';
 import * as permissions from './permissions';
 import * as transfers from './transfers';
 
+if (!Config.API_URL?.startsWith(__DEV__ ? 'http' : 'https://')) {
+  throw new Error(`API_URL is "${Config.API_URL}"; set it in .env, with https for a release build`);
+}
+
 export const nativeAdapters = {
   config: { apiUrl: Config.API_URL },
   storage: { openStorage: createAsyncStorage },

@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ScreenLayout } from '../components/ui';
+import { getErrorMessage } from '../config/errorMessages';
 import { useSession } from '../hooks/contexts';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -26,7 +27,7 @@ export function SessionRoot({ navigationTheme }) {
   if (status === 'failed') {
     return (
       <RecoveryScreen
-        message="Tickwell could not use this phone’s storage. Free some space, or update the app."
+        message={getErrorMessage({ code: 'storage_unavailable' })}
         onRetry={restoreSession}
       />
     );

@@ -1,14 +1,14 @@
 import { createLoginSession, revokeLoginSession } from '../services/account.service';
+import { ApiError } from '../services/errors';
 import { createHttpClient } from '../services/httpClient';
 import { openJsonStorage } from '../store/jsonStorage';
 import { selectUnsentCount } from '../store/queueSelectors';
-import { setStorageError } from '../store/syncSlice';
 import { startUserRuntime } from './userRuntime';
 
 /**
  * Tracks who is signed in on this phone. Its snapshot is one of:
  * {status: "loading"}, {status: "failed"}, {status: "signedIn", runtime} and
- * {status: "signedOut", endCode, unsentCount}, where endCode is why the server ended the session.
+ * {status: "signedOut", endCode, unsentCount, isSaved}, where endCode is the server's reason.
  */
 export function createSessionManager(adapters) {
   const httpClient = createHttpClient({
@@ -24,10 +24,6 @@ export function createSessionManager(adapters) {
     listeners.forEach(listener => listener());
   }
 
-  function storeSession(userId, refreshToken) {
-    return deviceStorage.writeEntries([['session', { userId, refreshToken }]]);
-  }
-
   async function endSession(runtime, endCode) {
     if (!runtime || snapshot.runtime !== runtime) {
       return;
@@ -38,32 +34,25 @@ export function createSessionManager(adapters) {
     const unsentCount = selectUnsentCount(runtime.store.getState());
     try {
       await deviceStorage.removeKeys(['session']);
-      await runtime.clearSyncedData();
-      setSnapshot({ status: 'signedOut', endCode, unsentCount });
+      const isSaved = await runtime.clearSyncedData();
+      setSnapshot({ status: 'signedOut', endCode, unsentCount, isSaved });
     } catch {
       setSnapshot({ status: 'failed' });
     }
   }
 
   async function startSession({ userId, tokens, signedInUser, temporaryPassword }) {
-    let runtime = null;
-    async function saveRefreshToken(refreshToken) {
-      if (snapshot.runtime === runtime) {
-        await storeSession(userId, refreshToken).catch(() =>
-          runtime.store.dispatch(setStorageError(true)),
-        );
-      }
-    }
-    const clientOptions = {
+    const runtime = await startUserRuntime({
+      adapters,
+      httpClient,
+      userId,
+      signedInUser,
       initialTokens: tokens,
-      onRefresh: saveRefreshToken,
+      storeRefreshToken: refreshToken =>
+        deviceStorage.writeEntries([['session', { userId, refreshToken }]]),
       onSessionEnd: code => endSession(runtime, code),
-    };
-    runtime = await startUserRuntime({ adapters, httpClient, userId, signedInUser, clientOptions });
+    });
     setSnapshot({ status: 'signedIn', runtime, temporaryPassword });
-    if (signedInUser) {
-      await saveRefreshToken(tokens.refreshToken);
-    }
   }
 
   /** Opens the stored session, if there is one. It needs no network. */
@@ -89,7 +78,11 @@ export function createSessionManager(adapters) {
     const { user, ...tokens } = await createLoginSession(httpClient, credentials);
     // Kept in memory only, so that the user need not type it again to replace it.
     const temporaryPassword = user.passwordChangeRequired ? credentials.password : undefined;
-    await startSession({ userId: user.id, tokens, signedInUser: user, temporaryPassword });
+    await startSession({ userId: user.id, tokens, signedInUser: user, temporaryPassword }).catch(
+      error => {
+        throw new ApiError({ status: 0, code: 'storage_unavailable', message: error.message });
+      },
+    );
   }
 
   async function signOut() {

@@ -80,5 +80,21 @@ test.each([
   scenario.editAnswer({ value: 'no' });
   await scenario.advanceTime(1_000);
 
-  expect(scenario.getSession()).toEqual({ status: 'signedOut', endCode: code, unsentCount: 1 });
+  expect(scenario.getSession()).toEqual({
+    status: 'signedOut',
+    endCode: code,
+    unsentCount: 1,
+    isSaved: true,
+  });
+});
+
+test('a forced sign-out with a full disk reports that the work is not saved', async () => {
+  const scenario = await new Scenario().signIn();
+  scenario.device.isStorageFull = true;
+  scenario.api.failRoute('POST /sync', 403, 'account_inactive');
+
+  scenario.editAnswer({ value: 'no' });
+  await scenario.advanceTime(1_000);
+
+  expect(scenario.getSession()).toMatchObject({ unsentCount: 1, isSaved: false });
 });

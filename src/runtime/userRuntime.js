@@ -34,23 +34,40 @@ export async function startUserRuntime({
   httpClient,
   userId,
   signedInUser,
-  clientOptions,
+  initialTokens,
+  storeRefreshToken,
+  onSessionEnd,
 }) {
   const abortController = new AbortController();
   const { signal } = abortController;
   const jsonStorage = await openJsonStorage(adapters.storage.openStorage(`user-${userId}`));
-  const client = createAuthorisedClient(httpClient, clientOptions);
+  const client = createAuthorisedClient(httpClient, {
+    initialTokens,
+    onRefresh: () => saveState(),
+    onSessionEnd,
+  });
   const store = createStore({
     client,
     adapters,
     preloadedState: await loadState(jsonStorage, signedInUser),
   });
-  const persistence = startPersistence(store, jsonStorage);
+
+  let storedRefreshToken = null;
+  async function saveSession() {
+    const { refreshToken } = client.getTokens();
+    if (refreshToken !== storedRefreshToken && !signal.aborted) {
+      await storeRefreshToken(refreshToken);
+      storedRefreshToken = refreshToken;
+    }
+  }
+
+  const persistence = startPersistence(store, jsonStorage, saveSession);
   const saveState = async () => !signal.aborted && persistence.saveState();
   const context = { store, client, adapters, userId, saveState, signal };
 
   if (signedInUser) {
     store.dispatch(resetCheckpoint());
+    await saveState();
   }
   await Promise.allSettled([deleteOrphanedFiles(context)]);
   store.dispatch(finishExpiredTests());
@@ -76,12 +93,13 @@ export async function startUserRuntime({
     persistence.stopAutosave();
   }
 
-  /** Deletes everything but the unsent work and the records that it needs. */
+  /** Deletes all but the unsent work and the records that it needs; resolves with whether that is saved. */
   async function clearSyncedData() {
-    store.dispatch(evictRecords(listRecordIds(store.getState())));
-    await persistence.saveState();
-    await jsonStorage.removeKeys(['account']);
     await adapters.files.deletePath(PHOTO_CACHE_DIRECTORY);
+    store.dispatch(evictRecords(listRecordIds(store.getState())));
+    const isSaved = await persistence.saveState();
+    await jsonStorage.removeKeys(['account']);
+    return isSaved;
   }
 
   return { store, client, saveState, requestSync, requestUploads, stopRuntime, clearSyncedData };

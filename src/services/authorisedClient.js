@@ -5,7 +5,7 @@ import { refreshTokens } from './account.service';
  *
  * @param {object} options
  * @param {{accessToken?: string, refreshToken: string}} options.initialTokens
- * @param {(refreshToken: string) => Promise<void>} options.onRefresh stores the rotated token
+ * @param {() => Promise<unknown>} options.onRefresh stores the rotated token
  * @param {(code: string) => void} options.onSessionEnd called when the server ends the session
  */
 export function createAuthorisedClient(httpClient, { initialTokens, onRefresh, onSessionEnd }) {
@@ -14,7 +14,7 @@ export function createAuthorisedClient(httpClient, { initialTokens, onRefresh, o
 
   async function rotateTokens() {
     tokens = await refreshTokens(httpClient, tokens.refreshToken);
-    await onRefresh(tokens.refreshToken);
+    await onRefresh();
   }
 
   /** Concurrent callers share one refresh, and a token that is already replaced needs none. */

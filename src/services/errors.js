@@ -32,7 +32,7 @@ export function serialiseError({ status = 0, code = 'unexpected_error', message,
 
 /**
  * Returns the body of a successful response. A response that is not in the API's format comes from
- * a proxy or a Wi-Fi portal, and counts as a network error whatever its status.
+ * a proxy or a Wi-Fi portal, and counts as a network error unless its status is 413.
  */
 export function parseResponse({ status, data }) {
   const isJsonObject = typeof data === 'object' && data !== null;
@@ -41,6 +41,9 @@ export function parseResponse({ status, data }) {
   }
   if (isJsonObject && typeof data.code === 'string' && Array.isArray(data.fields)) {
     throw new ApiError({ ...data, status });
+  }
+  if (status === 413) {
+    throw new ApiError({ status, code: 'payload_too_large', message: 'A proxy refused the body' });
   }
   throw createNetworkError(`The response with status ${status} is not from the API`);
 }

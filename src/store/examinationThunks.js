@@ -12,7 +12,7 @@ export function startTest(taskId) {
   return (dispatch, getState) => {
     dispatch(addRunningTest(taskId));
     if (!selectTask(getState(), taskId).startedAt) {
-      dispatch(queueEdit('task', taskId, (_, now) => ({ startedAt: now.toISOString() })));
+      dispatch(queueEdit('task', taskId, now => ({ startedAt: now.toISOString() })));
     }
   };
 }
@@ -24,7 +24,7 @@ export function finishTest(taskId) {
     const expiryTime = getExpiryTime(task, selectTaskTemplate(getState(), taskId));
     if (isTaskOpen(task)) {
       dispatch(
-        queueEdit('task', taskId, (_, now) => ({
+        queueEdit('task', taskId, now => ({
           submission: {
             submissionNumber: 1,
             submittedAt: min([now, expiryTime ?? now]).toISOString(),

@@ -14,8 +14,11 @@ function hasPersistedChange(previousState, state) {
   );
 }
 
-/** Mirrors the store to `jsonStorage`, which must already hold the store's current state. */
-export function startPersistence(store, jsonStorage) {
+/**
+ * Mirrors the store to `jsonStorage`, which must already hold the store's current state.
+ * `saveSession` runs with each save, so that its failure is shown and retried in the same way.
+ */
+export function startPersistence(store, jsonStorage, saveSession) {
   let savedState = store.getState();
   let observedState = savedState;
 
@@ -28,6 +31,7 @@ export function startPersistence(store, jsonStorage) {
       await jsonStorage.writeEntries([['checkpoint', selectCheckpoint(state)]]);
     }
     savedState = state;
+    await saveSession();
   }
 
   /** Resolves with whether the state at the time of the call is now on disk. */

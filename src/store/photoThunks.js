@@ -3,27 +3,27 @@ import { v4 as generateId } from 'uuid';
 import { getUploadPath, resolvePhotoUri } from '../services/photo.service';
 import { selectCurrentUser } from './accountSlice';
 import { setPhotoAccessDenied } from './deviceSlice';
-import { enqueuePhoto } from './queueSlice';
 import { selectAnswer } from './taskSelectors';
 import { changeAnswer } from './taskThunks';
 
-/** Copies temporary files into the documents directory, and returns their new photo ids. */
-export function importPhotos(uris) {
+/** Copies the readable files into the documents directory, and returns their new photo ids. */
+function importPhotos(uris) {
   return async (dispatch, getState, { adapters }) => {
     const userId = selectCurrentUser(getState()).id;
-    const photoIds = [];
-    for (const uri of uris) {
-      const photoId = generateId();
-      await adapters.files.importFile(uri, getUploadPath(userId, photoId));
-      photoIds.push(photoId);
-    }
-    return photoIds;
+    const results = await Promise.allSettled(
+      uris.map(async uri => {
+        const photoId = generateId();
+        await adapters.files.importFile(uri, getUploadPath(userId, photoId));
+        return photoId;
+      }),
+    );
+    return results.map(result => result.value).filter(Boolean);
   };
 }
 
 /**
  * @param {'camera' | 'gallery'} source
- * @returns a thunk for {photoIds, error}, where error is "denied", "unavailable" or undefined
+ * @returns a thunk for {photoIds, failedCount, error?}; error is "denied" or "unavailable"
  */
 export function pickPhotos(source, maxCount) {
   return async (dispatch, getState, { adapters }) => {
@@ -31,10 +31,11 @@ export function pickPhotos(source, maxCount) {
     const { uris = [], error } = isAllowed
       ? await adapters.camera.pickImages({ source, maxCount })
       : { error: 'denied' };
-    if (error) {
-      dispatch(setPhotoAccessDenied(true));
+    if (source === 'camera') {
+      dispatch(setPhotoAccessDenied(Boolean(error)));
     }
-    return { photoIds: await dispatch(importPhotos(uris)), error };
+    const photoIds = await dispatch(importPhotos(uris));
+    return { photoIds, failedCount: uris.length - photoIds.length, error };
   };
 }
 
@@ -42,7 +43,6 @@ export function attachAnswerPhotos(taskId, itemId, newPhotoIds) {
   return (dispatch, getState) => {
     const { photoIds } = selectAnswer(getState(), taskId, itemId);
     dispatch(changeAnswer(taskId, itemId, { photoIds: [...photoIds, ...newPhotoIds] }));
-    newPhotoIds.forEach(id => dispatch(enqueuePhoto({ id, type: 'task', recordId: taskId })));
   };
 }
 

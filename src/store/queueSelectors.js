@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sortWrites } from './queueSlice';
+import { RECORD_TYPES } from './recordTypes';
 
 /** Maps the id of each record with queued work to {type, recordId, writes, photos}. */
 export const selectPendingRecords = createSelector(
@@ -42,4 +43,26 @@ export function selectFailedCount(state) {
 /** Counts everything that exists only on this phone, template drafts included. */
 export function selectUnsentCount(state) {
   return selectPendingCount(state) + Object.keys(state.templateDrafts.byId).length;
+}
+
+/** The server takes a photo only once its record there names it. */
+export function selectIsPhotoUploadable(state, photo) {
+  const { collection, getPhotoIds } = RECORD_TYPES[photo.type];
+  const record = state.records[collection][photo.recordId];
+  return Boolean(record) && getPhotoIds(record).includes(photo.id);
+}
+
+export function selectIsPhotoReferenced(state, photo) {
+  const changes =
+    selectRecordWrites(state, photo.recordId)?.flatMap(({ body }) => body.changes) ?? [];
+  return (
+    selectIsPhotoUploadable(state, photo) ||
+    changes.some(change => change.photoIds?.includes(photo.id))
+  );
+}
+
+export function selectStalledPhotoCount(state) {
+  return state.sync.hasUploadError
+    ? Object.values(state.queue.photos).filter(photo => !photo.error).length
+    : 0;
 }

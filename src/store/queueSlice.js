@@ -17,13 +17,17 @@ function listRecordWrites(state, recordId) {
   return sortWrites(original(state).writes).filter(write => write.recordId === recordId);
 }
 
-/** The merged body submits only if the later one does: an edit reopens a refused submission. */
-function mergeBodies({ submission, ...earlierBody }, laterBody) {
+function mergeBodies(earlierBody, laterBody) {
   return {
     ...earlierBody,
     ...laterBody,
     changes: mergeChanges(earlierBody.changes, laterBody.changes),
   };
+}
+
+/** An edit after a refused submission reopens the form, which the user then submits again. */
+function dropSubmission({ body: { submission, ...body }, ...write }) {
+  return { ...write, body };
 }
 
 function replaceWrites(state, writes, writeId) {
@@ -44,7 +48,7 @@ function failWrite(state, { writeId, newWriteId, error }) {
   const writes = listRecordWrites(state, state.writes[writeId].recordId);
   if (writes.length > 1) {
     // The later edits may have fixed the cause, so all are tried together.
-    replaceWrites(state, writes, newWriteId);
+    replaceWrites(state, [dropSubmission(writes[0]), ...writes.slice(1)], newWriteId);
   } else {
     Object.assign(state.writes[writeId], { state: 'failed', error });
   }
@@ -66,9 +70,10 @@ export const queueSlice = createSlice({
         const lastWrite = listRecordWrites(state, write.recordId).at(-1);
         if (!lastWrite || lastWrite.state === 'sent') {
           replaceWrites(state, [write], write.writeId);
+        } else if (lastWrite.state === 'unsent') {
+          replaceWrites(state, [lastWrite, write], lastWrite.writeId);
         } else {
-          const { writeId } = lastWrite.state === 'unsent' ? lastWrite : write;
-          replaceWrites(state, [lastWrite, write], writeId);
+          replaceWrites(state, [dropSubmission(lastWrite), write], write.writeId);
         }
       },
     },
@@ -89,8 +94,8 @@ export const queueSlice = createSlice({
         state.writes[writeId].state = 'sent';
       }
     },
-    enqueuePhoto(state, { payload: { id, type, recordId } }) {
-      state.photos[id] = { id, type, recordId, error: null };
+    enqueuePhoto(state, { payload: { id, type, recordId, itemId } }) {
+      state.photos[id] = { id, type, recordId, itemId, error: null };
     },
     setPhotoError(state, { payload: { id, error } }) {
       if (state.photos[id]) {

@@ -30,15 +30,17 @@ function listUnusedVersionKeys({ tasks, templateVersions }) {
   return Object.keys(templateVersions).filter(key => !usedKeys.has(key));
 }
 
-/** Removes the records that have no queued work, and the template versions that they leave unused. */
+/** Removes records, with the template versions that only they use, and returns the ids it kept. */
 export function evictRecords(recordIds) {
   return (dispatch, getState) => {
     const pendingRecords = selectPendingRecords(getState());
     const parentIds = Object.values(getState().queue.writes).map(write => write.body.parentTaskId);
-    const removableIds = recordIds.filter(id => !pendingRecords.has(id) && !parentIds.includes(id));
+    const hasQueuedWork = id => pendingRecords.has(id) || parentIds.includes(id);
+    const removableIds = recordIds.filter(id => !hasQueuedWork(id));
     if (removableIds.length > 0) {
       dispatch(removeRecords(removableIds));
       dispatch(removeRecords(listUnusedVersionKeys(getState().records)));
     }
+    return recordIds.filter(hasQueuedWork);
   };
 }

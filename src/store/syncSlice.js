@@ -1,6 +1,13 @@
 import { createSlice, isAnyOf, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 
-const INITIAL_CHECKPOINT = { cursor: '', role: null, clockOffsetMs: 0, syncedAt: null };
+// staleIds are the records to evict once the pull is complete and they have no queued work.
+const INITIAL_CHECKPOINT = {
+  cursor: '',
+  role: null,
+  staleIds: [],
+  clockOffsetMs: 0,
+  syncedAt: null,
+};
 
 function isSettledMutation(action) {
   return isAnyOf(isFulfilled, isRejectedWithValue)(action) && action.meta.arg.type === 'mutation';
@@ -13,6 +20,7 @@ export const syncSlice = createSlice({
     // The error code of the last sync, or null if it succeeded.
     errorCode: null,
     hasStorageError: false,
+    hasUploadError: false,
     // Increases whenever data loaded through serverApi may have become stale.
     invalidationCount: 0,
   },
@@ -34,6 +42,9 @@ export const syncSlice = createSlice({
     },
     setStorageError(state, { payload: hasStorageError }) {
       state.hasStorageError = hasStorageError;
+    },
+    setUploadError(state, { payload: hasUploadError }) {
+      state.hasUploadError = hasUploadError;
     },
     invalidateQueries(state) {
       state.invalidationCount += 1;
@@ -59,6 +70,7 @@ export const {
   resetCheckpoint,
   setStorageError,
   setSyncError,
+  setUploadError,
   updateCheckpoint,
 } = syncSlice.actions;
 

@@ -5,14 +5,29 @@ import { buildChanges } from '../domain/changes';
 import { isTaskOpen } from '../domain/tasks';
 import { selectIsPhotoAccessDenied } from './deviceSlice';
 import { selectFailedWrite } from './queueSelectors';
-import { queueEdit } from './queueThunks';
+import { queueEdit, updatePhotoQueue } from './queueThunks';
 import { selectAnswer, selectTask, selectTaskTemplate } from './taskSelectors';
 
 export function changeAnswer(taskId, itemId, fields) {
-  return queueEdit('task', taskId, (state, now) => {
-    const changes = buildChanges(selectAnswer(state, taskId, itemId), fields, now);
-    return { changes: changes.map(change => ({ itemId, ...change })) };
-  });
+  return (dispatch, getState) => {
+    // A picker or the camera can return after a test has submitted itself.
+    if (!isTaskOpen(selectTask(getState(), taskId))) {
+      return;
+    }
+    const answer = selectAnswer(getState(), taskId, itemId);
+    dispatch(
+      queueEdit('task', taskId, now => ({
+        changes: buildChanges(answer, fields, now).map(change => ({ itemId, ...change })),
+      })),
+    );
+    dispatch(
+      updatePhotoQueue(
+        { type: 'task', recordId: taskId, itemId },
+        answer.photoIds,
+        fields.photoIds,
+      ),
+    );
+  };
 }
 
 /** Queues the submission if every answer is valid, and returns the ids of the invalid items. */
@@ -30,7 +45,7 @@ export function submitTask(taskId) {
     if (invalidItemIds.length === 0 && isTaskOpen(task)) {
       const submissionNumber = task.submissions.length + 1;
       dispatch(
-        queueEdit('task', taskId, (_, now) => ({
+        queueEdit('task', taskId, now => ({
           submission: { submissionNumber, submittedAt: now.toISOString() },
         })),
       );
@@ -45,7 +60,7 @@ export function submitSurveyResponse(taskId, fieldsByItemId, respondent) {
     const isFirst =
       isTaskOpen(selectTask(getState(), taskId)) && !selectFailedWrite(getState(), taskId);
     dispatch(
-      queueEdit('task', isFirst ? taskId : generateId(), (_, now) => ({
+      queueEdit('task', isFirst ? taskId : generateId(), now => ({
         ...respondent,
         parentTaskId: isFirst ? null : taskId,
         changes: Object.entries(fieldsByItemId).map(([itemId, fields]) => ({

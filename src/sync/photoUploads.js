@@ -1,4 +1,4 @@
-import { isAccountError, isNetworkError, isRejection, serialiseError } from '../services/errors';
+import { ApiError, isRejection, serialiseError } from '../services/errors';
 import {
   getCachePath,
   getUploadDirectory,
@@ -6,21 +6,17 @@ import {
   uploadPhoto,
 } from '../services/photo.service';
 import { selectRequestDrafts } from '../store/deviceSlice';
-import { selectRecordWrites } from '../store/queueSelectors';
+import { selectIsPhotoReferenced, selectIsPhotoUploadable } from '../store/queueSelectors';
 import { dequeuePhoto, setPhotoError } from '../store/queueSlice';
 import { RECORD_TYPES } from '../store/recordTypes';
+import { sendIndividually } from './sendIndividually';
 
-function isNamedByServer(state, photo) {
-  const { collection, getPhotoIds } = RECORD_TYPES[photo.type];
-  const record = state.records[collection][photo.recordId];
-  return Boolean(record) && getPhotoIds(record).includes(photo.id);
-}
-
-function isNamedByWrite(state, photo) {
-  const writes = selectRecordWrites(state, photo.recordId) ?? [];
-  return writes.some(({ body }) =>
-    body.changes.some(change => change.photoIds?.includes(photo.id)),
-  );
+function createPhotoError(code, photo) {
+  return new ApiError({
+    status: 422,
+    code,
+    message: `Photo ${photo.id} cannot be uploaded: ${code}`,
+  });
 }
 
 /** Deletes the file only once the queue on disk no longer lists it. */
@@ -33,13 +29,17 @@ async function removePhoto({ store, adapters, userId, saveState }, photo) {
 
 async function sendPhoto(context, photo) {
   const { store, adapters, userId } = context;
+  if (!selectIsPhotoReferenced(store.getState(), photo)) {
+    // A later edit from another phone has replaced the photo list that named it.
+    throw createPhotoError('photo_replaced', photo);
+  }
+  if (!selectIsPhotoUploadable(store.getState(), photo)) {
+    return;
+  }
   const path = getUploadPath(userId, photo.id);
   const uri = await adapters.files.findFileUri(path);
   if (!uri) {
-    store.dispatch(
-      setPhotoError({ id: photo.id, error: { code: 'photo_file_missing', fields: [] } }),
-    );
-    return;
+    throw createPhotoError('photo_file_missing', photo);
   }
   const fields = { id: photo.id, [RECORD_TYPES[photo.type].uploadField]: photo.recordId };
   await uploadPhoto(context, { path, fields });
@@ -48,30 +48,22 @@ async function sendPhoto(context, photo) {
   await removePhoto(context, photo);
 }
 
-/** Uploads the photos that their record on the server names, and drops those that nothing names. */
+/** Uploads the photos that their record on the server names, and throws if any must be retried. */
 export async function uploadQueuedPhotos(context) {
   const { store } = context;
-  let serverError = null;
-  for (const photo of Object.values(store.getState().queue.photos)) {
-    const isUploadable = isNamedByServer(store.getState(), photo);
-    try {
-      if (isUploadable && !photo.error) {
-        await sendPhoto(context, photo);
-      } else if (!isUploadable && !isNamedByWrite(store.getState(), photo)) {
-        await removePhoto(context, photo);
-      }
-    } catch (error) {
-      if (isRejection(error)) {
-        store.dispatch(setPhotoError({ id: photo.id, error: serialiseError(error) }));
-      } else if (isNetworkError(error) || isAccountError(error)) {
-        throw error;
-      } else {
-        serverError = error;
-      }
+  const errors = await sendIndividually(Object.keys(store.getState().queue.photos), async id => {
+    const photo = store.getState().queue.photos[id];
+    if (photo && !photo.error) {
+      await sendPhoto(context, photo).catch(error => {
+        if (!isRejection(error)) {
+          throw error;
+        }
+        store.dispatch(setPhotoError({ id, error: serialiseError(error) }));
+      });
     }
-  }
-  if (serverError) {
-    throw serverError;
+  });
+  if (errors.length > 0) {
+    throw errors[0];
   }
 }
 

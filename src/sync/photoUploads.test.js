@@ -1,16 +1,23 @@
+import { buildAnswer } from '../../dev/testing/records';
 import { Scenario } from '../../dev/testing/Scenario';
+import { discardFailedWork, retryFailedWork } from '../store/failureThunks';
 import { attachAnswerPhotos, pickPhotos } from '../store/photoThunks';
 import { selectFailedCount } from '../store/queueSelectors';
+import { submitTask } from '../store/taskThunks';
 
 let scenario;
 let photoIds;
 
-beforeEach(async () => {
-  scenario = await new Scenario().signIn();
-  scenario.api.isOffline = true;
+async function attachPhoto() {
   ({ photoIds } = await scenario.dispatch(pickPhotos('camera', 1)));
   scenario.dispatch(attachAnswerPhotos(scenario.task.id, scenario.template.items[0].id, photoIds));
   await scenario.advanceTime(1_000);
+}
+
+beforeEach(async () => {
+  scenario = await new Scenario().signIn();
+  scenario.api.isOffline = true;
+  await attachPhoto();
 });
 
 async function restartOnline() {
@@ -58,4 +65,51 @@ test('a removed photo is deleted without being uploaded', async () => {
   await restartOnline();
 
   expect([scenario.api.uploadedPhotoIds, scenario.device.listFiles('documents')]).toEqual([[], []]);
+});
+
+test('a photo whose upload keeps timing out does not hold up the next one', async () => {
+  const [stalledId] = photoIds;
+  await attachPhoto();
+  scenario.api.overrides['POST /photos'] = ({ body }, respond) =>
+    body.id === stalledId ? Promise.reject(new Error('Timeout')) : respond();
+
+  await restartOnline();
+
+  expect(scenario.api.uploadedPhotoIds).toEqual(photoIds);
+});
+
+test('discarding a refused photo removes it from its answer', async () => {
+  scenario.api.failRoute('POST /photos', 413, 'payload_too_large');
+  await restartOnline();
+
+  scenario.dispatch(discardFailedWork(scenario.task.id));
+
+  expect(scenario.getAnswer().photoIds).toEqual([]);
+});
+
+test('a photo that loses to another phone’s edit is kept, and a retry adds it back', async () => {
+  scenario.task.answers = [
+    buildAnswer(scenario.template.items[0], {
+      photoIds: ['other'],
+      changedAt: { photoIds: new Date().toISOString() },
+    }),
+  ];
+  await restartOnline();
+
+  scenario.dispatch(retryFailedWork(scenario.task.id));
+  await scenario.advanceTime(1_000);
+
+  expect([scenario.task.answers[0].photoIds, scenario.api.uploadedPhotoIds]).toEqual([
+    ['other', ...photoIds],
+    photoIds,
+  ]);
+});
+
+test('a photo that returns from the camera after the submission does not cancel it', async () => {
+  scenario.dispatch(submitTask(scenario.task.id));
+  await attachPhoto();
+
+  await restartOnline();
+
+  expect(scenario.task.status).toBe('submitted');
 });

@@ -13,50 +13,37 @@ function computeClockOffset(currentOffsetMs, serverTime, startTime) {
   return Math.max(serverTimeMs - Date.now(), Math.min(currentOffsetMs, serverTimeMs - startTime));
 }
 
-async function pullPage({ store, client }, cursor) {
-  const startTime = Date.now();
-  const page = await fetchChanges(client, cursor);
-  const currentOffsetMs = selectCheckpoint(store.getState()).clockOffsetMs;
-  const clockOffsetMs = computeClockOffset(currentOffsetMs, page.serverTime, startTime);
-  store.dispatch(updateCheckpoint({ clockOffsetMs }));
-  store.dispatch(evictRecords(page.removedIds));
-  store.dispatch(storePulledPage(page));
-  return page;
-}
-
-function saveCursor(store, page) {
-  store.dispatch(
-    updateCheckpoint({ cursor: page.cursor, role: page.user.role, syncedAt: page.serverTime }),
+/** In a pull from the start, every stored record is stale until a page holds it. */
+function listStaleIds(state, page) {
+  const { cursor, staleIds } = selectCheckpoint(state);
+  const pulledIds = new Set(
+    PULLED_COLLECTIONS.flatMap(collection => page[collection].map(({ id }) => id)),
+  );
+  return [...(cursor ? staleIds : listRecordIds(state)), ...page.removedIds].filter(
+    id => !pulledIds.has(id),
   );
 }
 
-/** Pulls from the start, and after the last page drops the records that no page held. */
-async function pullAllRecords(context) {
-  const { store } = context;
-  const staleIds = new Set(listRecordIds(store.getState()));
-  let page = { cursor: '', hasMore: true };
-  while (page.hasMore) {
-    page = await pullPage(context, page.cursor);
-    for (const collection of PULLED_COLLECTIONS) {
-      page[collection].forEach(record => staleIds.delete(record.id));
-    }
-  }
-  store.dispatch(evictRecords([...staleIds]));
-  saveCursor(store, page);
-}
+/** Pulls until the phone is up to date. After a failure, it continues from the last stored page. */
+export async function pullChanges({ store, client }) {
+  let page;
+  let hasRoleChanged;
+  do {
+    const { cursor, role, clockOffsetMs } = selectCheckpoint(store.getState());
+    const startTime = Date.now();
+    page = await fetchChanges(client, cursor);
+    hasRoleChanged = cursor !== '' && page.user.role !== role;
+    const checkpoint = {
+      cursor: hasRoleChanged ? '' : page.cursor,
+      role: page.user.role,
+      staleIds: listStaleIds(store.getState(), page),
+      clockOffsetMs: computeClockOffset(clockOffsetMs, page.serverTime, startTime),
+    };
+    store.dispatch(storePulledPage(page));
+    store.dispatch(updateCheckpoint(checkpoint));
+  } while (page.hasMore || hasRoleChanged);
 
-export async function pullChanges(context) {
-  const { store } = context;
-  const { cursor, role } = selectCheckpoint(store.getState());
-  const page = cursor ? await pullPage(context, cursor) : null;
-  if (!page || page.user.role !== role) {
-    await pullAllRecords(context);
-    return;
-  }
-  saveCursor(store, page);
-  if (page.hasMore) {
-    await pullChanges(context);
-  } else {
-    store.dispatch(evictRecords(listExpiredIds(store.getState())));
-  }
+  store.dispatch(evictRecords(listExpiredIds(store.getState())));
+  const staleIds = store.dispatch(evictRecords(selectCheckpoint(store.getState()).staleIds));
+  store.dispatch(updateCheckpoint({ staleIds, syncedAt: page.serverTime }));
 }

@@ -6,9 +6,8 @@ import { sendWrites } from '../services/sync.service';
 import { selectPendingRecords } from '../store/queueSelectors';
 import { markWritesSent } from '../store/queueSlice';
 import { storePushResults } from '../store/syncActions';
-
-// One write that times out may just be large; several mean that the server is unreachable.
-const MAX_NETWORK_FAILURE_COUNT = 3;
+import { setSyncError } from '../store/syncSlice';
+import { sendIndividually } from './sendIndividually';
 
 /** Lists the oldest write of each record, if it is one of `writeIds`. */
 function listNextWriteIds(state, writeIds) {
@@ -36,23 +35,6 @@ async function sendBatch({ store, client }, writes) {
   );
 }
 
-/** Sends writes one by one, so that a write that broke its batch does not hold up the others. */
-async function sendSingly(context, writes) {
-  const errors = [];
-  for (const write of writes) {
-    await sendBatch(context, [write]).catch(error => {
-      errors.push(error);
-      if (
-        isAccountError(error) ||
-        errors.filter(isNetworkError).length >= MAX_NETWORK_FAILURE_COUNT
-      ) {
-        throw error;
-      }
-    });
-  }
-  return errors;
-}
-
 /** Sends the writes that are queued now, and throws if any of them got no result. */
 export async function pushWrites(context) {
   const { store, saveState } = context;
@@ -73,7 +55,11 @@ export async function pushWrites(context) {
       if (isAccountError(error)) {
         throw error;
       }
-      errors.push(...(writes.length > 1 ? await sendSingly(context, writes) : [error]));
+      if (isNetworkError(error)) {
+        store.dispatch(setSyncError(error.code));
+      }
+      const sendWrite = write => sendBatch(context, [write]);
+      errors.push(...(writes.length > 1 ? await sendIndividually(writes, sendWrite) : [error]));
     }
     writeIds.forEach(writeId => remainingIds.delete(writeId));
     writeIds = listNextWriteIds(store.getState(), remainingIds);

@@ -3,7 +3,7 @@ import debounce from 'lodash.debounce';
 import { isAccountError, serialiseError } from '../services/errors';
 import { selectCurrentUser } from '../store/accountSlice';
 import { watchSelector } from '../store/createStore';
-import { setSyncError } from '../store/syncSlice';
+import { setSyncError, setUploadError } from '../store/syncSlice';
 import { createLiveUpdates } from './liveUpdates';
 import { uploadQueuedPhotos } from './photoUploads';
 import { pullChanges } from './pull';
@@ -36,7 +36,15 @@ async function pushAndPull(context) {
 export function startSync(context) {
   const { store, adapters, signal } = context;
 
-  const requestUploads = createRetryingRunner(() => uploadQueuedPhotos(context), signal);
+  const requestUploads = createRetryingRunner(async () => {
+    try {
+      await uploadQueuedPhotos(context);
+      store.dispatch(setUploadError(false));
+    } catch (error) {
+      store.dispatch(setUploadError(true));
+      throw error;
+    }
+  }, signal);
   const requestSync = createRetryingRunner(async () => {
     if (!selectIsSyncAllowed(store.getState())) {
       return;

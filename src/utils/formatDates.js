@@ -59,7 +59,7 @@ export function formatTimeUntil(instant, now) {
   return minuteCount < 60 ? `in ${minuteCount} min` : `at ${formatClockTime(instant)}`;
 }
 
-export function formatPeriod(period, now) {
+export function formatPeriodLabel(period, now) {
   const start = getPeriodStart(period, now);
   if (period.unit === 'week') {
     const formatEnd = isSameYear(start, now) ? formatDayAndMonth : formatCalendarDate;

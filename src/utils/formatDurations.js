@@ -10,3 +10,8 @@ export function formatTimer(secondCount, showsHours = secondCount >= 3600) {
   const minuteCount = Math.floor(secondCount / 60);
   return `${showsHours ? formatMinutes(minuteCount) : minuteCount}:${padNumber(secondCount % 60)}`;
 }
+
+/** With its unit, for rows in which it could be mistaken for a time of day. */
+export function formatWorkedTime(minuteCount) {
+  return `${formatMinutes(minuteCount)}\u00A0h`;
+}

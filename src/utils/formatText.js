@@ -1,6 +1,6 @@
 import { FORM_TYPES } from '../domain/formTypes';
 import { isTaskOpen } from '../domain/tasks';
-import { formatInstant } from './formatDates';
+import { formatClockTime, formatInstant } from './formatDates';
 
 export function joinDetails(...details) {
   return details.filter(Boolean).join(' · ');
@@ -22,10 +22,12 @@ export function formatTaskTitle({ templateName, label }) {
   return joinDetails(templateName, label);
 }
 
-export function formatTaskTime(task, now) {
+/** Below a heading that names the day, `isTimeOnly` omits it. */
+export function formatTaskTime(task, now, isTimeOnly) {
+  const formatValue = isTimeOnly ? formatClockTime : formatInstant;
   return isTaskOpen(task)
-    ? `Due ${formatInstant(task.dueAt, now)}`
-    : capitaliseText(formatInstant(task.submittedAt, now));
+    ? `Due ${formatValue(task.dueAt, now)}`
+    : capitaliseText(formatValue(task.submittedAt, now));
 }
 
 export function formatTypeFilter(type) {

@@ -13,7 +13,7 @@ from tickwell.tasks.models import Task
 from tickwell.templates.form_types import FORM_RULES
 
 RECENT_TASK_COUNT = 100
-RECENT_ANSWER_COUNT = 5
+RECENT_ANSWER_COUNT = 20
 
 
 @dataclass(frozen=True)

@@ -10,8 +10,8 @@ import { AppButton, ErrorAlert, PasswordInput, ScreenLayout, ScrollBody } from '
 export function PasswordForm({
   knownPassword,
   currentLabel,
-  intro,
-  outro,
+  topContent,
+  bottomContent,
   onSaved,
   ...layoutProps
 }) {
@@ -38,7 +38,7 @@ export function PasswordForm({
         </>
       }>
       <ScrollBody>
-        {intro}
+        {topContent}
         {!knownPassword && (
           <PasswordInput
             control={form.control}
@@ -70,7 +70,7 @@ export function PasswordForm({
           returnKeyType="done"
           onSubmitEditing={submission.run}
         />
-        {outro}
+        {bottomContent}
       </ScrollBody>
     </ScreenLayout>
   );

@@ -2,7 +2,7 @@ import { convertToOptions } from '../../config/labels';
 import { useOpenSheet } from '../../hooks/contexts';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
-import { IconTile, ListRow, ListSection, PaddedRow, PickerSheet, SegmentedTabs } from '../ui';
+import { IconTile, ListRow, ListSection, OptionListSheet, PaddedRow, SegmentedTabs } from '../ui';
 
 const MODES = convertToOptions({ people: 'People', department: 'Department' });
 const MAX_LISTED_NAME_COUNT = 4;
@@ -39,7 +39,7 @@ export function AudienceField({ value, error, departments, isRecurring, onChange
   }
 
   function pickDepartment() {
-    openSheet(PickerSheet, {
+    openSheet(OptionListSheet, {
       title: 'Choose a department',
       options,
       value: value.departmentId,

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useOpenSheet } from '../../hooks/contexts';
 import { selectPublishedTemplates, selectTemplate } from '../../store/directorySelectors';
 import { convertToTemplateOption } from '../template/templateLabels';
-import { IconTile, ListRow, ListSection, PickerSheet } from '../ui';
+import { IconTile, ListRow, ListSection, OptionListSheet } from '../ui';
 
 export function TemplateField({ value, error, isFixed, onChange }) {
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ export function TemplateField({ value, error, isFixed, onChange }) {
 
   function handlePress() {
     if (options.length > 0) {
-      openSheet(PickerSheet, {
+      openSheet(OptionListSheet, {
         title: 'Choose a template',
         options,
         value,

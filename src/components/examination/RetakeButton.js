@@ -7,7 +7,7 @@ export function RetakeButton({ task }) {
   const params = {
     templateId: task.templateId,
     people: [{ id: task.assigneeId, displayName: task.assigneeName }],
-    label: 'Retake',
+    label: task.label || 'Retake',
   };
   return (
     <AppButton

@@ -35,7 +35,7 @@ export function TestOutcome({ task, template }) {
       <InlineAlert
         icon="close-circle-outline"
         title="Test failed"
-        message={`${passMark} A manager can assign a retake.`}
+        message={`${task.criticalFailure ? 'A critical question was missed.' : passMark} A manager can assign a retake.`}
       />
     );
   }

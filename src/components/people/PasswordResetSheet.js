@@ -1,18 +1,20 @@
 import { useForm } from 'react-hook-form';
 
+import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { generateTemporaryPassword } from '../../utils/passwords';
-import { showMessage } from '../../utils/showMessage';
 import { AppText, FormSheet } from '../ui';
+import { CredentialsSheet } from './CredentialsSheet';
 import { TemporaryPasswordInput } from './TemporaryPasswordInput';
 
 export function PasswordResetSheet({ user, onClose }) {
+  const openSheet = useOpenSheet();
   const resetPassword = useEndpoint('resetPassword');
   const form = useForm({ defaultValues: { temporaryPassword: generateTemporaryPassword() } });
 
   async function submitReset(values) {
     await resetPassword({ ...values, id: user.id });
-    showMessage('Password reset');
+    openSheet(CredentialsSheet, { user, ...values });
   }
 
   return (

@@ -1,12 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useSelector } from 'react-redux';
 
 import { convertToOptions, ROLE_LABELS } from '../../config/labels';
 import limits from '../../domain/limits.json';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { selectDepartments } from '../../store/directorySelectors';
 import { createRequiredRule } from '../../utils/formRules';
 import { FormField, FormInput, ListSection, PickerRow, SegmentedInput } from '../ui';
+import { DepartmentRow } from './DepartmentRow';
 import { useManagerOptions } from './useManagerOptions';
 
 const NONE_OPTION = { value: null, label: 'None' };
@@ -22,10 +21,6 @@ export function PersonFields({ control, userId, children }) {
   const isAdmin = useCurrentUser().role === 'admin';
   const role = useWatch({ control, name: 'role' });
   const managerOptions = useManagerOptions(userId);
-  const departmentOptions = useSelector(selectDepartments).map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
   return (
     <>
       <FormInput
@@ -59,13 +54,7 @@ export function PersonFields({ control, userId, children }) {
         />
       )}
       <ListSection>
-        <FormField
-          component={PickerRow}
-          control={control}
-          name="departmentId"
-          title="Department"
-          options={[NONE_OPTION, ...departmentOptions]}
-        />
+        <FormField component={DepartmentRow} control={control} name="departmentId" />
         <FormField
           component={PickerRow}
           control={control}

@@ -10,7 +10,7 @@ export function TemporaryPasswordInput({ form }) {
       control={form.control}
       name="temporaryPassword"
       label="Temporary password"
-      hint="Pass it on now: it is not shown again. They replace it when they sign in."
+      hint="They replace it when they sign in."
       rules={NEW_PASSWORD_RULES}
       autoCapitalize="none"
       autoCorrect={false}

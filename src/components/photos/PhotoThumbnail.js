@@ -28,7 +28,7 @@ export function PhotoThumbnail({ photoId, label, onPress }) {
   const { uri, error } = usePhotoUri(photoId, 'thumbnail');
   const queuedPhoto = useSelector(state => state.queue.photos[photoId]);
   const photoState = getPhotoState(queuedPhoto, error);
-  const picture = (
+  const thumbnail = (
     <View aria-hidden style={styles.thumbnail}>
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={styles.image} />
@@ -43,13 +43,13 @@ export function PhotoThumbnail({ photoId, label, onPress }) {
     </View>
   );
   if (!onPress) {
-    return picture;
+    return thumbnail;
   }
   return (
     <PressableSurface
       aria-label={photoState ? `${label}, ${photoState.label}` : label}
       onPress={onPress}>
-      {picture}
+      {thumbnail}
     </PressableSurface>
   );
 }

@@ -33,9 +33,9 @@ function NumberSummary({ item: { kind, unit, statistics } }) {
 }
 
 /** A yes/no item that can fail shows only its failure rate, which says the same as its spread. */
-export function ItemReportRow({ item, showsYesNoSpread, now }) {
-  const spread =
-    item.answerCount > 0 && (item.kind !== 'yesno' || showsYesNoSpread) ? item.spread : [];
+export function ItemReportRow({ item, isSurvey, now }) {
+  const failureLabel = isSurvey ? 'negative' : 'failed';
+  const spread = item.answerCount > 0 && (item.kind !== 'yesno' || isSurvey) ? item.spread : [];
   return (
     <View style={styles.row}>
       <ItemHeading
@@ -43,13 +43,16 @@ export function ItemReportRow({ item, showsYesNoSpread, now }) {
         details={[
           joinDetails(
             formatCount(item.answerCount, 'answer'),
-            item.failedCount > 0 && `${item.failedCount} failed`,
+            item.failedCount > 0 && `${item.failedCount} ${failureLabel}`,
             item.kind === 'number' && item.unit,
+            item.kind === 'text' &&
+              item.recentAnswers.length < item.answerCount &&
+              `The latest ${item.recentAnswers.length}`,
           ),
         ]}
         badge={
           item.failedCount > 0 && (
-            <InfoBadge label={`${formatPercent(item.failurePct)} failed`} color="error" />
+            <InfoBadge label={`${formatPercent(item.failurePct)} ${failureLabel}`} color="error" />
           )
         }
       />

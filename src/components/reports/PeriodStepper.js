@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
-import { formatPeriod } from '../../utils/formatDates';
+import { formatPeriodLabel } from '../../utils/formatDates';
 import { AppText, IconAction, InlineGroup } from '../ui';
 
 export function PeriodStepper({ period, onChange }) {
@@ -15,7 +15,7 @@ export function PeriodStepper({ period, onChange }) {
         label={`Previous ${period.unit}`}
         onPress={() => shiftPeriod(-1)}
       />
-      <AppText variant="bodyMedium">{formatPeriod(period, now)}</AppText>
+      <AppText variant="bodyMedium">{formatPeriodLabel(period, now)}</AppText>
       <IconAction
         icon="chevron-right"
         label={`Next ${period.unit}`}

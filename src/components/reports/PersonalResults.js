@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { convertToPeriodParams } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerList, useServerQuery } from '../../hooks/useServerQuery';
-import { formatPeriod, formatRelativeDay } from '../../utils/formatDates';
+import { formatPeriodLabel, formatRelativeDay } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { TrendChart } from '../charts/TrendChart';
-import { AppText, IconTile, ListRow, SurfaceCard } from '../ui';
+import { AppText, IconTile, ListRow, ListSection, SurfaceCard } from '../ui';
 import { EfficiencyCard } from './EfficiencyCard';
 import { ReportList } from './ReportList';
 
@@ -52,7 +52,7 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
   const showTasks = () =>
     navigation.navigate('CountedTasks', {
       filters: { ...params, assigneeId: userId },
-      subtitle: formatPeriod(period, now),
+      subtitle: formatPeriodLabel(period, now),
     });
   return (
     <ReportList
@@ -68,6 +68,16 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
             </AppText>
             <TrendChart trend={efficiency.trend} unit={period.unit} />
           </SurfaceCard>
+          {efficiency.summary.taskCount > 0 && (
+            <ListSection>
+              <ListRow
+                icon="format-list-checks"
+                title="Counted tasks"
+                value={efficiency.summary.taskCount}
+                onPress={showTasks}
+              />
+            </ListSection>
+          )}
         </>
       )}
       groups={[

@@ -17,7 +17,10 @@ export function RankRow({
       title={name}
       subtitle={
         taskCount > 0
-          ? joinDetails(formatCount(taskCount, 'task'), `${formatPercent(onTimePct)} on time`)
+          ? joinDetails(
+              formatCount(taskCount, 'task'),
+              `${formatPercent(onTimePct)}\u00A0on\u00A0time`,
+            )
           : 'No tasks due'
       }
       leading={

@@ -8,7 +8,7 @@ export function ReportList({ query, period, banner, renderSummary, onPeriodChang
   const header = (
     <>
       {banner}
-      <StaleDataAlert query={query} />
+      <StaleDataAlert query={query} isCompact />
       <PeriodStepper period={period} onChange={onPeriodChange} />
       <QueryFallback query={query}>{query.data && renderSummary(query.data)}</QueryFallback>
     </>

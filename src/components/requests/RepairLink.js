@@ -20,7 +20,7 @@ export function RepairLink({ taskId, item, answer, serverRequests = [] }) {
     useSelector(state => selectRequests(state).find(isLinked), shallowEqual) ??
     serverRequests.find(isLinked);
 
-  const opening = useAsyncAction(async () => {
+  const openEditorAction = useAsyncAction(async () => {
     const photoIds = await dispatch(copyPhotos(answer.photoIds));
     if (photoIds.length < answer.photoIds.length) {
       showMessage('Some photos are not on this phone and were left out.', 'error');
@@ -38,7 +38,9 @@ export function RepairLink({ taskId, item, answer, serverRequests = [] }) {
   }, showError);
 
   if (!request) {
-    return <LinkButton icon="wrench-outline" label="Request repair" onPress={opening.run} />;
+    return (
+      <LinkButton icon="wrench-outline" label="Request repair" onPress={openEditorAction.run} />
+    );
   }
   return (
     <InlineGroup isSpread style={styles.link}>

@@ -7,26 +7,29 @@ import {
   storeRequestDraft,
 } from '../../store/deviceSlice';
 
-/** Keeps an open form on disk, so that it comes back if the app is killed, as the camera can do. */
-export function useRequestDraft(form, key) {
+/**
+ * Keeps the edited fields of an open form on disk, so that they come back if the app is killed, as
+ * the camera can do. It returns the function that deletes them.
+ */
+export function useRequestDraft({ setValue, subscribe }, key) {
   const store = useStore();
-  const { reset, subscribe } = form;
 
   useEffect(() => {
-    const draft = selectRequestDrafts(store.getState())[key];
-    if (draft) {
-      reset(draft, { keepDefaultValues: true });
-    }
-    const unsubscribe = subscribe({
+    const getDraft = () => selectRequestDrafts(store.getState())[key] ?? {};
+    Object.entries(getDraft()).forEach(([name, value]) =>
+      setValue(name, value, { shouldDirty: true }),
+    );
+    return subscribe({
       formState: { values: true },
-      callback: ({ values }) =>
-        store.dispatch(
-          storeRequestDraft({ key, values: { ...values, photoIds: [...values.photoIds] } }),
-        ),
+      callback: ({ name, values }) => {
+        if (name) {
+          store.dispatch(
+            storeRequestDraft({ key, values: { ...getDraft(), [name]: values[name].slice() } }),
+          );
+        }
+      },
     });
-    return () => {
-      unsubscribe();
-      store.dispatch(discardRequestDraft(key));
-    };
-  }, [key, reset, store, subscribe]);
+  }, [key, setValue, store, subscribe]);
+
+  return () => store.dispatch(discardRequestDraft(key));
 }

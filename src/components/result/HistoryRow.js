@@ -1,12 +1,8 @@
+import { REVIEW_DECISIONS } from '../../config/labels';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
 import { capitaliseText } from '../../utils/formatText';
 import { AppIcon, AppText, ListRow } from '../ui';
-
-const DECISIONS = {
-  accept: { verb: 'Accepted', icon: 'check-circle-outline', color: 'success' },
-  return: { verb: 'Returned', icon: 'undo-variant', color: 'error' },
-};
 
 /** Shows either a submission or a review. */
 export function HistoryRow({ submission, review, now }) {
@@ -21,7 +17,7 @@ export function HistoryRow({ submission, review, now }) {
       />
     );
   }
-  const { verb, icon, color } = DECISIONS[review.decision];
+  const { verb, icon, color } = REVIEW_DECISIONS[review.decision];
   return (
     <ListRow
       title={`${verb} by ${review.reviewerName}`}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { FORM_TYPES } from '../../domain/formTypes';
 import { getPassThreshold, scoreItems } from '../../domain/scoring';
-import { findReturnReview } from '../../domain/tasks';
 import { useNow } from '../../hooks/useNow';
 import { toggleElement } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumbers';
@@ -10,7 +9,7 @@ import { PercentBar } from '../charts/PercentBar';
 import { RepairLink } from '../requests/RepairLink';
 import { CancellationAlert } from '../task/CancellationAlert';
 import { FORM_FLOWS } from '../task/formFlows';
-import { ReturnAlert } from '../task/ReturnAlert';
+import { ReviewAlert } from '../task/ReviewAlert';
 import { GroupedList, InlineAlert, LinkRow, NumberStepper, PaddedRow } from '../ui';
 import { AnswerRow } from './AnswerRow';
 import { HistoryRow } from './HistoryRow';
@@ -82,7 +81,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
         <>
           {header}
           <CancellationAlert task={task} />
-          <ReturnAlert review={findReturnReview(task)} />
+          {task.status !== 'submitted' && <ReviewAlert review={task.reviews.at(-1)} />}
           {Outcome && <Outcome task={task} template={template} />}
           <ResultSummary task={task} entries={entries} now={now} />
           {pendingPhotoCount > 0 && (

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
-  facts: { flex: 1, minWidth: 150, gap: spacing.xs },
+  facts: { flex: 1, minWidth: 120, gap: spacing.xs },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { applyGrades } from '../../domain/tasks';
 import { RetakeButton } from '../examination/RetakeButton';
-import { AppButton, EqualColumns, ErrorAlert, IconAction, ScreenLayout } from '../ui';
+import { AppButton, DiscardGuard, EqualColumns, ErrorAlert, IconAction, ScreenLayout } from '../ui';
 import { ResultHeader } from './ResultHeader';
 import { ResultReport } from './ResultReport';
 import { useReviewActions } from './useReviewActions';
@@ -12,7 +12,9 @@ import { useReviewActions } from './useReviewActions';
 export function ReviewView({ task, ...reportProps }) {
   const formType = FORM_TYPES[task.type];
   const [grades, setGrades] = useState({});
-  const { acceptance, promptForReturn, promptForAcceptance } = useReviewActions(task, grades);
+  const gradedTask = applyGrades(task, task.template, grades);
+  const { acceptance, isDecided, requestAcceptance, promptForReturn, promptForAcceptance } =
+    useReviewActions(gradedTask, grades);
   return (
     <ScreenLayout
       header={
@@ -34,13 +36,18 @@ export function ReviewView({ task, ...reportProps }) {
             {formType.isReturnable && (
               <AppButton label="Return" variant="secondary" onPress={promptForReturn} />
             )}
-            {formType.isExamination && <RetakeButton task={task} />}
-            <AppButton label="Accept" isLoading={acceptance.isRunning} onPress={acceptance.run} />
+            {formType.isExamination && task.passed === false && <RetakeButton task={task} />}
+            <AppButton
+              label="Accept"
+              isLoading={acceptance.isRunning}
+              onPress={requestAcceptance}
+            />
           </EqualColumns>
         </>
       }>
+      <DiscardGuard isDirty={Object.keys(grades).length > 0 && !isDecided} />
       <ResultReport
-        task={applyGrades(task, task.template, grades)}
+        task={gradedTask}
         template={task.template}
         onGrade={(itemId, points) => setGrades({ ...grades, [itemId]: points })}
         {...reportProps}

@@ -18,7 +18,9 @@ function renderManagerActions(task) {
   if (isTaskOpen(task)) {
     return !task.cancelledAt && <OpenTaskActions task={task} />;
   }
-  return FORM_TYPES[task.type].isExamination && <RetakeButton task={task} />;
+  return (
+    FORM_TYPES[task.type].isExamination && task.passed === false && <RetakeButton task={task} />
+  );
 }
 
 /** The result of a task that this phone does not hold: someone else's, or an older one. */

@@ -1,5 +1,4 @@
 // The rows of the standard report, as groups for GroupedList.
-import { isAnswered } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { computeScorePct, isGradable } from '../../domain/scoring';
 import { groupBySection } from '../../domain/sections';
@@ -41,16 +40,11 @@ function buildHistoryRows({ submissions, reviews }) {
 
 export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
   const formType = FORM_TYPES[task.type];
-  // In a submitted test, an unanswered question was missed too.
-  const isFinding = ({ item, answer, failed }) =>
-    failed || (formType.isExamination && task.scorePct !== null && !isAnswered(item, answer));
   const gradableEntries = isGrading
     ? entries.filter(({ item, answer }) => isGradable(item, answer))
     : [];
   // An item being graded stays in its own group, so that rows do not move under the finger.
-  const failedEntries = entries.filter(
-    entry => isFinding(entry) && !gradableEntries.includes(entry),
-  );
+  const failedEntries = entries.filter(entry => entry.failed && !gradableEntries.includes(entry));
   const scoredSections =
     formType.leadsWithSections && task.submittedAt
       ? groupEntriesBySection(entries).filter(({ name }) => name !== '')

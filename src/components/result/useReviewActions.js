@@ -1,15 +1,19 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { getFieldMessage } from '../../config/errorMessages';
+import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
 import { waitForDoubleTapWindow } from '../../hooks/useSingleTap';
 import { callEndpoint } from '../../store/serverApi';
+import { formatCount } from '../../utils/formatNumbers';
 import { createRequiredRule } from '../../utils/formRules';
 import { showMessage } from '../../utils/showMessage';
-import { TextPromptSheet } from '../ui';
+import { ConfirmSheet, TextPromptSheet } from '../ui';
 
 const COMMENT_INPUT = {
   name: 'comment',
@@ -24,6 +28,7 @@ export function useReviewActions(task, grades) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const createReview = useCreateEndpoint('createReview');
+  const [isDecided, setIsDecided] = useState(false);
   const { isFromQueue } = useRoute().params;
 
   async function findNextTask() {
@@ -32,8 +37,6 @@ export function useReviewActions(task, grades) {
   }
 
   async function submitDecision(decision, comment) {
-    // A double tap must not accept the next submission unseen.
-    const doubleTapDelay = waitForDoubleTapWindow();
     await createReview({
       taskId: task.id,
       taskRevision: task.revision,
@@ -41,6 +44,7 @@ export function useReviewActions(task, grades) {
       comment,
       grades: Object.entries(grades).map(([itemId, earned]) => ({ itemId, earned })),
     });
+    setIsDecided(true);
     showMessage(
       decision === 'accept'
         ? `Accepted ${task.assigneeName}’s work`
@@ -49,7 +53,8 @@ export function useReviewActions(task, grades) {
     if (!isFromQueue) {
       return;
     }
-    const [nextTask] = await Promise.all([findNextTask(), doubleTapDelay]);
+    // A double tap must not accept the next submission unseen.
+    const [nextTask] = await Promise.all([findNextTask(), waitForDoubleTapWindow()]);
     if (nextTask) {
       navigation.setParams({ taskId: nextTask.id });
     } else if (navigation.isFocused()) {
@@ -76,6 +81,27 @@ export function useReviewActions(task, grades) {
     });
   }
 
+  function checkGrades(onContinue) {
+    if (task.ungradedCount === 0) {
+      onContinue();
+    } else if (FORM_TYPES[task.type].isExamination) {
+      showMessage(getFieldMessage({ code: 'grades_required' }), 'error');
+    } else {
+      openSheet(ConfirmSheet, {
+        title: 'Accept without grading?',
+        message: `${formatCount(task.ungradedCount, 'answer has', 'answers have')} no grade and will be left out of the score.`,
+        confirmLabel: 'Continue',
+        onConfirm: onContinue,
+      });
+    }
+  }
+
   const acceptance = useAsyncAction(() => submitDecision('accept', ''));
-  return { acceptance, promptForReturn, promptForAcceptance };
+  return {
+    acceptance,
+    isDecided,
+    promptForReturn,
+    requestAcceptance: () => checkGrades(acceptance.run),
+    promptForAcceptance: () => checkGrades(promptForAcceptance),
+  };
 }

@@ -2,15 +2,24 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import limits from '../../domain/limits.json';
-import { getWorkedMs, isShiftTooLong } from '../../domain/shifts';
+import { getWorkedMs, isShiftTooLong, sumWorkedMinutes } from '../../domain/shifts';
+import { useOpenSheet } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { selectOpenShift } from '../../store/recordSelectors';
 import { clockIn, clockOut, endBreak, startBreak } from '../../store/shiftThunks';
 import { spacing } from '../../theme';
 import { formatInstant } from '../../utils/formatDates';
-import { formatTimer } from '../../utils/formatDurations';
-import { AppButton, AppText, EqualColumns, InlineAlert, StatusLabel, SurfaceCard } from '../ui';
+import { formatTimer, formatWorkedTime } from '../../utils/formatDurations';
+import {
+  AppButton,
+  AppText,
+  ConfirmSheet,
+  EqualColumns,
+  InlineAlert,
+  StatusLabel,
+  SurfaceCard,
+} from '../ui';
 import { ClockButton } from './ClockButton';
 
 function describeState(shift, now) {
@@ -23,12 +32,23 @@ function describeState(shift, now) {
 }
 
 export function ClockCard() {
+  const openSheet = useOpenSheet();
   const dispatch = useDispatch();
   const shift = useSelector(selectOpenShift);
   const now = useNow(shift ? 500 : undefined);
   const workedSeconds = shift ? Math.floor(getWorkedMs(shift, now) / 1000) : 0;
   const isOnBreak = Boolean(shift?.breakStartedAt);
   const toggleBreak = useSingleTap(() => dispatch(isOnBreak ? endBreak() : startBreak()));
+
+  function confirmClockOut() {
+    openSheet(ConfirmSheet, {
+      title: 'End this shift?',
+      message: `You have worked ${formatWorkedTime(sumWorkedMinutes([shift], now))}. Afterwards, only a manager can change it.`,
+      confirmLabel: 'End shift',
+      onConfirm: () => dispatch(clockOut()),
+    });
+  }
+
   return (
     <SurfaceCard>
       <View style={styles.display}>
@@ -59,7 +79,7 @@ export function ClockCard() {
           label="Clock out"
           icon="stop-circle-outline"
           disabled={!shift}
-          onPress={() => dispatch(clockOut())}
+          onPress={confirmClockOut}
         />
       </EqualColumns>
       {shift && (

@@ -2,7 +2,7 @@ import { CORRECTION_VERBS } from '../../config/labels';
 import limits from '../../domain/limits.json';
 import { isShiftCounted, isShiftOpen, isShiftTooLong, sumWorkedMinutes } from '../../domain/shifts';
 import { formatClockTime, formatRelativeDay } from '../../utils/formatDates';
-import { formatMinutes } from '../../utils/formatDurations';
+import { formatWorkedTime } from '../../utils/formatDurations';
 import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
 import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { InfoBadge, InlineGroup, ListRow, UserAvatar } from '../ui';
@@ -21,8 +21,8 @@ function listBadges(shift, now) {
 }
 
 export function ShiftRow({ shift, now, showsName, onPress }) {
-  const missingEnd = isShiftOpen(shift) ? 'now' : 'no clock-out';
-  const times = `${formatClockTime(shift.start)} – ${shift.end ? formatClockTime(shift.end) : missingEnd}`;
+  const missingEnd = isShiftOpen(shift) ? 'now' : 'an unknown time';
+  const times = `${formatClockTime(shift.start)}\u00A0to\u00A0${shift.end ? formatClockTime(shift.end) : missingEnd}`;
   const badges = listBadges(shift, now);
   return (
     <ListRow
@@ -32,7 +32,9 @@ export function ShiftRow({ shift, now, showsName, onPress }) {
         showsName && times,
         shift.breakMinutes > 0 && `${shift.breakMinutes} min break`,
       )}
-      value={isShiftCounted(shift) ? formatMinutes(sumWorkedMinutes([shift], now)) : UNKNOWN_FIGURE}
+      value={
+        isShiftCounted(shift) ? formatWorkedTime(sumWorkedMinutes([shift], now)) : UNKNOWN_FIGURE
+      }
       leading={showsName && <UserAvatar name={shift.userName} />}
       onPress={onPress}>
       {badges.length > 0 && (

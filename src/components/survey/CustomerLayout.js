@@ -3,7 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { showMessage } from '../../utils/showMessage';
 import { StorageAlert } from '../sync/StorageAlert';
-import { DetailText, IconAction, ProgressTrack, ScreenLayout, ScrollBody } from '../ui';
+import {
+  DetailText,
+  DoubleTapGuard,
+  IconAction,
+  ProgressTrack,
+  ScreenLayout,
+  ScrollBody,
+} from '../ui';
 
 const EXIT_HOLD_MS = 1_500;
 
@@ -27,12 +34,15 @@ export function CustomerLayout({ pageNumber, pageCount, footer, onExit, children
     </View>
   );
   return (
-    <ScreenLayout isPlain header={header} footer={footer}>
-      <ScrollBody key={pageNumber} contentStyle={styles.content}>
-        <StorageAlert />
-        {children}
-      </ScrollBody>
-    </ScreenLayout>
+    <>
+      <ScreenLayout isPlain header={header} footer={footer}>
+        <ScrollBody key={pageNumber} contentStyle={styles.content}>
+          <StorageAlert />
+          {children}
+        </ScrollBody>
+      </ScreenLayout>
+      <DoubleTapGuard key={pageNumber} />
+    </>
   );
 }
 

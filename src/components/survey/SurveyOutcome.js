@@ -12,7 +12,7 @@ export function SurveyOutcome({ task }) {
     <InlineAlert
       color="info"
       icon={task.anonymous ? 'incognito' : 'account-voice'}
-      message={`This is the first response, from ${respondent}. Managers see all responses in the form’s report.`}
+      message={`This is the first response, from ${respondent}. The form’s report sums up all of them.`}
     />
   );
 }

@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 
 import { EMPTY_ANSWER } from '../../domain/answers';
 import { findAnswerError } from '../../domain/answerValidation';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { selectOrganisation } from '../../store/accountSlice';
 import { AnswerControl } from '../answers/AnswerControl';
 import { AppButton, AppText, DetailText, EqualColumns, InlineAlert, LinkButton } from '../ui';
@@ -22,7 +21,7 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
   const changeAnswer = fields =>
     setFieldsByItemId({ ...fieldsByItemId, [item.id]: { ...fieldsByItemId[item.id], ...fields } });
 
-  const goForward = useSingleTap(() => {
+  function advancePage() {
     if (errorCode) {
       setBlockedIndex(index);
     } else if (isLast) {
@@ -30,7 +29,7 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
     } else {
       setIndex(index + 1);
     }
-  });
+  }
 
   const footer = (
     <>
@@ -41,7 +40,7 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
         {index > 0 && (
           <AppButton label="Back" variant="secondary" onPress={() => setIndex(index - 1)} />
         )}
-        <AppButton label={isLast ? 'Finish' : 'Next'} onPress={goForward} />
+        <AppButton label={isLast ? 'Finish' : 'Next'} onPress={advancePage} />
       </EqualColumns>
     </>
   );

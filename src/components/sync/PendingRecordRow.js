@@ -18,8 +18,14 @@ export function PendingRecordRow({ pendingRecord, now }) {
     () => describePendingRecord(store.getState(), pendingRecord),
     [pendingRecord, store],
   );
-  const { title, icon, activity, entries } = description;
+  const { title, icon, activity } = description;
   const { writes, photos } = pendingRecord;
+  const photoEntry = {
+    title: 'Not uploaded',
+    text: formatCount(photos.length, 'photo'),
+    photoIds: photos.map(({ id }) => id),
+  };
+  const entries = photos.length > 0 ? [...description.entries, photoEntry] : description.entries;
   const isFailed = hasFailure(pendingRecord);
   return (
     <>

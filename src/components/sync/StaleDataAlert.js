@@ -3,20 +3,24 @@ import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { selectIsOffline } from '../../store/syncSlice';
 import { formatInstant } from '../../utils/formatDates';
-import { InlineAlert } from '../ui';
+import { DetailText, InlineAlert } from '../ui';
 
 /** Says when the data on screen was loaded, if it cannot be refreshed. */
-export function StaleDataAlert({ query }) {
+export function StaleDataAlert({ query, isCompact }) {
   const now = useNow();
   const isOffline = useSelector(selectIsOffline);
   if (!query.data || !query.fulfilledTimeStamp || !(isOffline || query.error)) {
     return null;
   }
+  const lastUpdate = `Last updated ${formatInstant(query.fulfilledTimeStamp, now)}`;
+  if (isCompact) {
+    return <DetailText align="center">{lastUpdate}</DetailText>;
+  }
   return (
     <InlineAlert
       color="warning"
       icon="cloud-off-outline"
-      message={`Last updated ${formatInstant(query.fulfilledTimeStamp, now)}. Changes need a connection.`}
+      message={`${lastUpdate}. Changes need a connection.`}
       action={{ label: 'Retry', onPress: query.refetch }}
     />
   );

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { selectFailedCount, selectPendingCount } from '../../store/queueSelectors';
+import {
+  selectFailedCount,
+  selectPendingCount,
+  selectStalledPhotoCount,
+} from '../../store/queueSelectors';
 import { selectIsOffline, selectSyncErrorCode } from '../../store/syncSlice';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
@@ -15,6 +19,7 @@ export function SyncBanner() {
   const isOffline = useSelector(selectIsOffline);
   const pendingCount = useSelector(selectPendingCount);
   const failedCount = useSelector(selectFailedCount);
+  const stalledPhotoCount = useSelector(selectStalledPhotoCount);
   const action = { label: 'View', onPress: () => navigation.navigate('UnsentChanges') };
   return (
     <>
@@ -27,6 +32,14 @@ export function SyncBanner() {
             isOffline ? 'You are offline' : 'The server has a problem',
             pendingCount > 0 && `${pendingCount} pending`,
           )}
+          action={action}
+        />
+      )}
+      {!hasSyncError && stalledPhotoCount > 0 && (
+        <InlineAlert
+          color="warning"
+          icon="cloud-upload-outline"
+          message={`${formatCount(stalledPhotoCount, 'photo')} still uploading`}
           action={action}
         />
       )}

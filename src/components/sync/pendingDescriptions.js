@@ -12,7 +12,7 @@ import { formatAnswer, formatItemTitle } from '../../utils/formatAnswers';
 import { formatCalendarDate, formatClockTime } from '../../utils/formatDates';
 import { formatTaskTitle, joinDetails } from '../../utils/formatText';
 
-const ANSWER_PROBLEMS = {
+const ANSWER_ERROR_MESSAGES = {
   required: 'needs an answer',
   invalid_value: 'needs a valid answer',
   comment_required: 'needs a comment',
@@ -22,7 +22,7 @@ const ANSWER_PROBLEMS = {
 export function describeWriteError(error, items = []) {
   const [field] = error.fields;
   const item = items.find(({ id }) => field?.path === `answers.${id}`);
-  return item ? `“${item.text}” ${ANSWER_PROBLEMS[field.code]}.` : getErrorMessage(error);
+  return item ? `“${item.text}” ${ANSWER_ERROR_MESSAGES[field.code]}.` : getErrorMessage(error);
 }
 
 function describeTask(state, { recordId, writes }) {
@@ -43,7 +43,6 @@ function describeTask(state, { recordId, writes }) {
       ({ item, answer }) => ({
         title: formatItemTitle(item),
         text: joinDetails(formatAnswer(item, answer), answer.comment),
-        photoIds: answer.photoIds,
       }),
     ),
   };
@@ -88,7 +87,7 @@ function describeRequest(state, { recordId, writes }) {
   return {
     title: request?.title ?? 'Request',
     icon: 'wrench-outline',
-    activity: 'Request ·',
+    activity: 'Saved',
     fixRoute: isFixable ? ['RequestDetail', { request }] : null,
     entries,
   };
@@ -96,7 +95,7 @@ function describeRequest(state, { recordId, writes }) {
 
 const DESCRIBERS = { task: describeTask, shift: describeShift, techRequest: describeRequest };
 
-/** @returns {{title, icon, activity, items?, fixRoute, entries: {title, text, photoIds?}[]}} */
+/** @returns {{title, icon, activity, items?, fixRoute, entries: {title, text}[]}} */
 export function describePendingRecord(state, pendingRecord) {
   return DESCRIBERS[pendingRecord.type](state, pendingRecord);
 }

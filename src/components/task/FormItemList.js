@@ -3,6 +3,7 @@ import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { groupBySection } from '../../domain/sections';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { spacing } from '../../theme';
 
 function buildRows(items) {
@@ -17,6 +18,7 @@ function buildRows(items) {
 /** A form's items under their section headings. `ref` gets scrollToItem and scrollToSection. */
 export function FormItemList({ ref, items, header, renderHeading, renderItem }) {
   const listRef = useRef(null);
+  useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
   const rows = useMemo(() => buildRows(items), [items]);
 
   useImperativeHandle(ref, () => {

@@ -10,14 +10,14 @@ import { FormTypeBadges } from './FormTypeBadges';
 import { TaskBadges } from './TaskBadges';
 import { TaskScore } from './TaskScore';
 
-export function OwnTaskRow({ task, now }) {
+export function OwnTaskRow({ task, now, isTimeOnly }) {
   const navigation = useNavigation();
   const formType = FORM_TYPES[task.type];
   const review = findReturnReview(task);
   return (
     <ListRow
       title={formatTaskTitle(task)}
-      subtitle={joinDetails(formType.label, formatTaskTime(task, now))}
+      subtitle={joinDetails(formType.label, formatTaskTime(task, now, isTimeOnly))}
       leading={<IconTile icon={formType.icon} />}
       trailing={<TaskScore task={task} />}
       hasChevron={false}

@@ -5,8 +5,7 @@ import { selectFailedWrite } from '../../store/queueSelectors';
 import { selectTask } from '../../store/taskSelectors';
 import { describeWriteError } from '../sync/pendingDescriptions';
 import { InlineAlert } from '../ui';
-import { CancellationAlert } from './CancellationAlert';
-import { ReturnAlert } from './ReturnAlert';
+import { ReviewAlert } from './ReviewAlert';
 
 /** What the assignee must know before filling in the form. */
 export function TaskAlerts({ task, items }) {
@@ -20,8 +19,8 @@ export function TaskAlerts({ task, items }) {
           message={describeWriteError(writeError, items)}
         />
       )}
-      <CancellationAlert task={task} />
-      <ReturnAlert review={review} />
+
+      <ReviewAlert review={review} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { formatRelativeDay } from '../../utils/formatDates';
 import { showMessage } from '../../utils/showMessage';
 import { StorageAlert } from '../sync/StorageAlert';
 import { AppButton, ConfirmSheet, EqualColumns } from '../ui';
+import { CancellationAlert } from './CancellationAlert';
 
 export function TaskFormFooter({ task, onBlocked }) {
   const store = useStore();
@@ -53,8 +54,11 @@ export function TaskFormFooter({ task, onBlocked }) {
   return (
     <>
       <StorageAlert />
+      <CancellationAlert task={task} />
       <EqualColumns>
-        <AppButton label="Save draft" variant="secondary" onPress={draftSave.run} />
+        {!task.cancelledAt && (
+          <AppButton label="Save draft" variant="secondary" onPress={draftSave.run} />
+        )}
         <AppButton label="Submit" onPress={handleSubmit} />
       </EqualColumns>
     </>

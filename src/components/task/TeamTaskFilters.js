@@ -5,7 +5,7 @@ import { useOpenSheet } from '../../hooks/contexts';
 import { selectTemplates } from '../../store/directorySelectors';
 import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { convertToTemplateOption } from '../template/templateLabels';
-import { ChipRow, FilterChip, PickerChip, SegmentedTabs } from '../ui';
+import { ChipRow, OptionChip, PickerChip, SegmentedTabs } from '../ui';
 
 const STATUSES = convertToOptions({
   open: 'Open',
@@ -36,7 +36,7 @@ export function TeamTaskFilters({ filters: { status, person, templateId }, onCha
         onChange={value => onChange({ status: value })}
       />
       <ChipRow>
-        <FilterChip
+        <OptionChip
           label={person?.displayName ?? 'Everyone'}
           isSelected={Boolean(person)}
           opensPicker

@@ -6,7 +6,7 @@ import { TaskBadges } from './TaskBadges';
 import { TaskScore } from './TaskScore';
 
 /** A task in a manager's list. With a boolean `isSelected` the row is a checkbox. */
-export function TeamTaskRow({ task, now, isSelected, onPress }) {
+export function TeamTaskRow({ task, now, isTimeOnly, isSelected, onPress }) {
   const isSelectable = isSelected !== undefined;
   const RowComponent = isSelectable ? SelectableRow : ListRow;
   const awaitsReview = task.status === 'submitted';
@@ -15,7 +15,7 @@ export function TeamTaskRow({ task, now, isSelected, onPress }) {
     <RowComponent
       {...(isSelectable && { role: 'checkbox', isSelected })}
       title={formatTaskTitle(task)}
-      subtitle={joinDetails(task.assigneeName, formatTaskTime(task, now))}
+      subtitle={joinDetails(task.assigneeName, formatTaskTime(task, now, isTimeOnly))}
       leading={<UserAvatar name={task.assigneeName} />}
       trailing={<TaskScore task={task} />}
       hasChevron={false}

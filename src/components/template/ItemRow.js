@@ -1,6 +1,6 @@
 import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
 import { ITEM_KINDS } from '../../config/labels';
-import { findItemProblem } from '../../domain/templateValidation';
+import { findItemError } from '../../domain/templateValidation';
 import { formatRange } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
@@ -11,7 +11,7 @@ const EVIDENCE_LABELS = { comment: 'Comment if it fails', photo: 'Photo if it fa
 function describeItem(item) {
   return joinDetails(
     formatRange(item) ?? (item.kind !== 'yesno' && ITEM_KINDS[item.kind].label),
-    item.kind === 'yesno' && item.correctOption === 1 && 'No passes',
+    item.kind === 'yesno' && item.correctOption === 1 && 'Passes on No',
     item.points > 0 && formatCount(item.points, 'point'),
     item.required ? 'Required' : 'Optional',
     item.critical && 'Critical',
@@ -35,7 +35,7 @@ export function ItemRow({ item, formType, isEditable, onEdit, onOpenMenu }) {
         )
       }
       onPress={isEditable ? onEdit : undefined}>
-      <FieldError message={TEMPLATE_MESSAGES[findItemProblem(item, formType)]} />
+      <FieldError message={TEMPLATE_MESSAGES[findItemError(item, formType)]} />
     </ListRow>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
-import { findDraftProblem } from '../../domain/templateValidation';
+import { findDraftError } from '../../domain/templateValidation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { saveTemplate, setTemplateArchived } from '../../store/templateThunks';
 import { joinDetails } from '../../utils/formatText';
@@ -14,9 +14,9 @@ export function TemplateFooter({ editor: { template, draft, hasLocalChanges }, o
   const navigation = useNavigation();
 
   async function saveWithStatus(status) {
-    const problem = findDraftProblem(draft, status);
-    if (problem) {
-      showMessage(joinDetails(problem.item?.text, TEMPLATE_MESSAGES[problem.code]), 'error');
+    const draftError = findDraftError(draft, status);
+    if (draftError) {
+      showMessage(joinDetails(draftError.item?.text, TEMPLATE_MESSAGES[draftError.code]), 'error');
       onInvalid();
       return;
     }

@@ -14,7 +14,7 @@ import {
 } from '../../domain/sectionEditing';
 import { useOpenSheet } from '../../hooks/contexts';
 import { formatSectionName } from '../../utils/formatAnswers';
-import { ConfirmSheet, MenuSheet, PickerSheet } from '../ui';
+import { ConfirmSheet, MenuSheet, OptionListSheet } from '../ui';
 import { ItemSheet } from './ItemSheet';
 import { runIfItemsFit, useSectionActions } from './useSectionActions';
 
@@ -40,7 +40,7 @@ export function useItemActions({ draft, editSections }) {
   }
 
   function pickSection(item) {
-    openSheet(PickerSheet, {
+    openSheet(OptionListSheet, {
       title: 'Move to section',
       options: sections.map(({ name }) => ({ value: name, label: formatSectionName(name) })),
       value: sections.find(({ items }) => items.includes(item)).name,

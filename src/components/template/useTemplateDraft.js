@@ -1,10 +1,19 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { canEditTemplate, createBlankDraft, createDraft } from '../../domain/templateDrafts';
+import {
+  canEditTemplate,
+  createBlankDraft,
+  createDraft,
+  hasEqualFields,
+} from '../../domain/templateDrafts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectTemplate } from '../../store/directorySelectors';
-import { selectTemplateDrafts, storeTemplateDraft } from '../../store/templateDraftsSlice';
+import {
+  discardTemplateDraft,
+  selectTemplateDrafts,
+  storeTemplateDraft,
+} from '../../store/templateDraftsSlice';
 
 /** The editor's view of a template. The first edit stores a local copy, which works offline. */
 export function useTemplateDraft({ templateId, type = 'checklist' }) {
@@ -17,7 +26,13 @@ export function useTemplateDraft({ templateId, type = 'checklist' }) {
     [storedDraft, template, templateId, type],
   );
   const isOwned = !template || canEditTemplate(user, template);
-  const updateDraft = fields => dispatch(storeTemplateDraft({ ...draft, ...fields }));
+
+  function updateDraft(fields) {
+    const newDraft = { ...draft, ...fields };
+    const isUndone =
+      draft.base && hasEqualFields(newDraft, createDraft(draft.base), ['settings', 'sections']);
+    dispatch(isUndone ? discardTemplateDraft(draft.id) : storeTemplateDraft(newDraft));
+  }
 
   return {
     template,

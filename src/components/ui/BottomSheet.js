@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
@@ -7,6 +7,7 @@ import { createStylesHook, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
+import { ScrollBody } from './ScrollBody';
 
 const ENTRANCE_DURATION_MS = 160;
 const ENTRANCE_DISTANCE = 48;
@@ -57,11 +58,9 @@ export function BottomSheet({ title, layout = 'form', footer, onClose, children 
         {layout === 'list' ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={layout === 'form' ? styles.form : styles.rows}>
+          <ScrollBody contentStyle={layout === 'form' ? styles.form : styles.rows}>
             {children}
-          </ScrollView>
+          </ScrollBody>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
@@ -87,8 +86,8 @@ const useStyles = createStylesHook(colors => ({
     paddingLeft: spacing.lg,
   },
   title: { flex: 1 },
-  form: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  rows: { paddingBottom: spacing.sm },
+  form: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.md },
+  rows: { gap: 0, padding: 0, paddingBottom: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

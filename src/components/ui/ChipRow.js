@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 
-/** Scrolls its FilterChips from one edge of the screen to the other. */
+/** Scrolls its OptionChips from one edge of the screen to the other. */
 export function ChipRow({ children, ...scrollProps }) {
   return (
     <ScrollView

@@ -4,11 +4,16 @@ import { useOpenSheet } from '../../hooks/contexts';
 import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before the user leaves a screen whose form has unsaved edits. */
-export function DiscardGuard({ isDirty }) {
+export function DiscardGuard({ isDirty, onDiscard }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   usePreventRemove(isDirty, ({ data }) =>
-    openSheet(DiscardSheet, { onConfirm: () => navigation.dispatch(data.action) }),
+    openSheet(DiscardSheet, {
+      onConfirm: () => {
+        onDiscard?.();
+        navigation.dispatch(data.action);
+      },
+    }),
   );
   return null;
 }

@@ -9,15 +9,25 @@ import { ScrollBody } from './ScrollBody';
 import { StackHeader } from './StackHeader';
 
 /** A screen for a react-hook-form form. It goes back after `onSubmit`, and guards unsaved edits. */
-export function FormLayout({ title, subtitle, form, summary, submitLabel, onSubmit, children }) {
-  const { isDirty } = useFormState({ control: form.control });
+export function FormLayout({
+  title,
+  subtitle,
+  form,
+  summary,
+  submitLabel,
+  onSubmit,
+  onDiscard,
+  children,
+}) {
+  const { isDirty, errors } = useFormState({ control: form.control });
   const submission = useFormScreen(form, onSubmit);
   return (
     <ScreenLayout
       header={<StackHeader title={title} subtitle={subtitle} />}
       footer={
         <>
-          {submission.error ? <ErrorAlert error={submission.error} /> : summary}
+          <ErrorAlert error={submission.error} />
+          {!submission.error && Object.keys(errors).length === 0 && summary}
           <AppButton
             label={submitLabel}
             isLoading={submission.isRunning}
@@ -25,7 +35,7 @@ export function FormLayout({ title, subtitle, form, summary, submitLabel, onSubm
           />
         </>
       }>
-      <DiscardGuard isDirty={isDirty && !submission.isSaved} />
+      <DiscardGuard isDirty={isDirty && !submission.isSaved} onDiscard={onDiscard} />
       <ScrollBody>{children}</ScrollBody>
     </ScreenLayout>
   );

@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { RowDivider } from './RowDivider';
 import { SectionHeading } from './SectionHeading';
@@ -37,6 +39,8 @@ export function GroupedList({
   onEndReached,
 }) {
   const styles = useStyles();
+  const listRef = useRef(null);
+  useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
   const refresh = useAsyncAction(onRefresh);
 
   function renderEntry({ item: { type, group, item, isFirst, isLast } }) {
@@ -67,6 +71,7 @@ export function GroupedList({
 
   return (
     <FlashList
+      ref={listRef}
       data={flattenGroups(groups)}
       renderItem={renderEntry}
       keyExtractor={entry => entry.key}

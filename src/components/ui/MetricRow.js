@@ -5,14 +5,28 @@ import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
 import { AppText } from './AppText';
 import { DetailText } from './DetailText';
 
+// How many characters of each text style fit across the narrowest phone.
+const VARIANTS_BY_CAPACITY = [
+  { capacity: 19, variant: 'figure' },
+  { capacity: 27, variant: 'button' },
+  { capacity: Infinity, variant: 'caption' },
+];
+
+function getFigureVariant(metrics) {
+  const characterCount =
+    metrics.length * Math.max(...metrics.map(({ value }) => String(value ?? '').length));
+  return VARIANTS_BY_CAPACITY.find(({ capacity }) => characterCount <= capacity).variant;
+}
+
 /** @param {{metrics: {label: string, value?: number | string, color?: string}[]}} props */
 export function MetricRow({ metrics }) {
   const styles = useStyles();
+  const variant = getFigureVariant(metrics);
   return (
     <View style={styles.row}>
       {metrics.map(({ label, value, color }, index) => (
         <View key={label} accessible style={[styles.metric, index > 0 && styles.dividedMetric]}>
-          <AppText variant="figure" color={value ? color : undefined}>
+          <AppText variant={variant} align="center" color={value ? color : undefined}>
             {value ?? UNKNOWN_FIGURE}
           </AppText>
           <DetailText align="center">{label}</DetailText>
@@ -24,6 +38,6 @@ export function MetricRow({ metrics }) {
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', paddingVertical: spacing.md },
-  metric: { flex: 1, alignItems: 'center' },
+  metric: { flex: 1 },
   dividedMetric: { borderLeftWidth: 1, borderColor: colors.border },
 }));

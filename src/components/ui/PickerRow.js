@@ -1,9 +1,9 @@
 import { useOpenSheet } from '../../hooks/contexts';
 import { FieldError } from './FieldError';
 import { ListRow } from './ListRow';
-import { PickerSheet } from './PickerSheet';
+import { OptionListSheet } from './OptionListSheet';
 
-/** A row that shows the chosen option, and opens a PickerSheet to change it. */
+/** A row that shows the chosen option, and opens a OptionListSheet to change it. */
 export function PickerRow({
   title,
   icon,
@@ -19,7 +19,7 @@ export function PickerRow({
       title={title}
       icon={icon}
       value={options.find(option => option.value === value)?.label ?? placeholder}
-      onPress={() => openSheet(PickerSheet, { title, options, value, onSelect: onChange })}>
+      onPress={() => openSheet(OptionListSheet, { title, options, value, onSelect: onChange })}>
       <FieldError message={error} />
     </ListRow>
   );

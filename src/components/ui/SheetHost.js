@@ -1,15 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetContext } from '../../hooks/contexts';
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+const NO_SHEETS_YET = [];
 
 /**
  * Draws a screen's sheets above it. They are not native modals, because iOS cannot present a second
  * modal, or the camera, while one is closing.
  */
 export function SheetHost({ children }) {
-  const [sheets, setSheets] = useState([]);
+  const navigation = useNavigation();
+  const [sheets, setSheets] = useState(NO_SHEETS_YET);
+  const hasSheet = sheets.length > 0;
+
+  // The iOS back swipe would close the screen, and with it a sheet that holds typed text.
+  useEffect(() => {
+    if (!hasSheet) {
+      return undefined;
+    }
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [hasSheet, navigation]);
 
   const openSheet = useCallback((Component, props) => {
     const key = nanoid();
@@ -22,7 +37,7 @@ export function SheetHost({ children }) {
 
   return (
     <SheetContext value={openSheet}>
-      <View aria-hidden={sheets.length > 0} collapsable={false} style={styles.content}>
+      <View aria-hidden={hasSheet} collapsable={false} style={styles.content}>
         {children}
       </View>
       {sheets.map((sheet, index) => (
@@ -33,6 +48,7 @@ export function SheetHost({ children }) {
           {sheet}
         </View>
       ))}
+      {sheets !== NO_SHEETS_YET && <DoubleTapGuard key={sheets.at(-1)?.key} />}
     </SheetContext>
   );
 }

@@ -20,7 +20,7 @@ export function StackHeader({ title, subtitle, action }) {
         />
       </View>
       <View style={styles.titles}>
-        <AppText variant="title" role="heading" align="center" numberOfLines={1}>
+        <AppText variant="title" role="heading" align="center" numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

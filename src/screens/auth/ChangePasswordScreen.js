@@ -13,8 +13,8 @@ export function ChangePasswordScreen({ navigation }) {
     <PasswordForm
       header={<StackHeader title="Change password" />}
       currentLabel="Current password"
-      intro={<OfflineAlert message="Changing your password needs a connection." />}
-      outro={
+      topContent={<OfflineAlert message="Changing your password needs a connection." />}
+      bottomContent={
         <DetailText>
           You will stay signed in here, and be signed out on your other phones.
         </DetailText>

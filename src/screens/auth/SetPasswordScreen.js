@@ -10,14 +10,14 @@ export function SetPasswordScreen() {
       isPlain
       knownPassword={temporaryPassword}
       currentLabel="Temporary password"
-      intro={
+      topContent={
         <BrandHeading
           icon="lock-outline"
           title="Set your password"
           subtitle="Replace the temporary password with one that only you know."
         />
       }
-      outro={<LinkButton label="Sign out" onPress={signOut} />}
+      bottomContent={<LinkButton label="Sign out" onPress={signOut} />}
     />
   );
 }

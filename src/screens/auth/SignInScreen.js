@@ -20,7 +20,7 @@ import { formatCount } from '../../utils/formatNumbers';
 import { createRequiredRule } from '../../utils/formRules';
 
 export function SignInScreen() {
-  const { signIn, endCode, unsentCount } = useSession();
+  const { signIn, endCode, unsentCount, isSaved } = useSession();
   const form = useForm({ defaultValues: { login: '', password: '' } });
   const submission = useFormSubmit(form, signIn);
 
@@ -50,7 +50,10 @@ export function SignInScreen() {
           onSubmitEditing={submission.run}
         />
         <ErrorAlert error={submission.error ?? (endCode && { code: endCode })} />
-        {unsentCount > 0 && (
+        {unsentCount > 0 && !isSaved && (
+          <InlineAlert message="This phone’s storage was full, so your latest unsent changes may not have been kept." />
+        )}
+        {unsentCount > 0 && isSaved && (
           <InlineAlert
             color="warning"
             icon="content-save-outline"
@@ -59,7 +62,7 @@ export function SignInScreen() {
         )}
         <AppButton label="Sign in" isLoading={submission.isRunning} onPress={submission.run} />
         <DetailText align="center" style={styles.note}>
-          Your manager gives you your login and password. Ask them if you cannot sign in.
+          {'Your manager gives you your login and password.\nAsk them if you cannot sign in.'}
         </DetailText>
       </ScrollBody>
     </ScreenLayout>
@@ -68,5 +71,5 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.xl },
-  note: { marginTop: 'auto', paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  note: { marginTop: 'auto', paddingTop: spacing.lg },
 });

@@ -19,6 +19,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
 import { selectTasks } from '../../store/taskSelectors';
 import { formatFullDay } from '../../utils/formatDates';
+import { formatCount } from '../../utils/formatNumbers';
 import { groupByDay } from '../../utils/groupByDay';
 
 const EMPTY_TABS = {
@@ -90,7 +91,16 @@ export function HomeScreen() {
     message: 'Try another tab, or show every type.',
     action: { label: 'Show all types', variant: 'secondary', onPress: () => setType(null) },
   };
-  const emptyTab = types.length === 0 ? NO_TASKS : EMPTY_TABS[tab];
+  const overdueReminder = {
+    icon: 'clock-alert-outline',
+    color: 'warning',
+    title: `${formatCount(groups.overdue.length, 'task is', 'tasks are')} overdue`,
+    message: 'Nothing else is due today.',
+    action: { label: 'Show overdue', onPress: () => setTab('overdue') },
+  };
+  const emptyContent =
+    tab === 'today' && groups.overdue.length > 0 ? overdueReminder : EMPTY_TABS[tab];
+  const emptyTab = types.length === 0 ? NO_TASKS : emptyContent;
 
   return (
     <ScreenLayout
@@ -100,7 +110,7 @@ export function HomeScreen() {
       <GroupedList
         key={tab}
         groups={buildListGroups(tab, groups, now)}
-        renderRow={task => <OwnTaskRow task={task} now={now} />}
+        renderRow={task => <OwnTaskRow task={task} now={now} isTimeOnly={tab !== 'today'} />}
         header={
           <>
             <SyncBanner />

@@ -5,6 +5,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   AppButton,
   AppText,
+  ConfirmSheet,
   EqualColumns,
   InfoBadge,
   InlineGroup,
@@ -20,10 +21,12 @@ import {
 } from '../../components/ui';
 import { PRIORITIES, REQUEST_STATUSES } from '../../config/labels';
 import { canEditRequest, listNextStatuses } from '../../domain/techRequests';
+import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { selectActiveUsers } from '../../store/directorySelectors';
+import { selectFailedWrite } from '../../store/queueSelectors';
 import { selectRequest } from '../../store/recordSelectors';
 import { updateRequest } from '../../store/requestThunks';
 import { formatDayAndTime } from '../../utils/formatDates';
@@ -36,6 +39,13 @@ const STATUS_BUTTONS = {
   done: { label: 'Mark done' },
 };
 
+const REJECTION_PROMPT = {
+  title: 'Reject this request?',
+  message: 'It is closed without a repair. You can reopen it later.',
+  confirmLabel: 'Reject',
+  isDestructive: true,
+};
+
 /** A request that has left the phone's 30 days is shown read-only from the `request` param. */
 export function RequestDetailScreen({ navigation, route }) {
   const now = useNow();
@@ -44,10 +54,23 @@ export function RequestDetailScreen({ navigation, route }) {
   const users = useSelector(selectActiveUsers);
   const syncedRequest = useSelector(state => selectRequest(state, route.params.request.id));
   const request = syncedRequest ?? route.params.request;
-  const changeStatus = useSingleTap(status => dispatch(updateRequest(request, { status })));
-  const nextStatuses = syncedRequest
-    ? Object.keys(STATUS_BUTTONS).filter(status => listNextStatuses(user, request).includes(status))
-    : [];
+  const openSheet = useOpenSheet();
+  // A new status would merge into a failed write, and fail with it.
+  const hasFailedWrite = useSelector(state => Boolean(selectFailedWrite(state, request.id)));
+  const changeStatus = useSingleTap(status => {
+    const applyStatus = () => dispatch(updateRequest(request, { status }));
+    if (status === 'rejected') {
+      openSheet(ConfirmSheet, { ...REJECTION_PROMPT, onConfirm: applyStatus });
+    } else {
+      applyStatus();
+    }
+  });
+  const nextStatuses =
+    syncedRequest && !hasFailedWrite
+      ? Object.keys(STATUS_BUTTONS).filter(status =>
+          listNextStatuses(user, request).includes(status),
+        )
+      : [];
   const priority = PRIORITIES[request.priority];
   const assigneeRowProps = { icon: 'account-wrench-outline', title: 'Assigned to' };
   const assigneeName = request.assigneeName ?? 'Nobody';

@@ -21,7 +21,7 @@ export function RequestEditorScreen({ route }) {
   const dispatch = useDispatch();
   const form = useForm({ defaultValues: request ?? { ...BLANK_REQUEST, ...initialValues } });
   const { control } = form;
-  useRequestDraft(
+  const discardDraft = useRequestDraft(
     form,
     request?.id ?? ['new', initialValues?.taskId, initialValues?.itemId].join(':'),
   );
@@ -30,6 +30,7 @@ export function RequestEditorScreen({ route }) {
     dispatch(
       request ? updateRequest(request, pickChangedFields(request, values)) : createRequest(values),
     );
+    discardDraft();
     showMessage(request ? 'Changes saved' : 'Request created');
   }
 
@@ -38,7 +39,8 @@ export function RequestEditorScreen({ route }) {
       title={request ? 'Edit request' : 'New request'}
       form={form}
       submitLabel={request ? 'Save changes' : 'Send request'}
-      onSubmit={saveRequest}>
+      onSubmit={saveRequest}
+      onDiscard={discardDraft}>
       <OfflineAlert message="You are offline. This will be sent when you are back online." />
       <FormInput
         control={control}

@@ -20,7 +20,7 @@ import { useRuntime } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { selectShifts } from '../../store/recordSelectors';
 import { selectHasSynced } from '../../store/syncSlice';
-import { formatFullDay, formatPeriod } from '../../utils/formatDates';
+import { formatFullDay, formatPeriodLabel } from '../../utils/formatDates';
 import { formatMinutes } from '../../utils/formatDurations';
 import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
 
@@ -51,7 +51,7 @@ export function TimeClockScreen() {
         <AppText variant="headline" role="heading" aria-label={`Week total ${weekTotal}`}>
           {weekTotal}
         </AppText>
-        <DetailText>{formatPeriod(CURRENT_WEEK, now)}</DetailText>
+        <DetailText>{formatPeriodLabel(CURRENT_WEEK, now)}</DetailText>
       </InlineGroup>
       <WeekBars days={days} now={now} />
     </PaddedRow>

@@ -29,7 +29,7 @@ export function UserProfileScreen({ navigation }) {
     <ScreenLayout header={<StackHeader title="Profile" />} footer={<SignOutButton />}>
       <ScrollBody>
         <View style={styles.identity}>
-          <UserAvatar name={user.displayName} size={72} />
+          <UserAvatar name={user.displayName} size={72} isProminent />
           <AppText variant="headline" align="center">
             {user.displayName}
           </AppText>

@@ -1,3 +1,4 @@
+import { DepartmentNameSheet } from '../../components/people/DepartmentNameSheet';
 import { ServerList } from '../../components/sync/ServerList';
 import {
   AppButton,
@@ -8,21 +9,13 @@ import {
   MenuSheet,
   ScreenLayout,
   StackHeader,
-  TextPromptSheet,
 } from '../../components/ui';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useCreateEndpoint, useEndpoint } from '../../hooks/useEndpoint';
+import { useEndpoint } from '../../hooks/useEndpoint';
 import { useServerList } from '../../hooks/useServerQuery';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
-import { createRequiredRule } from '../../utils/formRules';
-
-const NAME_INPUT = {
-  name: 'name',
-  label: 'Department name',
-  rules: createRequiredRule('Enter a name.'),
-};
 
 function describeMembers({ memberCount, activeCount }) {
   return joinDetails(
@@ -35,28 +28,7 @@ export function DepartmentsScreen() {
   const openSheet = useOpenSheet();
   const isAdmin = useCurrentUser().role === 'admin';
   const list = useServerList('listDepartments');
-  const createDepartment = useCreateEndpoint('createDepartment');
-  const renameDepartment = useEndpoint('renameDepartment');
   const deleteDepartment = useEndpoint('deleteDepartment');
-
-  function promptForNewDepartment() {
-    openSheet(TextPromptSheet, {
-      title: 'New department',
-      input: NAME_INPUT,
-      confirmLabel: 'Create',
-      onSubmit: name => createDepartment({ name }),
-    });
-  }
-
-  function promptForRename({ id, name }) {
-    openSheet(TextPromptSheet, {
-      title: 'Rename department',
-      input: NAME_INPUT,
-      initialValue: name,
-      confirmLabel: 'Save',
-      onSubmit: newName => renameDepartment({ id, name: newName }),
-    });
-  }
 
   function confirmDeletion({ id, name, memberCount }) {
     openSheet(ConfirmSheet, {
@@ -76,7 +48,11 @@ export function DepartmentsScreen() {
     openSheet(MenuSheet, {
       title: department.name,
       actions: [
-        { label: 'Rename', icon: 'pencil-outline', onPress: () => promptForRename(department) },
+        {
+          label: 'Rename',
+          icon: 'pencil-outline',
+          onPress: () => openSheet(DepartmentNameSheet, { department }),
+        },
         {
           label: 'Delete',
           icon: 'trash-can-outline',
@@ -90,7 +66,13 @@ export function DepartmentsScreen() {
   return (
     <ScreenLayout
       header={<StackHeader title="Departments" />}
-      footer={<AppButton label="New department" icon="plus" onPress={promptForNewDepartment} />}>
+      footer={
+        <AppButton
+          label="New department"
+          icon="plus"
+          onPress={() => openSheet(DepartmentNameSheet)}
+        />
+      }>
       <ServerList
         list={list}
         renderRow={department => (

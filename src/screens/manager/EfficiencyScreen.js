@@ -15,7 +15,7 @@ import {
   IconAction,
   InlineGroup,
   ListRow,
-  PickerSheet,
+  OptionListSheet,
   ScreenLayout,
   SegmentedTabs,
   StackHeader,
@@ -116,7 +116,7 @@ export function EfficiencyScreen({ navigation, route }) {
   );
 
   const pickType = () =>
-    openSheet(PickerSheet, {
+    openSheet(OptionListSheet, {
       title: 'Form type',
       options: TYPE_OPTIONS,
       value: type,

@@ -28,7 +28,9 @@ function renderSummary(report) {
         percent={report.completionPct}
       />
       <PercentBar label="On time" percent={report.onTimePct} />
-      <PercentBar label="Average score" percent={report.averageScorePct} />
+      {report.averageScorePct !== null && (
+        <PercentBar label="Average score" percent={report.averageScorePct} />
+      )}
     </SurfaceCard>
   );
 }
@@ -83,9 +85,7 @@ export function FormReportScreen({ route }) {
               ]
             : []
         }
-        renderRow={item => (
-          <ItemReportRow item={item} showsYesNoSpread={collectsResponses} now={now} />
-        )}
+        renderRow={item => <ItemReportRow item={item} isSurvey={collectsResponses} now={now} />}
         emptyView={
           query.data && (
             <EmptyView

@@ -5,6 +5,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   AppButton,
   InfoBadge,
+  InlineAlert,
   ListRow,
   ListSection,
   MetricRow,
@@ -14,6 +15,7 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import { isNetworkError } from '../../services/errors';
 import { selectOrganisation } from '../../store/accountSlice';
 import { selectPublishedTemplates } from '../../store/directorySelectors';
 import { formatPeopleCount } from '../../utils/formatNumbers';
@@ -53,7 +55,13 @@ export function ManageScreen({ navigation }) {
       }>
       <ScrollBody>
         <SyncBanner />
-        <StaleDataAlert query={query} />
+        <StaleDataAlert query={query} isCompact />
+        {query.error && !isNetworkError(query.error) && (
+          <InlineAlert
+            message="Could not load today’s figures."
+            action={{ label: 'Retry', onPress: query.refetch }}
+          />
+        )}
         <ListSection title="Team today">
           <MetricRow metrics={metrics} />
         </ListSection>

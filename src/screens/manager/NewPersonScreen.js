@@ -1,14 +1,16 @@
 import { useForm } from 'react-hook-form';
 
+import { CredentialsSheet } from '../../components/people/CredentialsSheet';
 import { PersonFields } from '../../components/people/PersonFields';
 import { TemporaryPasswordInput } from '../../components/people/TemporaryPasswordInput';
 import { OfflineAlert } from '../../components/sync/OfflineAlert';
 import { FormLayout } from '../../components/ui';
+import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
-import { showMessage } from '../../utils/showMessage';
 
 export function NewPersonScreen() {
+  const openSheet = useOpenSheet();
   const currentUser = useCurrentUser();
   const createUser = useCreateEndpoint('createUser');
   const form = useForm({
@@ -24,7 +26,9 @@ export function NewPersonScreen() {
 
   async function addPerson(values) {
     const user = await createUser(values);
-    showMessage(`${user.displayName} can now sign in as ${user.login}`);
+    await new Promise(onDone =>
+      openSheet(CredentialsSheet, { user, temporaryPassword: values.temporaryPassword, onDone }),
+    );
   }
 
   return (

@@ -7,15 +7,15 @@ import { ItemRuleFields } from '../../components/template/ItemRuleFields';
 import { useTemplateDraft } from '../../components/template/useTemplateDraft';
 import {
   AppButton,
+  BottomSheet,
   DiscardGuard,
+  EqualColumns,
   FormInput,
   GroupedList,
   InfoBadge,
   ListRow,
   ScreenLayout,
-  SectionHeading,
   StackHeader,
-  SurfaceCard,
 } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { BLANK_ITEM, clearUnusedFields } from '../../domain/items';
@@ -24,12 +24,13 @@ import { parsePastedList } from '../../domain/pastedList';
 import { appendItems } from '../../domain/sectionEditing';
 import { groupBySection } from '../../domain/sections';
 import { countDraftItems } from '../../domain/templateDrafts';
+import { useOpenSheet } from '../../hooks/contexts';
 import { useFormScreen } from '../../hooks/useFormScreen';
 import { toggleElement } from '../../utils/collections';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
 
-function findListError({ entries, error }, freeCount) {
+function findListError({ entries, error }, remainingCapacity) {
   const longEntry = entries.find(
     ({ section, text }) =>
       text.length > limits.MAX_ITEM_TEXT_LENGTH || section.length > limits.MAX_NAME_LENGTH,
@@ -40,8 +41,8 @@ function findListError({ entries, error }, freeCount) {
   if (longEntry) {
     return `“${longEntry.text.slice(0, 40)}…” is too long. A question can have ${limits.MAX_ITEM_TEXT_LENGTH} characters, and its section ${limits.MAX_NAME_LENGTH}.`;
   }
-  if (entries.length > freeCount) {
-    return `This is ${formatCount(entries.length, 'item')}, and the template has room for ${freeCount} more.`;
+  if (entries.length > remainingCapacity) {
+    return `This is ${formatCount(entries.length, 'item')}, and the template has room for ${remainingCapacity} more.`;
   }
   return entries.length === 0 ? 'Paste or type at least one line.' : undefined;
 }
@@ -49,6 +50,7 @@ function findListError({ entries, error }, freeCount) {
 /** Params: those of the editor, and the section for lines that name none. */
 export function PasteListScreen({ route }) {
   const { draft, editSections } = useTemplateDraft(route.params);
+  const openSheet = useOpenSheet();
   const formType = FORM_TYPES[draft.settings.type];
   // A pasted line has no options, so it cannot be a choice.
   const kind = formType.itemDefaults.kind === 'choice' ? 'yesno' : formType.itemDefaults.kind;
@@ -73,10 +75,17 @@ export function PasteListScreen({ route }) {
     editSections(appendItems, entries.map(buildItem));
   });
 
+  function openSettings() {
+    openSheet(BottomSheet, {
+      title: 'For every item',
+      children: <ItemRuleFields control={form.control} formType={formType} canFail={isYesNo} />,
+    });
+  }
+
   function renderEntry({ text }) {
     const badge = flippedTexts.includes(text)
-      ? { label: 'No passes', color: 'primary' }
-      : { label: 'Yes passes' };
+      ? { label: 'Passes on No', color: 'primary' }
+      : { label: 'Passes on Yes' };
     return (
       <ListRow
         title={text}
@@ -91,43 +100,40 @@ export function PasteListScreen({ route }) {
     <ScreenLayout
       header={<StackHeader title="Paste a list" />}
       footer={
-        <AppButton
-          label={entries.length > 0 ? `Add ${formatCount(entries.length, 'item')}` : 'Add items'}
-          onPress={submission.run}
-        />
+        <EqualColumns>
+          <AppButton label="Item settings" variant="secondary" onPress={openSettings} />
+          <AppButton
+            label={entries.length > 0 ? `Add ${formatCount(entries.length, 'item')}` : 'Add items'}
+            onPress={submission.run}
+          />
+        </EqualColumns>
       }>
       <DiscardGuard isDirty={pastedText !== '' && !submission.isSaved} />
       <GroupedList
         groups={groupBySection(entries.map((entry, id) => ({ ...entry, id }))).map(
           ({ name, items }) => ({
             title: formatSectionName(name),
-            detail: isYesNo && 'Tap a line to flip it',
+            detail: isYesNo && 'Tap to change the answer',
             items,
           }),
         )}
         renderRow={renderEntry}
         header={
-          <>
-            <FormInput
-              control={form.control}
-              name="pastedText"
-              label="Your list"
-              hint="One item a line. A line that ends with a colon starts a section. From a spreadsheet, copy the section and question columns."
-              rules={{
-                validate: text =>
-                  findListError(
-                    parsePastedList(text),
-                    limits.MAX_ITEM_COUNT - countDraftItems(draft),
-                  ),
-              }}
-              multiline
-              style={styles.input}
-            />
-            <SectionHeading title="For every item" />
-            <SurfaceCard>
-              <ItemRuleFields control={form.control} formType={formType} canFail={isYesNo} />
-            </SurfaceCard>
-          </>
+          <FormInput
+            control={form.control}
+            name="pastedText"
+            label="Your list"
+            hint="One item a line. A line that ends with a colon starts a section. From a spreadsheet, copy the section and question columns."
+            rules={{
+              validate: text =>
+                findListError(
+                  parsePastedList(text),
+                  limits.MAX_ITEM_COUNT - countDraftItems(draft),
+                ),
+            }}
+            multiline
+            style={styles.input}
+          />
         }
       />
     </ScreenLayout>

@@ -4,7 +4,6 @@ import { ServerList } from '../../components/sync/ServerList';
 import {
   AppButton,
   EmptyView,
-  InfoBadge,
   ListRow,
   NoMatchView,
   ScreenLayout,
@@ -60,13 +59,12 @@ export function PeopleScreen({ navigation }) {
         renderRow={user => (
           <ListRow
             title={user.displayName}
-            subtitle={joinDetails(user.login, user.departmentName)}
+            subtitle={joinDetails(
+              user.login,
+              user.role !== 'employee' && ROLE_LABELS[user.role],
+              user.departmentName,
+            )}
             leading={<UserAvatar name={user.displayName} />}
-            trailing={
-              user.role !== 'employee' && (
-                <InfoBadge label={ROLE_LABELS[user.role]} color="primary" />
-              )
-            }
             onPress={user.canEdit ? () => navigation.navigate('Person', { user }) : undefined}
           />
         )}

@@ -53,6 +53,7 @@ export function ShiftEditorScreen({ route }) {
     const body = {
       id: shift.id,
       userId: shift.userId,
+      baseRevision: shift.revision,
       start: start.toISOString(),
       end: state === 'open' ? null : end.toISOString(),
       breakMinutes,
@@ -71,6 +72,13 @@ export function ShiftEditorScreen({ route }) {
       submitLabel={state === 'voided' ? 'Void shift' : 'Save shift'}
       onSubmit={saveShift}>
       <OfflineAlert message="You are offline. Changes need a connection." />
+      {shift.end === null && state === 'closed' && (
+        <InlineAlert
+          color="warning"
+          icon="clock-alert-outline"
+          message="No clock-out was recorded. The end below is only a suggestion."
+        />
+      )}
       {shift.overlapping && (
         <InlineAlert
           color="warning"

@@ -15,7 +15,7 @@ import {
 import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
-import { formatMinutes } from '../../utils/formatDurations';
+import { formatWorkedTime } from '../../utils/formatDurations';
 import { formatCount } from '../../utils/formatNumbers';
 
 export function TeamShiftsScreen({ navigation }) {
@@ -62,7 +62,7 @@ export function TeamShiftsScreen({ navigation }) {
       <ListRow
         title={person.displayName}
         subtitle={formatCount(person.shiftCount, 'shift')}
-        value={formatMinutes(person.workedMinutes)}
+        value={formatWorkedTime(person.workedMinutes)}
         leading={<UserAvatar name={person.displayName} />}
         onPress={() => navigation.navigate('PersonShifts', { person, period })}
       />

@@ -41,7 +41,7 @@ export function TeamTasksScreen({ navigation }) {
             onPress: () => setSelection(toggleElement(selection, task.id)),
           }
         : { onPress: () => navigation.navigate('Result', { taskId: task.id, isManaging: true }) };
-    return <TeamTaskRow task={task} now={now} {...rowProps} />;
+    return <TeamTaskRow task={task} now={now} isTimeOnly={status !== 'done'} {...rowProps} />;
   }
 
   function changeFilters(changes) {

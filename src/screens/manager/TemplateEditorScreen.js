@@ -14,7 +14,7 @@ import { capitaliseText, joinDetails } from '../../utils/formatText';
 function describeStatus({ template, hasLocalChanges }) {
   const version = template?.version > 0 && `Version ${template.version}`;
   return hasLocalChanges
-    ? joinDetails(version || 'Draft', 'Edited on this phone')
+    ? joinDetails(version || 'Draft', 'Edited')
     : joinDetails(capitaliseText(template?.status ?? 'draft'), version);
 }
 

@@ -47,10 +47,7 @@ export function TemplatePreviewScreen({ navigation, route }) {
   return (
     <ScreenLayout
       header={
-        <StackHeader
-          title={draft.settings.name || 'New template'}
-          subtitle="Preview · Answers are not saved"
-        />
+        <StackHeader title={draft.settings.name || 'New template'} subtitle="Preview · Not saved" />
       }
       toolbar={<FormProgress items={items} answers={Object.values(answers)} />}
       footer={<AppButton label="Close preview" variant="secondary" onPress={navigation.goBack} />}>

@@ -86,7 +86,7 @@ export function TemplatesScreen({ navigation, route }) {
         title={template.name.trim() || 'Untitled'}
         subtitle={joinDetails(
           describeTemplate(template),
-          template.version > 0 && `Version ${template.version}`,
+          template.version > 0 && `Version\u00A0${template.version}`,
         )}
         leading={<IconTile icon={FORM_TYPES[template.type].icon} />}
         onPress={() => navigation.navigate('TemplateEditor', { templateId: template.id })}>

@@ -9,7 +9,7 @@ import { SelectableRow } from './SelectableRow';
 const MAX_UNSEARCHED_COUNT = 7;
 
 /** @param {{options: {value, label: string, subtitle?: string, leading?: object}[]}} props */
-export function PickerSheet({
+export function OptionListSheet({
   title,
   options,
   value,

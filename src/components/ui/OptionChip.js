@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { PressableSurface } from './PressableSurface';
 
 /** With `opensPicker` the chip is a button that shows the chosen value; otherwise it is a radio. */
-export function FilterChip({ label, isSelected, opensPicker, onPress }) {
+export function OptionChip({ label, isSelected, opensPicker, onPress }) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'textSecondary';
   const roleProps = opensPicker ? {} : { role: 'radio', 'aria-checked': isSelected };
