@@ -1,11 +1,13 @@
 """Builds the FastAPI application from its settings and its clock."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from tickwell import health
@@ -32,6 +34,8 @@ from tickwell.tech_requests.router import router as tech_requests_router
 from tickwell.templates.router import router as templates_router
 from tickwell.users.router import router as users_router
 
+MIN_COMPRESSED_BYTES = 16_000
+
 ROUTERS = (
     health.router,
     auth_router,
@@ -53,6 +57,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise every full garbage collection would traverse all imported modules and schemas.
+    gc.freeze()
     state = app.state
     listener = asyncio.create_task(run_listener(state.event_hub, state.settings.database_url))
     yield
@@ -89,6 +95,7 @@ def create_app(settings: ApiSettings, clock: Clock = get_current_time) -> FastAP
     app.state.event_hub = EventHub(engine)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

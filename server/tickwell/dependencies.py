@@ -1,10 +1,11 @@
 """Request-scoped dependencies that every router uses."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 
 from tickwell.clock import Clock
@@ -21,24 +22,19 @@ async def get_request_time(request: Request) -> datetime:
     return clock()
 
 
-async def reserve_connection(request: Request) -> AsyncIterator[None]:
-    """Wait for a pooled connection on the event loop.
-
-    Requests that waited in the thread pool would occupy the threads that the requests holding
-    the connections need in order to finish, and the server would deadlock under load.
-    """
-    async with request.app.state.connection_semaphore:
-        yield
-
-
-def open_transaction(
-    request: Request, _: Annotated[None, Depends(reserve_connection, scope="function")]
-) -> Iterator[Session]:
+async def open_transaction(request: Request) -> AsyncIterator[Session]:
     """Run the request in one transaction. A GET request reads a single snapshot."""
     state = request.app.state
-    engine = state.snapshot_engine if request.method == "GET" else state.engine
-    with Session(engine) as session, session.begin():
-        yield session
+    session = Session(state.snapshot_engine if request.method == "GET" else state.engine)
+    # Requests wait for a connection here, on the event loop. Waiting in the thread pool would use
+    # up the threads that the connections' holders need to finish, and deadlock under load.
+    async with state.connection_semaphore:
+        try:
+            yield session
+            await run_in_threadpool(session.commit)
+        except BaseException:
+            await run_in_threadpool(session.close)
+            raise
 
 
 Settings = Annotated[ApiSettings, Depends(get_settings)]

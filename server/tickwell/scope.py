@@ -6,6 +6,7 @@ whole organisation. An employee has no staff and is alone in their scope.
 """
 
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Self
 from uuid import UUID
 
@@ -18,11 +19,14 @@ from sqlalchemy import (
     false,
     or_,
     select,
+    union,
 )
 from sqlalchemy.orm import Session, aliased
 
 from tickwell.errors import ApiError, ErrorCode
 from tickwell.users.models import Role, User
+
+ACTOR_CACHE_SIZE = 256
 
 
 @dataclass(frozen=True)
@@ -65,6 +69,8 @@ def select_descendant_ids(manager_id: UUID) -> Select[UUID]:
     return select(chain.c.id)
 
 
+# Building these statements takes longer than running them, and they depend only on the actor.
+@lru_cache(maxsize=ACTOR_CACHE_SIZE)
 def select_staff_ids(actor: Actor) -> Select[UUID]:
     if actor.is_admin:
         member = aliased(User)
@@ -72,6 +78,7 @@ def select_staff_ids(actor: Actor) -> Select[UUID]:
     return select_descendant_ids(actor.id)
 
 
+@lru_cache(maxsize=ACTOR_CACHE_SIZE)
 def select_scope_ids(actor: Actor) -> Select[UUID]:
     if actor.is_admin:
         return select_staff_ids(actor)
@@ -106,8 +113,8 @@ def build_scope_condition(
 
 
 def select_observer_ids(
-    org_id: UUID, user_ids: Select[UUID] | CompoundSelect[UUID]
-) -> Select[UUID]:
+    org_id: ColumnElement[UUID], user_ids: Select[UUID] | CompoundSelect[UUID]
+) -> CompoundSelect[UUID]:
     """The inverse of select_scope_ids: the users whose scope includes any of `user_ids`."""
     subject, ancestor, observer = aliased(User), aliased(User), aliased(User)
     is_subject = subject.id.in_(user_ids)
@@ -116,13 +123,11 @@ def select_observer_ids(
         select(ancestor.id, ancestor.manager_id).where(ancestor.id == chain.c.manager_id)
     )
     department_ids = select(subject.department_id).where(is_subject, subject.role == Role.EMPLOYEE)
-    return select(observer.id).where(
-        observer.org_id == org_id,
-        or_(
-            observer.id.in_(select(chain.c.id)),
-            and_(observer.role == Role.MANAGER, observer.department_id.in_(department_ids)),
-            and_(observer.role == Role.ADMIN, user_ids.exists()),
-        ),
+    observers = select(observer.id).where(observer.org_id == org_id)
+    return union(
+        select(chain.c.id),
+        observers.where(observer.role == Role.MANAGER, observer.department_id.in_(department_ids)),
+        observers.where(observer.role == Role.ADMIN, user_ids.exists()),
     )
 
 

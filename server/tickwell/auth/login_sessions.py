@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import or_, select, update
+from sqlalchemy import bindparam, or_, select, update
 from sqlalchemy.orm import Session
 
 from tickwell.auth.models import LoginSession
@@ -20,6 +20,22 @@ from tickwell.scope import Actor
 from tickwell.users.models import User
 
 IDLE_TIMEOUT = timedelta(days=90)
+
+# Built once, because every request runs it.
+AUTHENTICATION_QUERY = (
+    select(
+        User.id,
+        User.org_id,
+        User.role,
+        User.department_id,
+        User.password_change_required,
+        (User.active & Organisation.active).label("is_account_active"),
+        LoginSession.revoked_at,
+    )
+    .join_from(LoginSession, User)
+    .join(Organisation)
+    .where(LoginSession.id == bindparam("login_session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -39,18 +55,7 @@ class IssuedSession:
 def authenticate_session(session: Session, login_session_id: UUID) -> Authentication:
     """Check that the user and organisation are active, and then that the login session is."""
     row = session.execute(
-        select(
-            User.id,
-            User.org_id,
-            User.role,
-            User.department_id,
-            User.password_change_required,
-            (User.active & Organisation.active).label("is_account_active"),
-            LoginSession.revoked_at,
-        )
-        .join_from(LoginSession, User)
-        .join(Organisation)
-        .where(LoginSession.id == login_session_id)
+        AUTHENTICATION_QUERY, {"login_session_id": login_session_id}
     ).one_or_none()
     if row is not None and not row.is_account_active:
         raise ApiError(ErrorCode.ACCOUNT_INACTIVE, "The user or their organisation is inactive")

@@ -25,6 +25,7 @@ from sqlalchemy import (
     literal,
     null,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.orm import Session
@@ -52,36 +53,39 @@ Summaries = dict[Grouping, dict[str | None, EfficiencySummary]]
 
 
 def select_interval_totals(
-    condition: ColumnElement[bool], interval_starts: Sequence[datetime]
+    user_condition: ColumnElement[bool],
+    task_condition: ColumnElement[bool],
+    interval_starts: Sequence[datetime],
 ) -> CTE:
     """Sum the tasks per user and interval. Interval 0 is the time before the first start."""
     interval = func.width_bucket(
         Task.due_at, literal(interval_starts, ARRAY(DateTime(timezone=True)))
     ).label("interval_index")
-    return (
+    totals = (
         select(
-            Task.assignee_id,
             interval,
             func.count().label("task_count"),
             func.count().filter(IS_ON_TIME).label("on_time_count"),
             func.count(Task.quality_pct).filter(IS_DONE).label("scored_count"),
             func.sum(Task.quality_pct).filter(IS_DONE).label("score_sum"),
         )
-        .where(condition)
-        .group_by(Task.assignee_id, interval)
+        .where(Task.assignee_id == User.id, task_condition)
+        .group_by(interval)
+        .lateral()
+    )
+    return (
+        select(User.id, User.department_id, totals)
+        .select_from(User)
+        .join(totals, true())
+        .where(user_condition)
         .cte()
     )
 
 
 def select_user_totals(interval_totals: CTE) -> CTE:
+    keys = (interval_totals.c.id, interval_totals.c.department_id)
     sums = [func.sum(interval_totals.c[name]).label(name) for name in TOTAL_NAMES]
-    return (
-        select(User.id, User.department_id, *sums)
-        .join(interval_totals, interval_totals.c.assignee_id == User.id)
-        .where(interval_totals.c.interval_index > 0)
-        .group_by(User.id)
-        .cte()
-    )
+    return select(*keys, *sums).where(interval_totals.c.interval_index > 0).group_by(*keys).cte()
 
 
 def build_rounded_ratio(
@@ -117,10 +121,14 @@ def select_summaries(
 
 
 def compute_summaries(
-    session: Session, condition: ColumnElement[bool], interval_starts: Sequence[datetime]
+    session: Session,
+    *,
+    user_condition: ColumnElement[bool],
+    task_condition: ColumnElement[bool],
+    interval_starts: Sequence[datetime],
 ) -> Summaries:
-    """Summarise the tasks that match `condition`, for every grouping, in one pass over them."""
-    interval_totals = select_interval_totals(condition, interval_starts)
+    """Summarise the matching tasks of the matching users, for every grouping, in one pass."""
+    interval_totals = select_interval_totals(user_condition, task_condition, interval_starts)
     user_totals = select_user_totals(interval_totals)
     rows = session.execute(
         union_all(

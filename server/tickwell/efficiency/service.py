@@ -18,7 +18,7 @@ from tickwell.efficiency.schemas import (
 )
 from tickwell.periods import PeriodUnit, resolve_period
 from tickwell.scope import Actor
-from tickwell.tasks.conditions import build_counted_condition, build_task_scope_condition
+from tickwell.tasks.conditions import build_counted_condition
 from tickwell.tasks.models import Task
 from tickwell.users.models import Role, User
 from tickwell.users.queries import get_user
@@ -27,7 +27,7 @@ from tickwell.users.queries import get_user
 def build_user_filters(
     session: Session, *, actor: Actor, query: EfficiencyQuery
 ) -> list[ColumnElement[bool]]:
-    filters = []
+    filters: list[ColumnElement[bool]] = [User.id.in_(scope.select_scope_ids(actor))]
     if query.user_id:
         filters.append(User.id == get_user(session, actor=actor, user_id=query.user_id).id)
     if query.department_id == "none":
@@ -58,28 +58,28 @@ def read_efficiency(
     session: Session, *, actor: Actor, query: EfficiencyQuery, now: datetime
 ) -> EfficiencyRead:
     period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
-    user_filters = build_user_filters(session, actor=actor, query=query)
-    condition = and_(
-        build_task_scope_condition(actor),
-        build_counted_condition(period.shift_by(-1).start, period.end, now),
+    is_included = and_(*build_user_filters(session, actor=actor, query=query))
+    users = session.execute(
+        select(
+            User.id, User.display_name, User.active, User.role, User.department_id, Department.name
+        )
+        .outerjoin(Department)
+        .where(is_included)
     )
-    if user_filters:
-        condition &= Task.assignee_id.in_(select(User.id).where(*user_filters))
+    condition = build_counted_condition(period.shift_by(-1).start, period.end, now)
     if query.type:
         condition &= Task.type == query.type
 
     dates = period.list_dates()
     if period.unit is PeriodUnit.QUARTER:
         dates = [day for day in dates if day.weekday() == 0 or day == period.first_date]
-    summaries = compute_summaries(session, condition, list(map(period.get_midnight, dates)))
-
-    users = session.execute(
-        select(
-            User.id, User.display_name, User.active, User.role, User.department_id, Department.name
-        )
-        .outerjoin(Department)
-        .where(User.id.in_(scope.select_scope_ids(actor)), *user_filters)
+    summaries = compute_summaries(
+        session,
+        user_condition=is_included,
+        task_condition=condition,
+        interval_starts=list(map(period.get_midnight, dates)),
     )
+
     listed_users = [
         user
         for user in users

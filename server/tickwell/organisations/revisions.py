@@ -1,10 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import func, update
+from sqlalchemy import bindparam, func, update
 from sqlalchemy.orm import Session
 
 from tickwell.events.channels import CHANGE_CHANNEL
 from tickwell.organisations.models import Organisation
+
+NOTIFICATION_PAYLOAD = func.concat(Organisation.id, " ", Organisation.revision)
+ADVANCE_STATEMENT = (
+    update(Organisation)
+    .where(Organisation.id == bindparam("org_id"))
+    .values(revision=Organisation.revision + 1)
+    .returning(Organisation.revision, func.pg_notify(CHANGE_CHANNEL, NOTIFICATION_PAYLOAD))
+    .execution_options(synchronize_session=False)
+)
 
 
 def advance_revision(session: Session, org_id: UUID) -> int:
@@ -16,12 +25,5 @@ def advance_revision(session: Session, org_id: UUID) -> int:
 
     The same statement queues the notification that drives live updates.
     """
-    payload = func.concat(Organisation.id, " ", Organisation.revision)
-    revision: int = session.execute(
-        update(Organisation)
-        .where(Organisation.id == org_id)
-        .values(revision=Organisation.revision + 1)
-        .returning(Organisation.revision, func.pg_notify(CHANGE_CHANNEL, payload))
-        .execution_options(synchronize_session=False)
-    ).scalar_one()
+    revision: int = session.execute(ADVANCE_STATEMENT, {"org_id": org_id}).scalar_one()
     return revision

@@ -97,7 +97,7 @@ def pull_changes(session: Session, *, actor: Actor, since: int, now: datetime) -
         if model not in conditions:
             return []
         statement = select(model).where(conditions[model], model.revision <= until)
-        return list(session.scalars(statement.options(*options)))
+        return list(session.scalars(statement.options(*options)).unique())
 
     tasks = fetch_records(Task, *FULL_LOAD_OPTIONS)
     removed_ids = [tombstone.record_id for tombstone in fetch_records(Tombstone)]

@@ -1,8 +1,9 @@
 from collections.abc import Collection
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session, defer, joinedload, selectinload
 
 from tickwell import scope
@@ -34,8 +35,8 @@ FULL_LOAD_OPTIONS = (
     joinedload(Task.assignee, innerjoin=True),
     joinedload(Task.assigned_by, innerjoin=True),
     selectinload(Task.template),
-    selectinload(Task.submissions),
-    selectinload(Task.reviews).joinedload(Review.reviewer),
+    joinedload(Task.submissions),
+    joinedload(Task.reviews).joinedload(Review.reviewer),
 )
 
 
@@ -44,15 +45,20 @@ def select_summaries(actor: Actor) -> Select[Task]:
     return select(Task).options(*SUMMARY_LOAD_OPTIONS).where(build_task_scope_condition(actor))
 
 
-def load_tasks(session: Session, *, actor: Actor, task_ids: Collection[UUID]) -> dict[UUID, Task]:
-    """Load those of `task_ids` that are in the actor's scope, with what TaskRead needs."""
-    tasks = session.scalars(
+@lru_cache(maxsize=scope.ACTOR_CACHE_SIZE)
+def select_full_tasks(actor: Actor) -> Select[Task]:
+    return (
         select(Task)
         .options(*FULL_LOAD_OPTIONS)
-        .where(Task.id.in_(task_ids), build_task_scope_condition(actor))
+        .where(Task.id.in_(bindparam("task_ids")), build_task_scope_condition(actor))
         .execution_options(populate_existing=True)
     )
-    return {task.id: task for task in tasks}
+
+
+def load_tasks(session: Session, *, actor: Actor, task_ids: Collection[UUID]) -> dict[UUID, Task]:
+    """Load those of `task_ids` that are in the actor's scope, with what TaskRead needs."""
+    tasks = session.scalars(select_full_tasks(actor), {"task_ids": list(task_ids)})
+    return {task.id: task for task in tasks.unique()}
 
 
 def get_task(session: Session, *, actor: Actor, task_id: UUID) -> Task:

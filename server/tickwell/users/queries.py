@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, Text, func, or_, select
+from sqlalchemy import Select, Text, bindparam, func, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell import scope
@@ -21,6 +21,9 @@ def select_users() -> Select[User]:
         .options(joinedload(User.department), joinedload(User.manager))
         .execution_options(populate_existing=True)
     )
+
+
+CURRENT_USER_QUERY = select_users().where(User.id == bindparam("user_id"))
 
 
 def get_user(session: Session, *, actor: Actor, user_id: UUID) -> User:
@@ -45,7 +48,7 @@ def read_user(session: Session, *, actor: Actor, user_id: UUID) -> UserRead:
 
 
 def read_current_user(session: Session, user_id: UUID) -> CurrentUserRead:
-    user = session.scalars(select_users().where(User.id == user_id)).one()
+    user = session.scalars(CURRENT_USER_QUERY, {"user_id": user_id}).one()
     return CurrentUserRead.model_validate(user)
 
 
