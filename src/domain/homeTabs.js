@@ -9,7 +9,7 @@ function getEndOfToday(now) {
   return max([endOfDay(now), addHours(now, NIGHT_SHIFT_HOURS)]);
 }
 
-export function getHomeGroup(task, now) {
+export function getHomeGroup(task, now, endOfToday = getEndOfToday(now)) {
   if (!isTaskOpen(task)) {
     return 'done';
   }
@@ -20,7 +20,7 @@ export function getHomeGroup(task, now) {
   if (dueAt < now) {
     return 'overdue';
   }
-  return dueAt <= getEndOfToday(now) ? 'today' : 'upcoming';
+  return dueAt <= endOfToday ? 'today' : 'upcoming';
 }
 
 function sortByInstant(tasks, field) {
@@ -33,9 +33,10 @@ function sortByInstant(tasks, field) {
 /** Open tasks are ordered by deadline, and done ones by latest submission. */
 export function groupHomeTasks(tasks, now) {
   const groups = { returned: [], today: [], overdue: [], upcoming: [], done: [] };
+  const endOfToday = getEndOfToday(now);
   for (const task of sortByInstant(tasks, 'dueAt')) {
     if (!task.cancelledAt && !task.parentTaskId) {
-      groups[getHomeGroup(task, now)].push(task);
+      groups[getHomeGroup(task, now, endOfToday)].push(task);
     }
   }
   return { ...groups, done: sortByInstant(groups.done, 'submittedAt').reverse() };
