@@ -108,14 +108,19 @@ test('a blocked Submit scrolls a long form to the first item that needs attentio
   launchPhone,
 }) => {
   const items = Array.from({ length: 500 }, (_, index) =>
-    buildItem(`Check ${index + 1}`, { required: index >= 399 }),
+    buildItem(`Check ${index + 1}`, {
+      required: index >= 399,
+      instructions: 'Rows differ in height. '.repeat(index % 7),
+    }),
   );
   await manager.assignTask(employee, { items });
   const form = await TaskForm.open(await launchPhone(employee));
 
   await form.submit();
 
-  await expect(form.getItem('Check 400')).toBeInViewport({ ratio: 0.9 });
+  await expect(form.phone.getText('101 items need your attention')).toBeVisible();
+  await expect(form.getItem('Check 400')).toBeInViewport({ ratio: 1 });
+  await expect(form.getItem('Check 398')).not.toBeInViewport();
 });
 
 test('every kind of answer reaches the server in canonical form', async ({

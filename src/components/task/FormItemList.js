@@ -22,11 +22,10 @@ export function FormItemList({ ref, items, header, renderHeading, renderItem }) 
   const rows = useMemo(() => buildRows(items), [items]);
 
   useImperativeHandle(ref, () => {
-    async function scrollToKey(key) {
-      const target = { index: rows.findIndex(row => row.key === key), viewOffset: -spacing.sm };
-      // The first jump uses estimated heights for the rows that it skips; the second corrects it.
-      await listRef.current.scrollToIndex(target);
-      await listRef.current?.scrollToIndex(target);
+    function scrollToKey(key) {
+      const index = rows.findIndex(row => row.key === key);
+      // An animation would measure the rows that it passes, which moves the target offset.
+      listRef.current.scrollToIndex({ index, viewOffset: -spacing.sm, animated: false });
     }
     return { scrollToItem: scrollToKey, scrollToSection: name => scrollToKey(`section:${name}`) };
   }, [rows]);
