@@ -1,6 +1,6 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
-const { expect, test: baseTest } = require('../support/fixtures');
+const { test: baseTest } = require('../support/fixtures');
 
 const VIEWPORTS = [
   { width: 320, height: 640 },
@@ -62,4 +62,4 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = { captureScreen, expect, test };
+module.exports = { captureScreen, test };

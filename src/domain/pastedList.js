@@ -11,29 +11,43 @@ const MARKER_PATTERN = new RegExp(
   `^(?:(?:${BULLET.source}|${NUMBERING.source}|${OUTLINE_NUMBERING.source})\\s*)+`,
 );
 const ROW_NUMBER_PATTERN = /^[\d.]+$/;
+// Markdown's bold markers, and its lines without content: code fences and rules.
+const MARKDOWN_PATTERN = /\*\*|^```.*$|^[ |:]*-{3}[- |:]*$/gm;
 const HEADING_PATTERN = /^#+\s+(.+)$|^(.+):$/;
 const SECTION_HEADER_PATTERN = /^(section|category|area|group)s?$/i;
 const QUESTION_HEADER_PATTERN = /^(question|item|check|task|text)s?$/i;
 
 function cleanCell(cell) {
   const text = cell
-    .replace(/\u200B/g, '')
+    .replace(/[\0\u200B]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(MARKER_PATTERN, '');
   return ROW_NUMBER_PATTERN.test(text) ? '' : text;
 }
 
-function splitRows(pastedText) {
-  const text = pastedText.replace(/\r\n?|[\v\u2028\u2029]/g, '\n');
-  const { data, errors } = Papa.parse(text, { delimiter: '\t', newline: '\n' });
+function parseRows(text, delimiter) {
+  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
   // Quotes that are not valid spreadsheet quoting are part of the text.
-  const rows = errors.length === 0 ? data : text.split('\n').map(line => line.split('\t'));
+  const rows = errors.length === 0 ? data : text.split('\n').map(line => line.split(delimiter));
   return rows.map(cells => cells.map(cleanCell)).filter(cells => cells.some(Boolean));
 }
 
-function isHeaderRow(cells) {
-  return cells.some(cell => QUESTION_HEADER_PATTERN.test(cell));
+function isTableWithHeader([header = [], ...rows]) {
+  return (
+    header.some(cell => SECTION_HEADER_PATTERN.test(cell)) &&
+    header.some(cell => QUESTION_HEADER_PATTERN.test(cell)) &&
+    rows.every(cells => cells.length <= header.length)
+  );
+}
+
+function splitRows(pastedText) {
+  const text = pastedText.replace(/\r\n?|[\v\u2028\u2029]/g, '\n').replace(MARKDOWN_PATTERN, '');
+  // Sentences contain these delimiters too, so they separate columns only below a header.
+  const table = [',', ';', '|']
+    .map(delimiter => parseRows(text, delimiter))
+    .find(isTableWithHeader);
+  return table ?? parseRows(text, '\t');
 }
 
 /** Reduces the rows below a header to their section and question cells. */
@@ -43,11 +57,11 @@ function selectColumns(rows) {
     rows.findIndex(cells => cells.filter(Boolean).length > 1),
   );
   const header = rows[headerIndex] ?? [];
-  if (!isHeaderRow(header)) {
-    return null;
-  }
   const sectionIndex = header.findIndex(cell => SECTION_HEADER_PATTERN.test(cell));
   const questionIndex = header.findIndex(cell => QUESTION_HEADER_PATTERN.test(cell));
+  if (questionIndex === -1) {
+    return null;
+  }
   return rows
     .slice(headerIndex + 1)
     .filter(cells => cells[questionIndex] !== header[questionIndex])

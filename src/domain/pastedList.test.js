@@ -21,6 +21,13 @@ test.each([
 test.each([
   ['headings with a colon', 'Hall:\nFloor dry\nLights on\nYard:\nBins empty'],
   ['Markdown headings', '## Hall\n* Floor dry\n* Lights on\n## Yard\n* Bins empty'],
+  ['bold headings and a rule', '**Hall:**\nFloor dry\nLights on\n---\n**Yard:**\nBins empty'],
+  ['a CSV file with a header', 'Section,Question\nHall,"Floor dry"\n,Lights on\nYard,Bins empty'],
+  ['semicolons below a header', 'Area;Check\nHall;Floor dry\nHall;Lights on\nYard;Bins empty'],
+  [
+    'a Markdown table in a code fence',
+    '```md\n| Section | Question |\n|---|:---|\n| Hall | Floor dry |\n| | Lights on |\n| Yard | Bins empty |\n```',
+  ],
   ['two columns', 'Hall\tFloor dry\nHall\tLights on\nYard\tBins empty'],
   ['merged section cells', 'Hall\tFloor dry\n\tLights on\nYard\tBins empty'],
   ['sections on rows of their own', 'Hall\t\n\tFloor dry\n\tLights on\nYard\t\n\tBins empty'],
@@ -40,8 +47,13 @@ test.each([
   'E. coli swab taken',
   '"Wet floor" sign is out',
   'Fridge temperature:',
+  'Floors, walls; ceilings',
 ])('%j keeps its text', text => {
   expect(parseLines(text)).toEqual([`/${text}`]);
+});
+
+test('an unquoted comma in a CSV row drops no text', () => {
+  expect(parseLines('Section,Question\nHall,Floor clean, dry')).toContain('/Hall,Floor clean, dry');
 });
 
 test('three columns without a header are rejected', () => {

@@ -24,7 +24,7 @@ export function hasFailure({ writes, photos }) {
   return [...writes, ...photos].some(({ error }) => error);
 }
 
-export function selectRecordWrites(state, recordId) {
+function selectRecordWrites(state, recordId) {
   return selectPendingRecords(state).get(recordId)?.writes;
 }
 

@@ -2,7 +2,7 @@ import { useOpenSheet } from '../../hooks/contexts';
 import { OptionChip } from './OptionChip';
 import { OptionListSheet } from './OptionListSheet';
 
-/** A filter that opens a OptionListSheet. A null `value` selects everything and reads `allLabel`. */
+/** A filter that opens an OptionListSheet. A null `value` selects everything and reads `allLabel`. */
 export function PickerChip({ title, allLabel, options, value, onChange }) {
   const openSheet = useOpenSheet();
   const allOptions = [{ value: null, label: allLabel }, ...options];

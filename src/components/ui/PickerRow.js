@@ -3,7 +3,7 @@ import { FieldError } from './FieldError';
 import { ListRow } from './ListRow';
 import { OptionListSheet } from './OptionListSheet';
 
-/** A row that shows the chosen option, and opens a OptionListSheet to change it. */
+/** A row that shows the chosen option, and opens an OptionListSheet to change it. */
 export function PickerRow({
   title,
   icon,
