@@ -41,8 +41,8 @@ async function captureScreen({ page, pageErrors }, name) {
 const test = baseTest.extend({
   /** Launches the development build, whose warnings fail the run. A string is a demo login. */
   launchPhone: async ({ server, launchPhone }, use) => {
-    await use(async user => {
-      const phone = await launchPhone(null, { isDevelopmentBuild: true });
+    await use(async (user, options) => {
+      const phone = await launchPhone(null, { ...options, isDevelopmentBuild: true });
       phone.page.on('console', message => {
         const isWarning =
           ['warning', 'error'].includes(message.type()) && message.args().length > 0;

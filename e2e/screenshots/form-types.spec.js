@@ -38,3 +38,17 @@ test('audit result', async ({ launchPhone }) => {
   await phone.pressButtons(/^Food hygiene audit.* [1-8]\d\.\d%$/);
   await captureScreen(phone, 'audit-result');
 });
+
+test('a test taken offline and failed', async ({ manager, employee, launchPhone }) => {
+  await manager.assignTask(employee, { type: 'test' });
+  const phone = await launchPhone(employee);
+  await phone.setOffline(true);
+  const form = await TaskForm.open(phone);
+  await phone.pressButtons('Start test');
+  await form.answerDefaultItems('No');
+  await phone.pressButtons('Finish test', 'Finish');
+  await captureScreen(phone, 'test-result-offline');
+  await phone.setOffline(false);
+  await phone.getText('Test failed').waitFor();
+  await captureScreen(phone, 'test-result-failed');
+});

@@ -1,3 +1,4 @@
+const { buildItem } = require('../support/ApiUser');
 const { captureScreen, test } = require('./fixtures');
 
 test('review and team tasks', async ({ launchPhone }) => {
@@ -31,12 +32,15 @@ test('templates and assignment', async ({ launchPhone }) => {
   await phone.pressButtons('Paste a list');
   await phone.fillInputs({ 'Your list': 'Storage:\n1. Shelves are clean\n2. Any signs of pests?' });
   await captureScreen(phone, 'templates-paste');
-  await phone.pressButtons('Add 2 items', 'Back', /^Kitchen opening/);
+  await phone.pressButtons('Item settings');
+  await captureScreen(phone, 'templates-paste-settings');
+  await phone.pressButtons('Close', 'Add 2 items', 'Back', /^Kitchen opening/);
   await captureScreen(phone, 'templates-editor');
   await phone.pressButtons(/^Hand basins/);
-  for (const kind of ['Yes / No', 'Number', 'Choice']) {
+  await captureScreen(phone, 'templates-item');
+  for (const kind of ['Number', 'Choice']) {
     await phone.selectOption(kind);
-    await captureScreen(phone, `templates-item-${kind.split(' ')[0].toLowerCase()}`);
+    await captureScreen(phone, `templates-item-${kind.toLowerCase()}`);
   }
   await phone.pressButtons('Cancel', 'Discard', 'Preview');
   await captureScreen(phone, 'templates-preview');
@@ -66,4 +70,43 @@ test('people and departments', async ({ launchPhone }) => {
   await captureScreen(phone, 'people-no-match');
   await phone.pressButtons('Back', 'Departments');
   await captureScreen(phone, 'people-departments');
+});
+
+test('a critical failure with an answer to grade', async ({ manager, employee, launchPhone }) => {
+  const items = [
+    buildItem('Brakes hold', { critical: true }),
+    buildItem('Describe the load', { kind: 'text' }),
+  ];
+  await employee.submitTask(await manager.assignTask(employee, { name: 'Forklift', items }), [
+    { value: 'no', photoIds: [crypto.randomUUID()] },
+    'Two pallets, strapped',
+  ]);
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Review queue');
+  await phone.pressButtons(/^Forklift/);
+  await captureScreen(phone, 'manage-result-critical');
+});
+
+test('a conflicting publish', async ({ manager, launchPhone }) => {
+  const template = await manager.createTemplate();
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Templates');
+  await phone.pressButtons(/^Opening/);
+  await phone.fillInputs({ Name: 'Morning round' });
+  await manager.sendRequest('PUT', `/templates/${template.id}`, {
+    ...template,
+    name: 'Early check',
+    baseRevision: template.revision,
+  });
+  await phone.pressButtons(/^Publish/);
+  await captureScreen(phone, 'templates-conflict');
+});
+
+test('a password reset', async ({ manager, employee, launchPhone }) => {
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('People');
+  await phone.pressButtons(new RegExp(`^${employee.displayName}`), 'Reset password');
+  await captureScreen(phone, 'people-reset');
+  await phone.pressButtons('Reset');
+  await captureScreen(phone, 'people-credentials');
 });

@@ -7,6 +7,8 @@ const CONTEXT_OPTIONS = {
   locale: 'en-GB',
   timezoneId: 'UTC',
 };
+// Granting one permission denies all others, the camera among them.
+const CAMERA_DENIED = { contextOptions: { permissions: ['geolocation'] } };
 
 /** The app on one phone: a browser context with its own storage and connection. */
 class Phone {
@@ -140,4 +142,4 @@ class Phone {
   }
 }
 
-module.exports = { Phone };
+module.exports = { CAMERA_DENIED, Phone };

@@ -1,9 +1,7 @@
 const { buildItem } = require('../support/ApiUser');
 const { expect, test } = require('../support/fixtures');
+const { CAMERA_DENIED } = require('../support/Phone');
 const { TaskForm } = require('../support/TaskForm');
-
-// Granting one permission denies all others, the camera among them.
-const CAMERA_DENIED = { contextOptions: { permissions: ['geolocation'] } };
 
 test('acceptance 10: with the camera denied, a message appears and the form still submits', async ({
   manager,

@@ -30,7 +30,7 @@ function sortByInstant(tasks, field) {
     .map(({ task }) => task);
 }
 
-/** Open tasks are ordered by deadline, and done ones by latest submission. */
+/** Open tasks are ordered by deadline, overdue ones latest first, and done ones by latest submission. */
 export function groupHomeTasks(tasks, now) {
   const groups = { returned: [], today: [], overdue: [], upcoming: [], done: [] };
   const endOfToday = getEndOfToday(now);
@@ -39,7 +39,11 @@ export function groupHomeTasks(tasks, now) {
       groups[getHomeGroup(task, now, endOfToday)].push(task);
     }
   }
-  return { ...groups, done: sortByInstant(groups.done, 'submittedAt').reverse() };
+  return {
+    ...groups,
+    overdue: groups.overdue.reverse(),
+    done: sortByInstant(groups.done, 'submittedAt').reverse(),
+  };
 }
 
 export function summariseToday(groups, now) {

@@ -21,3 +21,9 @@ test('a cancelled task is in no group', () => {
 
   expect(Object.values(groups).flat()).toEqual([]);
 });
+
+test('the most recently missed task leads Overdue', () => {
+  const olderTask = { ...OPEN_TASK, dueAt: '2027-03-01T07:00' };
+
+  expect(groupHomeTasks([olderTask, OPEN_TASK], MORNING).overdue).toEqual([OPEN_TASK, olderTask]);
+});

@@ -2,10 +2,9 @@ import { getFieldMessage } from '../config/errorMessages';
 import { showMessage } from '../utils/showMessage';
 import { useAsyncAction } from './useAsyncAction';
 
-/** A text field takes the focus and so scrolls into view; any other field may be off screen. */
-function reportUnfocusedError(errors) {
-  const [{ message, ref }] = Object.values(errors);
-  if (!ref?.focus) {
+/** A form's only field is in view, and a text field scrolls into view as it takes the focus. */
+function reportOffscreenError(form, { message, ref }) {
+  if (Object.keys(form.getValues()).length > 1 && !ref?.focus) {
     showMessage(message, 'error');
   }
 }
@@ -19,11 +18,15 @@ export function useFormSubmit(form, submitValues) {
     error?.fields?.filter(({ path }) => path in form.getValues()) ?? [];
 
   const submission = useAsyncAction(
-    () => form.handleSubmit(values => submitValues(values), reportUnfocusedError)(),
+    () =>
+      form.handleSubmit(
+        values => submitValues(values),
+        errors => reportOffscreenError(form, Object.values(errors)[0]),
+      )(),
     error => {
       for (const field of findFieldErrors(error)) {
         form.setError(field.path, { message: getFieldMessage(field) }, { shouldFocus: true });
-        reportUnfocusedError([form.getFieldState(field.path).error]);
+        reportOffscreenError(form, form.getFieldState(field.path).error);
       }
     },
   );

@@ -8,7 +8,7 @@ export function StatusLabel({ label, color }) {
   return (
     <View style={styles.status}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-      <AppText variant="detailMedium" color={color}>
+      <AppText variant="detailMedium" color={color} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -17,5 +17,6 @@ export function StatusLabel({ label, color }) {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
   dot: { width: 7, height: 7, borderRadius: radii.round },
 });

@@ -62,7 +62,7 @@ export function SignInScreen() {
         )}
         <AppButton label="Sign in" isLoading={submission.isRunning} onPress={submission.run} />
         <DetailText align="center" style={styles.note}>
-          {'Your manager gives you your login and password.\nAsk them if you cannot sign in.'}
+          Your manager gives you your login and password. Ask them if you cannot sign in.
         </DetailText>
       </ScrollBody>
     </ScreenLayout>

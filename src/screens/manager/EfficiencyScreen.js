@@ -42,6 +42,17 @@ const TYPE_OPTIONS = [null, ...Object.keys(FORM_TYPES)].map(value => ({
   label: formatTypeFilter(value),
 }));
 
+/** `entries` is sorted by efficiency. Equal figures share a rank. */
+function rankEntries(entries) {
+  const figures = entries.map(entry => entry.efficiency);
+  return entries.map(entry => ({
+    ...entry,
+    rank: figures.indexOf(entry.efficiency) + 1,
+    id: entry.id ?? 'none',
+    name: entry.name ?? 'No department',
+  }));
+}
+
 /** With the params department, period and type, it shows the employees of one department. */
 export function EfficiencyScreen({ navigation, route }) {
   const { department, ...initialFilters } = route.params ?? { period: CURRENT_WEEK, type: null };
@@ -59,12 +70,7 @@ export function EfficiencyScreen({ navigation, route }) {
   const templates = useSelector(selectTemplates).filter(
     template => template.version > 0 && (type === null || template.type === type),
   );
-  const entries = query.data?.[tab]?.map((entry, index) => ({
-    ...entry,
-    rank: index + 1,
-    id: entry.id ?? 'none',
-    name: entry.name ?? 'No department',
-  }));
+  const entries = query.data?.[tab] && rankEntries(query.data[tab]);
 
   const rowRenderers = {
     users: entry => (
