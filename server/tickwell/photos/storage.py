@@ -20,6 +20,15 @@ def get_photo_path(photo_directory: Path, remote_key: str, size: PhotoSize) -> P
     return path if size is PhotoSize.FULL else path.with_suffix(".thumbnail.jpg")
 
 
+def sync_directory(directory: Path) -> None:
+    """Make the renames in `directory` survive a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 async def write_atomically(path: Path, content: bytes) -> None:
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
@@ -35,3 +44,4 @@ async def write_photo_files(
 ) -> None:
     for size, content in content_by_size.items():
         await write_atomically(get_photo_path(photo_directory, remote_key, size), content)
+    await asyncio.to_thread(sync_directory, (photo_directory / remote_key).parent)
