@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any, TypeVar
 
 from pydantic import TypeAdapter
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     DateTime,
     Dialect,
@@ -50,7 +51,10 @@ class Base(DeclarativeBase):
 
 
 class JsonDocument(TypeDecorator[DocumentT]):
-    """A JSONB column that holds Pydantic models. Assign a new value to change it."""
+    """A JSONB column that holds Pydantic models. Assign a new value to change it.
+
+    Fields at their default value are not stored, so changing a default needs a migration.
+    """
 
     impl = JSONB
     cache_ok = True
@@ -62,7 +66,7 @@ class JsonDocument(TypeDecorator[DocumentT]):
     def process_bind_param(self, value: DocumentT | None, dialect: Dialect) -> object:
         if value is None:
             return None
-        return self.adapter.dump_python(value, mode="json", exclude_none=True)
+        return self.adapter.dump_python(value, mode="json", exclude_defaults=True)
 
     def process_result_value(self, value: object, dialect: Dialect) -> DocumentT:
         return self.adapter.validate_python(value)
@@ -74,6 +78,8 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
         # JIT compilation takes longer than the report queries that trigger it.
         connect_args={"options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_MS}"},
     )

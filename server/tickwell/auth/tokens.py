@@ -1,5 +1,6 @@
 import hashlib
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -15,6 +16,7 @@ def compute_sha256(text: str) -> str:
     return hashlib.sha256(text.encode()).hexdigest()
 
 
+@cache
 def load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 

@@ -44,7 +44,7 @@ def group_answers(
     value = case((answer.c.item_id.not_in(map(str, free_form_ids)), answer.c.value)).label(
         "grouped_value"
     )
-    keys = (Task.template_version, answer.c.item_id, value, answer.c.failed)
+    keys = (Task.template_version, answer.c.item_id, value, answer.c.failed.is_(True))
     rows = session.execute(
         select(*keys, func.count())
         .join(answer, true())

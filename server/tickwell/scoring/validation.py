@@ -23,14 +23,14 @@ def find_answer_error(item: TemplateItem, answer: Answer) -> str | None:
         if item.kind is not ItemKind.PHOTO and has_text(answer.value):
             return "invalid_value"
         return "required" if item.required else None
+    if item.evidence_on_fail is Evidence.NONE or item.kind in GRADED_KINDS:
+        return None
     # A comment also replaces a photo, because only the phone knows if camera access was denied.
-    if item.kind in GRADED_KINDS or has_text(answer.comment) or not score_item(item, answer).failed:
+    if has_text(answer.comment) or not score_item(item, answer).failed:
         return None
     if item.evidence_on_fail is Evidence.COMMENT:
         return "comment_required"
-    if item.evidence_on_fail is Evidence.PHOTO and not answer.photo_ids:
-        return "photo_required"
-    return None
+    return None if answer.photo_ids else "photo_required"
 
 
 def validate_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> None:
