@@ -21,7 +21,7 @@ module.exports = defineConfig({
   ],
   webServer: {
     command: `npx metro serve --config dev/metro.config.js --port ${PREVIEW_PORT}`,
-    url: `${PREVIEW_URL}/dev/index.bundle?platform=web&dev=false&minify=false`,
+    url: `${PREVIEW_URL}/dev/index.bundle?platform=web&dev=false&minify=true`,
     reuseExistingServer: !process.env.CI,
     timeout: 600_000,
   },

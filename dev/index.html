@@ -31,7 +31,7 @@
       // "?release" loads the production build, and "?apiUrl=..." names another server.
       const isRelease = new URLSearchParams(location.search).has('release');
       const script = document.createElement('script');
-      script.src = `/dev/index.bundle?platform=web&dev=${!isRelease}&minify=false`;
+      script.src = `/dev/index.bundle?platform=web&dev=${!isRelease}&minify=${isRelease}`;
       document.body.append(script);
     </script>
   </body>

@@ -7,7 +7,6 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.databases import create_migrated_database
 from dev.demo.load import load_demo
-from dev.demo.people import DEMO_PASSWORD
 from tickwell.clock import get_current_time
 from tickwell.settings import ApiSettings, WorkerSettings
 
@@ -22,8 +21,6 @@ def prepare_environment() -> None:
         cause = str(error.orig).splitlines()[0]
         sys.exit(f"PostgreSQL is not usable; start it or set DATABASE_URL. {cause}")
     load_demo(ApiSettings(), get_current_time())
-    print("\nDemo logins: ana (employee), marta (manager), olivia (admin)")
-    print(f"Password: {DEMO_PASSWORD}\n")
 
 
 if __name__ == "__main__":

@@ -20,6 +20,7 @@ const COMMANDS = [
   },
   { name: 'metro', command: 'react-native start --port 8081' },
   { name: 'preview', command: 'metro serve --config dev/metro.config.js --port 8082' },
+  { name: 'ready', command: `${PYTHON} dev.announce`, env: serverEnvironment },
 ];
 
 if (!fs.existsSync(PYTHON_PATH)) {
@@ -35,9 +36,6 @@ if (
 ) {
   process.exit(1);
 }
-console.log(
-  'Preview  http://localhost:8082\nAPI      http://localhost:8000\nMetro    http://localhost:8081\n',
-);
 
 concurrently(COMMANDS, { killOthersOn: ['failure'], prefixColors: ['auto'] }).result.catch(() => {
   process.exitCode = 1;

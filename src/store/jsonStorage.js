@@ -36,10 +36,11 @@ export async function openJsonStorage(storage) {
   }
 
   async function readAll() {
-    const parts = {};
-    for (const keys of splitIntoBatches([...storedKeys], MAX_BATCH_SIZE)) {
-      Object.assign(parts, await storage.getMany(keys));
-    }
+    const batches = splitIntoBatches([...storedKeys], MAX_BATCH_SIZE);
+    const parts = Object.assign(
+      {},
+      ...(await Promise.all(batches.map(keys => storage.getMany(keys)))),
+    );
     const readText = key =>
       listPartKeys(key)
         .map(partKey => parts[partKey])

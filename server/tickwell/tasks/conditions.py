@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, bindparam, or_
 
 from tickwell import scope
 from tickwell.scope import Actor
@@ -12,7 +12,10 @@ from tickwell.tasks.schemas import StatusFilter
 # Work that someone was given: neither cancelled nor an additional survey response.
 IS_CURRENT = and_(Task.cancelled_at.is_(None), Task.parent_task_id.is_(None))
 IS_TASK_OPEN = and_(IS_CURRENT, Task.status.in_(OPEN_STATUSES))
-IS_DONE = Task.status.in_((TaskStatus.ACCEPTED, TaskStatus.SUBMITTED))
+# With parameters in place of literals, a cached plan would build the list again for every row.
+IS_DONE = Task.status.in_(
+    bindparam(None, (TaskStatus.ACCEPTED, TaskStatus.SUBMITTED), literal_execute=True)
+)
 IS_ON_TIME = and_(IS_DONE, Task.submitted_at <= Task.due_at)
 
 
