@@ -30,6 +30,10 @@ test('test and survey', async ({ launchPhone }) => {
   }
   await phone.pressButtons('Finish');
   await captureScreen(phone, 'survey-thanks');
+  await phone.restartApp();
+  await phone.selectTab('Done');
+  await phone.pressButtons(/^Guest feedback/);
+  await captureScreen(phone, 'survey-result');
 });
 
 test('audit result', async ({ launchPhone }) => {

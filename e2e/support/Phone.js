@@ -47,6 +47,15 @@ class Phone {
     );
   }
 
+  /** Lets the next request to `path` reach the server, and drops its response. */
+  async dropNextResponse(path) {
+    const dropResponse = async route => {
+      await route.fetch();
+      await route.abort();
+    };
+    await this.page.route(`**${path}`, dropResponse, { times: 1 });
+  }
+
   /** Gives the autosave its time, as leaving the app does, and starts the app again. */
   async restartApp() {
     await this.page.waitForTimeout(1_000);

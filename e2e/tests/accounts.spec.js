@@ -156,3 +156,34 @@ test('a manager gives an address for the morning mail', async ({ manager, launch
 
   await expect(phone.getButton('Morning mail mara@example.com')).toBeVisible();
 });
+
+test('a person edited after a lost response is reported as saved', async ({
+  manager,
+  launchPhone,
+}) => {
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('People');
+  await phone.pressButtons('Add a person', 'Generate');
+  await phone.fillInputs({ Name: 'Nia New', Login: generateLogin('nia') });
+  await phone.dropNextResponse('/users');
+  await phone.pressButtons('Add person');
+  await expect(phone.getText(/^No connection/)).toBeVisible();
+
+  await phone.pressButtons('Generate', 'Add person');
+
+  await expect(phone.getText(/^Your first attempt was saved/)).toBeVisible();
+});
+
+test('a person is added once their taken login is corrected', async ({ manager, launchPhone }) => {
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('People');
+  await phone.pressButtons('Add a person', 'Generate');
+  await phone.fillInputs({ Name: 'Nia New', Login: manager.login });
+  await phone.pressButtons('Add person');
+  await expect(phone.getText('This login is already in use.')).toBeVisible();
+
+  await phone.fillInputs({ Login: generateLogin('nia') });
+  await phone.pressButtons('Add person');
+
+  await expect(phone.getText('Give these to Nia New')).toBeVisible();
+});

@@ -134,3 +134,24 @@ test('leaving a review with unsaved grades asks first', async ({
 
   await expect(phone.getText('Discard your changes?')).toBeVisible();
 });
+
+test('an assignment edited after a lost response is not created twice', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await manager.createTemplate();
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Templates');
+  await phone.pressButtons(/^Opening/, 'Assign this template', 'Choose people');
+  await phone.getByRole('checkbox', /^Eli/).click();
+  await phone.dropNextResponse('/tasks');
+  await phone.pressButtons(/^Done/, 'Assign to 1 person');
+  await expect(phone.getText(/^No connection/)).toBeVisible();
+
+  await phone.pickDateOrTime(/^Time/, '19:00');
+  await phone.pressButtons('Assign to 1 person');
+
+  await expect(phone.getText(/^Your first attempt was saved/)).toBeVisible();
+  expect((await employee.sendRequest('GET', '/tasks')).items).toHaveLength(1);
+});

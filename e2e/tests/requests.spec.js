@@ -60,6 +60,18 @@ test('a repair requested offline from a failed item carries its text, comment an
   ]);
 });
 
+test('an unsent request is linked to its item', async ({ manager, employee, launchPhone }) => {
+  await manager.assignTask(employee);
+  const phone = await launchPhone(employee);
+  await phone.setOffline(true);
+  const form = await TaskForm.open(phone);
+  await form.selectAnswers({ 'Floor is dry': 'No' });
+
+  await phone.pressButtons('Request repair', 'Send request');
+
+  await expect(form.getItem('Floor is dry')).toContainText('New');
+});
+
 test('the result shows a linked request and its status', async ({
   manager,
   employee,

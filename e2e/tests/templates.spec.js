@@ -82,3 +82,13 @@ test('another author’s template is edited as a copy', async ({ admin, manager,
 
   await expect(phone.getButton('Copy of Opening Checklist · 4 items')).toBeVisible();
 });
+
+test('a new date item in a log has no points to grade', async ({ manager, launchPhone }) => {
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Templates');
+  await phone.pressButtons('New template', /^Production log/, 'Add item');
+
+  await phone.selectOption('Date');
+
+  await expect(phone.getInput('Points')).toHaveValue('0');
+});

@@ -118,15 +118,20 @@ def test_tasks_outside_the_scope_are_excluded(unrelated_manager, employee, templ
     assert read_report(unrelated_manager, template)["responseCount"] == 0
 
 
+def test_unparsed_number_in_a_test_is_a_failure_without_a_value(manager, employee):
+    template = create_template(manager, type="test", items=[build_item(kind="number", min="20")])
+    submit_task(employee, assign_task(manager, template, employee), ["20 s"])
+
+    [item_report] = read_report(manager, template)["items"]
+
+    assert (item_report["failedCount"], item_report["statistics"]) == (1, None)
+
+
 def test_department_filter_excludes_other_departments(admin, employee, template, task):
     submit_task(employee, task)
+    department = create_department(admin, "Bar")
 
-    assert (
-        read_report(admin, template, departmentId=create_department(admin, "Bar")["id"])[
-            "responseCount"
-        ]
-        == 0
-    )
+    assert read_report(admin, template, departmentId=department["id"])["responseCount"] == 0
 
 
 def test_team_day_counts_the_scopes_work(manager, employee, template, task):

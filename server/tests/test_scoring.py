@@ -33,15 +33,17 @@ def build_pair(entry):
     return item, Answer(item_id=item.id, **entry.get("answer", {}))
 
 
-def score_entries(entries, pass_threshold=None):
+def score_entries(entries, pass_threshold=None, is_examination=False):
     pairs = [build_pair(entry) for entry in entries for _ in range(entry.get("count", 1))]
     items, answers = zip(*pairs, strict=True)
-    return score_form(items, answers, pass_threshold)
+    return score_form(items, answers, pass_threshold, is_examination=is_examination)
 
 
 @pytest.mark.parametrize("case", CASES["scoring"], ids=lambda case: case["name"])
 def test_scoring_case(case):
-    score = score_entries(case["entries"], case.get("passThreshold"))
+    score = score_entries(
+        case["entries"], case.get("passThreshold"), case.get("isExamination", False)
+    )
 
     assert {
         "scorePct": None if score.score_pct is None else str(score.score_pct),

@@ -10,6 +10,8 @@ const ERROR_MESSAGES = {
   forbidden: 'You are not allowed to do this.',
   not_found: 'This no longer exists, or you no longer have access to it.',
   stale_revision: 'Someone changed this in the meantime. Check the latest version and try again.',
+  already_saved:
+    'Your first attempt was saved after all, without these changes. Go back to find and change it.',
   last_admin: 'This is the only admin. Make someone else an admin first.',
   department_not_empty: 'Move its people to another department first, inactive ones too.',
   template_status_conflict: 'This template is archived. Restore it first.',
@@ -62,10 +64,9 @@ export const TEMPLATE_MESSAGES = {
 };
 
 export const NUMBER_MESSAGES = {
-  not_a_number: 'Enter a number using digits only.',
+  not_a_number: 'Enter only the number, without letters or symbols.',
   group_separator: 'Leave out thousands separators and spaces.',
-  ambiguous_separator:
-    'This could mean thousands. Leave out the separator, or use the other one for decimals.',
+  ambiguous_separator: `This can be read in two ways. Write thousands like 1200, and decimals like ${(1.2).toLocaleString()}.`,
   too_many_decimals: `Use at most ${limits.MAX_NUMBER_DECIMALS} decimal places.`,
   too_many_money_decimals: `Money has at most ${limits.MONEY_DECIMALS} decimal places.`,
   too_many_digits: `Use at most ${limits.MAX_INTEGER_DIGITS} digits before the decimals.`,

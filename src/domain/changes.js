@@ -26,7 +26,7 @@ export function mergeChanges(earlierChanges, laterChanges) {
 }
 
 /** Applies a change as the server will: for each field, the later `changedAt` wins. */
-export function applyChange(target, { itemId, changedAt, ...fields }) {
+export function applyChange(target, { changedAt, ...fields }) {
   const result = { ...target, changedAt: { ...target.changedAt } };
   for (const [field, value] of Object.entries(fields)) {
     if (Date.parse(changedAt) >= Date.parse(target.changedAt[field] ?? changedAt)) {

@@ -1,6 +1,8 @@
 const BASE_TYPE = {
   flow: 'form',
   itemDefaults: { kind: 'yesno', points: 5, required: true },
+  // These replace itemDefaults for a text, photo or datetime item, which only a reviewer can score.
+  freeFormDefaults: { points: 0 },
   settingDefaults: {},
   excludedKinds: [],
   allowsEvidence: true,
@@ -11,6 +13,7 @@ const BASE_TYPE = {
   // Customers answer it, as often as the assignee hands it to one.
   collectsResponses: false,
   leadsWithSections: false,
+  findingNoun: 'failed item',
   findingsTitle: 'Failed items',
   answersTitle: 'All answers',
 };
@@ -46,12 +49,14 @@ export const FORM_TYPES = {
     description: 'Training questions with a timer. A pass earns a certificate.',
     flow: 'examination',
     itemDefaults: { kind: 'choice', points: 1, required: true },
+    freeFormDefaults: {},
     settingDefaults: { timeLimitMin: 10 },
     excludedKinds: ['score5'],
     allowsEvidence: false,
     allowsNotApplicable: false,
     isReturnable: false,
     isExamination: true,
+    findingNoun: 'missed question',
     findingsTitle: 'Missed questions',
   },
   survey: {
@@ -62,10 +67,12 @@ export const FORM_TYPES = {
     description: 'Questions that customers answer on an employee’s phone.',
     flow: 'survey',
     itemDefaults: { kind: 'score5', points: 0, required: true },
+    freeFormDefaults: { required: false },
     excludedKinds: ['photo'],
     allowsEvidence: false,
     isReturnable: false,
     collectsResponses: true,
+    findingNoun: 'negative answer',
     findingsTitle: 'Negative answers',
   },
   inspection: {

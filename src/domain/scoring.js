@@ -55,13 +55,17 @@ export function scoreItem(item, answer) {
   return { earned: new Big(failed ? 0 : item.points), failed };
 }
 
-/** @returns {{item, answer, earned, failed}[]} one entry per item */
-export function scoreItems(items, answers) {
-  return pairAnswers(items, answers).map(({ item, answer }) => ({
-    item,
-    answer,
-    ...scoreItem(item, answer),
-  }));
+/**
+ * In an examination, a missing answer fails like a wrong one, so skipping gains nothing.
+ *
+ * @returns {{item, answer, earned, failed}[]} one entry per item
+ */
+export function scoreItems(items, answers, { isExamination = false } = {}) {
+  return pairAnswers(items, answers).map(({ item, answer }) => {
+    const { earned, failed } = scoreItem(item, answer);
+    const isSkipped = earned !== null && earned.eq(0) && !hasValidValue(item, answer);
+    return { item, answer, earned, failed: failed || (isExamination && isSkipped) };
+  });
 }
 
 export function computeScorePct(entries) {
@@ -74,21 +78,23 @@ export function computeScorePct(entries) {
   return earnedPoints.times(100).div(possiblePoints).toFixed(1, Big.roundHalfUp);
 }
 
-export function scoreForm(items, answers, passThreshold) {
-  const entries = scoreItems(items, answers);
+export function scoreForm(items, answers, passThreshold, { isExamination = false } = {}) {
+  const entries = scoreItems(items, answers, { isExamination });
   const scorePct = computeScorePct(entries);
   const failedEntries = entries.filter(({ failed }) => failed);
   const criticalFailure = failedEntries.some(({ item }) => item.critical);
   const threshold = getPassThreshold({ passThreshold });
   const meetsThreshold = scorePct === null ? null : Number(scorePct) >= threshold;
+  const passed = criticalFailure ? false : meetsThreshold;
+  const ungradedCount = entries.filter(
+    ({ item, answer, earned }) => earned === null && isGradable(item, answer),
+  ).length;
   return {
     scorePct,
-    passed: criticalFailure ? false : meetsThreshold,
+    passed: isExamination && ungradedCount > 0 ? null : passed,
     criticalFailure,
     failedCount: failedEntries.length,
-    ungradedCount: entries.filter(
-      ({ item, answer, earned }) => earned === null && isGradable(item, answer),
-    ).length,
+    ungradedCount,
   };
 }
 

@@ -11,9 +11,12 @@ function buildForm(entries) {
   return [items, items.map((item, index) => buildAnswer(item, expandedEntries[index].answer))];
 }
 
-test.each(cases.scoring)('scoring: $name', ({ entries, passThreshold, expected }) => {
-  expect(scoreForm(...buildForm(entries), passThreshold)).toEqual(expected);
-});
+test.each(cases.scoring)(
+  'scoring: $name',
+  ({ entries, passThreshold, isExamination, expected }) => {
+    expect(scoreForm(...buildForm(entries), passThreshold, { isExamination })).toEqual(expected);
+  },
+);
 
 test.each(cases.validation)('validation: $name', ({ expected, isPhotoAccessDenied, ...entry }) => {
   const [[item], [answer]] = buildForm([entry]);

@@ -1,5 +1,6 @@
 import { EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
 import { applyChange } from './changes';
+import { FORM_TYPES } from './formTypes';
 import { scoreForm } from './scoring';
 
 const OPEN_STATUSES = ['assigned', 'draft', 'returned'];
@@ -19,17 +20,22 @@ export function getVersionKey(templateId, version) {
 
 export function applyAnswerChanges(answers, changes) {
   const answersByItemId = indexAnswers(answers);
-  for (const change of changes) {
-    const answer = answersByItemId.get(change.itemId) ?? { ...EMPTY_ANSWER, itemId: change.itemId };
+  for (const { itemId, ...change } of changes) {
+    const answer = answersByItemId.get(itemId) ?? { ...EMPTY_ANSWER, itemId };
     // A grade applies only to the content that the reviewer saw.
     const grade = 'comment' in change ? answer.grade : null;
-    answersByItemId.set(change.itemId, { ...applyChange(answer, change), grade });
+    answersByItemId.set(itemId, { ...applyChange(answer, change), grade });
   }
   return [...answersByItemId.values()];
 }
 
 function applySubmission(task, template, submission) {
-  const score = scoreForm(template.items, task.answers, template.passThreshold);
+  const score = scoreForm(
+    template.items,
+    task.answers,
+    template.passThreshold,
+    FORM_TYPES[task.type],
+  );
   const submittedAt = task.submittedAt ?? submission.submittedAt;
   const earlierSubmissions = task.submissions.slice(0, task.reviews.length);
   return {
@@ -81,7 +87,8 @@ export function applyGrades(task, template, grades) {
     itemId: item.id,
     grade: grades[item.id] ?? answer.grade,
   }));
-  return { ...task, answers, ...scoreForm(template.items, answers, template.passThreshold) };
+  const score = scoreForm(template.items, answers, template.passThreshold, FORM_TYPES[task.type]);
+  return { ...task, ...score, answers };
 }
 
 /** The empty task that the server creates for a further response to the survey `parent`. */

@@ -58,6 +58,7 @@ export const serverApi = createApi({
     deleteDepartment: defineCommand(builder, 'DELETE', '/departments/{id}'),
 
     listUsers: defineList(builder, '/users'),
+    getUser: defineRead(builder, '/users/{id}'),
     createUser: defineWrite(builder, 'POST', '/users'),
     updateUser: defineWrite(builder, 'PATCH', '/users/{id}'),
     resetPassword: defineWrite(builder, 'POST', '/users/{id}/password-reset'),

@@ -10,3 +10,7 @@ export function showMessage(text, type = 'success') {
 export function showError(error) {
   showMessage(getErrorMessage(error), 'error');
 }
+
+export function hideMessage() {
+  Toast.hide();
+}

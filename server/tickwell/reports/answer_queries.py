@@ -41,9 +41,9 @@ def group_answers(
         )
         .render_derived(with_types=True)
     )
-    value = case((answer.c.item_id.not_in(map(str, free_form_ids)), answer.c.value)).label(
-        "grouped_value"
-    )
+    # A submitted test can hold an unparsed value, which is failed but not answered.
+    has_countable_value = answer.c.answered & answer.c.item_id.not_in(map(str, free_form_ids))
+    value = case((has_countable_value, answer.c.value)).label("grouped_value")
     keys = (Task.template_version, answer.c.item_id, value, answer.c.failed.is_(True))
     rows = session.execute(
         select(*keys, func.count())

@@ -95,13 +95,14 @@ def score_form(
 
     score_pct = compute_percentage(earned_points, possible_points)
     threshold = DEFAULT_PASS_THRESHOLD if pass_threshold is None else pass_threshold
-    passed = None if score_pct is None else score_pct >= threshold
+    meets_threshold = None if score_pct is None else score_pct >= threshold
 
     failed_items = [item for item in items if item_scores[item.id].failed]
     critical_failure = any(item.critical for item in failed_items)
+    passed = False if critical_failure else meets_threshold
     return FormScore(
         score_pct=score_pct,
-        passed=False if critical_failure else passed,
+        passed=None if is_examination and ungraded_count > 0 else passed,
         critical_failure=critical_failure,
         failed_count=len(failed_items),
         ungraded_count=ungraded_count,

@@ -95,7 +95,7 @@ def list_tasks(
     """List tasks by deadline: earliest first for the filter "open", otherwise latest first."""
     statement = select_summaries(actor).where(build_status_condition(query.status, now))
     column_filters = query.model_dump(
-        include={"assignee_id", "template_id", "type", "passed"}, exclude_none=True
+        include={"assignment_id", "assignee_id", "template_id", "type", "passed"}, exclude_none=True
     )
     statement = statement.filter_by(**column_filters)
     if query.period:

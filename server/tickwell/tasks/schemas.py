@@ -62,6 +62,7 @@ class TaskQuery(PageQuery):
         default=None,
         description="A task status, or: open (not yet due), overdue, done, cancelled.",
     )
+    assignment_id: UUID | None = Field(default=None, description="The id given to POST /tasks.")
     assignee_id: UUID | None = None
     template_id: UUID | None = None
     type: FormType | None = None

@@ -45,12 +45,11 @@ def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Ans
 
 def update_score(task: Task) -> None:
     """Score the task's answers, and store the result on it and on its latest submission."""
-    is_examination = FORM_RULES[task.type].is_examination
     score = score_form(
         task.template.items,
         task.answers,
         task.template.pass_threshold,
-        is_examination=is_examination,
+        is_examination=FORM_RULES[task.type].is_examination,
     )
     items_by_id = {item.id: item for item in task.template.items}
     task.answers = [
@@ -59,7 +58,7 @@ def update_score(task: Task) -> None:
     ]
     task.score_pct = task.submissions[-1].score_pct = score.score_pct
     task.quality_pct = score.score_pct if task.template.counts_towards_quality else None
-    task.passed = None if is_examination and score.ungraded_count > 0 else score.passed
+    task.passed = score.passed
     task.critical_failure = score.critical_failure
     task.failed_count = score.failed_count
     task.ungraded_count = score.ungraded_count

@@ -39,12 +39,12 @@ export function ItemReportRow({ item, isSurvey, now }) {
   return (
     <View style={styles.row}>
       <ItemHeading
-        title={item.text}
+        title={item.kind === 'number' && item.unit ? `${item.text} (${item.unit})` : item.text}
         details={[
           joinDetails(
             formatCount(item.answerCount, 'answer'),
             item.failedCount > 0 && `${item.failedCount} ${failureLabel}`,
-            item.kind === 'number' && item.unit,
+
             item.kind === 'text' &&
               item.recentAnswers.length < item.answerCount &&
               `The latest ${item.recentAnswers.length}`,

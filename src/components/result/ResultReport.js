@@ -21,8 +21,8 @@ import { SectionScoreRow } from './SectionScoreRow';
 export function ResultReport({ task, template, header, onGrade, onRefresh }) {
   const now = useNow();
   const [expandedNames, setExpandedNames] = useState([]);
-  const entries = scoreItems(template.items, task.answers);
   const formType = FORM_TYPES[task.type];
+  const entries = scoreItems(template.items, task.answers, formType);
   const { Outcome } = FORM_FLOWS[formType.flow];
   const pendingPhotoCount = task.pendingPhotoIds?.length ?? 0;
 
@@ -53,6 +53,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
     grade: ({ entry }) => (
       <AnswerRow entry={entry} showsSection>
         <NumberStepper
+          key={entry.item.id}
           label={`Points out of ${entry.item.points}`}
           value={entry.answer.grade}
           max={entry.item.points}

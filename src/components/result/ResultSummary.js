@@ -9,7 +9,15 @@ import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
 import { ScoreRing } from '../charts/ScoreRing';
 import { TaskBadges } from '../task/TaskBadges';
-import { AppText, DetailText, InfoBadge, InlineGroup, MetricRow, SurfaceCard } from '../ui';
+import {
+  AppText,
+  DetailText,
+  IconTile,
+  InfoBadge,
+  InlineGroup,
+  MetricRow,
+  SurfaceCard,
+} from '../ui';
 
 const MAX_UNMENTIONED_DELAY_MINUTES = 5;
 const RING_COLORS = { true: 'success', false: 'error', null: 'primary' };
@@ -49,12 +57,16 @@ export function ResultSummary({ task, entries, now }) {
   return (
     <SurfaceCard isPadded={false}>
       <View style={styles.overview}>
-        <ScoreRing
-          percent={task.scorePct}
-          text={formatPercent(task.scorePct)}
-          label="Score"
-          color={RING_COLORS[task.passed]}
-        />
+        {entries.some(({ item }) => item.points > 0) ? (
+          <ScoreRing
+            percent={task.scorePct}
+            text={formatPercent(task.scorePct)}
+            label="Score"
+            color={RING_COLORS[task.passed]}
+          />
+        ) : (
+          <IconTile icon={FORM_TYPES[task.type].icon} size={72} isRound />
+        )}
         <View style={styles.facts}>
           <AppText variant="title">{task.assigneeName}</AppText>
           <View>

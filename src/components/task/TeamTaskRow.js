@@ -1,3 +1,4 @@
+import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
 import { formatCount } from '../../utils/formatNumbers';
 import { formatTaskTime, formatTaskTitle, joinDetails } from '../../utils/formatText';
@@ -24,7 +25,10 @@ export function TeamTaskRow({ task, now, isTimeOnly, isSelected, onPress }) {
         <TaskBadges task={task} />
         {isOverdue && <InfoBadge label="Overdue" color="error" />}
         {awaitsReview && !task.criticalFailure && task.failedCount > 0 && (
-          <InfoBadge label={formatCount(task.failedCount, 'failed item')} color="error" />
+          <InfoBadge
+            label={formatCount(task.failedCount, FORM_TYPES[task.type].findingNoun)}
+            color="error"
+          />
         )}
         {awaitsReview && task.ungradedCount > 0 && (
           <InfoBadge label={`${task.ungradedCount} to grade`} color="primary" />

@@ -23,6 +23,18 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
   const { kind } = editedItem;
   const isNew = item.text === '';
 
+  /** A new item also takes the kind's defaults, except in the fields that the user has changed. */
+  function changeKind(newKind) {
+    form.setValue('kind', newKind, { shouldDirty: true });
+    const getDefaults = itemKind =>
+      GRADED_KINDS.includes(itemKind) ? formType.freeFormDefaults : formType.itemDefaults;
+    for (const name of Object.keys(formType.freeFormDefaults)) {
+      if (isNew && editedItem[name] === getDefaults(kind)[name]) {
+        form.setValue(name, getDefaults(newKind)[name]);
+      }
+    }
+  }
+
   return (
     <FormSheet
       title={isNew ? 'New item' : 'Edit item'}
@@ -41,12 +53,7 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
-      <FormField
-        component={KindPicker}
-        control={control}
-        name="kind"
-        excludedKinds={formType.excludedKinds}
-      />
+      <KindPicker value={kind} excludedKinds={formType.excludedKinds} onChange={changeKind} />
       {kind === 'yesno' && (
         <FormField
           component={SegmentedInput}

@@ -85,7 +85,7 @@ const useStyles = createStylesHook(colors => ({
     paddingTop: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   form: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.md },
   rows: { gap: 0, padding: 0, paddingBottom: spacing.sm },
   footer: {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '../../theme';
@@ -8,16 +9,20 @@ import { LabelledControl } from './LabelledControl';
 /** Picks an integer from 0 to `max`. A null `value` shows a dash. */
 export function NumberStepper({ label, value, max, step = 1, error, onChange }) {
   const styles = useStyles();
-  const changeValue = number => onChange(Math.max(0, Math.min(max, number)));
+  // Kept as typed, because dropping the separator of "2.5" would turn it into 25.
+  const [typedText, setTypedText] = useState(null);
+  const isTextValid = typedText === null || Number(typedText) === value;
+  const textError = isTextValid
+    ? undefined
+    : `Use a whole number from 0 to ${max}. This counts as ${value}.`;
 
-  function handleText(text) {
-    if (/^\d*$/.test(text)) {
-      changeValue(Number(text));
-    }
+  function changeValue(number, text = null) {
+    setTypedText(text);
+    onChange(Math.max(0, Math.min(max, number)));
   }
 
   return (
-    <LabelledControl error={error}>
+    <LabelledControl error={textError ?? error}>
       <View style={styles.row}>
         <AppText style={styles.label}>{label}</AppText>
         <View style={styles.stepper}>
@@ -31,13 +36,14 @@ export function NumberStepper({ label, value, max, step = 1, error, onChange }) 
           />
           <TextInput
             aria-label={label}
-            value={String(value ?? '')}
+            value={typedText ?? String(value ?? '')}
             placeholder="—"
             placeholderTextColor={styles.input.color}
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            onChangeText={handleText}
+            onChangeText={text => changeValue(Number.parseInt(text, 10) || 0, text)}
+            onBlur={() => setTypedText(null)}
             style={styles.input}
           />
           <IconAction

@@ -7,6 +7,7 @@ import { MissingTaskView } from '../../components/task/MissingTaskView';
 import { useTaskOutline } from '../../components/task/useTaskOutline';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { selectTaskTemplate } from '../../store/taskSelectors';
+import { hideMessage } from '../../utils/showMessage';
 
 export function TaskFillScreen({ navigation, route }) {
   const { taskId } = route.params;
@@ -19,6 +20,7 @@ export function TaskFillScreen({ navigation, route }) {
   useFocusEffect(
     useCallback(() => {
       if (isSubmitted) {
+        hideMessage();
         navigation.replace('Result', { taskId });
       }
     }, [isSubmitted, navigation, taskId]),

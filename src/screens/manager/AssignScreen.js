@@ -2,13 +2,14 @@ import { AssignmentForm } from '../../components/assignment/AssignmentForm';
 import { createInitialValues } from '../../components/assignment/assignmentValues';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
+import { checkAssignmentExists } from '../../store/existenceThunks';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 
 /** Optional params prefill the form: templateId, people and label. */
 export function AssignScreen({ route }) {
   const now = useNow();
-  const createAssignment = useCreateEndpoint('createAssignment');
+  const createAssignment = useCreateEndpoint('createAssignment', checkAssignmentExists);
 
   async function assignTasks(request) {
     const { items } = await createAssignment(request);

@@ -8,11 +8,12 @@ import { FormLayout } from '../../components/ui';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
+import { checkUserExists } from '../../store/existenceThunks';
 
 export function NewPersonScreen() {
   const openSheet = useOpenSheet();
   const currentUser = useCurrentUser();
-  const createUser = useCreateEndpoint('createUser');
+  const createUser = useCreateEndpoint('createUser', checkUserExists);
   const form = useForm({
     defaultValues: {
       displayName: '',

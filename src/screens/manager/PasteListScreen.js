@@ -123,7 +123,7 @@ export function PasteListScreen({ route }) {
             control={form.control}
             name="pastedText"
             label="Your list"
-            hint="One item a line. A line that ends with a colon starts a section. From a spreadsheet, copy the section and question columns."
+            hint="One item a line. For a section, put its name and a colon above its items. From a spreadsheet, copy the section and question columns."
             rules={{
               validate: text =>
                 findListError(

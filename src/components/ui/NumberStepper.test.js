@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { NumberStepper } from './NumberStepper';
+
+function PointsStepper() {
+  const [value, setValue] = useState(null);
+  return <NumberStepper label="Points" value={value} max={50} onChange={setValue} />;
+}
+
+function typeCharacters(text) {
+  for (const character of text) {
+    const input = screen.getByLabelText('Points');
+    fireEvent.changeText(input, input.props.value + character);
+  }
+}
+
+test.each([
+  ['2.5', 2],
+  ['2,5', 2],
+  ['75', 50],
+])('typing %j says that it counts as %i', (text, expectedValue) => {
+  render(<PointsStepper />);
+
+  typeCharacters(text);
+
+  expect(
+    screen.getByText(`Use a whole number from 0 to 50. This counts as ${expectedValue}.`),
+  ).toBeVisible();
+});
