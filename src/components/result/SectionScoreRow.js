@@ -10,14 +10,12 @@ export function SectionScoreRow({
   onToggle,
 }) {
   const answeredCount = entries.filter(({ item, answer }) => isAnswered(item, answer)).length;
+  const hasScore = isScored && scorePct !== null;
   return (
     <ListRow
       title={formatSectionName(name)}
-      value={
-        isScored && scorePct !== null
-          ? formatPercent(scorePct)
-          : `${answeredCount} of ${entries.length} answered`
-      }
+      subtitle={!hasScore && `${answeredCount} of ${entries.length} answered`}
+      value={hasScore ? formatPercent(scorePct) : undefined}
       trailing={
         <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" size={20} />
       }

@@ -7,6 +7,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   const colors = useColors();
   return (
     <Text
+      maxFontSizeMultiplier={2}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -38,6 +38,7 @@ export function InputBox({
     <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
+        maxFontSizeMultiplier={2}
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}

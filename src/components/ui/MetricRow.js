@@ -26,10 +26,16 @@ export function MetricRow({ metrics }) {
     <View style={styles.row}>
       {metrics.map(({ label, value, color }, index) => (
         <View key={label} accessible style={[styles.metric, index > 0 && styles.dividedMetric]}>
-          <AppText variant={variant} align="center" color={value ? color : undefined}>
+          <AppText
+            variant={variant}
+            maxFontSizeMultiplier={1.3}
+            align="center"
+            color={value ? color : undefined}>
             {value ?? UNKNOWN_FIGURE}
           </AppText>
-          <DetailText align="center">{label}</DetailText>
+          <DetailText align="center" maxFontSizeMultiplier={1.3}>
+            {label}
+          </DetailText>
         </View>
       ))}
     </View>

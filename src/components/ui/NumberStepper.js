@@ -42,6 +42,7 @@ export function NumberStepper({ label, value, max, step = 1, error, onChange }) 
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
+            maxFontSizeMultiplier={1.2}
             onChangeText={text => changeValue(Number.parseInt(text, 10) || 0, text)}
             onBlur={() => setTypedText(null)}
             style={styles.input}

@@ -20,11 +20,16 @@ export function StackHeader({ title, subtitle, action }) {
         />
       </View>
       <View style={styles.titles}>
-        <AppText variant="title" role="heading" align="center" numberOfLines={2}>
+        <AppText
+          variant="title"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <DetailText align="center" numberOfLines={1}>
+          <DetailText align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </DetailText>
         )}
