@@ -155,3 +155,20 @@ test('an assignment edited after a lost response is not created twice', async ({
   await expect(phone.getText(/^Your first attempt was saved/)).toBeVisible();
   expect((await employee.sendRequest('GET', '/tasks')).items).toHaveLength(1);
 });
+
+test('an open review closes when its reviewer loses access', async ({
+  admin,
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await employee.submitTask(await manager.assignTask(employee));
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Review queue');
+  await phone.pressButtons(/^Opening/);
+  await expect(phone.getButton('Accept')).toBeVisible();
+
+  await admin.sendRequest('PATCH', `/users/${employee.id}`, { managerId: admin.id });
+
+  await expect(phone.getText(/you no longer have access/)).toBeVisible();
+});

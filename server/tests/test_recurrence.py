@@ -5,8 +5,14 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tests.support.accounts import create_department, create_user
-from tests.support.api import parse_error, parse_success
-from tests.support.tasks import assign_task, post_assignment, put_template, submit_task
+from tests.support.api import get_ids, parse_error, parse_success
+from tests.support.tasks import (
+    assign_task,
+    assign_tasks,
+    post_assignment,
+    put_template,
+    submit_task,
+)
 from tickwell.recurrence.job import run_recurrence_job
 
 FIRST_DEADLINE = "2027-01-08T17:00:00Z"
@@ -220,3 +226,42 @@ def test_edit_keeps_a_deadline_that_was_moved(manager, employee, rule):
     put_rule(manager, rule, label="Van 2")
 
     assert list_deadlines(employee) == [LOCAL_MIDNIGHT]
+
+
+def test_rule_does_not_list_a_user_whom_it_no_longer_assigns(
+    admin, employee, unrelated_manager, rule
+):
+    admin.patch(f"/users/{employee.id}", managerId=unrelated_manager.id, departmentId=None)
+
+    assert admin.get_items("/recurrence-rules")[0]["assignees"] == []
+
+
+def test_each_rule_lists_its_own_assignees(manager, employee, template, rule):
+    create_rule(manager, template, manager, freq="weekly")
+
+    rules = manager.get_items("/recurrence-rules")
+
+    assert sorted(get_ids(entry["assignees"]) for entry in rules) == sorted(
+        [[employee.id], [manager.id]]
+    )
+
+
+@pytest.mark.parametrize("freq", ["none", "daily"])
+def test_reactivation_restores_an_upcoming_task(run_job_at, manager, employee, template, freq):
+    assign_task(manager, template, employee, freq=freq)
+    manager.patch(f"/users/{employee.id}", active=False)
+
+    manager.patch(f"/users/{employee.id}", active=True)
+    run_job_at("2027-01-08T08:01:00Z")
+
+    assert list_deadlines(manager) == [FIRST_DEADLINE]
+
+
+def test_reactivation_does_not_restore_a_shared_task_that_is_done(manager, employee, template):
+    own_task, _ = assign_tasks(manager, template, manager, employee, completionMode="any")
+    manager.patch(f"/users/{employee.id}", active=False)
+    submit_task(manager, own_task)
+
+    manager.patch(f"/users/{employee.id}", active=True)
+
+    assert manager.get_items("/tasks", status="open") == []

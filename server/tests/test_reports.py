@@ -94,6 +94,15 @@ def test_choice_is_followed_by_its_text_across_versions(manager, employee):
     assert get_spread(read_report(manager, template)["items"][0]) == {"Blue": 0, "Red": 2}
 
 
+def test_removed_items_are_marked_as_not_current(manager, employee, template, task):
+    submit_task(employee, task)
+    put_template(manager, template, items=template["items"][:3])
+
+    items = read_report(manager, template)["items"]
+
+    assert [item["isCurrent"] for item in items] == [True, True, True, False]
+
+
 def test_item_whose_kind_changed_is_reported_once_per_kind(manager, employee, template, task):
     submit_task(employee, task)
     put_template(manager, template, items=[template["items"][0] | {"kind": "number"}])

@@ -63,6 +63,14 @@ def test_shift_across_a_daylight_saving_change_counts_elapsed_time(employee):
     assert read_worked_minutes(employee, date="2026-10-24") == 9 * 60
 
 
+def test_second_phone_does_not_erase_a_recorded_break(employee, shift):
+    apply_write(employee, build_shift_write(shift["id"], build_instant("12:30"), breakMinutes=30))
+
+    record = apply_write(employee, build_shift_write(shift["id"], breakMinutes=0))
+
+    assert record["breakMinutes"] == 30
+
+
 def test_clocking_out_ends_an_open_break(employee, shift):
     apply_write(
         employee,

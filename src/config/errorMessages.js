@@ -19,7 +19,8 @@ const ERROR_MESSAGES = {
   task_submitted: 'This task has already been submitted.',
   task_not_submitted: 'This task has already been reviewed.',
   submission_reviewed: 'This task was submitted from another phone and returned in the meantime.',
-  shift_closed: 'This shift was already ended on another phone.',
+  shift_closed:
+    'This shift was already ended on another phone. If its end is wrong, ask your manager to correct it.',
   shift_corrected: 'A manager has corrected this shift. If its times are wrong, tell them.',
   payload_too_large: 'This is too large to send.',
   service_unavailable: 'The server is busy. Try again in a moment.',

@@ -88,7 +88,7 @@ export function applyGrades(task, template, grades) {
     grade: grades[item.id] ?? answer.grade,
   }));
   const score = scoreForm(template.items, answers, template.passThreshold, FORM_TYPES[task.type]);
-  return { ...task, ...score, answers };
+  return { ...task, ...score, answers, hasUnsavedGrades: true };
 }
 
 /** The empty task that the server creates for a further response to the survey `parent`. */

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
+import { isRejection } from '../services/errors';
 import { serverApi } from '../store/serverApi';
 import { selectInvalidationCount } from '../store/syncSlice';
 
@@ -26,12 +27,16 @@ function useRefetchWhenStale({ refetch, isFetching, isUninitialized }) {
   }, [invalidationCount, isFetching, isFocused, isUninitialized, refetch]);
 }
 
-/** `data` is the last result for this argument, also while a refetch runs or after it fails. */
+/** The last result stays while a refetch runs or fails, but not once the server refuses it. */
+function getLastResult({ currentData, error }) {
+  return error && isRejection(error) ? undefined : currentData;
+}
+
 export function useServerQuery(endpointName, argument) {
   const { useQuery } = serverApi.endpoints[endpointName];
   const query = useQuery(argument);
   useRefetchWhenStale(query);
-  return { ...query, data: query.currentData };
+  return { ...query, data: getLastResult(query) };
 }
 
 /** Like useServerQuery for a paged route: `data` is the first page, and `items` spans all pages. */
@@ -39,7 +44,7 @@ export function useServerList(endpointName, params) {
   const { useInfiniteQuery } = serverApi.endpoints[endpointName];
   const query = useInfiniteQuery(params);
   useRefetchWhenStale(query);
-  const pages = query.currentData?.pages;
+  const pages = getLastResult(query)?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
 
   function loadNextPage() {

@@ -1,20 +1,29 @@
-"""How changes to a template or department reach rules, and changes to rules reach tasks."""
+"""How changes to a template, department or user reach rules, and changes to rules reach tasks."""
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ColumnElement, any_, select, update
 from sqlalchemy.orm import Session
 
 from tickwell.recurrence.models import RecurrenceRule
 from tickwell.tasks.cancellation import cancel_untouched_tasks
 from tickwell.tasks.models import CancellationCause, Task
+from tickwell.users.models import User
 
 
 def pause_template_rules(session: Session, template_id: UUID) -> None:
     session.execute(
         update(RecurrenceRule).where(RecurrenceRule.template_id == template_id).values(active=False)
     )
+
+
+def mark_user_rules_due(session: Session, user: User, now: datetime) -> None:
+    """Make the job's next run give `user` the upcoming tasks of the rules that include them."""
+    includes_user = any_(RecurrenceRule.assignee_ids) == user.id
+    if user.department_id:
+        includes_user |= RecurrenceRule.department_id == user.department_id
+    session.execute(update(RecurrenceRule).where(includes_user).values(next_run_at=now))
 
 
 def cancel_upcoming_tasks(

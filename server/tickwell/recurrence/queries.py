@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, Text, func, or_, select
+from sqlalchemy import Select, Text, and_, func, literal, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from tickwell import scope
@@ -39,23 +39,40 @@ def compute_next_deadline(rule: RecurrenceRule, now: datetime) -> datetime:
     return compute_deadline(rule.schedule, next_date)
 
 
+def load_assignees(
+    session: Session, actor: Actor, rules: Sequence[RecurrenceRule]
+) -> dict[tuple[UUID, UUID], AssigneeRead]:
+    """Map (owner id, user id) to each named user whom the owner can assign and the actor sees."""
+    is_listed = and_(
+        User.active,
+        User.id.in_({user_id for rule in rules for user_id in rule.assignee_ids}),
+        User.id.in_(scope.select_scope_ids(actor)),
+    )
+    statements = [
+        select(literal(owner.id).label("owner_id"), User.id, User.display_name).where(
+            is_listed, User.id.in_(scope.select_scope_ids(owner))
+        )
+        for owner in {Actor.from_user(rule.owner) for rule in rules}
+    ]
+    rows = session.execute(union_all(*statements))
+    return {(row.owner_id, row.id): AssigneeRead.model_validate(row) for row in rows}
+
+
 def serialise_rules(
     session: Session, actor: Actor, rules: Sequence[RecurrenceRule], now: datetime
 ) -> list[RuleRead]:
-    user_ids = {user_id for rule in rules for user_id in rule.assignee_ids}
-    rows = session.execute(
-        select(User.id, User.display_name).where(
-            User.id.in_(user_ids), User.id.in_(scope.select_scope_ids(actor)), User.active
-        )
-    )
-    assignees = {row.id: AssigneeRead.model_validate(row) for row in rows}
+    assignees = load_assignees(session, actor, rules) if rules else {}
     return [
         RuleRead(
             **dict(RuleFields.model_validate(rule)),
             template_name=rule.template.name,
             type=rule.template.type,
             department_name=rule.department.name if rule.department else None,
-            assignees=[assignees[user_id] for user_id in rule.assignee_ids if user_id in assignees],
+            assignees=[
+                assignees[rule.owner_id, user_id]
+                for user_id in rule.assignee_ids
+                if (rule.owner_id, user_id) in assignees
+            ],
             next_due_at=compute_next_deadline(rule, now),
         )
         for rule in rules

@@ -43,5 +43,7 @@ class RuleRead(RuleFields):
     template_name: str
     type: FormType
     department_name: str | None
-    assignees: list[AssigneeRead] = Field(description="The active users among assigneeIds.")
+    assignees: list[AssigneeRead] = Field(
+        description="Those of assigneeIds who are active and in the scope of the rule's owner."
+    )
     next_due_at: datetime = Field(description="For a paused rule, the deadline if resumed now.")

@@ -73,15 +73,16 @@ def build_item_reports(
 
     text_keys = {key for key, item in items.items() if item.kind is ItemKind.TEXT}
     recent_answers = list_recent_answers(session, condition, item_keys=text_keys)
+    latest_keys = {get_report_key(item) for version in versions[:1] for item in version.items}
     for key, report in reports.items():
+        report.is_current = key in latest_keys
         report.failure_pct = compute_percentage(report.failed_count, report.answer_count)
         if report.kind is ItemKind.TEXT:
             report.recent_answers = recent_answers[report.id]
         if includes_values:
             add_value_summary(report, value_counts[key])
 
-    latest_keys = {get_report_key(item) for version in versions[:1] for item in version.items}
     listed_reports = [
-        report for key, report in reports.items() if report.answer_count or key in latest_keys
+        report for report in reports.values() if report.answer_count or report.is_current
     ]
     return sorted(listed_reports, key=lambda report: -(report.failure_pct or 0))

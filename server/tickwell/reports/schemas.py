@@ -37,6 +37,7 @@ class ItemReport(Schema):
     kind: ItemKind
     text: str
     unit: str
+    is_current: bool = Field(default=True, description="The latest version has this item.")
     answer_count: int = 0
     failed_count: int = 0
     failure_pct: Decimal | None = None

@@ -55,6 +55,8 @@ def apply_shift_write(
     # Only a recorded correction changes a stored start or end.
     if shift.start:
         values.pop("start", None)
+    # A second phone that has not seen a break would otherwise erase it.
+    values["break_minutes"] = max(values.get("break_minutes", 0), shift.break_minutes)
     start, end = values.get("start", shift.start), values.get("end", shift.end)
     if start is None:
         raise InvalidFieldError("start", "required", "A shift needs a start")

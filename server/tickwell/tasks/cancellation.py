@@ -1,11 +1,12 @@
 """Set-based cancellation. The caller has already advanced the organisation's revision."""
 
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, update
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, exists, update
+from sqlalchemy.orm import Session, aliased
 
-from tickwell.tasks.models import OPEN_STATUSES, CancellationCause, Task, TaskStatus
+from tickwell.tasks.models import OPEN_STATUSES, CancellationCause, CompletionMode, Task, TaskStatus
 
 
 def cancel_open_tasks(
@@ -39,3 +40,26 @@ def cancel_untouched_tasks(
     """Cancel the matching tasks that have no answers and are not yet due."""
     is_untouched = (Task.status == TaskStatus.ASSIGNED) & (Task.due_at > now)
     cancel_open_tasks(session, *conditions, is_untouched, cause=cause, revision=revision, now=now)
+
+
+def restore_deactivated_tasks(
+    session: Session, user_id: UUID, *, revision: int, now: datetime
+) -> None:
+    """Undo a deactivation's cancellations, for the one-off tasks that still need doing."""
+    other = aliased(Task)
+    is_completed_by_other = (Task.completion_mode == CompletionMode.ANY) & exists().where(
+        other.assignment_id == Task.assignment_id,
+        other.occurrence_date == Task.occurrence_date,
+        other.submitted_at.is_not(None),
+    )
+    session.execute(
+        update(Task)
+        .where(
+            Task.assignee_id == user_id,
+            Task.cancellation_cause == CancellationCause.ASSIGNEE_DEACTIVATED,
+            Task.recurrence_rule_id.is_(None),
+            Task.due_at > now,
+            ~is_completed_by_other,
+        )
+        .values(cancelled_at=None, cancellation_cause=None, revision=revision, updated_at=now)
+    )

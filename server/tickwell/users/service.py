@@ -13,9 +13,10 @@ from tickwell.database import assign_attributes
 from tickwell.departments.service import get_department
 from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
 from tickwell.organisations.revisions import advance_revision
+from tickwell.recurrence.cascades import mark_user_rules_due
 from tickwell.recurrence.service import transfer_rules
 from tickwell.scope import Actor
-from tickwell.tasks.cancellation import cancel_untouched_tasks
+from tickwell.tasks.cancellation import cancel_untouched_tasks, restore_deactivated_tasks
 from tickwell.tasks.conditions import IS_TASK_OPEN
 from tickwell.tasks.models import CancellationCause, Task
 from tickwell.tech_requests.models import TechRequest
@@ -136,6 +137,8 @@ def update_user(
         resend_embedded_name(session, user_id, revision)
     if data.active:
         throttling.clear_attempts(session, login=user.login)
+        restore_deactivated_tasks(session, user_id, revision=revision, now=now)
+        mark_user_rules_due(session, user, now)
     if data.active is False:
         revoke_login_sessions(session, user_id=user_id, now=now)
         cancel_untouched_tasks(

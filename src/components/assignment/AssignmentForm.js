@@ -4,8 +4,10 @@ import { useSelector } from 'react-redux';
 import { convertToOptions, FREQUENCY_LABELS } from '../../config/labels';
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
+import { convertWeekdays } from '../../domain/weekdays';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
+import { selectOrganisation } from '../../store/accountSlice';
 import { selectTemplate } from '../../store/directorySelectors';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { OfflineAlert } from '../sync/OfflineAlert';
@@ -24,6 +26,7 @@ const WEEKDAY_RULES = { validate: weekdays => weekdays.length > 0 || 'Choose at 
 /** A new assignment or, with `isRule`, an existing schedule. `onSubmit` gets the request body. */
 export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
   const now = useNow();
+  const organisation = useSelector(selectOrganisation);
   const departments = useServerList('listDepartments', { limit: limits.MAX_PAGE_SIZE });
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
@@ -47,6 +50,14 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
     now,
   });
 
+  function submitValues(submittedValues) {
+    const request = convertToRequest(submittedValues);
+    const weekdays = convertWeekdays(request.weekdays, request.dueAt, {
+      toZone: organisation?.timeZone,
+    });
+    return onSubmit({ ...request, weekdays });
+  }
+
   return (
     <FormLayout
       title={title}
@@ -57,7 +68,7 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
         )
       }
       submitLabel={isRule ? 'Save schedule' : assignLabel}
-      onSubmit={submittedValues => onSubmit(convertToRequest(submittedValues))}>
+      onSubmit={submitValues}>
       <OfflineAlert message="You are offline. Assigning needs a connection." />
       <FormField
         component={TemplateField}

@@ -39,7 +39,7 @@ export function TestOutcome({ task, template }) {
       />
     );
   }
-  const action = {
+  const action = !task.hasUnsavedGrades && {
     label: 'Certificate',
     onPress: () => navigation.navigate('Certificate', { task }),
   };

@@ -6,7 +6,8 @@ import { SuccessorField } from './SuccessorField';
 
 const DEACTIVATION_MESSAGE =
   'They are signed out and cannot sign in. Their results are kept, and upcoming tasks that they have not started are cancelled.';
-const REACTIVATION_MESSAGE = 'They can sign in again with the password that they had.';
+const REACTIVATION_MESSAGE =
+  'They can sign in again with the password that they had, and their upcoming tasks come back.';
 
 /** Deactivates an active user, or reactivates an inactive one. */
 export function ActivationSheet({ user, onChanged, onClose }) {

@@ -42,6 +42,7 @@ export function ItemReportRow({ item, isSurvey, now }) {
         title={item.kind === 'number' && item.unit ? `${item.text} (${item.unit})` : item.text}
         details={[
           joinDetails(
+            !item.isCurrent && 'Earlier version',
             formatCount(item.answerCount, 'answer'),
             item.failedCount > 0 && `${item.failedCount} ${failureLabel}`,
 

@@ -32,7 +32,7 @@ export function FailureActions({ pendingRecord, description }) {
 
   return (
     <View style={styles.actions}>
-      <DetailText>{describeWriteError(error, description.items)}</DetailText>
+      <DetailText>{describeWriteError(error, description)}</DetailText>
       <EqualColumns>
         <AppButton label="Discard" variant="secondary" onPress={confirmDiscard} />
         <AppButton

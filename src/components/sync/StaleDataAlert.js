@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useNow } from '../../hooks/useNow';
+import { isNetworkError } from '../../services/errors';
 import { selectIsOffline } from '../../store/syncSlice';
 import { formatInstant } from '../../utils/formatDates';
 import { DetailText, InlineAlert } from '../ui';
@@ -13,6 +14,7 @@ export function StaleDataAlert({ query, isCompact }) {
     return null;
   }
   const lastUpdate = `Last updated ${formatInstant(query.fulfilledTimeStamp, now)}`;
+  const isServerError = query.error && !isNetworkError(query.error);
   if (isCompact) {
     return <DetailText align="center">{lastUpdate}</DetailText>;
   }
@@ -20,7 +22,7 @@ export function StaleDataAlert({ query, isCompact }) {
     <InlineAlert
       color="warning"
       icon="cloud-off-outline"
-      message={`${lastUpdate}. Changes need a connection.`}
+      message={`${lastUpdate}. ${isServerError ? 'The server has a problem.' : 'Changes need a connection.'}`}
       action={{ label: 'Retry', onPress: query.refetch }}
     />
   );

@@ -19,10 +19,12 @@ const ANSWER_ERROR_MESSAGES = {
   photo_required: 'needs a photo',
 };
 
-export function describeWriteError(error, items = []) {
+export function describeWriteError(error, { items = [], errorMessages = {} }) {
   const [field] = error.fields;
   const item = items.find(({ id }) => field?.path === `answers.${id}`);
-  return item ? `“${item.text}” ${ANSWER_ERROR_MESSAGES[field.code]}.` : getErrorMessage(error);
+  return item
+    ? `“${item.text}” ${ANSWER_ERROR_MESSAGES[field.code]}.`
+    : (errorMessages[error.code] ?? getErrorMessage(error));
 }
 
 function describeTask(state, { recordId, writes }) {
@@ -88,6 +90,9 @@ function describeRequest(state, { recordId, writes }) {
     title: request?.title ?? 'Request',
     icon: 'wrench-outline',
     activity: 'Saved',
+    errorMessages: {
+      forbidden: 'Someone has started, closed or reassigned this request in the meantime.',
+    },
     fixRoute: isFixable ? ['RequestDetail', { request }] : null,
     entries,
   };
@@ -95,7 +100,7 @@ function describeRequest(state, { recordId, writes }) {
 
 const DESCRIBERS = { task: describeTask, shift: describeShift, techRequest: describeRequest };
 
-/** @returns {{title, icon, activity, items?, fixRoute, entries: {title, text}[]}} */
+/** @returns {{title, icon, activity, items?, errorMessages?, fixRoute, entries: {title, text}[]}} */
 export function describePendingRecord(state, pendingRecord) {
   return DESCRIBERS[pendingRecord.type](state, pendingRecord);
 }

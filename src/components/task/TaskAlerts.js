@@ -16,7 +16,7 @@ export function TaskAlerts({ task, items }) {
       {writeError && (
         <InlineAlert
           title="Your changes could not be sent"
-          message={describeWriteError(writeError, items)}
+          message={describeWriteError(writeError, { items })}
         />
       )}
 

@@ -1,3 +1,5 @@
+import { useSelector } from 'react-redux';
+
 import { describeRecurrence } from '../../components/assignment/assignmentText';
 import { ServerList } from '../../components/sync/ServerList';
 import {
@@ -11,10 +13,12 @@ import {
   StatusLabel,
 } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
+import { convertWeekdays } from '../../domain/weekdays';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
+import { selectOrganisation } from '../../store/accountSlice';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { capitaliseText, formatTaskTitle, joinDetails } from '../../utils/formatText';
@@ -32,10 +36,25 @@ function describeRule(rule) {
   );
 }
 
+function describeStatus(rule, now) {
+  if (!rule.active) {
+    return { label: 'Paused', color: 'warning' };
+  }
+  if (!rule.departmentId && rule.assignees.length === 0) {
+    return { label: 'Its people have left the team', color: 'error' };
+  }
+  return { label: `Next due ${formatDayAndTime(rule.nextDueAt, now)}`, color: 'success' };
+}
+
 export function SchedulesScreen({ navigation }) {
   const now = useNow();
   const openSheet = useOpenSheet();
   const list = useServerList('listRules');
+  const fromZone = useSelector(selectOrganisation)?.timeZone;
+  const rules = list.items.map(rule => ({
+    ...rule,
+    weekdays: convertWeekdays(rule.weekdays, rule.nextDueAt, { fromZone }),
+  }));
   const pauseRule = useEndpoint('pauseRule');
   const resumeRule = useEndpoint('resumeRule');
   const endRule = useEndpoint('endRule');
@@ -78,20 +97,14 @@ export function SchedulesScreen({ navigation }) {
     <ScreenLayout header={<StackHeader title="Schedules" />}>
       <ServerList
         list={list}
+        groups={[{ items: rules }]}
         renderRow={rule => (
           <ListRow
             title={formatTaskTitle(rule)}
             subtitle={describeRule(rule)}
             leading={<IconTile icon={FORM_TYPES[rule.type].icon} />}
             onPress={() => openRuleMenu(rule)}>
-            {rule.active ? (
-              <StatusLabel
-                label={`Next due ${formatDayAndTime(rule.nextDueAt, now)}`}
-                color="success"
-              />
-            ) : (
-              <StatusLabel label="Paused" color="warning" />
-            )}
+            <StatusLabel {...describeStatus(rule, now)} />
           </ListRow>
         )}
         emptyView={
