@@ -7,6 +7,7 @@ from tests.support.clock import START_TIME
 from tests.support.tasks import (
     apply_write,
     assign_task,
+    assign_tasks,
     build_change,
     build_item,
     build_submission,
@@ -176,3 +177,14 @@ def test_test_cannot_be_accepted_without_its_grades(manager, employee, essay_tas
     )
 
     assert parse_field_errors(response) == {"grades": "grades_required"}
+
+
+def test_manager_with_an_open_attempt_cannot_read_another_submission(admin, manager, employee):
+    own_task, other_task = assign_tasks(
+        admin, create_template(admin, type="test"), manager, employee
+    )
+    url = f"/tasks/{submit_task(employee, other_task)['id']}"
+
+    assert parse_error(manager.get(url)) == (403, "own_test_open")
+    submit_task(manager, own_task)
+    assert manager.get(url).is_success

@@ -13,6 +13,7 @@ class ErrorCode(StrEnum):
     ACCOUNT_INACTIVE = auto()
     PASSWORD_CHANGE_REQUIRED = auto()
     FORBIDDEN = auto()
+    OWN_TEST_OPEN = auto()
     NOT_FOUND = auto()
     METHOD_NOT_ALLOWED = auto()
     ID_CONFLICT = auto()
@@ -41,6 +42,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.ACCOUNT_INACTIVE: 403,
     ErrorCode.PASSWORD_CHANGE_REQUIRED: 403,
     ErrorCode.FORBIDDEN: 403,
+    ErrorCode.OWN_TEST_OPEN: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.METHOD_NOT_ALLOWED: 405,
     ErrorCode.ID_CONFLICT: 409,

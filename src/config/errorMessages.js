@@ -8,6 +8,8 @@ const ERROR_MESSAGES = {
   unauthenticated: 'You were signed out. Sign in again to continue.',
   too_many_attempts: 'Too many attempts. Wait 15 minutes, or ask your manager for a new password.',
   forbidden: 'You are not allowed to do this.',
+  own_test_open:
+    'This test is assigned to you too. Take it first, then you can see other people’s answers.',
   not_found: 'This no longer exists, or you no longer have access to it.',
   stale_revision: 'Someone changed this in the meantime. Check the latest version and try again.',
   already_saved:

@@ -7,7 +7,7 @@ from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session, defer, joinedload, selectinload
 
 from tickwell import scope
-from tickwell.errors import NotFoundError
+from tickwell.errors import ApiError, ErrorCode, NotFoundError
 from tickwell.pagination import fetch_page
 from tickwell.periods import resolve_period
 from tickwell.photos.models import Photo
@@ -15,6 +15,7 @@ from tickwell.reviews.models import Review
 from tickwell.schemas import Page
 from tickwell.scope import Actor
 from tickwell.tasks.conditions import (
+    IS_TASK_OPEN,
     build_counted_condition,
     build_status_condition,
     build_task_scope_condition,
@@ -23,6 +24,7 @@ from tickwell.tasks.models import Task
 from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
 from tickwell.tech_requests.queries import list_task_requests
 from tickwell.templates.answer_keys import serialise_version
+from tickwell.templates.form_types import FORM_RULES
 from tickwell.templates.models import Template, TemplateVersion
 from tickwell.users.models import User
 
@@ -72,6 +74,18 @@ def can_review_task(session: Session, actor: Actor, task: Task) -> bool:
     return task.parent_task_id is None and scope.can_review(session, actor, task.assignee_id)
 
 
+def require_no_open_attempt(session: Session, *, actor: Actor, task: Task) -> None:
+    """Another user's scored answers would give the key to an actor who has yet to take the test."""
+    if not FORM_RULES[task.type].is_examination or task.assignee_id == actor.id:
+        return
+    open_attempts = select(Task.id).where(
+        Task.assignee_id == actor.id, Task.template_id == task.template_id, IS_TASK_OPEN
+    )
+    if session.scalar(open_attempts):
+        message = f"The caller has an open task of test template {task.template_id}"
+        raise ApiError(ErrorCode.OWN_TEST_OPEN, message)
+
+
 def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
     task = get_task(session, actor=actor, task_id=task_id)
     uploaded_ids = session.scalars(select(Photo.id).where(Photo.task_id == task_id))
@@ -79,6 +93,8 @@ def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
         select(Template.author_id).where(Template.id == task.template_id)
     ).one()
     can_see_key = task.assignee_id != actor.id and scope.can_edit_authored_record(actor, author_id)
+    if not can_see_key:
+        require_no_open_attempt(session, actor=actor, task=task)
     return TaskDetail(
         **dict(TaskRead.model_validate(task)),
         template=serialise_version(task.template, can_see_key=can_see_key),
