@@ -179,12 +179,23 @@ def test_test_cannot_be_accepted_without_its_grades(manager, employee, essay_tas
     assert parse_field_errors(response) == {"grades": "grades_required"}
 
 
-def test_manager_with_an_open_attempt_cannot_read_another_submission(admin, manager, employee):
-    own_task, other_task = assign_tasks(
-        admin, create_template(admin, type="test"), manager, employee
-    )
-    url = f"/tasks/{submit_task(employee, other_task)['id']}"
+@pytest.fixture
+def attempts(admin, manager, employee):
+    """The manager's open task and the employee's submitted task, of one test by the admin."""
+    template = create_template(admin, type="test")
+    manager_task, employee_task = assign_tasks(admin, template, manager, employee)
+    return manager_task, submit_task(employee, employee_task)
 
-    assert parse_error(manager.get(url)) == (403, "own_test_open")
-    submit_task(manager, own_task)
-    assert manager.get(url).is_success
+
+def test_manager_with_an_open_attempt_cannot_read_another_submission(manager, attempts):
+    _, employee_task = attempts
+
+    assert parse_error(manager.get(f"/tasks/{employee_task['id']}")) == (403, "own_test_open")
+
+
+def test_manager_reads_another_submission_after_submitting_their_own(manager, attempts):
+    manager_task, employee_task = attempts
+
+    submit_task(manager, manager_task)
+
+    assert manager.get(f"/tasks/{employee_task['id']}").is_success
