@@ -1,5 +1,8 @@
 """Creates and drops the database that DATABASE_URL names: `python -m dev.databases create`."""
 
+from pathlib import Path
+
+import psycopg
 import typer
 from sqlalchemy import make_url, text
 
@@ -25,8 +28,12 @@ def run_maintenance_command(command: str, *, if_exists: bool) -> None:
 
 
 @cli.command("create")
-def create_migrated_database() -> None:
+def create_migrated_database(dump_path: Path | None = None) -> None:
+    """Create the database, run the SQL file `dump_path` in it if given, and migrate it."""
     run_maintenance_command("CREATE DATABASE {name}", if_exists=False)
+    if dump_path:
+        with psycopg.connect(DatabaseSettings().database_url) as dump_connection:
+            dump_connection.execute(dump_path.read_bytes())
     with create_database_engine(DatabaseSettings().database_url).begin() as connection:
         upgrade_database(connection)
 

@@ -122,6 +122,10 @@ export class StandInApi {
     return this.overrides[route] ? this.overrides[route](request, respond) : respond();
   }
 
+  uploadImage({ headers, fields }) {
+    return this.handleRequest('POST /photos', { headers, body: fields });
+  }
+
   httpAdapter = ({ method, url, data, ...config }) =>
     this.handleRequest(`${method.toUpperCase()} ${url}`, {
       ...config,

@@ -24,10 +24,7 @@ export class StandInDevice {
         subscribeToChanges: () => () => {},
         openSocket: () => ({ close() {} }),
       },
-      transfers: guardAll({
-        uploadImage: ({ headers, fields }) =>
-          api.handleRequest('POST /photos', { headers, body: fields }),
-      }),
+      transfers: guardAll({ uploadImage: upload => api.uploadImage(upload) }),
       camera: guardAll({ pickImages: () => this.pickImages() }),
       permissions: {
         requestCameraAccess: async () => this.isCameraAllowed,

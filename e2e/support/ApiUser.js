@@ -24,16 +24,14 @@ class ApiUser {
     return ApiUser.activateAccount(server, adminLogin, temporaryPassword);
   }
 
+  static async signIn(server, credentials) {
+    const { user, refreshToken } = await server.post('/auth/login', credentials);
+    return Object.assign(new ApiUser(), user, credentials, { server, refreshToken });
+  }
+
   static async activateAccount(server, login, temporaryPassword) {
-    const { user, refreshToken } = await server.post('/auth/login', {
-      login,
-      password: temporaryPassword,
-    });
-    const apiUser = Object.assign(new ApiUser(), user, {
-      server,
-      refreshToken,
-      password: randomUUID(),
-    });
+    const apiUser = await ApiUser.signIn(server, { login, password: temporaryPassword });
+    apiUser.password = randomUUID();
     await apiUser.sendRequest('POST', '/auth/password', {
       currentPassword: temporaryPassword,
       newPassword: apiUser.password,

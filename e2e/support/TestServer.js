@@ -29,7 +29,8 @@ function waitForAddress(serverProcess) {
 
 /** The real API (dev/test_server.py) on a free port, with a temporary database. */
 class TestServer {
-  async start() {
+  /** With `releaseDirectory`, it starts on that release's upgraded database and its photos. */
+  async start(releaseDirectory) {
     const databaseUrl = new URL(serverEnvironment.DATABASE_URL);
     databaseUrl.pathname = `/tickwell_test_${randomBytes(8).toString('hex')}`;
     this.environment = {
@@ -39,7 +40,15 @@ class TestServer {
       CORS_ORIGINS: PREVIEW_URL,
       TZ: 'UTC',
     };
-    this.runModule('dev.databases', 'create');
+    if (releaseDirectory) {
+      const dumpPath = path.join(releaseDirectory, 'database.sql');
+      this.runModule('dev.databases', 'create', '--dump-path', dumpPath);
+      fs.cpSync(path.join(releaseDirectory, 'photos'), this.environment.PHOTO_DIRECTORY, {
+        recursive: true,
+      });
+    } else {
+      this.runModule('dev.databases', 'create');
+    }
     const serverArguments =
       '-m uvicorn dev.test_server:app --port 0 --no-access-log --timeout-keep-alive 600';
     this.process = spawn(PYTHON_PATH, serverArguments.split(' '), { env: this.environment });

@@ -1,5 +1,9 @@
+import fs from 'node:fs';
+
 import { StandInDevice } from '../../dev/testing/StandInDevice';
 import { createSessionManager } from '../../src/runtime/sessionManager';
+
+const PHOTO_CONTENT = fs.readFileSync(require.resolve('./photo.jpg'));
 
 /** The app's real store and sync code, on an unreliable connection to the real server. */
 export class SimulatedPhone {
@@ -13,33 +17,44 @@ export class SimulatedPhone {
     this.serverUrl = serverUrl;
   }
 
-  async forwardRequest({ method, url, params, headers, data: body }) {
-    const response = await fetch(`${this.serverUrl}${url}?since=${params?.since ?? ''}`, {
-      method,
-      headers: headers.toJSON(),
-      body,
-    });
-    const data = JSON.parse(await response.text());
+  async forwardRequest(url, options) {
+    const response = await fetch(this.serverUrl + url, options);
+    const text = await response.text();
+    const data = text && JSON.parse(text);
     data.results?.forEach(({ writeId, status }, index) => {
       if (status === 200) {
-        this.appliedWrites.set(writeId, JSON.parse(body).writes[index]);
+        this.appliedWrites.set(writeId, JSON.parse(options.body).writes[index]);
       }
     });
     return { status: response.status, data };
   }
 
-  httpAdapter = async config => {
+  async sendWithFault(url, options) {
     const fault = this.faults.shift();
     const copyCount = { drop: 0, duplicate: 2 }[fault] ?? 1;
     let response;
     for (let index = 0; index < copyCount; index += 1) {
-      response = await this.forwardRequest(config);
+      response = await this.forwardRequest(url, options);
     }
     if (fault === 'drop' || fault === 'loseResponse') {
       throw new Error('Network Error');
     }
     return response;
-  };
+  }
+
+  httpAdapter = ({ method, url, params, headers, data: body }) =>
+    this.sendWithFault(`${url}?${new URLSearchParams(params)}`, {
+      method,
+      headers: headers.toJSON(),
+      body,
+    });
+
+  uploadImage({ headers, fields }) {
+    const body = new FormData();
+    Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+    body.append('file', new Blob([PHOTO_CONTENT]), 'photo.jpg');
+    return this.sendWithFault('/photos', { method: 'POST', headers, body });
+  }
 
   getRuntime() {
     return this.sessionManager.getSnapshot().runtime;
@@ -60,6 +75,15 @@ export class SimulatedPhone {
     await this.sessionManager.signIn(user);
     await this.getRuntime().requestSync();
     return this;
+  }
+
+  /** Syncs without faults until only failed writes are left, and uploads the photos. */
+  async drainQueue() {
+    this.faults = [];
+    do {
+      await this.getRuntime().requestSync();
+    } while (Object.values(this.getState().queue.writes).some(write => write.state !== 'failed'));
+    await this.getRuntime().requestUploads();
   }
 
   /** Saves, as going to the background does, and kills the app with any sync in progress. */

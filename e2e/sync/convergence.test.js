@@ -102,10 +102,7 @@ async function runHistory(manager, steps) {
     });
   }
   for (const phone of [...phones, ...phones]) {
-    phone.faults = [];
-    do {
-      await phone.getRuntime().requestSync();
-    } while (Object.values(phone.getState().queue.writes).some(write => write.state !== 'failed'));
+    await phone.drainQueue();
   }
   for (const task of tasks) {
     outcome.serverTasks[task.id] = await manager.readTask(task);
