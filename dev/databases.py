@@ -6,9 +6,9 @@ import psycopg
 import typer
 from sqlalchemy import make_url, text
 
-from tickwell.database import create_database_engine
+from tickwell.core.database import create_database_engine
+from tickwell.core.settings import DatabaseSettings
 from tickwell.migrations import upgrade_database
-from tickwell.settings import DatabaseSettings
 
 cli = typer.Typer()
 

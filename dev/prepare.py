@@ -7,8 +7,8 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.databases import create_migrated_database
 from dev.demo.load import load_demo
-from tickwell.clock import get_current_time
-from tickwell.settings import ApiSettings, WorkerSettings
+from tickwell.core.clock import get_current_time
+from tickwell.core.settings import ApiSettings, WorkerSettings
 
 
 def prepare_environment() -> None:

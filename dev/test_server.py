@@ -8,12 +8,12 @@ from fastapi import Body
 
 from dev.demo.load import load_demo
 from dev.demo.people import DEMO_PASSWORD
+from tickwell.access.dependencies import DatabaseSession
 from tickwell.application import create_app
-from tickwell.clock import get_current_time
-from tickwell.dependencies import DatabaseSession
+from tickwell.core.clock import get_current_time
+from tickwell.core.settings import ApiSettings
 from tickwell.organisations import service as organisations
 from tickwell.organisations.schemas import OrganisationCreate
-from tickwell.settings import ApiSettings
 
 
 class AdjustableClock:

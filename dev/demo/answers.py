@@ -4,8 +4,8 @@ from datetime import datetime
 from decimal import Decimal
 from random import Random
 
-from tickwell.tasks.writes import AnswerChange
-from tickwell.templates.items import Evidence, ItemKind, TemplateItem
+from tickwell.forms.items import Evidence, ItemKind, TemplateItem
+from tickwell.forms.merging import AnswerChange
 
 FAILURE_COMMENTS = (
     "Put right straight away.",

@@ -11,10 +11,10 @@ from fastapi import UploadFile
 from sqlalchemy.orm import Session
 
 from dev.demo.pictures import draw_picture
+from tickwell.access.scope import Actor
+from tickwell.core.calendar import combine_to_utc
 from tickwell.photos.schemas import PhotoUpload
 from tickwell.photos.service import upload_photo
-from tickwell.recurrence.occurrences import combine_to_utc
-from tickwell.scope import Actor
 from tickwell.sync.push import push_writes
 from tickwell.sync.schemas import PushRequest
 

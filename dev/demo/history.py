@@ -11,14 +11,14 @@ from sqlalchemy.orm import joinedload
 from dev.demo.answers import generate_change
 from dev.demo.context import DemoContext
 from dev.demo.people import PEOPLE
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.merging import AnswerChange
+from tickwell.models.tasks import Task
+from tickwell.recurrence.assignment import create_assignment
 from tickwell.recurrence.generation import generate_due_occurrences
+from tickwell.recurrence.schemas import AssignmentCreate
 from tickwell.reviews.schemas import ReviewCreate
 from tickwell.reviews.service import create_review
-from tickwell.tasks.assignment import create_assignment
-from tickwell.tasks.models import Task
-from tickwell.tasks.schemas import AssignmentCreate
-from tickwell.tasks.writes import AnswerChange
-from tickwell.templates.form_types import FORM_RULES
 from tickwell.templates.schemas import TemplateCreate
 from tickwell.templates.service import create_template
 

@@ -10,12 +10,12 @@ from dev.demo.context import DemoContext
 from dev.demo.history import create_templates, simulate_tasks
 from dev.demo.people import ADMIN_LOGIN, create_people
 from dev.demo.shifts import create_current_shifts, simulate_shifts
-from dev.demo.tech_requests import create_requests
+from dev.demo.tech_requests import create_tech_requests
 from dev.demo.today import create_finding, create_open_tasks
-from tickwell.auth.passwords import password_context
-from tickwell.database import create_database_engine
-from tickwell.settings import ApiSettings
-from tickwell.users.models import User
+from tickwell.access.passwords import password_context
+from tickwell.core.database import create_database_engine
+from tickwell.core.settings import ApiSettings
+from tickwell.models.users import User
 
 HISTORY_DAYS = 100
 MIN_BCRYPT_ROUNDS = 4
@@ -41,4 +41,4 @@ def load_demo(settings: ApiSettings, now: datetime) -> None:
             simulate_shifts(demo, day)
         create_open_tasks(demo)
         create_current_shifts(demo)
-        create_requests(demo, create_finding(demo))
+        create_tech_requests(demo, create_finding(demo))

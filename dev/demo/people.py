@@ -6,16 +6,16 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
-from tickwell.auth.login_sessions import Authentication
-from tickwell.auth.passwords import generate_temporary_password
+from tickwell.access.login_sessions import Authentication
+from tickwell.access.passwords import generate_temporary_password
+from tickwell.access.scope import Actor
 from tickwell.auth.schemas import PasswordChange
 from tickwell.auth.service import change_password
 from tickwell.departments.schemas import DepartmentCreate
 from tickwell.departments.service import create_department
+from tickwell.models.users import Role, User
 from tickwell.organisations.schemas import OrganisationCreate
 from tickwell.organisations.service import create_organisation
-from tickwell.scope import Actor
-from tickwell.users.models import Role, User
 from tickwell.users.schemas import UserCreate
 from tickwell.users.service import create_user
 

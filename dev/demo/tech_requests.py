@@ -3,9 +3,9 @@ from uuid import UUID, uuid4
 
 from dev.demo.context import DemoContext
 from dev.demo.today import DOOR_SEAL_INDEX
-from tickwell.tasks.models import Task
+from tickwell.models.tasks import Task
 from tickwell.tech_requests.schemas import TechRequestCreate, TechRequestUpdate
-from tickwell.tech_requests.service import create_request, update_request
+from tickwell.tech_requests.service import create_tech_request, update_tech_request
 
 # The author, the age in hours, the status and the picture of each request, then its fields.
 REQUESTS = [
@@ -36,18 +36,18 @@ REQUESTS = [
 ]
 
 
-def raise_request(
+def raise_tech_request(
     demo: DemoContext, login: str, age: timedelta, picture: str | None, **fields: object
 ) -> UUID:
     data = TechRequestCreate(id=uuid4(), photo_ids=[uuid4()] if picture else [], **fields)
-    create_request(demo.session, actor=demo.actors[login], data=data, now=demo.now - age)
+    create_tech_request(demo.session, actor=demo.actors[login], data=data, now=demo.now - age)
     if picture:
         demo.upload_picture(login, picture, id=data.photo_ids[0], request_id=data.id)
     return data.id
 
 
-def create_requests(demo: DemoContext, finding: Task) -> None:
-    raise_request(
+def create_tech_requests(demo: DemoContext, finding: Task) -> None:
+    raise_tech_request(
         demo,
         "priya",
         timedelta(minutes=10),
@@ -61,10 +61,10 @@ def create_requests(demo: DemoContext, finding: Task) -> None:
     )
     for login, age_hours, status, picture, fields in REQUESTS:
         age = timedelta(hours=age_hours)
-        request_id = raise_request(demo, login, age, picture, **fields)
+        request_id = raise_tech_request(demo, login, age, picture, **fields)
         assignee_id = demo.actors["tom"].id if status in ("in_progress", "done") else None
         data = TechRequestUpdate(status=status, assignee_id=assignee_id)
-        update_request(
+        update_tech_request(
             demo.session,
             actor=demo.actors["marta"],
             request_id=request_id,

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from dev.demo.context import DemoContext
 from dev.demo.history import assign_template, generate_changes, review_task, submit_changes
-from tickwell.tasks.models import Task
+from tickwell.models.tasks import Task
 from tickwell.tasks.queries import get_task
 
 DOOR_SEAL_INDEX = 6

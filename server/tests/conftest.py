@@ -8,11 +8,11 @@ from tests.support.accounts import create_department, create_organisation, creat
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database
 from tests.support.tasks import assign_task, create_template
+from tickwell.access.passwords import password_context
 from tickwell.application import create_app
-from tickwell.auth.passwords import password_context
-from tickwell.database import Base
+from tickwell.core.database import Base
+from tickwell.core.settings import ApiSettings
 from tickwell.migrations import upgrade_database
-from tickwell.settings import ApiSettings
 
 MIN_BCRYPT_ROUNDS = 4
 

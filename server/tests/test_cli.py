@@ -1,7 +1,7 @@
 import pytest
 from typer.testing import CliRunner
 
-from tests.support.api import parse_error, post_sign_in
+from tests.support.api import assert_fields, parse_error, post_sign_in
 from tickwell.cli import cli
 
 
@@ -24,7 +24,7 @@ def test_create_organisation_prints_the_temporary_password_last(client, run_comm
     password = run_command(build_create_command()).stdout.split()[-1]
 
     user = post_sign_in(client, "boss", password).json()["user"]
-    assert (user["role"], user["passwordChangeRequired"]) == ("admin", True)
+    assert_fields(user, role="admin", passwordChangeRequired=True)
 
 
 def test_create_organisation_rejects_an_unknown_time_zone(run_command):

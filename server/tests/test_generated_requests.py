@@ -1,7 +1,5 @@
 """Sends requests that Schemathesis generates from openapi.json, valid and invalid."""
 
-from pathlib import Path
-
 import pytest
 import schemathesis
 from hypothesis import HealthCheck, given, settings
@@ -9,8 +7,9 @@ from hypothesis import strategies as st
 from pydantic.alias_generators import to_snake
 
 from tests.support.records import create_records
+from tests.support.routes import OPENAPI_PATH
 
-SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[1] / "openapi.json")
+SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 EXTREME_VALUES = [
     "\x00",

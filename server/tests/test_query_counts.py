@@ -4,6 +4,7 @@ from sqlalchemy import event
 from tests.support.accounts import create_department, create_user
 from tests.support.api import generate_id, parse_success
 from tests.support.records import create_records
+from tests.support.routes import ROUTES
 from tests.support.tasks import (
     assign_task,
     build_submission,
@@ -11,7 +12,6 @@ from tests.support.tasks import (
     review_task,
     submit_task,
 )
-from tests.test_access import ROUTES
 
 JSON_READ_PATHS = [
     route.split()[1] for route in ROUTES if route.startswith("GET") and "photos" not in route

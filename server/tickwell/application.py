@@ -5,28 +5,29 @@ import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
-from tickwell import health
+from tickwell.access.app_version import APP_VERSION_HEADER, require_supported_app
 from tickwell.auth.router import router as auth_router
-from tickwell.body_limit import BodyLimitMiddleware
-from tickwell.clock import Clock, get_current_time
-from tickwell.database import POOL_SIZE, create_database_engine
+from tickwell.core.body_limit import BodyLimitMiddleware
+from tickwell.core.clock import Clock, get_current_time
+from tickwell.core.database import POOL_SIZE, create_database_engine
+from tickwell.core.error_handlers import register_error_handlers
+from tickwell.core.errors import ErrorBody
+from tickwell.core.settings import ApiSettings
 from tickwell.departments.router import router as departments_router
 from tickwell.efficiency.router import router as efficiency_router
-from tickwell.error_handlers import register_error_handlers
-from tickwell.errors import ErrorBody
 from tickwell.events.hub import EventHub
 from tickwell.events.listener import run_listener
 from tickwell.events.router import router as events_router
+from tickwell.health.router import router as health_router
 from tickwell.photos.router import router as photos_router
 from tickwell.recurrence.router import router as recurrence_router
 from tickwell.reports.router import router as reports_router
 from tickwell.reviews.router import router as reviews_router
-from tickwell.settings import ApiSettings
 from tickwell.shifts.router import router as shifts_router
 from tickwell.sync.router import router as sync_router
 from tickwell.tasks.router import router as tasks_router
@@ -37,7 +38,7 @@ from tickwell.users.router import router as users_router
 MIN_COMPRESSED_BYTES = 16_000
 
 ROUTERS = (
-    health.router,
+    health_router,
     auth_router,
     departments_router,
     users_router,
@@ -72,7 +73,8 @@ def create_api() -> FastAPI:
     """Declare the routes. The result describes the API but has no database to serve it."""
     app = FastAPI(
         title="Tickwell API",
-        version="1.0.0",
+        version="2.0.0",
+        dependencies=[Depends(require_supported_app)],
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
         generate_unique_id_function=lambda route: to_camel(route.name),
         lifespan=manage_lifespan,
@@ -100,6 +102,6 @@ def create_app(settings: ApiSettings, clock: Clock = get_current_time) -> FastAP
         CORSMiddleware,
         allow_origins=settings.cors_origins,
         allow_methods=["*"],
-        allow_headers=["Authorization"],
+        allow_headers=["Authorization", APP_VERSION_HEADER],
     )
     return app

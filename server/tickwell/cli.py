@@ -12,17 +12,17 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from tickwell import limits
+from tickwell.access import login_sessions
+from tickwell.access.passwords import generate_temporary_password
 from tickwell.application import create_api
-from tickwell.auth import login_sessions
-from tickwell.auth.passwords import generate_temporary_password
-from tickwell.clock import get_current_time
-from tickwell.database import create_database_engine
-from tickwell.errors import ApiError
+from tickwell.core import limits
+from tickwell.core.clock import get_current_time
+from tickwell.core.database import create_database_engine
+from tickwell.core.errors import ApiError
+from tickwell.core.settings import DatabaseSettings
 from tickwell.migrations import upgrade_database
 from tickwell.organisations import service as organisations
 from tickwell.organisations.schemas import OrganisationCreate
-from tickwell.settings import DatabaseSettings
 
 cli = typer.Typer(help=__doc__, no_args_is_help=True, add_completion=False)
 

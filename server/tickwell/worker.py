@@ -2,11 +2,11 @@
 
 from celery import Celery
 
-from tickwell.clock import get_current_time
-from tickwell.database import create_database_engine
+from tickwell.core.clock import get_current_time
+from tickwell.core.database import create_database_engine
+from tickwell.core.settings import WorkerSettings
 from tickwell.digest.job import run_digest_job
 from tickwell.recurrence.job import run_recurrence_job
-from tickwell.settings import WorkerSettings
 
 RECURRENCE_INTERVAL_SECONDS = 30
 DIGEST_INTERVAL_SECONDS = 300
@@ -23,11 +23,11 @@ def create_recurring_tasks() -> None:
 
 
 @app.task
-def send_daily_mail() -> None:
+def send_digests() -> None:
     run_digest_job(engine, settings, get_current_time())
 
 
 app.add_periodic_task(
     RECURRENCE_INTERVAL_SECONDS, create_recurring_tasks.s(), expires=RECURRENCE_INTERVAL_SECONDS
 )
-app.add_periodic_task(DIGEST_INTERVAL_SECONDS, send_daily_mail.s(), expires=DIGEST_INTERVAL_SECONDS)
+app.add_periodic_task(DIGEST_INTERVAL_SECONDS, send_digests.s(), expires=DIGEST_INTERVAL_SECONDS)

@@ -11,9 +11,9 @@ from tests.support.api import sign_in
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database
 from tickwell.application import create_app
+from tickwell.core.settings import ApiSettings
 from tickwell.migrations import upgrade_database
 from tickwell.recurrence.job import run_recurrence_job
-from tickwell.settings import ApiSettings
 
 RELEASE_DIRECTORY = Path(__file__).parents[3] / "dev" / "releases" / "1.0.0"
 PASSWORD = "release-fixture"

@@ -11,19 +11,12 @@ PUBLIC_ROUTES = {"GET /health", "POST /auth/login", "POST /auth/refresh", "POST 
 
 NEW_ID_FIELDS = {"id": "$new_id"}
 USER = NEW_ID_FIELDS | {"displayName": "A", "login": "$new_id", "temporaryPassword": "$new_id"}
-TEMPLATE = {"name": "A", "type": "checklist", "status": "draft", "items": [], "baseRevision": 1}
-ASSIGNMENT = NEW_ID_FIELDS | {
-    "templateId": "$own_template_id",
-    "assigneeIds": ["$own_id"],
-    "dueAt": START_TIME,
-}
+TEMPLATE = {"name": "A", "type": "checklist", "status": "draft", "items": []}
+BASE_REVISION = {"baseRevision": 1}
+ASSIGNMENT_SETTINGS = {"assigneeIds": ["$own_id"], "dueAt": START_TIME}
+ASSIGNMENT = NEW_ID_FIELDS | ASSIGNMENT_SETTINGS | {"templateId": "$own_template_id"}
 REVIEW = NEW_ID_FIELDS | {"taskId": "$task_id", "taskRevision": 1, "decision": "accept"}
-SHIFT = {
-    "start": "2027-01-04T08:00:00Z",
-    "end": "2027-01-04T09:00:00Z",
-    "reason": "A",
-    "baseRevision": 1,
-}
+SHIFT = {"start": "2027-01-04T08:00:00Z", "end": "2027-01-04T09:00:00Z", "reason": "A"}
 REQUEST = NEW_ID_FIELDS | {"title": "A"}
 RESPONSE = {
     "parentTaskId": "$task_id",
@@ -55,11 +48,11 @@ ACCESS_ROWS = [
     ("PATCH /users/{user_id}", {"managerId": "$own_id"}, (403, 404, 404)),
     ("PATCH /users/{own_id}", {"departmentId": "$department_id"}, (403, 403, 404)),
     ("PATCH /users/{own_id}", {"managerId": "$manager_id"}, (403, 403, 404)),
-    ("POST /users/{user_id}/password-reset", USER, (403, 404, 404)),
+    ("POST /users/{user_id}/password-reset", {"temporaryPassword": "$new_id"}, (403, 404, 404)),
     ("GET /templates", {}, (403, 200, 200)),
     ("POST /templates", TEMPLATE | {"id": "$template_id"}, (403, 409, 409)),
     ("GET /templates/{template_id}", {}, (403, 200, 404)),
-    ("PUT /templates/{template_id}", TEMPLATE, (403, 403, 404)),
+    ("PUT /templates/{template_id}", TEMPLATE | BASE_REVISION, (403, 403, 404)),
     ("DELETE /templates/{template_id}", {}, (403, 403, 404)),
     ("POST /templates/{template_id}/archive", {}, (403, 403, 404)),
     ("POST /templates/{template_id}/restore", {}, (403, 403, 404)),
@@ -72,7 +65,7 @@ ACCESS_ROWS = [
     ("PATCH /tasks/{task_id}", {"dueAt": START_TIME}, (403, 404, 404)),
     ("POST /tasks/cancel", {"taskIds": ["$task_id"], "reason": "A"}, (403, 404, 404)),
     ("GET /recurrence-rules", {}, (403, 200, 200)),
-    ("PUT /recurrence-rules/{rule_id}", ASSIGNMENT | {"freq": "daily"}, (403, 404, 404)),
+    ("PUT /recurrence-rules/{rule_id}", ASSIGNMENT_SETTINGS | {"freq": "daily"}, (403, 404, 404)),
     ("DELETE /recurrence-rules/{rule_id}", {}, (403, 404, 404)),
     ("POST /recurrence-rules/{rule_id}/pause", {}, (403, 404, 404)),
     ("POST /recurrence-rules/{rule_id}/resume", {}, (403, 404, 404)),
@@ -85,8 +78,8 @@ ACCESS_ROWS = [
     ("GET /shifts", {"userId": "$user_id"}, (200, 200, 200)),
     ("GET /shifts/hours", {}, (200, 200, 200)),
     ("POST /shifts", NEW_ID_FIELDS | SHIFT | {"userId": "$user_id"}, (403, 404, 404)),
-    ("PUT /shifts/{shift_id}", SHIFT, (403, 404, 404)),
-    ("POST /shifts/{shift_id}/void", SHIFT, (403, 404, 404)),
+    ("PUT /shifts/{shift_id}", SHIFT | BASE_REVISION, (403, 404, 404)),
+    ("POST /shifts/{shift_id}/void", {"reason": "A"}, (403, 404, 404)),
     ("GET /requests", {}, (200, 200, 200)),
     ("POST /requests", REQUEST | {"id": "$request_id"}, (409, 409, 409)),
     ("POST /requests", REQUEST | {"taskId": "$task_id"}, (404, 404, 404)),

@@ -29,6 +29,10 @@ def parse_field_errors(response):
     return {field["path"]: field["code"] for field in response.json()["fields"]}
 
 
+def assert_fields(record, /, **expected_fields):
+    assert {name: record[name] for name in expected_fields} == expected_fields
+
+
 def get_ids(records):
     return [record["id"] for record in records]
 

@@ -2,8 +2,10 @@
 
 from tests.support.api import generate_id, parse_success
 from tests.support.clock import START_TIME
+from tickwell.templates.schemas import TemplateSave
 
 DUE_AT = "2027-01-08T17:00:00Z"
+EDITABLE_TEMPLATE_FIELDS = [field.alias for field in TemplateSave.model_fields.values()]
 
 
 def build_item(**fields):
@@ -26,7 +28,8 @@ def create_template(author, **fields):
 
 
 def put_template(author, template, **fields):
-    body = template | {"baseRevision": template["revision"]} | fields
+    content = {name: template[name] for name in EDITABLE_TEMPLATE_FIELDS}
+    body = content | {"baseRevision": template["revision"]} | fields
     return author.put(f"/templates/{template['id']}", **body)
 
 

@@ -3,13 +3,19 @@ from datetime import datetime
 from fastapi import APIRouter
 from sqlalchemy.orm import Session
 
-from tickwell.auth import login_sessions, service
-from tickwell.auth.dependencies import ClientAddress, CurrentAuthentication
-from tickwell.auth.login_sessions import IssuedSession
+from tickwell.access import login_sessions
+from tickwell.access.dependencies import (
+    ClientAddress,
+    CurrentAuthentication,
+    DatabaseSession,
+    RequestTime,
+    Settings,
+)
+from tickwell.access.login_sessions import IssuedSession
+from tickwell.access.tokens import encode_access_token
+from tickwell.auth import service
 from tickwell.auth.schemas import PasswordChange, RefreshTokenRequest, SessionRead, SignInRequest
-from tickwell.auth.tokens import encode_access_token
-from tickwell.dependencies import DatabaseSession, RequestTime, Settings
-from tickwell.settings import ApiSettings
+from tickwell.core.settings import ApiSettings
 from tickwell.users.queries import read_current_user
 
 router = APIRouter(prefix="/auth", tags=["auth"])

@@ -1,18 +1,18 @@
-from tickwell.auth.passwords import NewPassword
-from tickwell.schemas import LongText, Schema
+from tickwell.access.passwords import NewPassword
+from tickwell.core.schemas import InputSchema, LongText, Schema
 from tickwell.users.schemas import CurrentUserRead, Login
 
 
-class SignInRequest(Schema):
+class SignInRequest(InputSchema):
     login: Login
     password: LongText
 
 
-class RefreshTokenRequest(Schema):
+class RefreshTokenRequest(InputSchema):
     refresh_token: LongText
 
 
-class PasswordChange(Schema):
+class PasswordChange(InputSchema):
     current_password: LongText
     new_password: NewPassword
 

@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from tickwell.auth import login_sessions, throttling
-from tickwell.auth.login_sessions import Authentication, IssuedSession
-from tickwell.auth.passwords import hash_password, verify_password
+from tickwell.access import login_sessions, throttling
+from tickwell.access.login_sessions import Authentication, IssuedSession
+from tickwell.access.passwords import hash_password, verify_password
+from tickwell.access.revisions import advance_revision
 from tickwell.auth.schemas import PasswordChange, SignInRequest
-from tickwell.errors import ApiError, ErrorCode, InvalidFieldError
-from tickwell.organisations.revisions import advance_revision
-from tickwell.users.models import User
+from tickwell.core.errors import ApiError, ErrorCode, InvalidFieldError
+from tickwell.models.users import User
 
 
 class Credentials(NamedTuple):

@@ -3,7 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import Page
 from tickwell.departments import service
 from tickwell.departments.schemas import (
     DepartmentCreate,
@@ -11,9 +13,6 @@ from tickwell.departments.schemas import (
     DepartmentSummary,
     DepartmentUpdate,
 )
-from tickwell.dependencies import DatabaseSession, RequestTime
-from tickwell.pagination import PageQuery
-from tickwell.schemas import Page
 
 router = APIRouter(prefix="/departments", tags=["departments"])
 

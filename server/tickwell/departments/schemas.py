@@ -2,15 +2,16 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell.schemas import Name, Schema
+from tickwell.core.schemas import InputSchema, Name, Schema
 
 
-class DepartmentUpdate(Schema):
+class DepartmentUpdate(InputSchema):
     name: Name
 
 
-class DepartmentCreate(DepartmentUpdate):
+class DepartmentCreate(InputSchema):
     id: UUID
+    name: Name
 
 
 class DepartmentRead(Schema):

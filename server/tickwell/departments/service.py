@@ -4,24 +4,22 @@ from uuid import UUID
 from sqlalchemy import Text, exists, func, select
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.departments.models import Department
+from tickwell.access import scope
+from tickwell.access.lookups import get_department
+from tickwell.access.revisions import advance_revision, delete_synced_record
+from tickwell.access.scope import Actor
+from tickwell.core.errors import (
+    ApiError,
+    ErrorCode,
+    IdConflictError,
+    InvalidFieldError,
+)
+from tickwell.core.pagination import PageQuery, fetch_page
+from tickwell.core.schemas import Page
 from tickwell.departments.schemas import DepartmentCreate, DepartmentRead, DepartmentSummary
-from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
-from tickwell.organisations.revisions import advance_revision
-from tickwell.pagination import PageQuery, fetch_page
+from tickwell.models.departments import Department
+from tickwell.models.users import User
 from tickwell.recurrence.cascades import detach_department
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.sync.tombstones import delete_synced_record
-from tickwell.users.models import User
-
-
-def get_department(session: Session, *, actor: Actor, department_id: UUID) -> Department:
-    department = session.get(Department, department_id)
-    if department is None or department.org_id != actor.org_id:
-        raise NotFoundError("Department", department_id)
-    return department
 
 
 def list_departments(

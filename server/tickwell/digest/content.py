@@ -1,4 +1,4 @@
-"""The plain text of a manager's morning mail."""
+"""The plain text of a manager's digest, which users know as the morning mail."""
 
 from collections.abc import Callable
 from datetime import datetime, timedelta
@@ -8,19 +8,19 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import Select, func, or_
 from sqlalchemy.orm import Session
 
+from tickwell.access.scope import Actor
+from tickwell.models.shifts import Shift
+from tickwell.models.tasks import Task, TaskStatus
+from tickwell.models.tech_requests import Priority, TechRequest
 from tickwell.reviews.queue import build_queue_condition
-from tickwell.scope import Actor
-from tickwell.shifts.models import Shift
 from tickwell.shifts.queries import (
     build_flagged_condition,
     build_shift_scope_condition,
     select_shifts,
 )
 from tickwell.tasks.conditions import build_status_condition
-from tickwell.tasks.models import Task, TaskStatus
 from tickwell.tasks.queries import select_summaries
-from tickwell.tech_requests.models import Priority, TechRequest
-from tickwell.tech_requests.queries import select_requests
+from tickwell.tech_requests.queries import select_tech_requests
 
 MAX_LINE_COUNT = 10
 
@@ -61,7 +61,7 @@ def build_sections(
             task.template_name, task.label, task.assignee_name, f"due {format_instant(task.due_at)}"
         )
 
-    def describe_request(request: TechRequest) -> str:
+    def describe_tech_request(request: TechRequest) -> str:
         return join_details(
             request.title, request.location, request.assignee_name or "not assigned"
         )
@@ -73,7 +73,7 @@ def build_sections(
     is_unreviewed_or_recent = or_(
         Task.status == TaskStatus.SUBMITTED, Task.received_at >= now - timedelta(days=1)
     )
-    requests = select_requests(actor).where(
+    requests = select_tech_requests(actor).where(
         TechRequest.priority == Priority.HIGH, TechRequest.closed_at.is_(None)
     )
     shifts = select_shifts().where(build_shift_scope_condition(actor), build_flagged_condition(now))
@@ -100,7 +100,7 @@ def build_sections(
             session,
             "High-priority requests",
             requests.order_by(TechRequest.created_at),
-            describe_request,
+            describe_tech_request,
         ),
         build_section(
             session, "Long or overlapping shifts", shifts.order_by(Shift.start), describe_shift

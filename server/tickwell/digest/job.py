@@ -9,13 +9,13 @@ from sqlalchemy import Engine, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from tickwell.access.scope import Actor
+from tickwell.core.settings import MailSettings
 from tickwell.digest.content import build_sections, join_details
 from tickwell.digest.mailer import send_mail
-from tickwell.digest.models import DigestRun
-from tickwell.organisations.models import Organisation
-from tickwell.scope import Actor
-from tickwell.settings import MailSettings
-from tickwell.users.models import Role, User
+from tickwell.models.digest import DigestRun
+from tickwell.models.organisations import Organisation
+from tickwell.models.users import User
 
 # It is sent at 07:00 local time; the later hours cover downtime and failed attempts.
 SENDING_HOURS = range(7, 12)
@@ -69,7 +69,7 @@ def run_digest_job(engine: Engine, settings: MailSettings, now: datetime) -> Non
             .join(Organisation)
             .where(
                 User.email.is_not(None),
-                User.role != Role.EMPLOYEE,
+                User.is_manager,
                 User.active,
                 Organisation.active,
             )
@@ -80,4 +80,4 @@ def run_digest_job(engine: Engine, settings: MailSettings, now: datetime) -> Non
                 send_digest(session, settings, user=user, organisation=organisation, now=now)
         except Exception:
             # The rollback releases the date, so the next run retries without delaying other users.
-            logger.exception("The daily mail to user %s failed", user.id)
+            logger.exception("The digest to user %s failed", user.id)

@@ -2,7 +2,7 @@ import asyncio
 
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 
-from tickwell.settings import MailSettings
+from tickwell.core.settings import MailSettings
 
 
 def send_mail(settings: MailSettings, *, recipient: str, subject: str, body: str) -> None:

@@ -4,12 +4,13 @@ For a person, E = 0.6 * average score + 0.4 * on-time rate, or the on-time rate 
 task has a score. For a group, E is its members' mean, weighted by their counted tasks.
 """
 
-from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
@@ -31,15 +32,19 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from tickwell.efficiency.schemas import EfficiencySummary
+from tickwell.models.tasks import Task
+from tickwell.models.users import User
 from tickwell.tasks.conditions import IS_DONE, IS_ON_TIME
-from tickwell.tasks.models import Task
-from tickwell.users.models import User
 
 QUALITY_WEIGHT = Decimal("0.6")
 TIMELINESS_WEIGHT = Decimal("0.4")
 # Division leaves errors far below this digit, which could otherwise round an exact tie down.
 GUARD_DIGITS = 9
 TOTAL_NAMES = ("task_count", "on_time_count", "scored_count", "score_sum")
+
+
+# width_bucket gives this index to the time before the first interval: the previous period.
+PREVIOUS_PERIOD_INDEX = 0
 
 
 class Grouping(StrEnum):
@@ -49,7 +54,15 @@ class Grouping(StrEnum):
     DEPARTMENT = auto()
 
 
-Summaries = dict[Grouping, dict[str | None, EfficiencySummary]]
+@dataclass
+class Summaries:
+    """A key without counted tasks is absent. Interval indexes start at 1."""
+
+    total: EfficiencySummary = field(default_factory=EfficiencySummary)
+    previous_period: EfficiencySummary = field(default_factory=EfficiencySummary)
+    by_interval_index: dict[int, EfficiencySummary] = field(default_factory=dict)
+    by_user_id: dict[UUID | None, EfficiencySummary] = field(default_factory=dict)
+    by_department_id: dict[UUID | None, EfficiencySummary] = field(default_factory=dict)
 
 
 def select_interval_totals(
@@ -57,7 +70,7 @@ def select_interval_totals(
     task_condition: ColumnElement[bool],
     interval_starts: Sequence[datetime],
 ) -> CTE:
-    """Sum the tasks per user and interval. Interval 0 is the time before the first start."""
+    """Sum the tasks per user and interval."""
     interval = func.width_bucket(
         Task.due_at, literal(interval_starts, ARRAY(DateTime(timezone=True)))
     ).label("interval_index")
@@ -85,7 +98,8 @@ def select_interval_totals(
 def select_user_totals(interval_totals: CTE) -> CTE:
     keys = (interval_totals.c.id, interval_totals.c.department_id)
     sums = [func.sum(interval_totals.c[name]).label(name) for name in TOTAL_NAMES]
-    return select(*keys, *sums).where(interval_totals.c.interval_index > 0).group_by(*keys).cte()
+    is_in_period = interval_totals.c.interval_index != PREVIOUS_PERIOD_INDEX
+    return select(*keys, *sums).where(is_in_period).group_by(*keys).cte()
 
 
 def build_rounded_ratio(
@@ -138,7 +152,18 @@ def compute_summaries(
             select_summaries(interval_totals, Grouping.INTERVAL, interval_totals.c.interval_index),
         )
     )
-    summaries: Summaries = {grouping: defaultdict(EfficiencySummary) for grouping in Grouping}
+    summaries = Summaries()
     for row in rows:
-        summaries[row.grouping][row.key] = EfficiencySummary.model_validate(row)
+        summary = EfficiencySummary.model_validate(row)
+        match row.grouping:
+            case Grouping.TOTAL:
+                summaries.total = summary
+            case Grouping.INTERVAL if int(row.key) == PREVIOUS_PERIOD_INDEX:
+                summaries.previous_period = summary
+            case Grouping.INTERVAL:
+                summaries.by_interval_index[int(row.key)] = summary
+            case Grouping.USER:
+                summaries.by_user_id[UUID(row.key)] = summary
+            case Grouping.DEPARTMENT:
+                summaries.by_department_id[UUID(row.key) if row.key else None] = summary
     return summaries

@@ -2,8 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
 from tickwell.efficiency import service
 from tickwell.efficiency.schemas import EfficiencyQuery, EfficiencyRead
 

@@ -5,9 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell.periods import PeriodQuery
-from tickwell.schemas import Schema
-from tickwell.templates.form_types import FormType
+from tickwell.core.calendar import PeriodQuery
+from tickwell.core.schemas import Schema
+from tickwell.forms.form_types import FormType
 
 
 class EfficiencyQuery(PeriodQuery):

@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.departments.models import Department
-from tickwell.departments.service import get_department
-from tickwell.efficiency.formula import Grouping, compute_summaries
+from tickwell.access import scope
+from tickwell.access.lookups import get_department, get_user, resolve_period
+from tickwell.access.scope import Actor
+from tickwell.core.calendar import PeriodUnit
+from tickwell.efficiency.formula import compute_summaries
 from tickwell.efficiency.schemas import (
     EfficiencyQuery,
     EfficiencyRead,
@@ -16,12 +17,12 @@ from tickwell.efficiency.schemas import (
     RankedEntry,
     TrendPoint,
 )
-from tickwell.periods import PeriodUnit, resolve_period
-from tickwell.scope import Actor
+from tickwell.models.departments import Department
+from tickwell.models.tasks import Task
+from tickwell.models.users import User
 from tickwell.tasks.conditions import build_counted_condition
-from tickwell.tasks.models import Task
-from tickwell.users.models import Role, User
-from tickwell.users.queries import get_user
+
+EMPTY_SUMMARY = EfficiencySummary()
 
 
 def build_user_filters(
@@ -39,13 +40,11 @@ def build_user_filters(
 
 
 def rank_entries(
-    names: Mapping[UUID | None, str | None], summaries: Mapping[str | None, EfficiencySummary]
+    names: Mapping[UUID | None, str | None], summaries: Mapping[UUID | None, EfficiencySummary]
 ) -> list[RankedEntry]:
     """Order by efficiency, with the entries that have none last."""
     entries = [
-        RankedEntry(
-            id=entry_id, name=name, **summaries[str(entry_id) if entry_id else None].model_dump()
-        )
+        RankedEntry(id=entry_id, name=name, **summaries.get(entry_id, EMPTY_SUMMARY).model_dump())
         for entry_id, name in names.items()
     ]
     return sorted(
@@ -83,20 +82,19 @@ def read_efficiency(
     listed_users = [
         user
         for user in users
-        if str(user.id) in summaries[Grouping.USER] or (user.active and user.role is Role.EMPLOYEE)
+        if user.id in summaries.by_user_id or (user.active and not user.role.is_manager)
     ]
-    interval_summaries = summaries[Grouping.INTERVAL]
     return EfficiencyRead(
-        summary=summaries[Grouping.TOTAL][None],
-        previous=interval_summaries["0"],
+        summary=summaries.total,
+        previous=summaries.previous_period,
         trend=[
-            TrendPoint(date=day, **interval_summaries[str(index)].model_dump())
+            TrendPoint(date=day, **dict(summaries.by_interval_index.get(index, EMPTY_SUMMARY)))
             for index, day in enumerate(dates, start=1)
         ],
         users=rank_entries(
-            {user.id: user.display_name for user in listed_users}, summaries[Grouping.USER]
+            {user.id: user.display_name for user in listed_users}, summaries.by_user_id
         ),
         departments=rank_entries(
-            {user.department_id: user.name for user in listed_users}, summaries[Grouping.DEPARTMENT]
+            {user.department_id: user.name for user in listed_users}, summaries.by_department_id
         ),
     )

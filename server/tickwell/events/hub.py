@@ -10,7 +10,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
-from tickwell.auth.login_sessions import Authentication, filter_valid_session_ids
+from tickwell.access.login_sessions import Authentication, filter_valid_session_ids
 from tickwell.events.audience import get_audience_ids
 
 UNAUTHENTICATED_CLOSE_CODE = 4401

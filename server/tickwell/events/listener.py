@@ -6,7 +6,7 @@ from uuid import UUID
 
 import psycopg
 
-from tickwell.events.channels import CHANGE_CHANNEL, REVOCATION_CHANNEL
+from tickwell.access.channels import CHANGE_CHANNEL, REVOCATION_CHANNEL
 from tickwell.events.hub import EventHub
 
 RECONNECT_DELAY_SECONDS = 1

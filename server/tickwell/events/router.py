@@ -4,12 +4,12 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketException
 from pydantic import ValidationError
 
-from tickwell.auth.dependencies import get_actor
-from tickwell.auth.login_sessions import Authentication, authenticate_session
-from tickwell.auth.tokens import decode_access_token
-from tickwell.errors import ApiError
+from tickwell.access.dependencies import get_actor
+from tickwell.access.login_sessions import Authentication, authenticate_session
+from tickwell.access.tokens import decode_access_token
+from tickwell.core.errors import ApiError
+from tickwell.core.schemas import LongText, Schema
 from tickwell.events.hub import CLOSED_SOCKET_ERRORS, UNAUTHENTICATED_CLOSE_CODE, EventHub
-from tickwell.schemas import LongText, Schema
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 

@@ -3,14 +3,13 @@
 from alembic import context
 from sqlalchemy import Connection
 
-import tickwell.application
-import tickwell.digest.models  # noqa: F401 (these two imports register every model)
-from tickwell.database import Base, create_database_engine
-from tickwell.settings import DatabaseSettings
+from tickwell.core.database import create_database_engine
+from tickwell.core.settings import DatabaseSettings
+from tickwell.models import metadata
 
 
 def run_migrations(connection: Connection) -> None:
-    context.configure(connection=connection, target_metadata=Base.metadata)
+    context.configure(connection=connection, target_metadata=metadata)
     context.run_migrations()
 
 

@@ -4,8 +4,8 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator
 
-from tickwell.auth.passwords import NewPassword
-from tickwell.schemas import Name, Schema
+from tickwell.access.passwords import NewPassword
+from tickwell.core.schemas import InputSchema, Name, Schema
 from tickwell.users.schemas import Login
 
 
@@ -15,7 +15,7 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
-class OrganisationCreate(Schema):
+class OrganisationCreate(InputSchema):
     name: Name
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
     admin_login: Login

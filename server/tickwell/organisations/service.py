@@ -7,15 +7,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickwell.auth.passwords import hash_password
-from tickwell.errors import ApiError, ErrorCode, NotFoundError
-from tickwell.events.channels import publish_revocation
-from tickwell.organisations.models import Organisation
-from tickwell.organisations.revisions import advance_revision
+from tickwell.access.channels import publish_revocation
+from tickwell.access.passwords import hash_password
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.models.organisations import Organisation
+from tickwell.models.users import Role, User
 from tickwell.organisations.schemas import OrganisationCreate
-from tickwell.scope import Actor
 from tickwell.users import service as users
-from tickwell.users.models import Role, User
 from tickwell.users.schemas import normalise_login
 
 

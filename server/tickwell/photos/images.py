@@ -4,8 +4,8 @@ from io import BytesIO
 
 from PIL import ExifTags, Image, ImageOps
 
-from tickwell import limits
-from tickwell.errors import ApiError, ErrorCode, InvalidFieldError
+from tickwell.core import limits
+from tickwell.core.errors import ApiError, ErrorCode, InvalidFieldError
 from tickwell.photos.schemas import PhotoSize
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")

@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Form
 from fastapi.responses import FileResponse
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime, Settings
-from tickwell.errors import NotFoundError
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime, Settings
+from tickwell.core.errors import NotFoundError
 from tickwell.photos import service
 from tickwell.photos.schemas import PhotoRead, PhotoSize, PhotoUpload
 from tickwell.photos.storage import get_photo_path

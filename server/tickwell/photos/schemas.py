@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import UploadFile
 
-from tickwell.schemas import Schema
+from tickwell.core.schemas import InputSchema, Schema
 
 
 class PhotoSize(StrEnum):
@@ -11,7 +11,7 @@ class PhotoSize(StrEnum):
     THUMBNAIL = auto()
 
 
-class PhotoUpload(Schema):
+class PhotoUpload(InputSchema):
     id: UUID
     task_id: UUID | None = None
     request_id: UUID | None = None

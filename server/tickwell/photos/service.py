@@ -7,17 +7,22 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError, NotFoundError
+from tickwell.access import scope
+from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.core.errors import (
+    ApiError,
+    ErrorCode,
+    IdConflictError,
+    InvalidFieldError,
+    NotFoundError,
+)
+from tickwell.models.photos import Photo
+from tickwell.models.tasks import Task
+from tickwell.models.tech_requests import TechRequest
 from tickwell.photos.images import render_photo
-from tickwell.photos.models import Photo
 from tickwell.photos.schemas import PhotoRead, PhotoUpload
 from tickwell.photos.storage import build_remote_key, write_photo_files
-from tickwell.scope import Actor
-from tickwell.tasks.conditions import build_task_scope_condition
-from tickwell.tasks.models import Task
-from tickwell.tech_requests.models import TechRequest
-from tickwell.tech_requests.queries import build_request_scope_condition, read_request
+from tickwell.tech_requests.queries import build_tech_request_scope_condition, read_tech_request
 
 
 def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list[UUID]:
@@ -34,7 +39,7 @@ def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list
 
 
 def get_request_photo_ids(session: Session, *, actor: Actor, request_id: UUID) -> list[UUID]:
-    request = read_request(session, actor=actor, request_id=request_id)
+    request = read_tech_request(session, actor=actor, request_id=request_id)
     if request.author_id != actor.id:
         scope.require_manager(actor)
     return request.photo_ids
@@ -82,7 +87,7 @@ def get_photo(session: Session, *, actor: Actor, photo_id: UUID) -> Photo:
         .outerjoin(TechRequest, TechRequest.id == Photo.request_id)
         .where(
             Photo.id == photo_id,
-            build_task_scope_condition(actor) | build_request_scope_condition(actor),
+            build_task_scope_condition(actor) | build_tech_request_scope_condition(actor),
         )
     )
     if photo is None:

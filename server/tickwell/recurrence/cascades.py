@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, any_, select, update
 from sqlalchemy.orm import Session
 
-from tickwell.recurrence.models import RecurrenceRule
+from tickwell.models.recurrence import RecurrenceRule
+from tickwell.models.tasks import CancellationCause, Task
+from tickwell.models.users import User
 from tickwell.tasks.cancellation import cancel_untouched_tasks
-from tickwell.tasks.models import CancellationCause, Task
-from tickwell.users.models import User
 
 
 def pause_template_rules(session: Session, template_id: UUID) -> None:

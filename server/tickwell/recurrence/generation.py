@@ -7,14 +7,19 @@ from uuid import UUID
 from sqlalchemy import Select, exists, select
 from sqlalchemy.orm import Session, joinedload
 
-from tickwell.organisations.models import Organisation
-from tickwell.organisations.revisions import advance_revision
-from tickwell.recurrence.models import RecurrenceRule
-from tickwell.recurrence.occurrences import compute_deadline, compute_next_midnight, find_next_date
-from tickwell.scope import Actor
-from tickwell.tasks.creation import Occurrence, create_tasks, resolve_assignee_ids
-from tickwell.tasks.models import CompletionMode, Task
-from tickwell.templates.models import Template
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.models.organisations import Organisation
+from tickwell.models.recurrence import CompletionMode, RecurrenceRule
+from tickwell.models.tasks import Task
+from tickwell.models.templates import Template
+from tickwell.recurrence.creation import Occurrence, create_tasks, resolve_assignee_ids
+from tickwell.recurrence.occurrences import (
+    compute_deadline,
+    compute_next_midnight,
+    find_next_date,
+    get_pattern,
+)
 
 
 def select_rules() -> Select[RecurrenceRule]:
@@ -53,10 +58,10 @@ def generate_occurrence(
     session: Session, rule: RecurrenceRule, *, revision: int, now: datetime
 ) -> None:
     """Skip occurrences whose deadline has passed: nobody is late for a task they never saw."""
-    schedule = rule.schedule
-    rule.occurrence_date = find_next_date(schedule, earliest_date=rule.occurrence_date, now=now)
-    due_at = compute_deadline(schedule, rule.occurrence_date)
-    rule.next_run_at = min(due_at, compute_next_midnight(now, schedule.time_zone))
+    pattern = get_pattern(rule)
+    rule.occurrence_date = find_next_date(pattern, earliest_date=rule.occurrence_date, now=now)
+    due_at = compute_deadline(pattern, rule.occurrence_date)
+    rule.next_run_at = min(due_at, compute_next_midnight(now, pattern.time_zone))
     if is_occurrence_completed(session, rule):
         return
     occurrence = Occurrence(

@@ -5,17 +5,17 @@ from uuid import UUID
 from sqlalchemy import Select, Text, and_, func, literal, or_, select, union_all
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.errors import NotFoundError
-from tickwell.pagination import PageQuery, fetch_page
+from tickwell.access import scope
+from tickwell.access.scope import Actor
+from tickwell.core.errors import NotFoundError
+from tickwell.core.pagination import PageQuery, fetch_page
+from tickwell.core.schemas import Page
+from tickwell.models.recurrence import RecurrenceRule
+from tickwell.models.templates import Template
+from tickwell.models.users import User
 from tickwell.recurrence.generation import select_rules
-from tickwell.recurrence.models import RecurrenceRule
-from tickwell.recurrence.occurrences import compute_deadline, find_next_date
-from tickwell.recurrence.schemas import AssigneeRead, RuleFields, RuleRead
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.templates.models import Template
-from tickwell.users.models import User
+from tickwell.recurrence.occurrences import compute_deadline, find_next_date, get_pattern
+from tickwell.recurrence.schemas import AssigneeRead, RecurrenceRuleFields, RecurrenceRuleRead
 
 
 def select_visible_rules(actor: Actor) -> Select[RecurrenceRule]:
@@ -35,8 +35,8 @@ def get_rule(session: Session, *, actor: Actor, rule_id: UUID) -> RecurrenceRule
 
 
 def compute_next_deadline(rule: RecurrenceRule, now: datetime) -> datetime:
-    next_date = find_next_date(rule.schedule, earliest_date=rule.occurrence_date, now=now)
-    return compute_deadline(rule.schedule, next_date)
+    next_date = find_next_date(get_pattern(rule), earliest_date=rule.occurrence_date, now=now)
+    return compute_deadline(get_pattern(rule), next_date)
 
 
 def load_assignees(
@@ -60,11 +60,11 @@ def load_assignees(
 
 def serialise_rules(
     session: Session, actor: Actor, rules: Sequence[RecurrenceRule], now: datetime
-) -> list[RuleRead]:
+) -> list[RecurrenceRuleRead]:
     assignees = load_assignees(session, actor, rules) if rules else {}
     return [
-        RuleRead(
-            **dict(RuleFields.model_validate(rule)),
+        RecurrenceRuleRead(
+            **dict(RecurrenceRuleFields.model_validate(rule)),
             template_name=rule.template.name,
             type=rule.template.type,
             department_name=rule.department.name if rule.department else None,
@@ -81,7 +81,7 @@ def serialise_rules(
 
 def list_rules(
     session: Session, *, actor: Actor, query: PageQuery, now: datetime
-) -> Page[RuleRead]:
+) -> Page[RecurrenceRuleRead]:
     rules, next_cursor = fetch_page(
         session,
         select_visible_rules(actor).join(Template),

@@ -1,16 +1,45 @@
 from datetime import datetime, time
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
-from tickwell.recurrence.occurrences import Frequency
-from tickwell.schemas import Schema
-from tickwell.tasks.models import CompletionMode
-from tickwell.tasks.schemas import AssignmentSettings
-from tickwell.templates.form_types import FormType
+from tickwell.core import limits
+from tickwell.core.schemas import InputSchema, Instant, Schema, ShortText
+from tickwell.forms.form_types import FormType
+from tickwell.models.recurrence import CompletionMode, Frequency
+from tickwell.tasks.schemas import TaskSummary
 
 
-class RuleUpdate(AssignmentSettings):
+class AssignmentSettings(InputSchema):
+    assignee_ids: list[UUID] = Field(default=[], max_length=limits.MAX_ASSIGNEE_COUNT)
+    department_id: UUID | None = None
+    due_at: Instant = Field(description="The deadline; for a recurring task, the next one.")
+    freq: Frequency = Frequency.NONE
+    weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
+        default=[], max_length=7, description="Limits a daily rule. 1 is Monday and 7 is Sunday."
+    )
+    completion_mode: CompletionMode = CompletionMode.ALL
+    label: ShortText = ""
+
+    @field_validator("weekdays")
+    @classmethod
+    def require_daily_frequency(cls, weekdays: list[int], info: ValidationInfo) -> list[int]:
+        if weekdays and info.data.get("freq") is not Frequency.DAILY:
+            raise ValueError("weekdays applies only when freq is daily")
+        return weekdays
+
+
+class AssignmentCreate(AssignmentSettings):
+    id: UUID
+    template_id: UUID
+
+
+class AssignmentRead(Schema):
+    items: list[TaskSummary]
+
+
+class RecurrenceRuleUpdate(AssignmentSettings):
     freq: Frequency
 
     @field_validator("freq")
@@ -26,7 +55,7 @@ class AssigneeRead(Schema):
     display_name: str
 
 
-class RuleFields(Schema):
+class RecurrenceRuleFields(Schema):
     id: UUID
     template_id: UUID
     assignee_ids: list[UUID]
@@ -39,7 +68,7 @@ class RuleFields(Schema):
     active: bool
 
 
-class RuleRead(RuleFields):
+class RecurrenceRuleRead(RecurrenceRuleFields):
     template_name: str
     type: FormType
     department_name: str | None

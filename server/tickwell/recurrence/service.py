@@ -1,30 +1,28 @@
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickwell.database import assign_attributes
-from tickwell.organisations.models import Organisation
-from tickwell.organisations.revisions import advance_revision
+from tickwell.access.lookups import get_time_zone
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.database import assign_attributes
+from tickwell.models.recurrence import RecurrenceRule
+from tickwell.models.tasks import Task
+from tickwell.models.templates import TemplateStatus
 from tickwell.recurrence.cascades import cancel_upcoming_tasks
+from tickwell.recurrence.creation import validate_assignees
 from tickwell.recurrence.generation import generate_occurrence, resolve_rule_assignees
-from tickwell.recurrence.models import RecurrenceRule
+from tickwell.recurrence.occurrences import get_pattern
 from tickwell.recurrence.queries import compute_next_deadline, get_rule, serialise_rules
-from tickwell.recurrence.schemas import RuleRead, RuleUpdate
-from tickwell.scope import Actor
-from tickwell.tasks.creation import validate_assignees
-from tickwell.tasks.models import Task
-from tickwell.tasks.schemas import AssignmentCreate
-from tickwell.templates.models import TemplateStatus
-from tickwell.templates.service import require_status
+from tickwell.recurrence.schemas import AssignmentCreate, RecurrenceRuleRead, RecurrenceRuleUpdate
 
 
 def create_rule(
     session: Session, *, actor: Actor, data: AssignmentCreate, revision: int, now: datetime
 ) -> None:
-    time_zone = ZoneInfo(session.get_one(Organisation, actor.org_id).time_zone)
+    time_zone = get_time_zone(session, actor.org_id)
     first_deadline = data.due_at.astimezone(time_zone)
     session.add(
         RecurrenceRule(
@@ -41,9 +39,9 @@ def create_rule(
     generate_occurrence(session, rule, revision=revision, now=now)
 
 
-def reschedule_rule(rule: RecurrenceRule, *, data: RuleUpdate, now: datetime) -> None:
+def reschedule_rule(rule: RecurrenceRule, *, data: RecurrenceRuleUpdate, now: datetime) -> None:
     """Adopt only the parts of dueAt that changed, so a rule for the 31st survives February."""
-    time_zone = rule.schedule.time_zone
+    time_zone = get_pattern(rule).time_zone
     current_deadline = compute_next_deadline(rule, now).astimezone(time_zone)
     new_deadline = data.due_at.astimezone(time_zone)
     if new_deadline.date() != current_deadline.date() or data.freq is not rule.freq:
@@ -54,8 +52,8 @@ def reschedule_rule(rule: RecurrenceRule, *, data: RuleUpdate, now: datetime) ->
 
 
 def update_rule(
-    session: Session, *, actor: Actor, rule_id: UUID, data: RuleUpdate, now: datetime
-) -> RuleRead:
+    session: Session, *, actor: Actor, rule_id: UUID, data: RecurrenceRuleUpdate, now: datetime
+) -> RecurrenceRuleRead:
     """Change a rule, and with it the untouched tasks of its next occurrence."""
     revision = advance_revision(session, actor.org_id)
     rule = get_rule(session, actor=actor, rule_id=rule_id)
@@ -77,12 +75,12 @@ def update_rule(
 
 def set_rule_active(
     session: Session, *, actor: Actor, rule_id: UUID, active: bool, now: datetime
-) -> RuleRead:
+) -> RecurrenceRuleRead:
     revision = advance_revision(session, actor.org_id)
     rule = get_rule(session, actor=actor, rule_id=rule_id)
     rule.active = active
     if active:
-        require_status(rule.template, TemplateStatus.PUBLISHED)
+        rule.template.require_status(TemplateStatus.PUBLISHED)
         generate_occurrence(session, rule, revision=revision, now=now)
     else:
         cancel_upcoming_tasks(session, rule_id, revision=revision, now=now)

@@ -8,9 +8,9 @@ from uuid import UUID
 from sqlalchemy import Boolean, ColumnElement, Text, case, column, func, select, true
 from sqlalchemy.orm import Session, joinedload
 
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.models.tasks import Task
 from tickwell.reports.schemas import TextAnswer
-from tickwell.tasks.models import Task
-from tickwell.templates.form_types import FORM_RULES
 
 RECENT_TASK_COUNT = 100
 RECENT_ANSWER_COUNT = 20

@@ -4,24 +4,17 @@ from uuid import UUID
 from sqlalchemy import and_, func, select
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.departments.service import get_department
-from tickwell.periods import resolve_period
+from tickwell.access import scope
+from tickwell.access.lookups import get_department, get_template, resolve_period
+from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.scoring import compute_percentage
+from tickwell.models.tasks import Task
+from tickwell.models.templates import TemplateVersion
+from tickwell.models.users import User
 from tickwell.reports.item_reports import build_item_reports
 from tickwell.reports.schemas import FormReport, FormReportQuery
-from tickwell.scope import Actor
-from tickwell.scoring.score import compute_percentage
-from tickwell.tasks.conditions import (
-    IS_DONE,
-    IS_ON_TIME,
-    build_counted_condition,
-    build_task_scope_condition,
-)
-from tickwell.tasks.models import Task
-from tickwell.templates.form_types import FORM_RULES
-from tickwell.templates.models import TemplateVersion
-from tickwell.templates.service import get_template
-from tickwell.users.models import User
+from tickwell.tasks.conditions import IS_DONE, IS_ON_TIME, build_counted_condition
 
 
 def read_form_report(

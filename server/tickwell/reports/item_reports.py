@@ -2,27 +2,66 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
+from tickwell.forms.item_kinds import KIND_RULES, Aggregation
+from tickwell.forms.items import ItemKind, TemplateItem
+from tickwell.forms.scoring import compute_percentage
+from tickwell.models.templates import TemplateVersion
 from tickwell.reports.answer_queries import group_answers, list_recent_answers
-from tickwell.reports.schemas import ItemReport, NumberStatistics, OptionCount
-from tickwell.scoring.score import GRADED_KINDS, compute_percentage
-from tickwell.templates.items import ItemKind, TemplateItem
-from tickwell.templates.models import TemplateVersion
+from tickwell.reports.schemas import ItemReport, NumberStatistics, OptionCount, TextAnswer
 
-FIXED_VALUES = {ItemKind.YESNO: ("yes", "no"), ItemKind.SCORE5: ("5", "4", "3", "2", "1")}
-NUMERIC_KINDS = (ItemKind.NUMBER, ItemKind.MONEY)
-
+# Answers are comparable only while an item keeps its id, its kind and its unit.
 ReportKey = tuple[UUID, ItemKind, str]
+ItemsByVersionAndId = dict[tuple[int, UUID], TemplateItem]
+
+
+@dataclass
+class ItemTally:
+    # As the latest version that has it defines it.
+    item: TemplateItem
+    value_counts: Counter[str]
+    answer_count: int = 0
+    failed_count: int = 0
 
 
 def get_report_key(item: TemplateItem) -> ReportKey:
-    """Answers are comparable only while an item keeps its kind and its unit."""
     return item.id, item.kind, item.unit
+
+
+def create_tallies(items: ItemsByVersionAndId) -> dict[ReportKey, ItemTally]:
+    """Start each option at 0, so that one that nobody chose is reported too."""
+    tallies: dict[ReportKey, ItemTally] = {}
+    for item in items.values():
+        rules = KIND_RULES[item.kind]
+        options = item.options if rules.uses_options else rules.fixed_values
+        tallies.setdefault(
+            get_report_key(item), ItemTally(item, Counter(dict.fromkeys(options, 0)))
+        )
+    return tallies
+
+
+def tally_answers(
+    session: Session, condition: ColumnElement[bool], items: ItemsByVersionAndId
+) -> dict[ReportKey, ItemTally]:
+    tallies = create_tallies(items)
+    counted_ids = {item.id for item in items.values() if not KIND_RULES[item.kind].is_graded}
+    free_form_ids = {item.id for item in items.values()} - counted_ids
+    for group in group_answers(session, condition, free_form_ids=free_form_ids):
+        item = items[group.version, UUID(group.item_id)]
+        tally = tallies[get_report_key(item)]
+        tally.answer_count += group.answer_count
+        tally.failed_count += group.answer_count if group.failed else 0
+        if group.value is not None:
+            uses_options = KIND_RULES[item.kind].uses_options
+            value = item.options[int(group.value)] if uses_options else group.value
+            tally.value_counts[value] += group.answer_count
+    return tallies
 
 
 def compute_statistics(value_counts: Counter[str]) -> NumberStatistics:
@@ -32,13 +71,26 @@ def compute_statistics(value_counts: Counter[str]) -> NumberStatistics:
     return NumberStatistics(min=min(numbers), mean=mean, max=max(numbers), total=total)
 
 
-def add_value_summary(report: ItemReport, value_counts: Counter[str]) -> None:
-    if report.kind in NUMERIC_KINDS:
-        report.statistics = compute_statistics(value_counts) if value_counts else None
-    elif report.kind not in GRADED_KINDS:
-        report.spread = [
-            OptionCount(value=value, count=count) for value, count in value_counts.items()
-        ]
+def build_item_report(
+    tally: ItemTally, *, recent_answers: list[TextAnswer], is_current: bool, includes_values: bool
+) -> ItemReport:
+    report = ItemReport(
+        **tally.item.model_dump(include={"id", "kind", "text", "unit"}),
+        is_current=is_current,
+        answer_count=tally.answer_count,
+        failed_count=tally.failed_count,
+        failure_pct=compute_percentage(tally.failed_count, tally.answer_count),
+    )
+    match KIND_RULES[report.kind].aggregation:
+        case Aggregation.RECENT_TEXTS:
+            report.recent_answers = recent_answers
+        case Aggregation.STATISTICS if includes_values and tally.value_counts:
+            report.statistics = compute_statistics(tally.value_counts)
+        case Aggregation.SPREAD if includes_values:
+            report.spread = [
+                OptionCount(value=value, count=count) for value, count in tally.value_counts.items()
+            ]
+    return report
 
 
 def build_item_reports(
@@ -50,39 +102,21 @@ def build_item_reports(
 ) -> list[ItemReport]:
     """`versions` is ordered latest first. A removed item is reported only if it has answers."""
     items = {(version.version, item.id): item for version in versions for item in version.items}
-    reports: dict[ReportKey, ItemReport] = {}
-    value_counts: dict[ReportKey, Counter[str]] = {}
-    for item in items.values():
-        if (key := get_report_key(item)) not in reports:
-            reports[key] = ItemReport.model_validate(item)
-            options = (
-                item.options if item.kind is ItemKind.CHOICE else FIXED_VALUES.get(item.kind, ())
-            )
-            value_counts[key] = Counter(dict.fromkeys(options, 0))
-
-    counted_ids = {item.id for item in items.values() if item.kind not in GRADED_KINDS}
-    free_form_ids = {item.id for item in items.values()} - counted_ids
-    for group in group_answers(session, condition, free_form_ids=free_form_ids):
-        item = items[group.version, UUID(group.item_id)]
-        key = get_report_key(item)
-        reports[key].answer_count += group.answer_count
-        reports[key].failed_count += group.answer_count if group.failed else 0
-        if group.value is not None:
-            value = item.options[int(group.value)] if item.kind is ItemKind.CHOICE else group.value
-            value_counts[key][value] += group.answer_count
-
-    text_keys = {key for key, item in items.items() if item.kind is ItemKind.TEXT}
-    recent_answers = list_recent_answers(session, condition, item_keys=text_keys)
     latest_keys = {get_report_key(item) for version in versions[:1] for item in version.items}
-    for key, report in reports.items():
-        report.is_current = key in latest_keys
-        report.failure_pct = compute_percentage(report.failed_count, report.answer_count)
-        if report.kind is ItemKind.TEXT:
-            report.recent_answers = recent_answers[report.id]
-        if includes_values:
-            add_value_summary(report, value_counts[key])
-
-    listed_reports = [
-        report for report in reports.values() if report.answer_count or report.is_current
+    text_keys = {
+        key
+        for key, item in items.items()
+        if KIND_RULES[item.kind].aggregation is Aggregation.RECENT_TEXTS
+    }
+    recent_answers = list_recent_answers(session, condition, item_keys=text_keys)
+    reports = [
+        build_item_report(
+            tally,
+            recent_answers=recent_answers[tally.item.id],
+            is_current=key in latest_keys,
+            includes_values=includes_values,
+        )
+        for key, tally in tally_answers(session, condition, items).items()
+        if tally.answer_count or key in latest_keys
     ]
-    return sorted(listed_reports, key=lambda report: -(report.failure_pct or 0))
+    return sorted(reports, key=lambda report: -(report.failure_pct or 0))

@@ -3,8 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
 from tickwell.reports import form_report, team_day
 from tickwell.reports.schemas import FormReport, FormReportQuery, TeamDay
 

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell.periods import PeriodQuery
-from tickwell.schemas import Schema
-from tickwell.templates.items import ItemKind
+from tickwell.core.calendar import PeriodQuery
+from tickwell.core.schemas import Schema
+from tickwell.forms.items import ItemKind
 
 
 class FormReportQuery(PeriodQuery):

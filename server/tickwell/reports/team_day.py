@@ -3,15 +3,16 @@ from datetime import datetime
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.periods import PeriodUnit, resolve_period
+from tickwell.access import scope
+from tickwell.access.lookups import resolve_period
+from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.core.calendar import PeriodUnit
+from tickwell.models.tasks import Task
+from tickwell.models.users import User
 from tickwell.reports.schemas import TeamDay
 from tickwell.reviews.queue import build_queue_condition
-from tickwell.scope import Actor
 from tickwell.shifts import queries as shifts
-from tickwell.tasks.conditions import build_status_condition, build_task_scope_condition
-from tickwell.tasks.models import Task
-from tickwell.users.models import User
+from tickwell.tasks.conditions import build_status_condition
 
 
 def read_team_day(session: Session, *, actor: Actor, now: datetime) -> TeamDay:

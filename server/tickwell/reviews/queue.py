@@ -6,15 +6,15 @@ from uuid import uuid4
 from sqlalchemy import ColumnElement, and_, any_, func, insert, or_, select, update
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.organisations.revisions import advance_revision
-from tickwell.pagination import PageQuery, fetch_page
-from tickwell.photos.models import Photo
-from tickwell.reviews.models import Decision, Review
+from tickwell.access import scope
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.pagination import PageQuery, fetch_page
+from tickwell.models.photos import Photo
+from tickwell.models.reviews import Decision, Review
+from tickwell.models.tasks import Submission, Task, TaskStatus
 from tickwell.reviews.schemas import BulkAcceptRead, ReviewQueuePage
-from tickwell.scope import Actor
 from tickwell.tasks.conditions import IS_CURRENT
-from tickwell.tasks.models import Submission, Task, TaskStatus
 from tickwell.tasks.queries import SUMMARY_LOAD_OPTIONS
 from tickwell.tasks.schemas import TaskSummary
 

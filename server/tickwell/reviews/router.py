@@ -2,9 +2,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
-from tickwell.pagination import PageQuery
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.core.pagination import PageQuery
 from tickwell.reviews import queue, service
 from tickwell.reviews.schemas import BulkAcceptCreate, BulkAcceptRead, ReviewCreate, ReviewQueuePage
 from tickwell.tasks.schemas import ReviewRead

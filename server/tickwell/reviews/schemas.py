@@ -2,19 +2,19 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell import limits
-from tickwell.reviews.models import Decision
-from tickwell.schemas import LongText, Page, Schema
+from tickwell.core import limits
+from tickwell.core.schemas import InputSchema, LongText, Page, Schema
+from tickwell.forms.items import Points
+from tickwell.models.reviews import Decision
 from tickwell.tasks.schemas import TaskSummary
-from tickwell.templates.items import Points
 
 
-class Grade(Schema):
+class Grade(InputSchema):
     item_id: UUID
     earned: Points
 
 
-class ReviewCreate(Schema):
+class ReviewCreate(InputSchema):
     id: UUID
     task_id: UUID
     task_revision: int = Field(description="The revision of the task that the reviewer saw.")
@@ -31,7 +31,7 @@ class ReviewQueuePage(Page[TaskSummary]):
     revision: int
 
 
-class BulkAcceptCreate(Schema):
+class BulkAcceptCreate(InputSchema):
     queue_revision: int = Field(ge=0, description="Submissions that changed later are left alone.")
 
 

@@ -3,25 +3,25 @@ from datetime import datetime
 
 from sqlalchemy.orm import Session, joinedload
 
-from tickwell import scope
-from tickwell.errors import (
+from tickwell.access import scope
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.errors import (
     ApiError,
     ErrorCode,
     IdConflictError,
     InvalidFieldError,
     StaleRevisionError,
 )
-from tickwell.organisations.revisions import advance_revision
-from tickwell.reviews.models import Decision, Review
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.scoring import is_gradable, pair_answers
+from tickwell.models.reviews import Decision, Review
+from tickwell.models.tasks import Task, TaskStatus
+from tickwell.models.users import User
 from tickwell.reviews.schemas import Grade, ReviewCreate
-from tickwell.scope import Actor
-from tickwell.scoring.score import is_gradable, pair_answers
-from tickwell.tasks.models import Task, TaskStatus
 from tickwell.tasks.queries import can_review_task, get_task
 from tickwell.tasks.schemas import ReviewRead
 from tickwell.tasks.submission import update_score
-from tickwell.templates.form_types import FORM_RULES
-from tickwell.users.models import User
 
 STATUS_BY_DECISION = {Decision.ACCEPT: TaskStatus.ACCEPTED, Decision.RETURN: TaskStatus.RETURNED}
 

@@ -5,8 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.errors import (
+from tickwell.access import scope
+from tickwell.access.lookups import get_user
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.errors import (
     ApiError,
     ErrorCode,
     IdConflictError,
@@ -14,14 +17,11 @@ from tickwell.errors import (
     NotFoundError,
     StaleRevisionError,
 )
-from tickwell.organisations.revisions import advance_revision
-from tickwell.scope import Actor
-from tickwell.shifts.models import CorrectionAction, Shift, ShiftCorrection
+from tickwell.models.shifts import CorrectionAction, Shift, ShiftCorrection
 from tickwell.shifts.overlaps import save_shift
 from tickwell.shifts.queries import build_shift_scope_condition, find_shift, select_shifts
 from tickwell.shifts.schemas import ShiftCreate, ShiftRead, ShiftTimes, ShiftUpdate
 from tickwell.shifts.time_clock import build_shift
-from tickwell.users.queries import get_user
 
 
 def require_correctable_user(session: Session, *, actor: Actor, user_id: UUID) -> None:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
-from tickwell.shifts.models import Shift
+from tickwell.models.shifts import Shift
 from tickwell.shifts.queries import IS_COUNTED
 
 

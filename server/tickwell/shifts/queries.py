@@ -4,15 +4,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, extract, func, or_, select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
-from tickwell import limits, scope
-from tickwell.pagination import fetch_page
-from tickwell.periods import resolve_period
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.shifts.models import Shift, ShiftCorrection
-from tickwell.shifts.schemas import HoursQuery, HoursRead, ShiftListItem, ShiftQuery, ShiftRead
-from tickwell.users.models import User
-from tickwell.users.queries import NAME_SORT_KEY
+from tickwell.access import scope
+from tickwell.access.lookups import resolve_period
+from tickwell.access.scope import Actor
+from tickwell.core import limits
+from tickwell.core.pagination import fetch_page
+from tickwell.core.schemas import Page
+from tickwell.models.shifts import Shift, ShiftCorrection
+from tickwell.models.users import NAME_SORT_KEY, User
+from tickwell.shifts.schemas import HoursQuery, HoursRead, ShiftListItem, ShiftQuery
 
 SHIFT_LOAD_OPTIONS = (
     joinedload(Shift.user, innerjoin=True),
@@ -40,11 +40,6 @@ def select_shifts() -> Select[Shift]:
 
 def find_shift(session: Session, shift_id: UUID) -> Shift | None:
     return session.scalar(select_shifts().where(Shift.id == shift_id))
-
-
-def find_own_shift(session: Session, *, actor: Actor, shift_id: UUID) -> ShiftRead | None:
-    shift = find_shift(session, shift_id)
-    return ShiftRead.model_validate(shift) if shift and shift.user_id == actor.id else None
 
 
 def list_shifts(

@@ -4,11 +4,11 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell.pagination import PageQuery
-from tickwell.periods import PeriodQuery
-from tickwell.schemas import Instant, Name, Schema
-from tickwell.shifts.models import CorrectionAction
-from tickwell.sync.changes import MAX_CHANGE_COUNT, FieldChange, FieldTimestamps
+from tickwell.core.calendar import PeriodQuery
+from tickwell.core.changes import MAX_CHANGE_COUNT, FieldChange, FieldTimestamps, RecordWrite
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import InputSchema, Instant, Name, Schema
+from tickwell.models.shifts import CorrectionAction
 
 MINUTES_PER_YEAR = 525_600
 
@@ -22,37 +22,37 @@ class ShiftChange(FieldChange):
     break_started_at: Instant | None = None
 
 
-class ShiftWrite(Schema):
-    write_id: UUID
+class ShiftWrite(RecordWrite):
     type: Literal["shift"]
-    record_id: UUID
     changes: list[ShiftChange] = Field(max_length=MAX_CHANGE_COUNT)
 
 
-class ShiftVoid(Schema):
+class ShiftVoid(InputSchema):
     reason: Name
 
 
-class ShiftTimes(ShiftVoid):
+class ShiftTimes(InputSchema):
     start: Instant
     end: Instant | None = Field(description="Null leaves the shift open.")
     break_minutes: BreakMinutes = 0
 
 
 class ShiftUpdate(ShiftTimes):
+    reason: Name
     base_revision: int = Field(description="The revision that the manager saw.")
 
 
 class ShiftCreate(ShiftTimes):
     id: UUID
     user_id: UUID
+    reason: Name
 
 
 class HoursQuery(PageQuery, PeriodQuery):
     pass
 
 
-class ShiftQuery(HoursQuery):
+class ShiftQuery(PageQuery, PeriodQuery):
     user_id: UUID | None = None
     state: Literal["open", "flagged"] | None = Field(
         default=None, description="Selects shifts of any period."

@@ -3,16 +3,14 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy.orm import Session
-
-from tickwell.database import assign_attributes
-from tickwell.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
-from tickwell.scope import Actor
-from tickwell.shifts.models import Shift
+from tickwell.access.revisions import WriteContext
+from tickwell.core.changes import resolve_changes
+from tickwell.core.database import assign_attributes
+from tickwell.core.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
+from tickwell.models.shifts import Shift
 from tickwell.shifts.overlaps import save_shift
 from tickwell.shifts.queries import find_shift
 from tickwell.shifts.schemas import ShiftWrite
-from tickwell.sync.changes import resolve_changes
 
 
 def build_shift(*, shift_id: UUID, org_id: UUID, user_id: UUID) -> Shift:
@@ -35,9 +33,8 @@ def end_open_break(shift: Shift) -> None:
         shift.break_started_at = None
 
 
-def apply_shift_write(
-    session: Session, *, actor: Actor, write: ShiftWrite, revision: int, now: datetime
-) -> None:
+def apply_shift_write(context: WriteContext, write: ShiftWrite) -> None:
+    session, actor, now = context.session, context.actor, context.now
     shift = find_shift(session, write.record_id) or build_shift(
         shift_id=write.record_id, org_id=actor.org_id, user_id=actor.id
     )
@@ -65,4 +62,4 @@ def apply_shift_write(
 
     assign_attributes(shift, values | {"changed_at": timestamps})
     end_open_break(shift)
-    save_shift(session, shift, revision=revision, now=now)
+    save_shift(session, shift, revision=context.revision, now=now)

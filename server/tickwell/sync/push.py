@@ -2,119 +2,109 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import groupby
+from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickwell.error_handlers import convert_validation_errors
-from tickwell.errors import ApiError
-from tickwell.organisations.revisions import advance_revision
-from tickwell.scope import Actor
-from tickwell.shifts.queries import find_own_shift
-from tickwell.shifts.schemas import ShiftWrite
-from tickwell.shifts.time_clock import apply_shift_write
-from tickwell.sync.models import AppliedWrite
-from tickwell.sync.schemas import (
-    MalformedWrite,
-    PushResponse,
-    RecordRead,
-    ValidWrite,
-    Write,
-    WriteResult,
-)
-from tickwell.tasks.write_batch import TaskWriteBatch
-from tickwell.tasks.writes import TaskWrite
-from tickwell.tech_requests.queries import find_request
-from tickwell.tech_requests.schemas import TechRequestWrite
-from tickwell.tech_requests.service import apply_request_changes
+from tickwell.access.revisions import WriteContext, begin_write
+from tickwell.access.scope import Actor
+from tickwell.core.changes import RecordWrite
+from tickwell.core.error_handlers import convert_validation_errors
+from tickwell.core.errors import ApiError
+from tickwell.core.schemas import Schema
+from tickwell.models.sync import AppliedWrite
+from tickwell.sync.registry import TYPE_BY_WRITE_SCHEMA
+from tickwell.sync.schemas import MalformedWrite, PushResponse, ValidWrite, Write, WriteResult
 
-WRITE_ADAPTER: TypeAdapter[ValidWrite] = TypeAdapter(ValidWrite)
+WRITE_ADAPTER: TypeAdapter[RecordWrite] = TypeAdapter(ValidWrite)
+
+ErrorsByWriteId = dict[UUID, ApiError]
 
 
-def parse_write(write: Write) -> ValidWrite:
-    """Return a well-formed write, or raise the field errors of a malformed one."""
-    if not isinstance(write, MalformedWrite):
-        return write
+def find_schema_errors(writes: Sequence[Write]) -> ErrorsByWriteId:
+    errors = {}
+    for write in writes:
+        if isinstance(write, MalformedWrite):
+            try:
+                WRITE_ADAPTER.validate_python(write.model_dump())
+            except ValidationError as error:
+                errors[write.write_id] = convert_validation_errors(error.errors())
+    return errors
+
+
+def list_new_writes(context: WriteContext, writes: Sequence[RecordWrite]) -> list[RecordWrite]:
+    """Leave out the replays of writes that have already been applied."""
+    writes_by_id = {write.write_id: write for write in writes}
+    statement = select(AppliedWrite.write_id).where(
+        AppliedWrite.user_id == context.actor.id, AppliedWrite.write_id.in_(writes_by_id)
+    )
+    applied_ids = set(context.session.scalars(statement))
+    return [write for write in writes_by_id.values() if write.write_id not in applied_ids]
+
+
+def apply_atomically(context: WriteContext, writes: Sequence[RecordWrite]) -> ApiError | None:
+    """Apply `writes` in order under one savepoint. If one fails, undo all and return its error."""
     try:
-        return WRITE_ADAPTER.validate_python(
-            {"writeId": write.write_id} | (write.model_extra or {})
-        )
-    except ValidationError as error:
-        raise convert_validation_errors(error.errors()) from error
-
-
-def apply_write(
-    session: Session,
-    write: ValidWrite,
-    *,
-    actor: Actor,
-    task_batch: TaskWriteBatch,
-    revision: int,
-    now: datetime,
-) -> None:
-    match write:
-        case TaskWrite():
-            task_batch.apply_write(write, revision=revision, now=now)
-        case ShiftWrite():
-            apply_shift_write(session, actor=actor, write=write, revision=revision, now=now)
-        case TechRequestWrite(record_id=request_id, changes=changes):
-            apply_request_changes(
-                session,
-                actor=actor,
-                request_id=request_id,
-                changes=changes,
-                revision=revision,
-                now=now,
+        with context.session.begin_nested():
+            for write_schema, same_type_writes in groupby(writes, type):
+                TYPE_BY_WRITE_SCHEMA[write_schema].apply_writes(context, list(same_type_writes))
+            context.session.add_all(
+                AppliedWrite(
+                    user_id=context.actor.id, write_id=write.write_id, applied_at=context.now
+                )
+                for write in writes
             )
-
-
-def find_record(
-    session: Session, write: Write, *, actor: Actor, task_batch: TaskWriteBatch
-) -> RecordRead | None:
-    match write:
-        case TaskWrite():
-            return task_batch.find_record(write.record_id)
-        case ShiftWrite():
-            return find_own_shift(session, actor=actor, shift_id=write.record_id)
-        case TechRequestWrite():
-            return find_request(session, actor=actor, request_id=write.record_id)
+    except ApiError as error:
+        return error
     return None
+
+
+def apply_batch(context: WriteContext, writes: Sequence[RecordWrite]) -> ErrorsByWriteId:
+    """Try the whole batch first, because a savepoint for each write costs several queries."""
+    if apply_atomically(context, writes) is None:
+        return {}
+    return {
+        write.write_id: error for write in writes if (error := apply_atomically(context, [write]))
+    }
+
+
+def read_written_records(
+    context: WriteContext, writes: Sequence[RecordWrite]
+) -> dict[UUID, Schema | None]:
+    """Map each write's id to the current state of its record."""
+    records_by_write_id = {}
+    for write_schema in set(map(type, writes)):
+        record_ids = {
+            write.write_id: write.record_id for write in writes if type(write) is write_schema
+        }
+        records = TYPE_BY_WRITE_SCHEMA[write_schema].read_records(
+            context.session, context.actor, set(record_ids.values())
+        )
+        records_by_id = {record.id: record for record in records}
+        for write_id, record_id in record_ids.items():
+            records_by_write_id[write_id] = records_by_id.get(record_id)
+    return records_by_write_id
 
 
 def push_writes(
     session: Session, *, actor: Actor, writes: Sequence[Write], now: datetime
 ) -> PushResponse:
-    revision = advance_revision(session, actor.org_id)
-    task_batch = TaskWriteBatch(
-        session, actor, [write for write in writes if isinstance(write, TaskWrite)]
-    )
-    applied_ids = set(
-        session.scalars(
-            select(AppliedWrite.write_id).where(
-                AppliedWrite.user_id == actor.id,
-                AppliedWrite.write_id.in_([write.write_id for write in writes]),
-            )
+    errors = find_schema_errors(writes)
+    valid_writes = [write for write in writes if isinstance(write, RecordWrite)]
+    context = begin_write(session, actor, now)
+    errors |= apply_batch(context, list_new_writes(context, valid_writes))
+    records = read_written_records(context, valid_writes)
+
+    def build_result(write_id: UUID) -> WriteResult:
+        error = errors.get(write_id)
+        return WriteResult(
+            write_id=write_id,
+            status=error.status if error else 200,
+            error=error.body if error else None,
+            record=records.get(write_id),
         )
-    )
-    results = []
-    for write in writes:
-        result = WriteResult(write_id=write.write_id, status=200)
-        if write.write_id not in applied_ids:
-            try:
-                apply_write(
-                    session,
-                    parse_write(write),
-                    actor=actor,
-                    task_batch=task_batch,
-                    revision=revision,
-                    now=now,
-                )
-            except ApiError as error:
-                result.status, result.error = error.status, error.body
-            else:
-                session.add(AppliedWrite(user_id=actor.id, write_id=write.write_id, applied_at=now))
-                applied_ids.add(write.write_id)
-        result.record = find_record(session, write, actor=actor, task_batch=task_batch)
-        results.append(result)
-    return PushResponse(results=results)
+
+    return PushResponse(results=[build_result(write.write_id) for write in writes])

@@ -2,10 +2,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
 from tickwell.sync import pull, push
-from tickwell.sync.schemas import PullResponse, PushRequest, PushResponse
+from tickwell.sync.schemas import PullPage, PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -14,10 +13,10 @@ Cursor = Annotated[
 ]
 
 
-@router.get("")
+@router.get("", response_model=PullResponse)
 def pull_changes(
     session: DatabaseSession, actor: CurrentActor, now: RequestTime, since: Cursor = ""
-) -> PullResponse:
+) -> PullPage:
     return pull.pull_changes(session, actor=actor, since=int(since or 0), now=now)
 
 

@@ -1,37 +1,36 @@
 from datetime import datetime
-from typing import Annotated
+from types import GenericAlias
+from typing import Annotated, Any, Union
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, create_model
 from pydantic.json_schema import SkipJsonSchema
 
-from tickwell import limits
-from tickwell.departments.schemas import DepartmentRead
-from tickwell.errors import ErrorBody
+from tickwell.core import limits
+from tickwell.core.errors import ErrorBody
+from tickwell.core.schemas import InputSchema, Schema
+from tickwell.forms.content import TemplateVersionRead
 from tickwell.organisations.schemas import OrganisationRead
-from tickwell.schemas import Schema
-from tickwell.shifts.schemas import ShiftRead, ShiftWrite
-from tickwell.tasks.schemas import TaskRead
-from tickwell.tasks.writes import TaskWrite
-from tickwell.tech_requests.schemas import TechRequestRead, TechRequestWrite
-from tickwell.templates.schemas import TemplateRead, TemplateVersionRead
-from tickwell.users.schemas import CurrentUserRead, DirectoryEntry
+from tickwell.sync.registry import RECORD_TYPES, TYPE_BY_WRITE_SCHEMA
+from tickwell.users.schemas import CurrentUserRead
 
 
-class PullResponse(Schema):
+class PullPage(Schema):
     cursor: str
     has_more: bool
     server_time: datetime
     user: CurrentUserRead
     organisation: OrganisationRead
-    tasks: list[TaskRead]
     template_versions: list[TemplateVersionRead]
-    templates: list[TemplateRead]
-    users: list[DirectoryEntry]
-    departments: list[DepartmentRead]
-    shifts: list[ShiftRead]
-    requests: list[TechRequestRead]
     removed_ids: list[UUID]
+
+
+COLLECTION_FIELDS: dict[str, Any] = {
+    entry.collection: (GenericAlias(list, entry.read_schema), []) for entry in RECORD_TYPES
+}
+PullResponse = create_model("PullResponse", __base__=PullPage, **COLLECTION_FIELDS)
+RecordRead: Any = Union[*(entry.read_schema for entry in TYPE_BY_WRITE_SCHEMA.values())]
+ValidWrite: Any = Annotated[Union[*TYPE_BY_WRITE_SCHEMA], Field(discriminator="type")]
 
 
 class MalformedWrite(Schema):
@@ -42,20 +41,18 @@ class MalformedWrite(Schema):
     write_id: UUID
 
 
-ValidWrite = Annotated[TaskWrite | ShiftWrite | TechRequestWrite, Field(discriminator="type")]
-RecordRead = TaskRead | ShiftRead | TechRequestRead
 Write = Annotated[ValidWrite | SkipJsonSchema[MalformedWrite], Field(union_mode="left_to_right")]
 
 
-class PushRequest(Schema):
+class PushRequest(InputSchema):
     writes: list[Write] = Field(max_length=limits.MAX_WRITES_PER_PUSH)
 
 
 class WriteResult(Schema):
     write_id: UUID
     status: int = Field(description="The HTTP status that the write would have by itself.")
-    error: ErrorBody | None = None
-    record: RecordRead | None = Field(default=None, description="The record's current state.")
+    error: ErrorBody | None
+    record: RecordRead | None = Field(description="The record's current state.")
 
 
 class PushResponse(Schema):

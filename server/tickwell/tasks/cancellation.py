@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, update
 from sqlalchemy.orm import Session, aliased
 
-from tickwell.tasks.models import OPEN_STATUSES, CancellationCause, CompletionMode, Task, TaskStatus
+from tickwell.models.recurrence import CompletionMode
+from tickwell.models.tasks import OPEN_STATUSES, CancellationCause, Task, TaskStatus
 
 
 def cancel_open_tasks(

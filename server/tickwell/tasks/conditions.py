@@ -1,12 +1,10 @@
-"""SQL conditions on tasks that lists, efficiency, reports and the daily mail share."""
+"""SQL conditions on tasks that lists, efficiency, reports and the digest share."""
 
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, and_, bindparam, or_
 
-from tickwell import scope
-from tickwell.scope import Actor
-from tickwell.tasks.models import OPEN_STATUSES, Task, TaskStatus
+from tickwell.models.tasks import OPEN_STATUSES, Task, TaskStatus
 from tickwell.tasks.schemas import StatusFilter
 
 # Work that someone was given: neither cancelled nor an additional survey response.
@@ -17,10 +15,6 @@ IS_DONE = Task.status.in_(
     bindparam(None, (TaskStatus.ACCEPTED, TaskStatus.SUBMITTED), literal_execute=True)
 )
 IS_ON_TIME = and_(IS_DONE, Task.submitted_at <= Task.due_at)
-
-
-def build_task_scope_condition(actor: Actor) -> ColumnElement[bool]:
-    return scope.build_scope_condition(actor, Task.org_id, Task.assignee_id)
 
 
 def build_counted_condition(start: datetime, end: datetime, now: datetime) -> ColumnElement[bool]:

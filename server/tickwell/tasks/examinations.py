@@ -1,13 +1,14 @@
-"""The rules of a test attempt."""
+"""The rules of an attempt at an examination, the form type that users know as a test."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from tickwell.scoring.answers import Answer, has_valid_value
-from tickwell.scoring.score import is_gradable, pair_answers
-from tickwell.tasks.models import Task
+from tickwell.forms.answers import Answer
+from tickwell.forms.item_kinds import has_valid_value
+from tickwell.forms.items import TemplateItem
+from tickwell.forms.scoring import is_gradable, pair_answers
+from tickwell.models.tasks import Task
 from tickwell.tasks.writes import TaskWrite
-from tickwell.templates.items import TemplateItem
 
 
 def resolve_start_time(task: Task, write: TaskWrite, now: datetime) -> datetime:
@@ -17,13 +18,12 @@ def resolve_start_time(task: Task, write: TaskWrite, now: datetime) -> datetime:
 
 
 def drop_invalid_changes(task: Task, write: TaskWrite) -> TaskWrite:
-    """A test is never refused for its answers."""
-    items_by_id = {item.id: item for item in task.template.items}
+    """An examination is never refused for its answers."""
+    item_ids = {item.id for item in task.template.items}
     changes = [
         change
         for change in write.changes
-        if (item := items_by_id.get(change.item_id))
-        and (item.allow_not_applicable or not change.not_applicable)
+        if change.item_id in item_ids and not change.not_applicable
     ]
     return write.model_copy(update={"changes": changes})
 
@@ -42,11 +42,13 @@ def enforce_time_limit(task: Task, write: TaskWrite, now: datetime) -> TaskWrite
     return write
 
 
+def complete_answer(item: TemplateItem, answer: Answer) -> Answer:
+    """N/A is no answer. A missing answer earns 0, so it needs no reviewer's grade."""
+    answer = answer.model_copy(update={"not_applicable": False})
+    if is_gradable(item, answer) and not has_valid_value(item, answer):
+        answer.grade = 0
+    return answer
+
+
 def complete_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> list[Answer]:
-    """Return one answer per item. A missing one earns 0, so it needs no reviewer's grade."""
-    return [
-        answer.model_copy(update={"grade": 0})
-        if is_gradable(item, answer) and not has_valid_value(item, answer)
-        else answer
-        for item, answer in pair_answers(items, answers)
-    ]
+    return [complete_answer(item, answer) for item, answer in pair_answers(items, answers)]

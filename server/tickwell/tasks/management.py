@@ -6,12 +6,12 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.errors import ApiError, ErrorCode, NotFoundError
-from tickwell.organisations.revisions import advance_revision
-from tickwell.scope import Actor
+from tickwell.access import scope
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.models.tasks import OPEN_STATUSES, CancellationCause, Task
 from tickwell.tasks.cancellation import cancel_open_tasks
-from tickwell.tasks.models import OPEN_STATUSES, CancellationCause, Task
 from tickwell.tasks.queries import select_summaries
 from tickwell.tasks.schemas import CancellationCreate, CancellationRead, TaskSummary
 

@@ -6,27 +6,22 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session, defer, joinedload, selectinload
 
-from tickwell import scope
-from tickwell.errors import ApiError, ErrorCode, NotFoundError
-from tickwell.pagination import fetch_page
-from tickwell.periods import resolve_period
-from tickwell.photos.models import Photo
-from tickwell.reviews.models import Review
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.tasks.conditions import (
-    IS_TASK_OPEN,
-    build_counted_condition,
-    build_status_condition,
-    build_task_scope_condition,
-)
-from tickwell.tasks.models import Task
+from tickwell.access import scope
+from tickwell.access.lookups import resolve_period
+from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.core.pagination import fetch_page
+from tickwell.core.schemas import Page
+from tickwell.forms.content import TemplateVersionRead, protect_key
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.models.photos import Photo
+from tickwell.models.reviews import Review
+from tickwell.models.tasks import Task
+from tickwell.models.templates import Template, TemplateVersion
+from tickwell.models.users import User
+from tickwell.tasks.conditions import IS_TASK_OPEN, build_counted_condition, build_status_condition
 from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
-from tickwell.tech_requests.queries import list_task_requests
-from tickwell.templates.answer_keys import serialise_version
-from tickwell.templates.form_types import FORM_RULES
-from tickwell.templates.models import Template, TemplateVersion
-from tickwell.users.models import User
+from tickwell.tech_requests.queries import list_task_tech_requests
 
 SUMMARY_LOAD_OPTIONS = (
     defer(Task.answers, raiseload=True),
@@ -70,6 +65,10 @@ def get_task(session: Session, *, actor: Actor, task_id: UUID) -> Task:
     return task
 
 
+def serialise_version(version: TemplateVersion, *, can_see_key: bool) -> TemplateVersionRead:
+    return protect_key(TemplateVersionRead.model_validate(version), can_see_key=can_see_key)
+
+
 def can_review_task(session: Session, actor: Actor, task: Task) -> bool:
     return task.parent_task_id is None and scope.can_review(session, actor, task.assignee_id)
 
@@ -98,7 +97,7 @@ def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
     return TaskDetail(
         **dict(TaskRead.model_validate(task)),
         template=serialise_version(task.template, can_see_key=can_see_key),
-        requests=list_task_requests(session, actor=actor, task_id=task_id),
+        requests=list_task_tech_requests(session, actor=actor, task_id=task_id),
         can_review=can_review_task(session, actor, task),
         can_manage=scope.can_manage_task(actor, task.assignee_id, task.assigned_by_id),
         pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),

@@ -3,13 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
-from tickwell.schemas import Page
-from tickwell.tasks import assignment, management, queries
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.core.schemas import Page
+from tickwell.tasks import management, queries
 from tickwell.tasks.schemas import (
-    AssignmentCreate,
-    AssignmentRead,
     CancellationCreate,
     CancellationRead,
     TaskDetail,
@@ -30,13 +27,6 @@ def list_tasks(
     now: RequestTime,
 ) -> Page[TaskListItem]:
     return queries.list_tasks(session, actor=actor, query=query, now=now)
-
-
-@router.post("", status_code=201)
-def create_assignment(
-    data: AssignmentCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
-) -> AssignmentRead:
-    return assignment.create_assignment(session, actor=actor, data=data, now=now)
 
 
 @router.get("/{task_id}")

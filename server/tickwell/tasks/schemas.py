@@ -1,54 +1,30 @@
 from datetime import datetime
 from decimal import Decimal
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import Field
 
-from tickwell import limits
-from tickwell.pagination import PageQuery
-from tickwell.periods import CalendarDate, PeriodUnit
-from tickwell.recurrence.occurrences import Frequency
-from tickwell.reviews.models import Decision
-from tickwell.schemas import Instant, Name, Schema, ShortText
-from tickwell.scoring.answers import Answer
-from tickwell.tasks.models import CancellationCause, CompletionMode, TaskStatus
+from tickwell.core import limits
+from tickwell.core.calendar import CalendarDate, PeriodUnit
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import InputSchema, Instant, Name, Schema
+from tickwell.forms.answers import Answer
+from tickwell.forms.content import TemplateVersionRead
+from tickwell.forms.form_types import FormType
+from tickwell.models.recurrence import CompletionMode, Frequency
+from tickwell.models.reviews import Decision
+from tickwell.models.tasks import CancellationCause, TaskStatus
 from tickwell.tech_requests.schemas import TechRequestRead
-from tickwell.templates.form_types import FormType
-from tickwell.templates.schemas import TemplateVersionRead
 
 StatusFilter = TaskStatus | Literal["open", "overdue", "done", "cancelled"]
 
 
-class AssignmentSettings(Schema):
-    assignee_ids: list[UUID] = Field(default=[], max_length=limits.MAX_ASSIGNEE_COUNT)
-    department_id: UUID | None = None
-    due_at: Instant = Field(description="The deadline; for a recurring task, the next one.")
-    freq: Frequency = Frequency.NONE
-    weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
-        default=[], max_length=7, description="Limits a daily rule. 1 is Monday and 7 is Sunday."
-    )
-    completion_mode: CompletionMode = CompletionMode.ALL
-    label: ShortText = ""
-
-    @field_validator("weekdays")
-    @classmethod
-    def require_daily_frequency(cls, weekdays: list[int], info: ValidationInfo) -> list[int]:
-        if weekdays and info.data.get("freq") is not Frequency.DAILY:
-            raise ValueError("weekdays applies only when freq is daily")
-        return weekdays
-
-
-class AssignmentCreate(AssignmentSettings):
-    id: UUID
-    template_id: UUID
-
-
-class TaskUpdate(Schema):
+class TaskUpdate(InputSchema):
     due_at: Instant
 
 
-class CancellationCreate(Schema):
+class CancellationCreate(InputSchema):
     task_ids: list[UUID] = Field(min_length=1, max_length=limits.MAX_ASSIGNEE_COUNT)
     reason: Name
 
@@ -144,7 +120,3 @@ class TaskDetail(TaskRead):
     can_review: bool
     can_manage: bool
     pending_photo_ids: list[UUID] = Field(description="Named by an answer but not yet uploaded.")
-
-
-class AssignmentRead(Schema):
-    items: list[TaskSummary]

@@ -2,20 +2,21 @@
 
 from datetime import datetime
 
-from sqlalchemy.orm import Session
-
-from tickwell.errors import ApiError, ErrorCode
-from tickwell.scope import Actor
-from tickwell.scoring.answers import Answer, has_valid_value, is_not_applicable
-from tickwell.scoring.score import ItemScore, score_form
-from tickwell.scoring.validation import validate_answers
+from tickwell.access.revisions import WriteContext
+from tickwell.access.scope import Actor
+from tickwell.core.errors import ApiError, ErrorCode
+from tickwell.forms.answer_validation import validate_answers
+from tickwell.forms.answers import Answer, is_not_applicable
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.item_kinds import has_valid_value
+from tickwell.forms.items import TemplateItem
+from tickwell.forms.merging import merge_answers
+from tickwell.forms.scoring import ItemScore, score_form
+from tickwell.models.recurrence import CompletionMode
+from tickwell.models.tasks import CancellationCause, Submission, Task, TaskStatus
 from tickwell.tasks.cancellation import cancel_open_tasks
 from tickwell.tasks.examinations import complete_answers, drop_invalid_changes, enforce_time_limit
-from tickwell.tasks.merge import merge_answers
-from tickwell.tasks.models import CancellationCause, CompletionMode, Submission, Task, TaskStatus
 from tickwell.tasks.writes import TaskWrite
-from tickwell.templates.form_types import FORM_RULES
-from tickwell.templates.items import TemplateItem
 
 
 def require_writable(task: Task, *, actor: Actor, write: TaskWrite) -> None:
@@ -81,11 +82,9 @@ def record_submission(task: Task, *, submitted_at: datetime, now: datetime) -> N
     update_score(task)
 
 
-def apply_task_write(
-    session: Session, task: Task, *, actor: Actor, write: TaskWrite, revision: int, now: datetime
-) -> None:
-    """Apply `write` whole. Every check precedes the first change, so a failure changes nothing."""
-    require_writable(task, actor=actor, write=write)
+def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> None:
+    session, revision, now = context.session, context.revision, context.now
+    require_writable(task, actor=context.actor, write=write)
     rules = FORM_RULES[task.type]
     if rules.is_examination:
         write = enforce_time_limit(task, drop_invalid_changes(task, write), now)

@@ -5,21 +5,12 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell import limits
-from tickwell.schemas import Instant, LongText, Schema, ShortText
-from tickwell.sync.changes import FieldChange
+from tickwell.core import limits
+from tickwell.core.changes import RecordWrite
+from tickwell.core.schemas import Instant, Schema, ShortText
+from tickwell.forms.merging import AnswerChange
 
-ANSWER_FIELD_COUNT = 4
-
-
-class AnswerChange(FieldChange):
-    metadata_fields = FieldChange.metadata_fields | {"item_id"}
-
-    item_id: UUID
-    value: LongText | None = None
-    not_applicable: bool = False
-    comment: LongText | None = None
-    photo_ids: list[UUID] = Field(default_factory=list, max_length=limits.MAX_PHOTO_COUNT)
+ANSWER_FIELD_COUNT = len(AnswerChange.model_fields.keys() - AnswerChange.metadata_fields)
 
 
 class SubmissionCreate(Schema):
@@ -29,10 +20,8 @@ class SubmissionCreate(Schema):
     submitted_at: Instant
 
 
-class TaskWrite(Schema):
-    write_id: UUID
+class TaskWrite(RecordWrite):
     type: Literal["task"]
-    record_id: UUID
     changes: list[AnswerChange] = Field(max_length=limits.MAX_ITEM_COUNT * ANSWER_FIELD_COUNT)
     submission: SubmissionCreate | None = None
     started_at: Instant | None = None

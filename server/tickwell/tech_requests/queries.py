@@ -3,17 +3,17 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.orm import Session, joinedload
 
-from tickwell.errors import NotFoundError
-from tickwell.pagination import fetch_page
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.tech_requests.models import TechRequest
+from tickwell.access.scope import Actor
+from tickwell.core.errors import NotFoundError
+from tickwell.core.pagination import fetch_page
+from tickwell.core.schemas import Page
+from tickwell.models.tech_requests import TechRequest
 from tickwell.tech_requests.schemas import TechRequestQuery, TechRequestRead
 
-REQUEST_LOAD_OPTIONS = (joinedload(TechRequest.author), joinedload(TechRequest.assignee))
+TECH_REQUEST_LOAD_OPTIONS = (joinedload(TechRequest.author), joinedload(TechRequest.assignee))
 
 
-def build_request_scope_condition(actor: Actor) -> ColumnElement[bool]:
+def build_tech_request_scope_condition(actor: Actor) -> ColumnElement[bool]:
     is_in_organisation = TechRequest.org_id == actor.org_id
     if actor.is_manager:
         return is_in_organisation
@@ -23,36 +23,33 @@ def build_request_scope_condition(actor: Actor) -> ColumnElement[bool]:
     )
 
 
-def select_requests(actor: Actor) -> Select[TechRequest]:
+def select_tech_requests(actor: Actor) -> Select[TechRequest]:
     return (
         select(TechRequest)
-        .options(*REQUEST_LOAD_OPTIONS)
-        .where(build_request_scope_condition(actor))
+        .options(*TECH_REQUEST_LOAD_OPTIONS)
+        .where(build_tech_request_scope_condition(actor))
         .execution_options(populate_existing=True)
     )
 
 
-def find_request(session: Session, *, actor: Actor, request_id: UUID) -> TechRequestRead | None:
-    request = session.scalar(select_requests(actor).where(TechRequest.id == request_id))
-    return TechRequestRead.model_validate(request) if request else None
-
-
-def read_request(session: Session, *, actor: Actor, request_id: UUID) -> TechRequestRead:
-    request = find_request(session, actor=actor, request_id=request_id)
+def read_tech_request(session: Session, *, actor: Actor, request_id: UUID) -> TechRequestRead:
+    request = session.scalar(select_tech_requests(actor).where(TechRequest.id == request_id))
     if request is None:
         raise NotFoundError("Request", request_id)
-    return request
+    return TechRequestRead.model_validate(request)
 
 
-def list_task_requests(session: Session, *, actor: Actor, task_id: UUID) -> list[TechRequestRead]:
-    requests = session.scalars(select_requests(actor).where(TechRequest.task_id == task_id))
+def list_task_tech_requests(
+    session: Session, *, actor: Actor, task_id: UUID
+) -> list[TechRequestRead]:
+    requests = session.scalars(select_tech_requests(actor).where(TechRequest.task_id == task_id))
     return list(map(TechRequestRead.model_validate, requests))
 
 
-def list_requests(
+def list_tech_requests(
     session: Session, *, actor: Actor, query: TechRequestQuery
 ) -> Page[TechRequestRead]:
-    statement = select_requests(actor)
+    statement = select_tech_requests(actor)
     if query.status:
         statement = statement.where(TechRequest.status == query.status)
     requests, next_cursor = fetch_page(

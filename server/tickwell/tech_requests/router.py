@@ -3,9 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
-from tickwell.schemas import Page
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.core.schemas import Page
 from tickwell.tech_requests import queries, service
 from tickwell.tech_requests.schemas import (
     TechRequestCreate,
@@ -18,32 +17,34 @@ router = APIRouter(prefix="/requests", tags=["requests"])
 
 
 @router.get("")
-def list_requests(
+def list_tech_requests(
     query: Annotated[TechRequestQuery, Query()], session: DatabaseSession, actor: CurrentActor
 ) -> Page[TechRequestRead]:
-    return queries.list_requests(session, actor=actor, query=query)
+    return queries.list_tech_requests(session, actor=actor, query=query)
 
 
 @router.post("", status_code=201)
-def create_request(
+def create_tech_request(
     data: TechRequestCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
 ) -> TechRequestRead:
-    return service.create_request(session, actor=actor, data=data, now=now)
+    return service.create_tech_request(session, actor=actor, data=data, now=now)
 
 
 @router.get("/{request_id}")
-def read_request(
+def read_tech_request(
     request_id: UUID, session: DatabaseSession, actor: CurrentActor
 ) -> TechRequestRead:
-    return queries.read_request(session, actor=actor, request_id=request_id)
+    return queries.read_tech_request(session, actor=actor, request_id=request_id)
 
 
 @router.patch("/{request_id}")
-def update_request(
+def update_tech_request(
     request_id: UUID,
     data: TechRequestUpdate,
     session: DatabaseSession,
     actor: CurrentActor,
     now: RequestTime,
 ) -> TechRequestRead:
-    return service.update_request(session, actor=actor, request_id=request_id, data=data, now=now)
+    return service.update_tech_request(
+        session, actor=actor, request_id=request_id, data=data, now=now
+    )

@@ -4,15 +4,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell import limits
-from tickwell.pagination import PageQuery
-from tickwell.schemas import LongText, Schema, ShortText
-from tickwell.sync.changes import MAX_CHANGE_COUNT, FieldChange, FieldTimestamps
-from tickwell.tech_requests.models import Priority, RequestStatus
+from tickwell.core import limits
+from tickwell.core.changes import MAX_CHANGE_COUNT, FieldChange, FieldTimestamps, RecordWrite
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import InputSchema, LongText, Schema, ShortText
+from tickwell.models.tech_requests import Priority, TechRequestStatus
 
 
-class TechRequestUpdate(Schema):
-    """Omitted fields keep their values. The defaults are those of a new request."""
+class TechRequestFields(Schema):
+    """The fields that users edit. The defaults are those of a new request."""
 
     title: ShortText = ""
     location: ShortText = ""
@@ -21,30 +21,33 @@ class TechRequestUpdate(Schema):
     photo_ids: list[UUID] = Field(default=[], max_length=limits.MAX_PHOTO_COUNT)
     task_id: UUID | None = None
     item_id: UUID | None = None
-    status: RequestStatus = RequestStatus.NEW
+    status: TechRequestStatus = TechRequestStatus.NEW
     assignee_id: UUID | None = None
 
 
-class TechRequestCreate(TechRequestUpdate):
+class TechRequestCreate(TechRequestFields, InputSchema):
     id: UUID
 
 
-class TechRequestChange(TechRequestUpdate, FieldChange):
+class TechRequestUpdate(TechRequestFields, InputSchema):
+    """Omitted fields keep their values."""
+
+
+class TechRequestChange(TechRequestFields, FieldChange):
     pass
 
 
-class TechRequestWrite(Schema):
-    write_id: UUID
+class TechRequestWrite(RecordWrite):
     type: Literal["techRequest"]
-    record_id: UUID
     changes: list[TechRequestChange] = Field(max_length=MAX_CHANGE_COUNT)
 
 
 class TechRequestQuery(PageQuery):
-    status: RequestStatus | None = None
+    status: TechRequestStatus | None = None
 
 
-class TechRequestRead(TechRequestCreate):
+class TechRequestRead(TechRequestFields):
+    id: UUID
     author_id: UUID
     author_name: str
     assignee_name: str | None

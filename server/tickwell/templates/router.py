@@ -3,12 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
-from tickwell.schemas import Page
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.access.lookups import get_template
+from tickwell.core.schemas import Page
 from tickwell.templates import service
-from tickwell.templates.answer_keys import serialise_template
 from tickwell.templates.schemas import TemplateCreate, TemplateQuery, TemplateRead, TemplateUpdate
+from tickwell.templates.service import serialise_template
 
 router = APIRouter(prefix="/templates", tags=["templates"])
 
@@ -29,7 +29,7 @@ def create_template(
 
 @router.get("/{template_id}")
 def read_template(template_id: UUID, session: DatabaseSession, actor: CurrentActor) -> TemplateRead:
-    template = service.get_template(session, actor=actor, template_id=template_id)
+    template = get_template(session, actor=actor, template_id=template_id)
     return serialise_template(template, actor)
 
 

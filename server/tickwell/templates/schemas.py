@@ -4,26 +4,14 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from tickwell import limits
-from tickwell.pagination import PageQuery
-from tickwell.schemas import Name, Schema
-from tickwell.templates.form_types import FormType
-from tickwell.templates.items import TemplateItem
-from tickwell.templates.models import TemplateStatus
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import InputSchema
+from tickwell.forms.content import TemplateContent
+from tickwell.forms.items import TemplateItem
+from tickwell.models.templates import TemplateStatus
 
 
-class TemplateContent(Schema):
-    name: Name
-    type: FormType
-    pass_threshold: int | None = Field(default=None, ge=0, le=100, description="Null means 80.")
-    time_limit_min: int | None = Field(
-        default=None, ge=1, le=limits.MAX_TIME_LIMIT_MINUTES, description="Applies to tests."
-    )
-    counts_towards_quality: bool = True
-    items: list[TemplateItem] = Field(max_length=limits.MAX_ITEM_COUNT)
-
-
-class TemplateSave(TemplateContent):
+class TemplateSave(TemplateContent, InputSchema):
     status: Literal[TemplateStatus.DRAFT, TemplateStatus.PUBLISHED]
 
     @field_validator("items")
@@ -54,8 +42,3 @@ class TemplateRead(TemplateContent):
     version: int
     updated_at: datetime
     revision: int
-
-
-class TemplateVersionRead(TemplateContent):
-    template_id: UUID
-    version: int

@@ -5,42 +5,37 @@ from uuid import UUID
 from sqlalchemy import Text, func, select
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.database import assign_attributes
-from tickwell.errors import (
+from tickwell.access import scope
+from tickwell.access.lookups import get_template
+from tickwell.access.revisions import advance_revision, delete_synced_record
+from tickwell.access.scope import Actor
+from tickwell.core.database import assign_attributes
+from tickwell.core.errors import (
     ApiError,
     ErrorCode,
     IdConflictError,
     InvalidFieldError,
-    NotFoundError,
     StaleRevisionError,
 )
-from tickwell.organisations.revisions import advance_revision
-from tickwell.pagination import fetch_page
+from tickwell.core.pagination import fetch_page
+from tickwell.core.schemas import Page
+from tickwell.forms.content import TemplateContent, protect_key
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.item_validation import validate_items
+from tickwell.models.templates import Template, TemplateStatus, TemplateVersion
 from tickwell.recurrence.cascades import pause_template_rules
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.sync.tombstones import delete_synced_record
-from tickwell.templates.answer_keys import serialise_template
-from tickwell.templates.form_types import FORM_RULES
-from tickwell.templates.models import Template, TemplateStatus, TemplateVersion
 from tickwell.templates.schemas import (
-    TemplateContent,
     TemplateCreate,
     TemplateQuery,
     TemplateRead,
     TemplateSave,
     TemplateUpdate,
 )
-from tickwell.templates.validation import validate_items
 
 
-def get_template(session: Session, *, actor: Actor, template_id: UUID) -> Template:
-    scope.require_manager(actor)
-    template = session.get(Template, template_id)
-    if template is None or template.org_id != actor.org_id:
-        raise NotFoundError("Template", template_id)
-    return template
+def serialise_template(template: Template, actor: Actor) -> TemplateRead:
+    can_see_key = scope.can_edit_authored_record(actor, template.author_id)
+    return protect_key(TemplateRead.model_validate(template), can_see_key=can_see_key)
 
 
 def get_editable_template(session: Session, *, actor: Actor, template_id: UUID) -> Template:
@@ -49,13 +44,6 @@ def get_editable_template(session: Session, *, actor: Actor, template_id: UUID) 
         message = f"Only its author or an admin can change template {template_id}"
         raise ApiError(ErrorCode.FORBIDDEN, message)
     return template
-
-
-def require_status(template: Template, *expected_statuses: TemplateStatus) -> None:
-    if template.status not in expected_statuses:
-        expected = " or ".join(expected_statuses)
-        message = f"Template {template.id} has status {template.status}; expected {expected}"
-        raise ApiError(ErrorCode.TEMPLATE_STATUS_CONFLICT, message)
 
 
 def list_templates(session: Session, *, actor: Actor, query: TemplateQuery) -> Page[TemplateRead]:
@@ -121,7 +109,7 @@ def update_template(
         return serialise_template(template, actor)
     if data.base_revision != template.revision:
         raise StaleRevisionError("baseRevision", data.base_revision, template.revision)
-    require_status(template, TemplateStatus.DRAFT, data.status)
+    template.require_status(TemplateStatus.DRAFT, data.status)
     if template.version > 0 and data.type is not template.type:
         raise InvalidFieldError("type", "type_fixed", "type cannot change once published")
     save_content(session, template, data=data, revision=revision, now=now)
@@ -133,7 +121,7 @@ def set_template_archived(
 ) -> TemplateRead:
     revision = advance_revision(session, actor.org_id)
     template = get_editable_template(session, actor=actor, template_id=template_id)
-    require_status(template, TemplateStatus.PUBLISHED, TemplateStatus.ARCHIVED)
+    template.require_status(TemplateStatus.PUBLISHED, TemplateStatus.ARCHIVED)
     template.status = TemplateStatus.ARCHIVED if archived else TemplateStatus.PUBLISHED
     if archived:
         pause_template_rules(session, template_id)
@@ -145,5 +133,5 @@ def set_template_archived(
 def delete_draft(session: Session, *, actor: Actor, template_id: UUID) -> None:
     revision = advance_revision(session, actor.org_id)
     template = get_editable_template(session, actor=actor, template_id=template_id)
-    require_status(template, TemplateStatus.DRAFT)
+    template.require_status(TemplateStatus.DRAFT)
     delete_synced_record(session, template, revision=revision)

@@ -5,14 +5,14 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickwell.errors import ApiError, ErrorCode, InvalidFieldError
-from tickwell.scope import Actor, select_descendant_ids
-from tickwell.users.models import Role, User
-from tickwell.users.queries import get_user
+from tickwell.access.lookups import get_user
+from tickwell.access.scope import Actor, select_descendant_ids
+from tickwell.core.errors import ApiError, ErrorCode, InvalidFieldError
+from tickwell.models.users import User
 
 
 def can_have_staff(user: User) -> bool:
-    return user.active and user.role is not Role.EMPLOYEE
+    return user.active and user.is_manager
 
 
 def is_descendant(session: Session, *, user_id: UUID, ancestor_id: UUID) -> bool:
@@ -38,7 +38,7 @@ def get_remaining_admin_id(session: Session, actor: Actor) -> UUID:
     """Return an active admin of the actor's organisation, preferably the actor."""
     admin_id = session.scalar(
         select(User.id)
-        .where(User.org_id == actor.org_id, User.role == Role.ADMIN, User.active)
+        .where(User.org_id == actor.org_id, User.is_admin, User.active)
         .order_by(User.id != actor.id)
         .limit(1)
     )

@@ -1,38 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import Select, Text, bindparam, func, or_, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy import bindparam, or_
+from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.errors import NotFoundError
-from tickwell.pagination import fetch_page
-from tickwell.schemas import Page
-from tickwell.scope import Actor
-from tickwell.users.models import Role, User
+from tickwell.access import scope
+from tickwell.access.lookups import get_user, select_users
+from tickwell.access.scope import Actor
+from tickwell.core.pagination import fetch_page
+from tickwell.core.schemas import Page
+from tickwell.models.users import NAME_SORT_KEY, User
 from tickwell.users.schemas import CurrentUserRead, UserProfile, UserQuery, UserRead
 
-NAME_SORT_KEY = (func.lower(User.display_name, type_=Text), User.id)
-
-
-def select_users() -> Select[User]:
-    """Select users with their department and manager, reloading any that the session holds."""
-    return (
-        select(User)
-        .options(joinedload(User.department), joinedload(User.manager))
-        .execution_options(populate_existing=True)
-    )
-
-
 CURRENT_USER_QUERY = select_users().where(User.id == bindparam("user_id"))
-
-
-def get_user(session: Session, *, actor: Actor, user_id: UUID) -> User:
-    user = session.scalar(
-        select_users().where(User.id == user_id, User.id.in_(scope.select_scope_ids(actor)))
-    )
-    if user is None:
-        raise NotFoundError("User", user_id)
-    return user
 
 
 def serialise_user(user: User, *, actor: Actor, staff_ids: set[UUID]) -> UserRead:
@@ -60,7 +39,7 @@ def list_users(session: Session, *, actor: Actor, query: UserQuery) -> Page[User
     if query.active is not None:
         statement = statement.where(User.active == query.active)
     if query.search:
-        is_editable = is_staff if actor.is_admin else is_staff & (User.role == Role.EMPLOYEE)
+        is_editable = is_staff if actor.is_admin else is_staff & ~User.is_manager
         has_name = User.display_name.icontains(query.search, autoescape=True)
         has_login = User.login.icontains(query.search, autoescape=True)
         statement = statement.where(or_(has_name, has_login & is_editable))

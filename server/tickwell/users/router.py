@@ -3,9 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.auth.dependencies import CurrentActor
-from tickwell.dependencies import DatabaseSession, RequestTime
-from tickwell.schemas import Page
+from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.core.schemas import Page
 from tickwell.users import queries, service
 from tickwell.users.schemas import (
     CurrentUserRead,

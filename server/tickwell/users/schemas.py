@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
-from tickwell.auth.passwords import NewPassword
-from tickwell.pagination import PageQuery
-from tickwell.schemas import Name, Schema, ShortText
-from tickwell.users.models import Role
+from tickwell.access.passwords import NewPassword
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import InputSchema, Name, Schema, ShortText
+from tickwell.models.users import Role
 
 
 def normalise_login(login: str) -> str:
@@ -17,7 +17,7 @@ def normalise_login(login: str) -> str:
 Login = Annotated[Name, AfterValidator(normalise_login)]
 
 
-class UserCreate(Schema):
+class UserCreate(InputSchema):
     id: UUID
     display_name: Name
     login: Login
@@ -29,7 +29,7 @@ class UserCreate(Schema):
     )
 
 
-class UserUpdate(Schema):
+class UserUpdate(InputSchema):
     """Omitted fields keep their values. Null clears departmentId and managerId only."""
 
     display_name: Name | None = None
@@ -43,11 +43,11 @@ class UserUpdate(Schema):
     )
 
 
-class ProfileUpdate(Schema):
-    email: EmailStr | None = Field(description="Receives the daily mail; null stops it.")
+class ProfileUpdate(InputSchema):
+    email: EmailStr | None = Field(description="Receives the digest; null stops it.")
 
 
-class PasswordReset(Schema):
+class PasswordReset(InputSchema):
     temporary_password: NewPassword
 
 

@@ -5,24 +5,23 @@ from sqlalchemy import select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from tickwell import scope
-from tickwell.auth import throttling
-from tickwell.auth.login_sessions import revoke_login_sessions
-from tickwell.auth.passwords import hash_password
-from tickwell.database import assign_attributes
-from tickwell.departments.service import get_department
-from tickwell.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
-from tickwell.organisations.revisions import advance_revision
+from tickwell.access import scope, throttling
+from tickwell.access.login_sessions import revoke_login_sessions
+from tickwell.access.lookups import get_department, get_user
+from tickwell.access.passwords import hash_password
+from tickwell.access.revisions import advance_revision
+from tickwell.access.scope import Actor
+from tickwell.core.database import assign_attributes
+from tickwell.core.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
+from tickwell.models.tasks import CancellationCause, Task
+from tickwell.models.tech_requests import TechRequest
+from tickwell.models.users import User
 from tickwell.recurrence.cascades import mark_user_rules_due
 from tickwell.recurrence.service import transfer_rules
-from tickwell.scope import Actor
 from tickwell.tasks.cancellation import cancel_untouched_tasks, restore_deactivated_tasks
 from tickwell.tasks.conditions import IS_TASK_OPEN
-from tickwell.tasks.models import CancellationCause, Task
-from tickwell.tech_requests.models import TechRequest
 from tickwell.users import hierarchy
-from tickwell.users.models import Role, User
-from tickwell.users.queries import get_user, read_current_user, read_user
+from tickwell.users.queries import read_current_user, read_user
 from tickwell.users.schemas import CurrentUserRead, ProfileUpdate, UserCreate, UserRead, UserUpdate
 
 
@@ -77,7 +76,7 @@ def validate_position(
     session: Session, *, actor: Actor, user_id: UUID, data: UserCreate | UserUpdate
 ) -> None:
     """Check that `actor` may give a user the role, department and manager in `data`."""
-    if data.role in (Role.MANAGER, Role.ADMIN):
+    if data.role and data.role.is_manager:
         scope.require_admin(actor)
     if data.department_id:
         get_department(session, actor=actor, department_id=data.department_id)

@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import uuid4
+
+from tests.support.cases import parametrize_cases
+from tests.support.clock import START_TIME
+from tickwell.forms.answers import Answer
+from tickwell.forms.merging import AnswerChange, merge_change
+
+
+@parametrize_cases("merging")
+def test_merging_case(case):
+    item_id = uuid4()
+    answer = Answer(item_id=item_id, **case["answer"])
+    change = AnswerChange(item_id=item_id, **case["change"])
+
+    merged = merge_change(answer, change, datetime.fromisoformat(START_TIME))
+
+    fields = merged.model_dump(mode="json", by_alias=True)
+    assert {name: fields[name] for name in case["expected"]} == case["expected"]

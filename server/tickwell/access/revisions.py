@@ -1,0 +1,52 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, update
+from sqlalchemy.orm import Session
+
+from tickwell.access.channels import CHANGE_CHANNEL
+from tickwell.access.scope import Actor
+from tickwell.models.organisations import Organisation, SyncedRecord
+from tickwell.models.sync import Tombstone
+
+NOTIFICATION_PAYLOAD = func.concat(Organisation.id, " ", Organisation.revision)
+ADVANCE_STATEMENT = (
+    update(Organisation)
+    .where(Organisation.id == bindparam("org_id"))
+    .values(revision=Organisation.revision + 1)
+    .returning(Organisation.revision, func.pg_notify(CHANGE_CHANNEL, NOTIFICATION_PAYLOAD))
+    .execution_options(synchronize_session=False)
+)
+
+
+@dataclass(frozen=True)
+class WriteContext:
+    """A transaction that holds its organisation's lock, and on whose behalf it writes."""
+
+    session: Session
+    actor: Actor
+    revision: int
+    now: datetime
+
+
+def advance_revision(session: Session, org_id: UUID) -> int:
+    """Increment the organisation's counter and return the revision for this transaction's rows.
+
+    Call it before reading the rows to change. The row lock that it takes serialises the
+    organisation's writes until commit, so revisions become visible in order and a pull cannot
+    skip one. Keep slow work, such as password hashing, before the call.
+
+    The same statement queues the notification that drives live updates.
+    """
+    revision: int = session.execute(ADVANCE_STATEMENT, {"org_id": org_id}).scalar_one()
+    return revision
+
+
+def begin_write(session: Session, actor: Actor, now: datetime) -> WriteContext:
+    return WriteContext(session, actor, advance_revision(session, actor.org_id), now)
+
+
+def delete_synced_record(session: Session, record: SyncedRecord, *, revision: int) -> None:
+    session.delete(record)
+    session.add(Tombstone(org_id=record.org_id, revision=revision, record_id=record.id))

@@ -1,0 +1,173 @@
+"""Who may act on whom.
+
+A manager's *staff* are the users below them in the manager chain, at any depth. Their *scope* is
+themselves, their staff and the employees of their own department. For an admin, both are the
+whole organisation. An employee has no staff and is alone in their scope.
+"""
+
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import Self
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    false,
+    or_,
+    select,
+    union,
+)
+from sqlalchemy.orm import Session, aliased
+
+from tickwell.core.errors import ApiError, ErrorCode
+from tickwell.models.tasks import Task
+from tickwell.models.users import Role, User
+
+ACTOR_CACHE_SIZE = 256
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The user on whose behalf a service function runs."""
+
+    id: UUID
+    org_id: UUID
+    role: Role
+    department_id: UUID | None
+
+    @classmethod
+    def from_user(cls, user: User) -> Self:
+        return cls(user.id, user.org_id, user.role, user.department_id)
+
+    @property
+    def is_admin(self) -> bool:
+        return self.role is Role.ADMIN
+
+    @property
+    def is_manager(self) -> bool:
+        return self.role.is_manager
+
+
+def require_manager(actor: Actor) -> None:
+    if not actor.is_manager:
+        raise ApiError(ErrorCode.FORBIDDEN, "This operation requires the manager or admin role")
+
+
+def require_admin(actor: Actor) -> None:
+    if not actor.is_admin:
+        raise ApiError(ErrorCode.FORBIDDEN, "This operation requires the admin role")
+
+
+def select_descendant_ids(manager_id: UUID) -> Select[UUID]:
+    child, descendant = aliased(User), aliased(User)
+    chain = select(child.id).where(child.manager_id == manager_id).cte(recursive=True)
+    chain = chain.union(select(descendant.id).where(descendant.manager_id == chain.c.id))
+    return select(chain.c.id)
+
+
+# Building these statements takes longer than running them, and they depend only on the actor.
+@lru_cache(maxsize=ACTOR_CACHE_SIZE)
+def select_staff_ids(actor: Actor) -> Select[UUID]:
+    if actor.is_admin:
+        member = aliased(User)
+        return select(member.id).where(member.org_id == actor.org_id)
+    return select_descendant_ids(actor.id)
+
+
+@lru_cache(maxsize=ACTOR_CACHE_SIZE)
+def select_scope_ids(actor: Actor) -> Select[UUID]:
+    if actor.is_admin:
+        return select_staff_ids(actor)
+    member = aliased(User)
+    if not actor.is_manager:
+        return select(member.id).where(member.id == actor.id)
+    is_department_employee = (
+        and_(member.department_id == actor.department_id, ~member.is_manager)
+        if actor.department_id
+        else false()
+    )
+    return select(member.id).where(
+        member.org_id == actor.org_id,
+        or_(member.id == actor.id, member.id.in_(select_staff_ids(actor)), is_department_employee),
+    )
+
+
+def build_scope_condition(
+    actor: Actor,
+    org_id_column: SQLColumnExpression[UUID],
+    user_id_column: SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
+    """Match the records that belong to a user in the actor's scope."""
+    if not actor.is_manager:
+        return user_id_column == actor.id
+    is_in_organisation = org_id_column == actor.org_id
+    return (
+        is_in_organisation
+        if actor.is_admin
+        else is_in_organisation & user_id_column.in_(select_scope_ids(actor))
+    )
+
+
+def build_task_scope_condition(actor: Actor) -> ColumnElement[bool]:
+    return build_scope_condition(actor, Task.org_id, Task.assignee_id)
+
+
+def select_manager_ids(org_id: ColumnElement[UUID]) -> Select[UUID]:
+    manager = aliased(User)
+    return select(manager.id).where(manager.org_id == org_id, manager.is_manager)
+
+
+def select_observer_ids(
+    org_id: ColumnElement[UUID], user_ids: Select[UUID] | CompoundSelect[UUID]
+) -> CompoundSelect[UUID]:
+    """The inverse of select_scope_ids: the users whose scope includes any of `user_ids`."""
+    subject, ancestor, observer = aliased(User), aliased(User), aliased(User)
+    is_subject = subject.id.in_(user_ids)
+    chain = select(subject.id, subject.manager_id).where(is_subject).cte(recursive=True)
+    chain = chain.union(
+        select(ancestor.id, ancestor.manager_id).where(ancestor.id == chain.c.manager_id)
+    )
+    department_ids = select(subject.department_id).where(is_subject, ~subject.is_manager)
+    observers = select(observer.id).where(observer.org_id == org_id)
+    return union(
+        select(chain.c.id),
+        observers.where(observer.is_manager, observer.department_id.in_(department_ids)),
+        observers.where(observer.is_admin, user_ids.exists()),
+    )
+
+
+def get_staff_ids(session: Session, actor: Actor) -> set[UUID]:
+    return set(session.scalars(select_staff_ids(actor)))
+
+
+def get_reviewable_ids(session: Session, actor: Actor) -> set[UUID]:
+    """Return every user for whom can_review holds."""
+    return get_staff_ids(session, actor) - {actor.id}
+
+
+def is_staff_member(session: Session, actor: Actor, user_id: UUID) -> bool:
+    statement = select(User.id).where(User.id == user_id, User.id.in_(select_staff_ids(actor)))
+    return session.scalar(statement) is not None
+
+
+def can_review(session: Session, actor: Actor, assignee_id: UUID) -> bool:
+    """Nobody reviews their own tasks or corrects their own shifts, not even an admin."""
+    return assignee_id != actor.id and is_staff_member(session, actor, assignee_id)
+
+
+def can_edit_user(actor: Actor, user: User, staff_ids: set[UUID]) -> bool:
+    return user.id in staff_ids and (actor.is_admin or not user.is_manager)
+
+
+def can_edit_authored_record(actor: Actor, author_id: UUID) -> bool:
+    return actor.is_admin or (actor.is_manager and author_id == actor.id)
+
+
+def can_manage_task(actor: Actor, assignee_id: UUID, assigned_by_id: UUID) -> bool:
+    """Whether `actor` may cancel a task that is in their scope, or move its deadline."""
+    is_own_task_from_other_assigner = assignee_id == actor.id and assigned_by_id != actor.id
+    return actor.is_admin or (actor.is_manager and not is_own_task_from_other_assigner)

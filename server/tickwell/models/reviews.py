@@ -1,0 +1,33 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tickwell.core.database import Base
+from tickwell.models.users import User
+
+
+class Decision(StrEnum):
+    ACCEPT = auto()
+    RETURN = auto()
+
+
+class Review(Base):
+    __tablename__ = "reviews"
+    __table_args__ = (UniqueConstraint("task_id", "submission_number"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id"))
+    submission_number: Mapped[int]
+    reviewer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    decision: Mapped[Decision]
+    comment: Mapped[str]
+    at: Mapped[datetime]
+
+    reviewer: Mapped[User] = relationship(lazy="raise")
+
+    @property
+    def reviewer_name(self) -> str:
+        return self.reviewer.display_name

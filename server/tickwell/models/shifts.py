@@ -1,0 +1,76 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tickwell.core.changes import FieldTimestamps
+from tickwell.core.database import Base, JsonDocument
+from tickwell.models.organisations import ExpiringRecord
+from tickwell.models.users import User
+
+
+class CorrectionAction(StrEnum):
+    ADD = auto()
+    CORRECT = auto()
+    VOID = auto()
+
+
+class ShiftCorrection(Base):
+    __tablename__ = "shift_corrections"
+
+    shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"), primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    action: Mapped[CorrectionAction]
+    corrector_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    reason: Mapped[str]
+    at: Mapped[datetime]
+    previous_start: Mapped[datetime | None]
+    previous_end: Mapped[datetime | None]
+    previous_break_minutes: Mapped[int]
+
+    corrector: Mapped[User] = relationship(lazy="raise", viewonly=True)
+
+    @property
+    def corrector_name(self) -> str:
+        return self.corrector.display_name
+
+
+class Shift(ExpiringRecord):
+    __tablename__ = "shifts"
+    __table_args__ = (
+        CheckConstraint('"end" >= start', name="end_after_start"),
+        Index(
+            "uq_shifts_open",
+            "user_id",
+            unique=True,
+            postgresql_where=text('"end" IS NULL AND NOT overlapping AND voided_at IS NULL'),
+        ),
+        Index(None, "org_id", "start"),
+        Index(None, "user_id", "start"),
+        Index(None, "user_id", "revision"),
+        Index(None, "org_id", "revision"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    start: Mapped[datetime]
+    end: Mapped[datetime | None]
+    break_minutes: Mapped[int]
+    break_started_at: Mapped[datetime | None]
+    changed_at: Mapped[FieldTimestamps] = mapped_column(JsonDocument(TypeAdapter(FieldTimestamps)))
+    # It overlaps a counted shift, and so is neither open nor counted.
+    overlapping: Mapped[bool]
+    # A manager has set its end or voided it, so phones can no longer change it.
+    locked: Mapped[bool]
+    voided_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship(lazy="raise", viewonly=True)
+    corrections: Mapped[list[ShiftCorrection]] = relationship(
+        lazy="raise", order_by=ShiftCorrection.revision
+    )
+
+    @property
+    def user_name(self) -> str:
+        return self.user.display_name

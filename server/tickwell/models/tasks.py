@@ -1,0 +1,160 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    Numeric,
+    UniqueConstraint,
+    Uuid,
+    text,
+)
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tickwell.core.database import Base, JsonDocument
+from tickwell.forms.answers import Answer
+from tickwell.forms.form_types import FormType
+from tickwell.models.organisations import ExpiringRecord
+from tickwell.models.recurrence import CompletionMode, Frequency
+from tickwell.models.reviews import Review
+from tickwell.models.templates import TemplateVersion
+from tickwell.models.users import User
+
+
+class TaskStatus(StrEnum):
+    ASSIGNED = auto()
+    DRAFT = auto()
+    SUBMITTED = auto()
+    ACCEPTED = auto()
+    RETURNED = auto()
+
+
+OPEN_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.DRAFT, TaskStatus.RETURNED)
+
+
+class CancellationCause(StrEnum):
+    MANAGER = auto()
+    COMPLETED_BY_OTHER = auto()
+    ASSIGNEE_DEACTIVATED = auto()
+    SCHEDULE_CHANGED = auto()
+
+
+class Submission(Base):
+    """One entry of a task's history, with the score that it had."""
+
+    __tablename__ = "submissions"
+
+    task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id"), primary_key=True)
+    submission_number: Mapped[int] = mapped_column(primary_key=True)
+    submitted_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+    score_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
+
+
+class Task(ExpiringRecord):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["template_id", "template_version"],
+            ["template_versions.template_id", "template_versions.version"],
+        ),
+        UniqueConstraint("assignment_id", "occurrence_date", "assignee_id"),
+        CheckConstraint("score_pct BETWEEN 0 AND 100", name="score_range"),
+        CheckConstraint(
+            "status IN ('assigned', 'draft') OR submitted_at IS NOT NULL", name="submitted_at_set"
+        ),
+        Index(None, "assignee_id", "revision"),
+        Index(None, "org_id", "revision"),
+        Index(None, "org_id", "due_at", "id"),
+        Index(None, "template_id", "due_at"),
+        # Lets efficiency read the index alone, and not rows that hold answers.
+        Index(
+            "ix_tasks_efficiency",
+            "assignee_id",
+            "due_at",
+            postgresql_include=["type", "status", "submitted_at", "quality_pct"],
+            postgresql_where=text("cancelled_at IS NULL AND parent_task_id IS NULL"),
+        ),
+        Index(
+            "ix_tasks_unfinished",
+            "org_id",
+            "status",
+            "due_at",
+            postgresql_where=text(
+                "status <> 'accepted' AND cancelled_at IS NULL AND parent_task_id IS NULL"
+            ),
+        ),
+    )
+
+    template_id: Mapped[UUID]
+    template_version: Mapped[int]
+    type: Mapped[FormType]
+    assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    assigned_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The copies that several assignees get for one deadline share these two values.
+    assignment_id: Mapped[UUID]
+    occurrence_date: Mapped[date]
+    recurrence_rule_id: Mapped[UUID | None] = mapped_column(ForeignKey("recurrence_rules.id"))
+    freq: Mapped[Frequency]
+    completion_mode: Mapped[CompletionMode]
+    label: Mapped[str]
+    due_at: Mapped[datetime]
+    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.ASSIGNED)
+
+    started_at: Mapped[datetime | None]
+    # Set on each survey response after the first, which is the assigned task itself.
+    parent_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    anonymous: Mapped[bool] = mapped_column(default=False)
+    respondent_name: Mapped[str | None]
+
+    submitted_at: Mapped[datetime | None]
+    received_at: Mapped[datetime | None]
+    score_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
+    # The score, if the template counts towards quality.
+    quality_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
+    passed: Mapped[bool | None]
+    critical_failure: Mapped[bool] = mapped_column(default=False)
+    failed_count: Mapped[int] = mapped_column(default=0)
+    ungraded_count: Mapped[int] = mapped_column(default=0)
+
+    cancelled_at: Mapped[datetime | None]
+    cancellation_cause: Mapped[CancellationCause | None]
+    cancellation_reason: Mapped[str | None]
+
+    answers: Mapped[list[Answer]] = mapped_column(
+        JsonDocument(TypeAdapter(list[Answer])), default=list
+    )
+    # The photo ids of all answers, for queries that compare them with the uploaded photos.
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+
+    template: Mapped[TemplateVersion] = relationship(lazy="raise", viewonly=True)
+    assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)
+    assigned_by: Mapped[User] = relationship(
+        lazy="raise", viewonly=True, foreign_keys=assigned_by_id
+    )
+    submissions: Mapped[list[Submission]] = relationship(
+        lazy="raise", order_by=Submission.submission_number
+    )
+    reviews: Mapped[list[Review]] = relationship(lazy="raise", order_by=Review.submission_number)
+
+    @property
+    def late(self) -> bool | None:
+        return self.submitted_at > self.due_at if self.submitted_at else None
+
+    @property
+    def template_name(self) -> str:
+        return self.template.name
+
+    @property
+    def assignee_name(self) -> str:
+        return self.assignee.display_name
+
+    @property
+    def assigned_by_name(self) -> str:
+        return self.assigned_by.display_name

@@ -1,0 +1,57 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwell.core.database import Base, JsonDocument
+from tickwell.core.errors import ApiError, ErrorCode
+from tickwell.forms.form_types import FormType
+from tickwell.forms.items import TemplateItem
+from tickwell.models.organisations import SyncedRecord
+
+
+class TemplateStatus(StrEnum):
+    DRAFT = auto()
+    PUBLISHED = auto()
+    ARCHIVED = auto()
+
+
+class TemplateContentColumns:
+    """The columns that publishing copies from a template to a new version."""
+
+    name: Mapped[str]
+    type: Mapped[FormType]
+    pass_threshold: Mapped[int | None]
+    time_limit_min: Mapped[int | None]
+    counts_towards_quality: Mapped[bool]
+    items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))
+
+
+class Template(TemplateContentColumns, SyncedRecord):
+    __tablename__ = "templates"
+    __table_args__ = (Index(None, "org_id", "revision"),)
+
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[TemplateStatus]
+    # The latest published version; 0 until the first one.
+    version: Mapped[int]
+    updated_at: Mapped[datetime]
+
+    def require_status(self, *expected_statuses: TemplateStatus) -> None:
+        if self.status not in expected_statuses:
+            expected = " or ".join(expected_statuses)
+            message = f"Template {self.id} has status {self.status}; expected {expected}"
+            raise ApiError(ErrorCode.TEMPLATE_STATUS_CONFLICT, message)
+
+
+class TemplateVersion(TemplateContentColumns, Base):
+    """An immutable snapshot of a template. Tasks refer to it."""
+
+    __tablename__ = "template_versions"
+
+    template_id: Mapped[UUID] = mapped_column(ForeignKey("templates.id"), primary_key=True)
+    version: Mapped[int] = mapped_column(primary_key=True)
+    published_at: Mapped[datetime]

@@ -1,0 +1,60 @@
+"""Each response to a survey after the first is a task of its own."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from tickwell.access.revisions import WriteContext
+from tickwell.core.errors import IdConflictError, InvalidFieldError
+from tickwell.forms.form_types import FORM_RULES
+from tickwell.models.recurrence import CompletionMode, Frequency
+from tickwell.models.tasks import OPEN_STATUSES, Task, TaskStatus
+from tickwell.tasks.writes import TaskWrite
+
+INHERITED_ATTRIBUTES = (
+    "org_id",
+    "template_id",
+    "template_version",
+    "template",
+    "type",
+    "label",
+    "occurrence_date",
+    "assignee_id",
+    "assigned_by_id",
+)
+
+
+def build_survey_response(parent: Task, *, response_id: UUID, submitted_at: datetime) -> Task:
+    """A response is due when it is given, so it is never late and falls in that day's reports."""
+    return Task(
+        **{name: getattr(parent, name) for name in INHERITED_ATTRIBUTES},
+        id=response_id,
+        assignment_id=uuid4(),
+        parent_task_id=parent.parent_task_id or parent.id,
+        freq=Frequency.NONE,
+        completion_mode=CompletionMode.ALL,
+        status=TaskStatus.ASSIGNED,
+        due_at=submitted_at,
+        answers=[],
+        submissions=[],
+        reviews=[],
+    )
+
+
+def resolve_target(context: WriteContext, task: Task, write: TaskWrite) -> Task:
+    """Return the task that `write` applies to: `task` itself, or a new response to it."""
+    if write.submission is None or not FORM_RULES[task.type].collects_responses:
+        if write.parent_task_id:
+            message = "parentTaskId requires a survey task and a submission"
+            raise InvalidFieldError("parentTaskId", "not_a_response", message)
+        return task
+    submitted_at = min(write.submission.submitted_at, context.now)
+    if write.parent_task_id:
+        if context.session.scalar(select(Task.id).where(Task.id == write.record_id)):
+            raise IdConflictError(write.record_id)
+        return build_survey_response(task, response_id=write.record_id, submitted_at=submitted_at)
+    if task.status in OPEN_STATUSES:
+        return task
+    # Two phones each took a "first" response. Merging them would overwrite one customer's.
+    return build_survey_response(task, response_id=uuid4(), submitted_at=submitted_at)

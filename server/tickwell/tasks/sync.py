@@ -1,0 +1,62 @@
+"""What the sync registry needs to know about tasks."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, select, tuple_
+from sqlalchemy.orm import Session
+
+from tickwell.access import scope
+from tickwell.access.revisions import WriteContext
+from tickwell.access.scope import Actor
+from tickwell.access.visibility import Visibility
+from tickwell.core.errors import NotFoundError
+from tickwell.forms.content import TemplateVersionRead
+from tickwell.models.tasks import Task
+from tickwell.models.templates import TemplateVersion
+from tickwell.tasks.conditions import IS_TASK_OPEN
+from tickwell.tasks.queries import load_tasks, serialise_version
+from tickwell.tasks.schemas import TaskRead
+from tickwell.tasks.submission import apply_task_write
+from tickwell.tasks.survey_responses import resolve_target
+from tickwell.tasks.writes import TaskWrite
+
+
+def build_visibility(actor: Actor, cutoff: datetime) -> Visibility:
+    is_own = Task.assignee_id == actor.id
+    return Visibility(
+        is_held=is_own & (IS_TASK_OPEN | (Task.updated_at >= cutoff)), was_held=is_own
+    )
+
+
+def select_audience_ids(
+    org_id: ColumnElement[UUID], is_changed: ColumnElement[bool]
+) -> CompoundSelect[UUID]:
+    return scope.select_observer_ids(org_id, select(Task.assignee_id).where(is_changed))
+
+
+def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> list[TaskRead]:
+    tasks = load_tasks(session, actor=actor, task_ids=task_ids).values()
+    return [TaskRead.model_validate(task) for task in tasks if task.assignee_id == actor.id]
+
+
+def read_template_versions(
+    session: Session, tasks: Sequence[TaskRead]
+) -> list[TemplateVersionRead]:
+    keys = {(task.template_id, task.template_version) for task in tasks}
+    is_used = tuple_(TemplateVersion.template_id, TemplateVersion.version).in_(keys)
+    versions = session.scalars(select(TemplateVersion).where(is_used)).all() if keys else []
+    return [serialise_version(version, can_see_key=False) for version in versions]
+
+
+def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:
+    """Load the tasks of all writes at once, so that the number of queries is fixed."""
+    task_ids = [write.parent_task_id or write.record_id for write in writes]
+    tasks = load_tasks(context.session, actor=context.actor, task_ids=task_ids)
+    for task_id, write in zip(task_ids, writes, strict=True):
+        if task_id not in tasks:
+            raise NotFoundError("Task", task_id)
+        task = resolve_target(context, tasks[task_id], write)
+        apply_task_write(context, task, write)
+        context.session.add(task)
