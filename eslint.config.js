@@ -40,6 +40,8 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ];
 const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/]';
+const KIND_COMPARISON_SELECTOR =
+  'BinaryExpression[right.type=Literal]:matches([left.name=kind], [left.property.name=kind])';
 const PHONE_GLOBALS = [
   '__DEV__',
   'AbortController',
@@ -63,6 +65,7 @@ module.exports = [
       curly: 'error',
       eqeqeq: 'error',
       'import/named': 'error',
+      'import/namespace': 'error',
       'import/no-duplicates': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -87,6 +90,7 @@ module.exports = [
       'no-restricted-syntax': [
         'error',
         { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        { selector: KIND_COMPARISON_SELECTOR, message: 'Read a property of ITEM_KINDS instead.' },
       ],
     },
   },

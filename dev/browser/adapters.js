@@ -28,6 +28,10 @@ export const browserAdapters = {
   config: { apiUrl },
   storage: { openStorage: createAsyncStorage },
   network: { subscribeToChanges, openSocket: url => new WebSocket(url) },
+  // reportError counts as an uncaught exception, which fails an end-to-end test.
+  logger: {
+    logError: (operation, cause) => reportError(new Error(`${operation} failed: ${cause.stack}`)),
+  },
   permissions: { requestCameraAccess, openAppSettings },
   camera,
   files,

@@ -1,8 +1,8 @@
 import { createSessionManager } from '../../src/runtime/sessionManager';
-import { selectPendingCount } from '../../src/store/queueSelectors';
-import { selectAnswer } from '../../src/store/taskSelectors';
-import { changeAnswer } from '../../src/store/taskThunks';
-import { buildTask, buildTemplateVersion, buildUser, NOW } from './records';
+import { selectPendingCount } from '../../src/store/queue/queueSelectors';
+import { selectAnswer } from '../../src/store/tasks/taskSelectors';
+import { changeAnswer } from '../../src/store/tasks/taskThunks';
+import { buildTask, buildTemplate, buildTemplateVersion, buildUser, NOW } from './records';
 import { StandInApi } from './StandInApi';
 import { StandInDevice } from './StandInDevice';
 
@@ -13,21 +13,28 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  const [contractError] = scenarios.splice(0).flatMap(({ api }) => api.contractErrors);
-  if (contractError) {
-    throw new Error(contractError);
+  const [error] = scenarios
+    .splice(0)
+    .flatMap(({ api, device }) => [
+      ...api.contractErrors.map(text => new Error(text)),
+      ...device.loggedErrors,
+    ]);
+  if (error) {
+    throw error;
   }
 });
 
-/** One employee with one task, on one phone: the app's real store and sync without its screens. */
+/** An employee with one task, their manager, and one phone: the app's real store and sync without its screens. */
 export class Scenario {
   api = new StandInApi();
   device = new StandInDevice();
   user = buildUser();
+  manager = buildUser({ displayName: 'Mara Manager', role: 'manager' });
 
   constructor(templateFields, taskFields) {
     this.template = buildTemplateVersion(templateFields);
-    this.api.users.push(this.user);
+    this.api.users.push(this.user, this.manager);
+    this.api.templates.push(buildTemplate(this.template, { authorId: this.manager.id }));
     this.api.templateVersions.push(this.template);
     this.task = this.addTask(taskFields);
     scenarios.push(this);

@@ -1,9 +1,13 @@
+class StorageFullError extends Error {}
+
 /** A phone's storage, files and camera, in memory. They outlive a restart of the app. */
 export class StandInDevice {
   storages = new Map();
   files = new Set();
   writtenKeys = [];
   pickedUris = ['temporary/photo.jpg'];
+  /** What the app has logged, other than a full storage. Any that remain fail the test. */
+  loggedErrors = [];
   isStorageFull = false;
   isCameraAllowed = true;
 
@@ -17,6 +21,7 @@ export class StandInDevice {
       Object.fromEntries(Object.entries(actions).map(([name, action]) => [name, guard(action)]));
     return {
       config: { apiUrl: 'http://localhost' },
+      logger: { logError: (operation, error) => this.logError(error) },
       storage: { openStorage: name => guardAll(this.openStorage(name)) },
       files: guardAll(this.createFileActions()),
       network: {
@@ -34,6 +39,17 @@ export class StandInDevice {
   }
 
   openAppSettings = jest.fn();
+
+  logError(error) {
+    if (!(error instanceof StorageFullError)) {
+      this.loggedErrors.push(error);
+    }
+  }
+
+  /** Returns the messages of the logged errors, which then no longer fail the test. */
+  takeLoggedMessages() {
+    return this.loggedErrors.splice(0).map(error => error.message);
+  }
 
   pickImages() {
     this.pickedUris.forEach(uri => this.files.add(uri));
@@ -70,11 +86,10 @@ export class StandInDevice {
 
   checkAndroidLimits(entries) {
     const texts = Object.values(entries);
-    if (
-      this.isStorageFull ||
-      texts.length >= 999 ||
-      texts.some(text => Buffer.byteLength(text) > 2_000_000)
-    ) {
+    if (this.isStorageFull) {
+      throw new StorageFullError('The disk is full');
+    }
+    if (texts.length >= 999 || texts.some(text => Buffer.byteLength(text) > 2_000_000)) {
       throw new Error('SQLite refused the statement');
     }
   }

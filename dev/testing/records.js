@@ -3,6 +3,7 @@ import { v4 as generateId } from 'uuid';
 
 import { EMPTY_ANSWER } from '../../src/domain/answers';
 import { BLANK_ITEM } from '../../src/domain/items';
+import { BLANK_TECH_REQUEST } from '../../src/domain/techRequests';
 
 export const NOW = '2027-03-10T12:00:00.000Z';
 
@@ -91,6 +92,94 @@ export function buildTask(user, template, fields) {
     answers: [],
     submissions: [],
     reviews: [],
+    ...fields,
+  };
+}
+
+export function buildTemplate({ templateId, ...version }, fields) {
+  return {
+    ...version,
+    id: templateId,
+    authorId: generateId(),
+    status: 'published',
+    updatedAt: NOW,
+    revision: 1,
+    ...fields,
+  };
+}
+
+export function buildReview(task, fields) {
+  return {
+    id: generateId(),
+    taskId: task.id,
+    submissionNumber: 1,
+    reviewerId: generateId(),
+    reviewerName: 'Mara Manager',
+    decision: 'return',
+    comment: 'Check again',
+    at: NOW,
+    ...fields,
+  };
+}
+
+export function buildRecurrenceRule(user, template, fields) {
+  return {
+    id: generateId(),
+    templateId: template.templateId,
+    templateName: template.name,
+    type: template.type,
+    assigneeIds: [user.id],
+    assignees: [{ id: user.id, displayName: user.displayName }],
+    departmentId: null,
+    departmentName: null,
+    completionMode: 'all',
+    label: '',
+    freq: 'daily',
+    weekdays: [],
+    dueTime: '17:00:00',
+    nextDueAt: '2027-03-10T17:00:00Z',
+    active: true,
+    ...fields,
+  };
+}
+
+export function buildShift(user, fields) {
+  return {
+    id: generateId(),
+    userId: user.id,
+    userName: user.displayName,
+    start: '2027-03-09T08:00:00Z',
+    end: '2027-03-09T16:00:00Z',
+    breakMinutes: 0,
+    breakStartedAt: null,
+    overlapping: false,
+    locked: false,
+    voidedAt: null,
+    corrections: [],
+    changedAt: {},
+    updatedAt: NOW,
+    revision: 1,
+    ...fields,
+  };
+}
+
+export function buildTechRequest(author, fields) {
+  return {
+    ...BLANK_TECH_REQUEST,
+    id: generateId(),
+    title: 'Leaking tap',
+    status: 'new',
+    authorId: author.id,
+    authorName: author.displayName,
+    assigneeId: null,
+    assigneeName: null,
+    taskId: null,
+    itemId: null,
+    createdAt: NOW,
+    closedAt: null,
+    changedAt: {},
+    updatedAt: NOW,
+    revision: 1,
     ...fields,
   };
 }

@@ -36,3 +36,10 @@ export async function openTask(templateFields, taskFields) {
   await pressControl('button', /Opening/);
   return scenario;
 }
+
+/** Signs in as the scenario's manager, and opens the screen that `name` leads to from Manage. */
+export async function openManagerScreen(scenario, name) {
+  await renderApp(await scenario.signIn(scenario.manager));
+  await pressControl('tab', /Manage/);
+  await pressControl('button', name);
+}

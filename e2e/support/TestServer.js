@@ -75,7 +75,8 @@ class TestServer {
     });
     const text = await response.text();
     if (!response.ok) {
-      throw new Error(`${method} ${url} answered ${response.status}: ${text}`);
+      const { status } = response;
+      throw Object.assign(new Error(`${method} ${url} answered ${status}: ${text}`), { status });
     }
     return text && JSON.parse(text);
   }

@@ -4,10 +4,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { isTaskOpen } from '../../src/domain/tasks';
-import { retryFailedWork } from '../../src/store/failureThunks';
-import { selectFailedWrite } from '../../src/store/queueSelectors';
-import { selectTask } from '../../src/store/taskSelectors';
-import { changeAnswer, submitTask } from '../../src/store/taskThunks';
+import { retryFailedWork } from '../../src/store/failures/failureThunks';
+import { selectFailedWrite } from '../../src/store/queue/queueSelectors';
+import { selectTask } from '../../src/store/tasks/taskSelectors';
+import { changeAnswer, submitTask } from '../../src/store/tasks/taskThunks';
 import { ApiUser, buildItem } from '../support/ApiUser';
 import { TestServer } from '../support/TestServer';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -72,9 +72,16 @@ const ACTIONS = {
     return phone.restartApp();
   },
   async review({ manager, acceptedTasks }, { task, decision }) {
-    // The server refuses the review of a task that is not submitted, or that has just changed.
-    const [{ status }] = await Promise.allSettled([manager.reviewTask(task, decision)]);
-    if (status === 'fulfilled' && decision === 'accept') {
+    try {
+      await manager.reviewTask(task, decision);
+    } catch (error) {
+      // The server refuses the review of a task that is not submitted, or that has just changed.
+      if (error.status === 409) {
+        return;
+      }
+      throw error;
+    }
+    if (decision === 'accept') {
       acceptedTasks.push(await manager.readTask(task));
     }
   },
@@ -162,6 +169,7 @@ test('two phones and a reviewer converge without losing an edit, whatever the ne
   const property = fc.asyncProperty(histories, async steps => {
     const outcome = await runHistory(manager, steps);
 
+    expect(outcome.phones.flatMap(phone => phone.device.loggedErrors)).toEqual([]);
     expectPhonesToAgreeWithServer(outcome);
     expectLatestEditsToBeStoredOrFailed(outcome);
     expectNoAppliedWriteToBeFailed(outcome);

@@ -2,11 +2,14 @@
 import path from 'node:path';
 
 import releasedPhone from '../../dev/releases/1.0.0/phone.json';
-import { selectRequestDrafts, selectRunningTests } from '../../src/store/deviceSlice';
-import { selectPendingRecords } from '../../src/store/queueSelectors';
-import { selectTasks } from '../../src/store/taskSelectors';
-import { submitTask } from '../../src/store/taskThunks';
-import { selectTemplateDrafts } from '../../src/store/templateDraftsSlice';
+import {
+  selectRunningExaminations,
+  selectTechRequestDrafts,
+} from '../../src/store/device/deviceSlice';
+import { selectPendingRecords } from '../../src/store/queue/queueSelectors';
+import { selectTasks } from '../../src/store/tasks/taskSelectors';
+import { submitTask } from '../../src/store/tasks/taskThunks';
+import { selectTemplateDrafts } from '../../src/store/templates/templateDraftsSlice';
 import { ApiUser } from '../support/ApiUser';
 import { TestServer } from '../support/TestServer';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -63,13 +66,13 @@ describe('before its first sync', () => {
   });
 
   test('a test is still running', () => {
-    expect(selectRunningTests(phone.getState())).toHaveProperty(
+    expect(selectRunningExaminations(phone.getState())).toHaveProperty(
       findTask(phone, 'phone: running').id,
     );
   });
 
   test('a half-typed request keeps the file of its photo', () => {
-    const [{ photoIds }] = Object.values(selectRequestDrafts(phone.getState()));
+    const [{ photoIds }] = Object.values(selectTechRequestDrafts(phone.getState()));
 
     expect([...phone.device.files]).toContainEqual(expect.stringContaining(photoIds[0]));
   });

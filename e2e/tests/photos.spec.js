@@ -42,8 +42,10 @@ test('a connection that drops at photo 5 of 10 leaves exactly 10 photos', async 
 
   await expect(async () => {
     const { answers, pendingPhotoIds } = await manager.readTask(task);
-    expect([answers[0].photoIds.length, pendingPhotoIds.length, uploadCount]).toEqual([10, 0, 11]);
+    expect(answers[0].photoIds).toHaveLength(10);
+    expect(pendingPhotoIds).toEqual([]);
   }).toPass();
+  expect(uploadCount).toBe(11);
 });
 
 test('a reviewer sees that a photo is still uploading, and then the photo', async ({

@@ -46,10 +46,8 @@ test('a conflicting publish keeps the edits of both people', async ({
   await openEditor(phone);
   await renameItem(phone, 'Floor is dry', 'Floor is mopped');
   template.items[3].text = 'Exits are unlocked';
-  await admin.sendRequest('PUT', `/templates/${template.id}`, {
-    ...template,
-    baseRevision: template.revision,
-  });
+  const { id, name, type, status, items, revision: baseRevision } = template;
+  await admin.sendRequest('PUT', `/templates/${id}`, { name, type, status, items, baseRevision });
 
   await phone.pressButtons(/^Publish version/);
   await expect(phone.getText('Someone else changed this template')).toBeVisible();

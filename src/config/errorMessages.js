@@ -6,6 +6,7 @@ const ERROR_MESSAGES = {
   invalid_credentials: 'Wrong login or password',
   account_inactive: 'Account inactive — contact your manager',
   unauthenticated: 'You were signed out. Sign in again to continue.',
+  update_required: 'Update Tickwell. This version is too old for your organisation’s server.',
   too_many_attempts: 'Too many attempts. Wait 15 minutes, or ask your manager for a new password.',
   forbidden: 'You are not allowed to do this.',
   own_test_open:

@@ -22,18 +22,7 @@ export const FREQUENCY_LABELS = {
   monthly: 'Monthly',
 };
 
-export const ITEM_KINDS = {
-  yesno: { label: 'Yes / No', icon: 'check-circle-outline' },
-  score5: { label: 'Rating', icon: 'star-outline' },
-  number: { label: 'Number', icon: 'numeric' },
-  money: { label: 'Money', icon: 'cash' },
-  text: { label: 'Text', icon: 'text' },
-  choice: { label: 'Choice', icon: 'radiobox-marked' },
-  photo: { label: 'Photo', icon: 'camera-outline' },
-  datetime: { label: 'Date', icon: 'calendar-clock-outline' },
-};
-
-export const REQUEST_STATUSES = {
+export const TECH_REQUEST_STATUSES = {
   new: { label: 'New', color: 'info' },
   in_progress: { label: 'In progress', color: 'warning' },
   done: { label: 'Done', color: 'success' },

@@ -1,5 +1,8 @@
-import { hasText, hasValidValue, isNotApplicable, pairAnswers } from './answers';
-import { GRADED_KINDS, scoreItem } from './scoring';
+import { getInvalidText, hasText, hasValidValue, isNotApplicable, pairAnswers } from './answers';
+import { getItemKind } from './itemKinds';
+import { scoreItem } from './scoring';
+
+/** @import { Answer, TemplateItem } from './types' */
 
 function findEvidenceError(item, answer, isPhotoAccessDenied) {
   if (item.evidenceOnFail === 'photo' && answer.photoIds.length > 0) {
@@ -11,21 +14,30 @@ function findEvidenceError(item, answer, isPhotoAccessDenied) {
   return item.evidenceOnFail === 'none' || hasText(answer.comment) ? null : 'comment_required';
 }
 
-/** Returns the code of the error that blocks submission, or null. */
+/**
+ * Returns the code of the error that blocks submission, or null.
+ *
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ */
 export function findAnswerError(item, answer, { isPhotoAccessDenied }) {
   if (isNotApplicable(item, answer)) {
     return null;
   }
   if (!hasValidValue(item, answer)) {
-    if (item.kind !== 'photo' && hasText(answer.value)) {
+    if (!getItemKind(item).isAnsweredByPhotos && getInvalidText(answer) !== '') {
       return 'invalid_value';
     }
     return item.required ? 'required' : null;
   }
-  const needsEvidence = !GRADED_KINDS.includes(item.kind) && scoreItem(item, answer).failed;
+  const needsEvidence = !getItemKind(item).isGraded && scoreItem(item, answer).failed;
   return needsEvidence ? findEvidenceError(item, answer, isPhotoAccessDenied) : null;
 }
 
+/**
+ * @param {TemplateItem[]} items
+ * @param {Answer[]} answers
+ */
 export function findInvalidItemIds(items, answers, options) {
   return pairAnswers(items, answers)
     .filter(({ item, answer }) => findAnswerError(item, answer, options))

@@ -1,11 +1,10 @@
-import { isValid, parseISO } from 'date-fns';
+import { getItemKind } from './itemKinds';
 
-import { MONEY_PATTERN, NUMBER_PATTERN } from './numbers';
-
-const INSTANT_PATTERN = /^\d{4}(-\d{2}){2}T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,6})?Z$/;
+/** @import { Answer, TemplateItem } from './types' */
 
 export const EMPTY_ANSWER = Object.freeze({
   value: null,
+  unparsedText: null,
   notApplicable: false,
   comment: null,
   photoIds: [],
@@ -20,41 +19,60 @@ export function hasText(text) {
   return Boolean(text?.trim());
 }
 
-const VALUE_VALIDATORS = {
-  yesno: value => value === 'yes' || value === 'no',
-  score5: value => /^[1-5]$/.test(value),
-  number: value => NUMBER_PATTERN.test(value),
-  money: value => MONEY_PATTERN.test(value),
-  text: value => hasText(value),
-  choice: (value, item) => item.options.some((_, index) => String(index) === value),
-  datetime: value => INSTANT_PATTERN.test(value) && isValid(parseISO(value)),
-};
-
+/**
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ */
 export function hasValidValue(item, answer) {
-  if (item.kind === 'photo') {
-    return answer.photoIds.length > 0;
-  }
-  return VALUE_VALIDATORS[item.kind](answer.value ?? '', item);
+  const { isAnsweredByPhotos, isValidValue } = getItemKind(item);
+  return isAnsweredByPhotos ? answer.photoIds.length > 0 : isValidValue(item, answer.value ?? '');
 }
 
+/**
+ * The text of an answer that has no valid value.
+ *
+ * @param {Answer} answer
+ */
+export function getInvalidText(answer) {
+  return (answer.unparsedText ?? answer.value ?? '').trim();
+}
+
+/**
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ */
 export function isNotApplicable(item, answer) {
   return item.allowNotApplicable && answer.notApplicable;
 }
 
+/**
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ */
 export function isAnswered(item, answer) {
   return isNotApplicable(item, answer) || hasValidValue(item, answer);
 }
 
+/** @param {Answer[]} answers */
 export function indexAnswers(answers) {
   return new Map(answers.map(answer => [answer.itemId, answer]));
 }
 
-/** Pairs each item with its answer, or with an empty one. */
+/**
+ * Pairs each item with its answer, or with an empty one.
+ *
+ * @param {TemplateItem[]} items
+ * @param {Answer[]} answers
+ */
 export function pairAnswers(items, answers) {
   const answersByItemId = indexAnswers(answers);
   return items.map(item => ({ item, answer: answersByItemId.get(item.id) ?? EMPTY_ANSWER }));
 }
 
+/**
+ * @param {TemplateItem[]} items
+ * @param {Answer[]} answers
+ */
 export function getAnsweredItems(items, answers) {
   return pairAnswers(items, answers)
     .filter(({ item, answer }) => isAnswered(item, answer))

@@ -1,7 +1,12 @@
 // A change is {changedAt, [field]: value}, with an itemId if the field belongs to an answer.
 
+export function hasEqualFields(first, second, fieldNames) {
+  return fieldNames.every(name => JSON.stringify(first[name]) === JSON.stringify(second[name]));
+}
+
+/** No change of status replaces another, because the server checks each transition. */
 function getChangeKey({ itemId = '', changedAt, ...fields }) {
-  return `${itemId}:${Object.keys(fields).join()}`;
+  return 'status' in fields ? changedAt : `${itemId}:${Object.keys(fields).join()}`;
 }
 
 /**

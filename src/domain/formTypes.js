@@ -12,7 +12,11 @@ const BASE_TYPE = {
   isExamination: false,
   // Customers answer it, as often as the assignee hands it to one.
   collectsResponses: false,
-  leadsWithSections: false,
+  showsSectionScores: false,
+  // The result counts passed and failed items, and not questions and answers.
+  showsVerdictCounts: true,
+  // A failed item offers to raise a technical request.
+  offersTechRequests: true,
   findingNoun: 'failed item',
   findingsTitle: 'Failed items',
   answersTitle: 'All answers',
@@ -30,7 +34,7 @@ export const FORM_TYPES = {
   audit: {
     ...BASE_TYPE,
     label: 'Audit',
-    leadsWithSections: true,
+    showsSectionScores: true,
     findingsTitle: 'Findings',
     pluralLabel: 'Audits',
     icon: 'clipboard-search-outline',
@@ -55,6 +59,8 @@ export const FORM_TYPES = {
     allowsEvidence: false,
     allowsNotApplicable: false,
     isReturnable: false,
+    showsVerdictCounts: false,
+    offersTechRequests: false,
     isExamination: true,
     findingNoun: 'missed question',
     findingsTitle: 'Missed questions',
@@ -71,6 +77,8 @@ export const FORM_TYPES = {
     excludedKinds: ['photo'],
     allowsEvidence: false,
     isReturnable: false,
+    showsVerdictCounts: false,
+    offersTechRequests: false,
     collectsResponses: true,
     findingNoun: 'negative answer',
     findingsTitle: 'Negative answers',
@@ -78,7 +86,7 @@ export const FORM_TYPES = {
   inspection: {
     ...BASE_TYPE,
     label: 'Inspection',
-    leadsWithSections: true,
+    showsSectionScores: true,
     findingsTitle: 'Findings',
     pluralLabel: 'Inspections',
     icon: 'shield-search',

@@ -2,6 +2,8 @@ import { addHours, endOfDay, isSameDay, max } from 'date-fns';
 
 import { findReturnReview, isTaskOpen } from './tasks';
 
+/** @import { Task } from './types' */
+
 // A night shift sees the tasks that are due after midnight under Today.
 const NIGHT_SHIFT_HOURS = 8;
 
@@ -9,6 +11,7 @@ function getEndOfToday(now) {
   return max([endOfDay(now), addHours(now, NIGHT_SHIFT_HOURS)]);
 }
 
+/** @param {Task} task */
 export function getHomeGroup(task, now, endOfToday = getEndOfToday(now)) {
   if (!isTaskOpen(task)) {
     return 'done';
@@ -30,7 +33,11 @@ function sortByInstant(tasks, field) {
     .map(({ task }) => task);
 }
 
-/** Open tasks are ordered by deadline, overdue ones latest first, and done ones by latest submission. */
+/**
+ * Open tasks are ordered by deadline, overdue ones latest first, and done ones by latest submission.
+ *
+ * @param {Task[]} tasks
+ */
 export function groupHomeTasks(tasks, now) {
   const groups = { returned: [], today: [], overdue: [], upcoming: [], done: [] };
   const endOfToday = getEndOfToday(now);

@@ -1,5 +1,9 @@
 import Big from 'big.js';
 
+import { getItemKind, usesItemField } from './itemKinds';
+
+/** @import { TemplateItem } from './types' */
+
 export const BLANK_ITEM = Object.freeze({
   kind: 'yesno',
   text: '',
@@ -17,41 +21,62 @@ export const BLANK_ITEM = Object.freeze({
   evidenceOnFail: 'none',
 });
 
-export function isNumericKind(kind) {
-  return kind === 'number' || kind === 'money';
-}
+const KIND_SPECIFIC_FIELDS = ['options', 'correctOption', 'min', 'max', 'unit'];
 
 export function isEmptyRange(min, max) {
   return min !== null && max !== null && new Big(min).gt(max);
 }
 
-/** Whether an answer can fail the item without a reviewer's grade. */
+/**
+ * Whether an answer can fail the item without a reviewer's grade.
+ *
+ * @param {TemplateItem} item
+ */
 export function canFailOnAnswer(item) {
-  if (item.keyHidden) {
-    return false;
-  }
-  if (isNumericKind(item.kind)) {
-    return Boolean(item.min || item.max);
-  }
-  if (item.kind === 'choice') {
-    return item.correctOption !== null;
-  }
-  return item.kind === 'yesno' || item.kind === 'score5';
+  return !item.keyHidden && getItemKind(item).hasKey(item);
 }
 
-/** Resets the fields that the item's kind does not use. */
+/**
+ * An examination never offers N/A, even on an item that was published with it.
+ *
+ * @param {TemplateItem} item
+ */
+export function offersNotApplicable(item) {
+  return item.allowNotApplicable && !item.keyHidden;
+}
+
+/**
+ * Resets the fields that the item's kind does not use.
+ *
+ * @param {TemplateItem} item
+ */
 export function clearUnusedFields(item) {
-  const hasCorrectOption = item.kind === 'choice' || item.kind === 'yesno';
+  const unusedFields = KIND_SPECIFIC_FIELDS.filter(name => !usesItemField(item, name));
   return {
     ...item,
-    options: item.kind === 'choice' ? item.options : [],
-    correctOption: hasCorrectOption ? item.correctOption : null,
+    ...Object.fromEntries(unusedFields.map(name => [name, BLANK_ITEM[name]])),
     evidenceOnFail: canFailOnAnswer(item) ? item.evidenceOnFail : 'none',
-    ...(!isNumericKind(item.kind) && { min: null, max: null, unit: '' }),
   };
 }
 
-/** The item as the person taking a test receives it. */
+/**
+ * Resets the settings that the form type lacks, which remain if the type was changed.
+ *
+ * @param {TemplateItem} item
+ */
+export function clearForbiddenSettings(item, { allowsEvidence, allowsNotApplicable }) {
+  return {
+    ...item,
+    evidenceOnFail: allowsEvidence ? item.evidenceOnFail : 'none',
+    allowNotApplicable: allowsNotApplicable && item.allowNotApplicable,
+  };
+}
+
+/**
+ * The item as the person taking a test receives it.
+ *
+ * @param {TemplateItem} item
+ */
 export function hideAnswerKey(item) {
   return { ...item, correctOption: null, min: null, max: null, keyHidden: true };
 }

@@ -38,11 +38,8 @@ export function parseDecimal(text, { decimalSeparator, isMoney = false }) {
   return { value: number.toFixed(isMoney ? MONEY_DECIMALS : decimalDigits.length) };
 }
 
-/** Converts typed text to an answer value: canonical if it parses, otherwise the text itself. */
-export function convertToAnswerValue(text, options) {
-  if (text.trim() === '') {
-    return null;
-  }
-  // The trailing space keeps rejected text such as an ambiguous "1.234" from being canonical.
-  return parseDecimal(text, options).value ?? `${text.trim()} `;
+/** Converts typed text to an answer's fields: the canonical value if it parses, otherwise the text. */
+export function convertToAnswerFields(text, options) {
+  const { value = null } = parseDecimal(text, options);
+  return { value, unparsedText: value === null ? text.trim() || null : null };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { convertToAnswerValue, NUMBER_PATTERN, parseDecimal } from './numbers';
+import { convertToAnswerFields, NUMBER_PATTERN, parseDecimal } from './numbers';
 
 const POINT = { decimalSeparator: '.' };
 const COMMA = { decimalSeparator: ',' };
@@ -41,7 +41,7 @@ test.each([
 test('an answer value is canonical exactly when its text parses', () => {
   const texts = fc.string({ unit: fc.constantFrom(...'0123456789.,- e'), maxLength: 8 });
   const property = fc.property(texts, fc.constantFrom(POINT, COMMA), (text, options) => {
-    expect(NUMBER_PATTERN.test(convertToAnswerValue(text, options))).toBe(
+    expect(NUMBER_PATTERN.test(convertToAnswerFields(text, options).value)).toBe(
       'value' in parseDecimal(text, options),
     );
   });

@@ -1,33 +1,30 @@
-// The server applies the same rules. Both test suites run server/tests/scoring_cases.json.
+// The server applies the same rules. Both test suites run the files in server/tests/cases/.
 import Big from 'big.js';
 
 import { getAnsweredItems, hasValidValue, isNotApplicable, pairAnswers } from './answers';
+import { getItemKind } from './itemKinds';
+
+/** @import { Answer, TemplateItem } from './types' */
 
 const DEFAULT_PASS_THRESHOLD = 80;
-export const MAX_RATING = 5;
-export const GRADED_KINDS = ['text', 'photo', 'datetime'];
-const MAX_FAILING_RATING = 2;
 
 export function getPassThreshold({ passThreshold }) {
   return passThreshold ?? DEFAULT_PASS_THRESHOLD;
 }
 
+/**
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ */
 export function isGradable(item, answer) {
-  return GRADED_KINDS.includes(item.kind) && item.points > 0 && !isNotApplicable(item, answer);
+  return getItemKind(item).isGraded && item.points > 0 && !isNotApplicable(item, answer);
 }
 
-function isCorrect(item, value) {
-  if (item.kind === 'yesno') {
-    return value === (item.correctOption === 1 ? 'no' : 'yes');
-  }
-  if (item.kind === 'choice') {
-    return Number(value) === item.correctOption;
-  }
-  const number = new Big(value);
-  return (item.min === null || number.gte(item.min)) && (item.max === null || number.lte(item.max));
-}
-
-/** @returns {{earned: Big | null, failed: boolean}} null excludes the item from both sums */
+/**
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ * @returns {{earned: Big | null, failed: boolean}} null excludes the item from both sums
+ */
 export function scoreItem(item, answer) {
   if (isGradable(item, answer) && answer.grade !== null) {
     return { earned: new Big(answer.grade), failed: answer.grade === 0 };
@@ -39,25 +36,22 @@ export function scoreItem(item, answer) {
       failed: answer.failed,
     };
   }
-  const isUnscoredChoice = item.kind === 'choice' && item.correctOption === null;
-  if (isNotApplicable(item, answer) || GRADED_KINDS.includes(item.kind) || isUnscoredChoice) {
+  const { isGraded, needsKeyToScore, hasKey, scoreValue } = getItemKind(item);
+  if (isGraded || (needsKeyToScore && !hasKey(item)) || isNotApplicable(item, answer)) {
     return { earned: null, failed: false };
   }
   if (!hasValidValue(item, answer)) {
     return { earned: new Big(0), failed: false };
   }
-  if (item.kind === 'score5') {
-    const rating = Number(answer.value);
-    const earned = new Big(item.points).times(rating).div(MAX_RATING);
-    return { earned, failed: rating <= MAX_FAILING_RATING };
-  }
-  const failed = !isCorrect(item, answer.value);
-  return { earned: new Big(failed ? 0 : item.points), failed };
+  const { fraction, failed } = scoreValue(item, answer.value);
+  return { earned: fraction.times(item.points), failed };
 }
 
 /**
  * In an examination, a missing answer fails like a wrong one, so skipping gains nothing.
  *
+ * @param {TemplateItem[]} items
+ * @param {Answer[]} answers
  * @returns {{item, answer, earned, failed}[]} one entry per item
  */
 export function scoreItems(items, answers, { isExamination = false } = {}) {
@@ -78,6 +72,10 @@ export function computeScorePct(entries) {
   return earnedPoints.times(100).div(possiblePoints).toFixed(1, Big.roundHalfUp);
 }
 
+/**
+ * @param {TemplateItem[]} items
+ * @param {Answer[]} answers
+ */
 export function scoreForm(items, answers, passThreshold, { isExamination = false } = {}) {
   const entries = scoreItems(items, answers, { isExamination });
   const scorePct = computeScorePct(entries);
@@ -98,7 +96,12 @@ export function scoreForm(items, answers, passThreshold, { isExamination = false
   };
 }
 
-/** The running score covers the answered items only. */
+/**
+ * The running score covers the answered items only.
+ *
+ * @param {TemplateItem[]} items
+ * @param {Answer[]} answers
+ */
 export function computeProgress(items, answers) {
   const answeredItems = getAnsweredItems(items, answers);
   return {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { buildAnswer, buildItem } from '../../dev/testing/records';
-import cases from '../../server/tests/scoring_cases.json';
+import validationCases from '../../server/tests/cases/answer_validation.json';
+import scoringCases from '../../server/tests/cases/scoring.json';
 import { findAnswerError } from './answerValidation';
 import { computeProgress, scoreForm } from './scoring';
 
@@ -11,14 +12,11 @@ function buildForm(entries) {
   return [items, items.map((item, index) => buildAnswer(item, expandedEntries[index].answer))];
 }
 
-test.each(cases.scoring)(
-  'scoring: $name',
-  ({ entries, passThreshold, isExamination, expected }) => {
-    expect(scoreForm(...buildForm(entries), passThreshold, { isExamination })).toEqual(expected);
-  },
-);
+test.each(scoringCases)('scoring: $name', ({ entries, passThreshold, isExamination, expected }) => {
+  expect(scoreForm(...buildForm(entries), passThreshold, { isExamination })).toEqual(expected);
+});
 
-test.each(cases.validation)('validation: $name', ({ expected, isPhotoAccessDenied, ...entry }) => {
+test.each(validationCases)('validation: $name', ({ expected, isPhotoAccessDenied, ...entry }) => {
   const [[item], [answer]] = buildForm([entry]);
 
   expect(findAnswerError(item, answer, { isPhotoAccessDenied })).toBe(expected);

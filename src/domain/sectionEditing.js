@@ -1,3 +1,5 @@
+/** @import { TemplateItem } from './types' */
+
 // Pure edits of a draft's `sections`, an array of {name, items} with unique names.
 
 function updateItems(sections, update) {
@@ -71,6 +73,7 @@ export function appendItems(sections, newItems) {
   ]).filter(({ name, items }) => name !== '' || items.length > 0);
 }
 
+/** @param {TemplateItem} newItem */
 export function replaceItem(sections, newItem) {
   return updateItems(sections, items =>
     items.map(item => (item.id === newItem.id ? newItem : item)),

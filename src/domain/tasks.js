@@ -1,15 +1,23 @@
 import { EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
-import { applyChange } from './changes';
+import { applyChange, hasEqualFields } from './changes';
 import { FORM_TYPES } from './formTypes';
 import { scoreForm } from './scoring';
 
-const OPEN_STATUSES = ['assigned', 'draft', 'returned'];
+/** @import { Answer, QueuedWrite, Task, TemplateVersion } from './types' */
 
+const OPEN_STATUSES = ['assigned', 'draft', 'returned'];
+const GRADED_FIELDS = ['value', 'unparsedText', 'notApplicable', 'photoIds'];
+
+/** @param {Task} task */
 export function isTaskOpen(task) {
   return OPEN_STATUSES.includes(task.status);
 }
 
-/** Returns the review that sent the task back, for as long as the task awaits resubmission. */
+/**
+ * Returns the review that sent the task back, for as long as the task awaits resubmission.
+ *
+ * @param {Task} task
+ */
 export function findReturnReview(task) {
   return isTaskOpen(task) ? task.reviews.at(-1) : undefined;
 }
@@ -18,13 +26,20 @@ export function getVersionKey(templateId, version) {
   return `${templateId}:${version}`;
 }
 
+/** A grade applies only to the content that the reviewer saw. */
+function applyAnswerChange(answer, change) {
+  const newAnswer = applyChange(answer, change);
+  return hasEqualFields(answer, newAnswer, GRADED_FIELDS)
+    ? newAnswer
+    : { ...newAnswer, grade: null };
+}
+
+/** @param {Answer[]} answers */
 export function applyAnswerChanges(answers, changes) {
   const answersByItemId = indexAnswers(answers);
   for (const { itemId, ...change } of changes) {
     const answer = answersByItemId.get(itemId) ?? { ...EMPTY_ANSWER, itemId };
-    // A grade applies only to the content that the reviewer saw.
-    const grade = 'comment' in change ? answer.grade : null;
-    answersByItemId.set(itemId, { ...applyChange(answer, change), grade });
+    answersByItemId.set(itemId, applyAnswerChange(answer, change));
   }
   return [...answersByItemId.values()];
 }
@@ -50,7 +65,13 @@ function applySubmission(task, template, submission) {
   };
 }
 
-/** Predicts the task that the server will hold after `write`. A failed write keeps the status. */
+/**
+ * Predicts the task that the server will hold after `write`. A failed write keeps the status.
+ *
+ * @param {Task} task
+ * @param {TemplateVersion} template
+ * @param {QueuedWrite} write
+ */
 export function applyTaskWrite(task, template, write) {
   const {
     changes,
@@ -77,7 +98,12 @@ export function applyTaskWrite(task, template, write) {
   return isSubmitting ? applySubmission(draft, template, submission) : draft;
 }
 
-/** Predicts the task after a review with `grades`, which maps item ids to points. */
+/**
+ * Predicts the task after a review with `grades`, which maps item ids to points.
+ *
+ * @param {Task} task
+ * @param {TemplateVersion} template
+ */
 export function applyGrades(task, template, grades) {
   if (Object.keys(grades).length === 0) {
     return task;
@@ -91,7 +117,11 @@ export function applyGrades(task, template, grades) {
   return { ...task, ...score, answers, hasUnsavedGrades: true };
 }
 
-/** The empty task that the server creates for a further response to the survey `parent`. */
+/**
+ * The empty task that the server creates for a further response to the survey `parent`.
+ *
+ * @param {Task} parent
+ */
 export function buildSurveyResponse(parent, id) {
   return {
     ...parent,

@@ -1,4 +1,8 @@
-export const BLANK_REQUEST = Object.freeze({
+import { hasManagerRole } from './roles';
+
+/** @import { TechRequest, User } from './types' */
+
+export const BLANK_TECH_REQUEST = Object.freeze({
   title: '',
   location: '',
   priority: 'normal',
@@ -16,25 +20,38 @@ const MANAGER_TRANSITIONS = {
   rejected: ['new'],
 };
 
-export function isRequestClosed(request) {
+/** @param {TechRequest} request */
+export function isTechRequestClosed(request) {
   return CLOSED_STATUSES.includes(request.status);
 }
 
-export function canEditRequest(user, request) {
-  return user.role !== 'employee' || (request.authorId === user.id && request.status === 'new');
+/**
+ * @param {User} user
+ * @param {TechRequest} request
+ */
+export function canEditTechRequest(user, request) {
+  return hasManagerRole(user) || (request.authorId === user.id && request.status === 'new');
 }
 
+/**
+ * @param {User} user
+ * @param {TechRequest} request
+ */
 export function listNextStatuses(user, request) {
-  if (user.role !== 'employee') {
+  if (hasManagerRole(user)) {
     return MANAGER_TRANSITIONS[request.status];
   }
   return (request.assigneeId === user.id && ASSIGNEE_TRANSITIONS[request.status]) || [];
 }
 
-/** Open requests are ordered by priority; then the latest comes first. */
-export function sortRequests(requests) {
+/**
+ * Open requests are ordered by priority; then the latest comes first.
+ *
+ * @param {TechRequest[]} requests
+ */
+export function sortTechRequests(requests) {
   const getRank = request =>
-    isRequestClosed(request) ? 0 : PRIORITY_ORDER.indexOf(request.priority);
+    isTechRequestClosed(request) ? 0 : PRIORITY_ORDER.indexOf(request.priority);
   const getTime = request => Date.parse(request.closedAt ?? request.createdAt);
   return [...requests].sort(
     (first, second) => getRank(first) - getRank(second) || getTime(second) - getTime(first),

@@ -1,8 +1,12 @@
 // A draft is the editor's local copy of a template: {id, base, settings, sections}. `base` is the
 // server's template from which editing started, or null for a new template.
+import { hasEqualFields } from './changes';
 import { FORM_TYPES } from './formTypes';
-import { BLANK_ITEM } from './items';
+import { BLANK_ITEM, clearForbiddenSettings } from './items';
+import { hasAdminRole } from './roles';
 import { flattenSections, groupBySection } from './sections';
+
+/** @import { Template, TemplateItem, User } from './types' */
 
 const DEFAULT_SETTINGS = {
   name: '',
@@ -15,10 +19,7 @@ const DEFAULT_SETTINGS = {
 export const SETTING_NAMES = Object.keys(DEFAULT_SETTINGS);
 export const ITEM_FIELD_NAMES = Object.keys(BLANK_ITEM);
 
-export function hasEqualFields(first, second, fieldNames) {
-  return fieldNames.every(name => JSON.stringify(first[name]) === JSON.stringify(second[name]));
-}
-
+/** @param {TemplateItem[]} items */
 export function createSections(items) {
   return items.length > 0 ? groupBySection(items) : [{ name: '', items: [] }];
 }
@@ -32,6 +33,7 @@ export function createBlankDraft(id, type) {
   };
 }
 
+/** @param {Template} template */
 export function createDraft(template) {
   return {
     id: template.id,
@@ -41,14 +43,9 @@ export function createDraft(template) {
   };
 }
 
-/** Drops item settings that the form type lacks, which remain if the type was changed. */
 export function getDraftContent(draft) {
-  const { allowsEvidence, allowsNotApplicable } = FORM_TYPES[draft.settings.type];
-  const items = flattenSections(draft.sections).map(item => ({
-    ...item,
-    evidenceOnFail: allowsEvidence ? item.evidenceOnFail : 'none',
-    allowNotApplicable: allowsNotApplicable && item.allowNotApplicable,
-  }));
+  const formType = FORM_TYPES[draft.settings.type];
+  const items = flattenSections(draft.sections).map(item => clearForbiddenSettings(item, formType));
   return { ...draft.settings, items };
 }
 
@@ -66,6 +63,10 @@ export function hasEqualContent(first, second) {
   );
 }
 
+/**
+ * @param {User} user
+ * @param {Template} template
+ */
 export function canEditTemplate(user, template) {
-  return user.role === 'admin' || template.authorId === user.id;
+  return hasAdminRole(user) || template.authorId === user.id;
 }

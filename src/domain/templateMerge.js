@@ -1,11 +1,8 @@
 // Three-way merge of a local draft with a template that someone else has changed since.
-import {
-  createSections,
-  getDraftContent,
-  hasEqualFields,
-  ITEM_FIELD_NAMES,
-  SETTING_NAMES,
-} from './templateDrafts';
+import { hasEqualFields } from './changes';
+import { createSections, getDraftContent, ITEM_FIELD_NAMES, SETTING_NAMES } from './templateDrafts';
+
+/** @import { Template } from './types' */
 
 function indexById(items) {
   return new Map(items.map(item => [item.id, item]));
@@ -55,7 +52,11 @@ function mergeOrder(baseIds, localIds, remoteIds) {
   return mergedIds;
 }
 
-/** Returns a draft based on `remote` that holds both sides' edits and lists their `conflicts`. */
+/**
+ * Returns a draft based on `remote` that holds both sides' edits and lists their `conflicts`.
+ *
+ * @param {Template} remote
+ */
 export function rebaseDraft(draft, remote, generateId) {
   const local = getDraftContent(draft);
   const indexes = [draft.base, local, remote].map(({ items }) => indexById(items));

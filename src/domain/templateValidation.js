@@ -1,15 +1,21 @@
 import { hasText } from './answers';
 import { FORM_TYPES } from './formTypes';
+import { getItemKind } from './itemKinds';
 import { canFailOnAnswer } from './items';
-import { GRADED_KINDS } from './scoring';
 import { getDraftContent } from './templateDrafts';
 
-/** Returns the code of what prevents publishing the item, or null. */
+/** @import { TemplateItem } from './types' */
+
+/**
+ * Returns the code of what prevents publishing the item, or null.
+ *
+ * @param {TemplateItem} item
+ */
 export function findItemError(item, formType) {
   if (formType.excludedKinds.includes(item.kind)) {
     return 'kind_not_allowed';
   }
-  const needsKey = formType.isExamination && !item.keyHidden && !GRADED_KINDS.includes(item.kind);
+  const needsKey = formType.isExamination && !item.keyHidden && !getItemKind(item).isGraded;
   return needsKey && !canFailOnAnswer(item) ? 'no_answer_key' : null;
 }
 

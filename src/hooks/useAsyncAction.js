@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 
+import { logUnexpectedError } from '../services/errors';
+import { useAdapters } from './contexts';
+
 /** Tracks an async action's progress and error. A call while it is running is ignored. */
 export function useAsyncAction(action, onError) {
+  const { logger } = useAdapters();
   const isRunningRef = useRef(false);
   const [state, setState] = useState({ isRunning: false, error: null });
 
@@ -16,6 +20,7 @@ export function useAsyncAction(action, onError) {
       setState({ isRunning: false, error: null });
     } catch (error) {
       setState({ isRunning: false, error });
+      logUnexpectedError(logger, 'A user action', error);
       onError?.(error);
     } finally {
       isRunningRef.current = false;

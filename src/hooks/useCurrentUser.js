@@ -1,8 +1,10 @@
 import { useSelector } from 'react-redux';
 
-import { selectCurrentUser } from '../store/accountSlice';
+import { selectCurrentUser } from '../store/account/accountSlice';
 
-/** @returns {import('../services/api').components['schemas']['CurrentUserRead']} */
+/** @import { CurrentUser } from '../domain/types' */
+
+/** @returns {CurrentUser} */
 export function useCurrentUser() {
   return useSelector(selectCurrentUser);
 }

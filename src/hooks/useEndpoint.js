@@ -3,16 +3,22 @@ import { useDispatch } from 'react-redux';
 import { v4 as generateId } from 'uuid';
 
 import { ApiError } from '../services/errors';
-import { callEndpoint } from '../store/serverApi';
+import { callEndpoint } from '../store/api/serverApi';
 import { useRuntime } from './contexts';
 
-/** Returns a function that calls a serverApi mutation, and then pulls what it changed. */
-export function useEndpoint(endpointName) {
+/** @import { Endpoint } from '../services/httpClient' */
+
+/**
+ * Returns a function that calls the endpoint, and then pulls what it changed.
+ *
+ * @type {<Args, Result>(endpoint: Endpoint<Args, Result>) => (args: Args) => Promise<Result>}
+ */
+export function useEndpoint(endpoint) {
   const dispatch = useDispatch();
   const { requestSync } = useRuntime();
-  return async argument => {
+  return async args => {
     try {
-      return await dispatch(callEndpoint(endpointName, argument));
+      return await dispatch(callEndpoint(endpoint, args));
     } finally {
       requestSync();
     }
@@ -24,9 +30,9 @@ export function useEndpoint(endpointName) {
  * Before a retry with another body, the thunk `checkExists(id)` finds out if only the response was
  * lost. Omit it where the server refuses a second record by itself.
  */
-export function useCreateEndpoint(endpointName, checkExists) {
+export function useCreateEndpoint(endpoint, checkExists) {
   const dispatch = useDispatch();
-  const sendRequest = useEndpoint(endpointName);
+  const sendRequest = useEndpoint(endpoint);
   const attemptRef = useRef(null);
   return async body => {
     const bodyText = JSON.stringify(body);

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
-import { getCorrectedTime, selectCheckpoint } from '../store/syncSlice';
+import { getCorrectedTime, selectCheckpoint } from '../store/sync/syncSlice';
 
 /** The corrected time, updated every `intervalMs` and on return to the foreground. */
 export function useNow(intervalMs = 30_000) {

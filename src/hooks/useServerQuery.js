@@ -3,8 +3,12 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { isRejection } from '../services/errors';
-import { serverApi } from '../store/serverApi';
-import { selectInvalidationCount } from '../store/syncSlice';
+import { serverApi } from '../store/api/serverApi';
+import { selectInvalidationCount } from '../store/sync/syncSlice';
+
+/** @import { Endpoint } from '../services/httpClient' */
+
+const { useListInfiniteQuery, useReadQuery } = serverApi;
 
 /** Refetches a query after any change on the server, but only while its screen is in view. */
 function useRefetchWhenStale({ refetch, isFetching, isUninitialized }) {
@@ -32,17 +36,16 @@ function getLastResult({ currentData, error }) {
   return error && isRejection(error) ? undefined : currentData;
 }
 
-export function useServerQuery(endpointName, argument) {
-  const { useQuery } = serverApi.endpoints[endpointName];
-  const query = useQuery(argument);
+/** @type {<Args, Result>(endpoint: Endpoint<Args, Result>, args: Args) => {data?: Result, error?: object, refetch: Function}} */
+export function useServerQuery(endpoint, args) {
+  const query = useReadQuery({ endpoint, args });
   useRefetchWhenStale(query);
   return { ...query, data: getLastResult(query) };
 }
 
 /** Like useServerQuery for a paged route: `data` is the first page, and `items` spans all pages. */
-export function useServerList(endpointName, params) {
-  const { useInfiniteQuery } = serverApi.endpoints[endpointName];
-  const query = useInfiniteQuery(params);
+export function useServerList(endpoint, args) {
+  const query = useListInfiniteQuery({ endpoint, args });
   useRefetchWhenStale(query);
   const pages = getLastResult(query)?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);

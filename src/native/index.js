@@ -5,6 +5,7 @@ import Config from 'react-native-config';
 import * as camera from './camera';
 import { DatePicker } from './DatePicker';
 import * as files from './files';
+import * as logger from './logger';
 import * as network from './network';
 import * as permissions from './permissions';
 import * as transfers from './transfers';
@@ -18,6 +19,7 @@ export const nativeAdapters = {
   storage: { openStorage: createAsyncStorage },
   camera,
   files,
+  logger,
   network,
   permissions,
   transfers,

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { hasManagerRole } from '../domain/roles';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { HomeScreen } from '../screens/employee/HomeScreen';
 import { MyResultsScreen } from '../screens/employee/MyResultsScreen';
-import { RequestsScreen } from '../screens/employee/RequestsScreen';
 import { TimeClockScreen } from '../screens/employee/TimeClockScreen';
 import { ManageScreen } from '../screens/manager/ManageScreen';
+import { TechRequestsScreen } from '../screens/shared/TechRequestsScreen';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -15,7 +16,7 @@ function renderTabBar(props) {
 }
 
 export function MainTabs() {
-  const isManager = useCurrentUser().role !== 'employee';
+  const isManager = hasManagerRole(useCurrentUser());
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -29,8 +30,8 @@ export function MainTabs() {
         options={{ title: 'Time clock', icon: 'clock-outline' }}
       />
       <Tabs.Screen
-        name="Requests"
-        component={RequestsScreen}
+        name="TechRequests"
+        component={TechRequestsScreen}
         options={{ title: 'Requests', icon: 'wrench-outline' }}
       />
       <Tabs.Screen

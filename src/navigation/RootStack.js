@@ -1,17 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
 
 import { SheetHost } from '../components/ui';
+import { hasManagerRole } from '../domain/roles';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { SetPasswordScreen } from '../screens/auth/SetPasswordScreen';
-import { CertificateScreen } from '../screens/employee/CertificateScreen';
-import { CountedTasksScreen } from '../screens/employee/CountedTasksScreen';
-import { RequestDetailScreen } from '../screens/employee/RequestDetailScreen';
-import { RequestEditorScreen } from '../screens/employee/RequestEditorScreen';
-import { ResultScreen } from '../screens/employee/ResultScreen';
+import { UpdateRequiredScreen } from '../screens/auth/UpdateRequiredScreen';
 import { TaskFillScreen } from '../screens/employee/TaskFillScreen';
-import { UnsentChangesScreen } from '../screens/employee/UnsentChangesScreen';
-import { UserProfileScreen } from '../screens/employee/UserProfileScreen';
 import { AssignScreen } from '../screens/manager/AssignScreen';
 import { DepartmentsScreen } from '../screens/manager/DepartmentsScreen';
 import { EfficiencyScreen } from '../screens/manager/EfficiencyScreen';
@@ -22,15 +18,23 @@ import { PeopleScreen } from '../screens/manager/PeopleScreen';
 import { PersonResultsScreen } from '../screens/manager/PersonResultsScreen';
 import { PersonScreen } from '../screens/manager/PersonScreen';
 import { PersonShiftsScreen } from '../screens/manager/PersonShiftsScreen';
+import { RecurrenceRuleEditorScreen } from '../screens/manager/RecurrenceRuleEditorScreen';
+import { RecurrenceRulesScreen } from '../screens/manager/RecurrenceRulesScreen';
 import { ReviewQueueScreen } from '../screens/manager/ReviewQueueScreen';
-import { ScheduleEditorScreen } from '../screens/manager/ScheduleEditorScreen';
-import { SchedulesScreen } from '../screens/manager/SchedulesScreen';
 import { ShiftEditorScreen } from '../screens/manager/ShiftEditorScreen';
 import { TeamShiftsScreen } from '../screens/manager/TeamShiftsScreen';
 import { TeamTasksScreen } from '../screens/manager/TeamTasksScreen';
 import { TemplateEditorScreen } from '../screens/manager/TemplateEditorScreen';
 import { TemplatePreviewScreen } from '../screens/manager/TemplatePreviewScreen';
 import { TemplatesScreen } from '../screens/manager/TemplatesScreen';
+import { CertificateScreen } from '../screens/shared/CertificateScreen';
+import { CountedTasksScreen } from '../screens/shared/CountedTasksScreen';
+import { ResultScreen } from '../screens/shared/ResultScreen';
+import { TechRequestDetailScreen } from '../screens/shared/TechRequestDetailScreen';
+import { TechRequestEditorScreen } from '../screens/shared/TechRequestEditorScreen';
+import { UnsentChangesScreen } from '../screens/shared/UnsentChangesScreen';
+import { UserProfileScreen } from '../screens/shared/UserProfileScreen';
+import { selectIsUpdateRequired } from '../store/sync/syncSlice';
 import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
@@ -41,8 +45,8 @@ const EMPLOYEE_SCREENS = {
   Result: ResultScreen,
   Certificate: CertificateScreen,
   CountedTasks: CountedTasksScreen,
-  RequestEditor: RequestEditorScreen,
-  RequestDetail: RequestDetailScreen,
+  TechRequestEditor: TechRequestEditorScreen,
+  TechRequestDetail: TechRequestDetailScreen,
   UserProfile: UserProfileScreen,
   ChangePassword: ChangePasswordScreen,
   UnsentChanges: UnsentChangesScreen,
@@ -57,8 +61,8 @@ const MANAGER_SCREENS = {
   TemplatePreview: TemplatePreviewScreen,
   PasteList: PasteListScreen,
   Assign: AssignScreen,
-  Schedules: SchedulesScreen,
-  ScheduleEditor: ScheduleEditorScreen,
+  RecurrenceRules: RecurrenceRulesScreen,
+  RecurrenceRuleEditor: RecurrenceRuleEditorScreen,
   TeamShifts: TeamShiftsScreen,
   PersonShifts: PersonShiftsScreen,
   ShiftEditor: ShiftEditorScreen,
@@ -72,11 +76,14 @@ const MANAGER_SCREENS = {
   Departments: DepartmentsScreen,
 };
 
-function getScreens({ passwordChangeRequired, role }) {
-  if (passwordChangeRequired) {
+function getScreens(user, isUpdateRequired) {
+  if (isUpdateRequired) {
+    return { UpdateRequired: UpdateRequiredScreen };
+  }
+  if (user.passwordChangeRequired) {
     return { SetPassword: SetPasswordScreen };
   }
-  return role === 'employee' ? EMPLOYEE_SCREENS : MANAGER_SCREENS;
+  return hasManagerRole(user) ? MANAGER_SCREENS : EMPLOYEE_SCREENS;
 }
 
 function renderScreenLayout({ children }) {
@@ -84,7 +91,7 @@ function renderScreenLayout({ children }) {
 }
 
 export function RootStack() {
-  const screens = getScreens(useCurrentUser());
+  const screens = getScreens(useCurrentUser(), useSelector(selectIsUpdateRequired));
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
       {Object.entries(screens).map(([name, component]) => (

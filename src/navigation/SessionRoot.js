@@ -4,7 +4,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { ScreenLayout } from '../components/ui';
 import { getErrorMessage } from '../config/errorMessages';
-import { useSession } from '../hooks/contexts';
+import { useAdapters, useSession } from '../hooks/contexts';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { RootStack } from './RootStack';
@@ -21,6 +21,13 @@ function renderRecovery({ resetErrorBoundary }) {
 /** Chooses what to show for the session's status. The store outlives a crashed screen. */
 export function SessionRoot({ navigationTheme }) {
   const { status, runtime, restoreSession } = useSession();
+  const { logger } = useAdapters();
+
+  function handleRenderError(error) {
+    logger.logError('Rendering', error);
+    runtime.saveState();
+  }
+
   if (status === 'loading') {
     return <ScreenLayout isPlain />;
   }
@@ -37,7 +44,7 @@ export function SessionRoot({ navigationTheme }) {
   }
   return (
     <StoreProvider store={runtime.store}>
-      <ErrorBoundary fallbackRender={renderRecovery} onError={runtime.saveState}>
+      <ErrorBoundary fallbackRender={renderRecovery} onError={handleRenderError}>
         <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
           <RootStack />
         </NavigationContainer>

@@ -1,19 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
 import { openTask, pressControl } from '../../dev/testing/renderApp';
-import { FormProgress } from '../components/task/FormProgress';
+import { FormProgress } from '../components/taskForm/FormProgress';
 
-jest.mock('../components/task/FormProgress', () => ({ FormProgress: jest.fn() }));
+jest.mock('../components/taskForm/FormProgress', () => ({ FormProgress: jest.fn() }));
 
-test('after an exception, the recovery screen leads back to the intact draft', async () => {
+async function crashForm() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await openTask();
+  const { device } = await openTask();
   FormProgress.mockImplementation(() => {
     throw new Error('Rendering failed');
   });
   await pressControl('radio', 'No');
 
   FormProgress.mockReset();
+  return device.takeLoggedMessages();
+}
+
+test('an exception in a screen is logged', async () => {
+  expect(await crashForm()).toEqual(['Rendering failed']);
+});
+
+test('after an exception, the recovery screen leads back to the intact draft', async () => {
+  await crashForm();
+
   await pressControl('button', 'Try again');
   await pressControl('button', /Opening/);
 

@@ -1,8 +1,8 @@
 import { createLoginSession, revokeLoginSession } from '../services/account.service';
-import { ApiError } from '../services/errors';
+import { ApiError, logUnexpectedError } from '../services/errors';
 import { createHttpClient } from '../services/httpClient';
-import { openJsonStorage } from '../store/jsonStorage';
-import { selectUnsentCount } from '../store/queueSelectors';
+import { selectUnsentCount } from '../store/queue/queueSelectors';
+import { openJsonStorage } from '../store/storage/jsonStorage';
 import { startUserRuntime } from './userRuntime';
 
 /**
@@ -36,7 +36,8 @@ export function createSessionManager(adapters) {
       await deviceStorage.removeKeys(['session']);
       const isSaved = await runtime.clearSyncedData();
       setSnapshot({ status: 'signedOut', endCode, unsentCount, isSaved });
-    } catch {
+    } catch (error) {
+      adapters.logger.logError('Ending the session', error);
       setSnapshot({ status: 'failed' });
     }
   }
@@ -69,7 +70,8 @@ export function createSessionManager(adapters) {
       } else {
         setSnapshot({ status: 'signedOut', endCode: null, unsentCount: 0 });
       }
-    } catch {
+    } catch (error) {
+      adapters.logger.logError('Restoring the session', error);
       setSnapshot({ status: 'failed' });
     }
   }
@@ -78,20 +80,23 @@ export function createSessionManager(adapters) {
     const { user, ...tokens } = await createLoginSession(httpClient, credentials);
     // Kept in memory only, so that the user need not type it again to replace it.
     const temporaryPassword = user.passwordChangeRequired ? credentials.password : undefined;
-    await startSession({ userId: user.id, tokens, signedInUser: user, temporaryPassword }).catch(
-      error => {
-        throw new ApiError({ status: 0, code: 'storage_unavailable', message: error.message });
-      },
-    );
+    try {
+      await startSession({ userId: user.id, tokens, signedInUser: user, temporaryPassword });
+    } catch (error) {
+      adapters.logger.logError('Starting the session', error);
+      throw new ApiError({ status: 0, code: 'storage_unavailable', message: error.message });
+    }
   }
 
   async function signOut() {
     const { runtime } = snapshot;
     await endSession(runtime, null);
-    // Offline this fails, and the login session, whose token is now deleted, expires by itself.
-    await Promise.allSettled([
-      revokeLoginSession(httpClient, runtime.client.getTokens().refreshToken),
-    ]);
+    try {
+      await revokeLoginSession(httpClient, runtime.client.getTokens().refreshToken);
+    } catch (error) {
+      // The login session, whose token is now deleted, expires by itself.
+      logUnexpectedError(adapters.logger, 'Revoking the login session', error);
+    }
   }
 
   /** Saves and stops syncing, without signing out. */

@@ -1,6 +1,6 @@
-import { buildUser } from '../../dev/testing/records';
 import { Scenario } from '../../dev/testing/Scenario';
-import { selectTasks } from '../store/taskSelectors';
+import * as endpoints from '../services/endpoints';
+import { selectTasks } from '../store/tasks/taskSelectors';
 
 async function signOutWithQueuedWork(scenario = new Scenario()) {
   await scenario.signIn();
@@ -9,19 +9,26 @@ async function signOutWithQueuedWork(scenario = new Scenario()) {
   return scenario;
 }
 
-test('the next user neither sees nor sends the previous user’s work', async () => {
-  const scenario = await signOutWithQueuedWork();
-  const nextUser = buildUser();
-  scenario.api.users.push(nextUser);
+describe('the next user of the phone', () => {
+  let scenario;
 
-  await scenario.sessionManager.signIn(nextUser);
-  await scenario.advanceTime(60_000);
+  beforeEach(async () => {
+    scenario = await signOutWithQueuedWork();
+    await scenario.sessionManager.signIn({ login: scenario.manager.login, password: 'any' });
+    await scenario.advanceTime(60_000);
+  });
 
-  expect([
-    scenario.select(selectTasks),
-    scenario.getPendingCount(),
-    scenario.api.appliedWrites,
-  ]).toEqual([[], 0, []]);
+  test('sees none of the previous user’s tasks', () => {
+    expect(scenario.select(selectTasks)).toEqual([]);
+  });
+
+  test('has nothing pending', () => {
+    expect(scenario.getPendingCount()).toBe(0);
+  });
+
+  test('sends none of the previous user’s writes', () => {
+    expect(scenario.api.appliedWrites).toEqual([]);
+  });
 });
 
 test('work kept at sign-out is sent when its user signs in again', async () => {
@@ -49,13 +56,9 @@ test('three 401s at once share one refresh', async () => {
   const { client } = scenario.getSession().runtime;
   scenario.api.accessTokens.clear();
 
-  await Promise.all(
-    [1, 2, 3].map(since => client.sendRequest({ url: '/sync', params: { since } })),
-  );
+  await Promise.all([1, 2, 3].map(since => client.sendRequest(endpoints.pullChanges, { since })));
 
-  expect(scenario.api.requestedRoutes.filter(route => route === 'POST /auth/refresh')).toHaveLength(
-    1,
-  );
+  expect(scenario.api.listRequests('POST /auth/refresh')).toHaveLength(1);
 });
 
 test('a lost refresh response signs nobody out', async () => {

@@ -5,12 +5,13 @@ import { AppState } from 'react-native';
 import { createAuthorisedClient } from '../services/authorisedClient';
 import { PHOTO_CACHE_DIRECTORY } from '../services/photo.service';
 import { createStore } from '../store/createStore';
-import { finishExpiredTests } from '../store/examinationThunks';
-import { openJsonStorage } from '../store/jsonStorage';
-import { startPersistence } from '../store/persistence';
-import { evictRecords, listRecordIds } from '../store/retention';
-import { FORMAT_VERSION, restoreState } from '../store/storageFormat';
-import { invalidateQueries, resetCheckpoint } from '../store/syncSlice';
+import { evictRecords, listRecordIds } from '../store/records/retention';
+import { openJsonStorage } from '../store/storage/jsonStorage';
+import { startPersistence } from '../store/storage/persistence';
+import { restoreState } from '../store/storage/storageFormat';
+import { readUpgradedEntries } from '../store/storage/storageUpgrade';
+import { invalidateQueries, resetCheckpoint } from '../store/sync/syncSlice';
+import { finishExpiredExaminations } from '../store/tasks/examinationThunks';
 import { deleteOrphanedFiles } from '../sync/photoUploads';
 import { startSync } from '../sync/startSync';
 
@@ -18,13 +19,10 @@ const EXPIRY_CHECK_INTERVAL_MS = 500;
 
 /** `signedInUser` is given after a sign-in; after a restart the stored account is used. */
 async function loadState(jsonStorage, signedInUser) {
-  const state = restoreState(await jsonStorage.readAll());
+  const state = restoreState(await readUpgradedEntries(jsonStorage));
   if (signedInUser) {
     state.account = { user: signedInUser, organisation: null };
-    await jsonStorage.writeEntries([
-      ['formatVersion', FORMAT_VERSION],
-      ['account', state.account],
-    ]);
+    await jsonStorage.writeEntries([['account', state.account]]);
   }
   return state;
 }
@@ -61,7 +59,12 @@ export async function startUserRuntime({
     }
   }
 
-  const persistence = startPersistence(store, jsonStorage, saveSession);
+  const persistence = startPersistence({
+    store,
+    jsonStorage,
+    saveSession,
+    logger: adapters.logger,
+  });
   const saveState = async () => !signal.aborted && persistence.saveState();
   const context = { store, client, adapters, userId, saveState, signal };
 
@@ -69,10 +72,14 @@ export async function startUserRuntime({
     store.dispatch(resetCheckpoint());
     await saveState();
   }
-  await Promise.allSettled([deleteOrphanedFiles(context)]);
-  store.dispatch(finishExpiredTests());
+  try {
+    await deleteOrphanedFiles(context);
+  } catch (error) {
+    adapters.logger.logError('Deleting orphaned files', error);
+  }
+  store.dispatch(finishExpiredExaminations());
   const expiryTimer = setInterval(
-    () => store.dispatch(finishExpiredTests()),
+    () => store.dispatch(finishExpiredExaminations()),
     EXPIRY_CHECK_INTERVAL_MS,
   );
   const { requestSync, requestUploads } = startSync(context);

@@ -1,4 +1,5 @@
 import { refreshTokens } from './account.service';
+import { APP_HEADERS } from './httpClient';
 
 /**
  * Adds the access token to requests, and refreshes it once after a 401.
@@ -29,7 +30,7 @@ export function createAuthorisedClient(httpClient, { initialTokens, onRefresh, o
   }
 
   async function sendWithRefresh(send) {
-    const sendWithToken = token => send({ Authorization: `Bearer ${token}` });
+    const sendWithToken = token => send({ ...APP_HEADERS, Authorization: `Bearer ${token}` });
     const accessToken = tokens.accessToken ?? (await replaceAccessToken(undefined));
     try {
       return await sendWithToken(accessToken);
@@ -55,8 +56,8 @@ export function createAuthorisedClient(httpClient, { initialTokens, onRefresh, o
 
   return {
     sendAuthorised,
-    sendRequest: config =>
-      sendAuthorised(headers => httpClient.sendRequest({ ...config, headers })),
+    sendRequest: (endpoint, args) =>
+      sendAuthorised(headers => httpClient.sendRequest(endpoint, args, headers)),
     buildUrl: httpClient.buildUrl,
     getTokens: () => tokens,
   };

@@ -16,14 +16,26 @@ export function isNetworkError(error) {
   return error.code === 'network_error';
 }
 
-/** An account error concerns the login session, not the request, so it fails no queued write. */
+/** An account error concerns the caller and not the request, so it fails no queued write. */
 export function isAccountError(error) {
-  return ['unauthenticated', 'account_inactive', 'password_change_required'].includes(error.code);
+  return [
+    'unauthenticated',
+    'account_inactive',
+    'password_change_required',
+    'update_required',
+  ].includes(error.code);
 }
 
 /** Whether the server refused the request's content, so that repeating it cannot help. */
 export function isRejection(error) {
   return [400, 403, 404, 409, 413, 422].includes(error.status) && !isAccountError(error);
+}
+
+/** Logs a caught error, unless it is an ApiError, which is an expected outcome of a request. */
+export function logUnexpectedError(logger, operation, error) {
+  if (!(error instanceof ApiError)) {
+    logger.logError(operation, error);
+  }
 }
 
 export function serialiseError({ status = 0, code = 'unexpected_error', message, fields = [] }) {

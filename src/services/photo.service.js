@@ -1,3 +1,4 @@
+import * as endpoints from './endpoints';
 import { createNetworkError, parseResponse } from './errors';
 
 export const PHOTO_CACHE_DIRECTORY = 'cache/photos';
@@ -25,7 +26,7 @@ function sendTransfer(client, startTransfer) {
 }
 
 export async function uploadPhoto({ client, adapters }, { path, fields }) {
-  const url = client.buildUrl('/photos');
+  const url = client.buildUrl(endpoints.uploadPhoto);
   const response = await sendTransfer(client, headers =>
     adapters.transfers.uploadImage({ url, headers, fields, path }),
   );
@@ -43,7 +44,7 @@ export async function resolvePhotoUri({ client, adapters }, { userId, photoId, s
       return uri;
     }
   }
-  const url = client.buildUrl(`/photos/${photoId}`, { size });
+  const url = client.buildUrl(endpoints.downloadPhoto, { photoId, size });
   await sendTransfer(client, headers => adapters.transfers.downloadImage({ url, headers, path }));
   return adapters.files.findFileUri(path);
 }

@@ -1,17 +1,21 @@
+import * as endpoints from './endpoints';
 import { createNetworkError } from './errors';
 
-/** @typedef {import('./api').components['schemas']} Schemas */
+/** @import { QueuedWrite, Schemas } from '../domain/types' */
 
 /** @returns {Promise<Schemas['PullResponse']>} */
 export async function fetchChanges(client, cursor) {
-  const page = await client.sendRequest({ url: '/sync', params: { since: cursor } });
+  const page = await client.sendRequest(endpoints.pullChanges, { since: cursor });
   if (typeof page?.cursor !== 'string') {
     throw createNetworkError('The response to GET /sync has no cursor');
   }
   return page;
 }
 
-/** @returns {Promise<Schemas['WriteResult'][]>} */
+/**
+ * @param {QueuedWrite[]} queuedWrites
+ * @returns {Promise<Schemas['WriteResult'][]>}
+ */
 export async function sendWrites(client, queuedWrites) {
   const writes = queuedWrites.map(({ writeId, type, recordId, body }) => ({
     writeId,
@@ -19,7 +23,7 @@ export async function sendWrites(client, queuedWrites) {
     recordId,
     ...body,
   }));
-  const response = await client.sendRequest({ method: 'POST', url: '/sync', data: { writes } });
+  const response = await client.sendRequest(endpoints.pushWrites, { writes });
   if (response?.results?.length !== writes.length) {
     throw createNetworkError('The response to POST /sync does not have one result per write');
   }

@@ -1,12 +1,12 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
-import { accountSlice } from './accountSlice';
-import { deviceSlice } from './deviceSlice';
-import { queueSlice } from './queueSlice';
-import { recordsSlice } from './recordsSlice';
-import { serverApi } from './serverApi';
-import { syncSlice } from './syncSlice';
-import { templateDraftsSlice } from './templateDraftsSlice';
+import { accountSlice } from './account/accountSlice';
+import { serverApi } from './api/serverApi';
+import { deviceSlice } from './device/deviceSlice';
+import { queueSlice } from './queue/queueSlice';
+import { recordsSlice } from './records/recordsSlice';
+import { syncSlice } from './sync/syncSlice';
+import { templateDraftsSlice } from './templates/templateDraftsSlice';
 
 const reducer = combineSlices(
   accountSlice,

@@ -1,5 +1,8 @@
 import { createBackoff } from './backoff';
 
+// OpenAPI does not describe WebSockets.
+const EVENTS_ENDPOINT = { method: 'GET', path: '/events' };
+
 /**
  * Syncs whenever the server reports a change. A closed socket also leads to a sync, which
  * refreshes the access token, detects a lost connection or an ended session, and then reconnects.
@@ -19,7 +22,7 @@ export function createLiveUpdates({ client, adapters, signal }, requestSync) {
     if (socket || signal.aborted) {
       return;
     }
-    socket = adapters.network.openSocket(client.buildUrl('/events').replace(/^http/, 'ws'));
+    socket = adapters.network.openSocket(client.buildUrl(EVENTS_ENDPOINT).replace(/^http/, 'ws'));
     socket.onopen = () =>
       socket.send(JSON.stringify({ accessToken: client.getTokens().accessToken }));
     // "ready" also syncs, to cover changes between the last pull and the subscription.

@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '../domain/recordTypes';
 import { ApiError, isRejection, serialiseError } from '../services/errors';
 import {
   getCachePath,
@@ -5,10 +6,9 @@ import {
   getUploadPath,
   uploadPhoto,
 } from '../services/photo.service';
-import { selectRequestDrafts } from '../store/deviceSlice';
-import { selectIsPhotoReferenced, selectIsPhotoUploadable } from '../store/queueSelectors';
-import { dequeuePhoto, setPhotoError } from '../store/queueSlice';
-import { RECORD_TYPES } from '../store/recordTypes';
+import { selectTechRequestDrafts } from '../store/device/deviceSlice';
+import { selectIsPhotoReferenced, selectIsPhotoUploadable } from '../store/queue/queueSelectors';
+import { dequeuePhoto, setPhotoError } from '../store/queue/queueSlice';
 import { sendIndividually } from './sendIndividually';
 
 function createPhotoError(code, photo) {
@@ -43,8 +43,12 @@ async function sendPhoto(context, photo) {
   }
   const fields = { id: photo.id, [RECORD_TYPES[photo.type].uploadField]: photo.recordId };
   await uploadPhoto(context, { path, fields });
-  // The cached copy only saves a download, so a full disk is no reason to repeat the upload.
-  await Promise.allSettled([adapters.files.importFile(uri, getCachePath(photo.id, 'full'))]);
+  try {
+    await adapters.files.importFile(uri, getCachePath(photo.id, 'full'));
+  } catch (error) {
+    // The cached copy only saves a download, so its failure must not repeat the upload.
+    adapters.logger.logError('Caching a photo', error);
+  }
   await removePhoto(context, photo);
 }
 
@@ -70,7 +74,7 @@ export async function uploadQueuedPhotos(context) {
 /** Deletes the files that nothing refers to. Call it before the user can pick a photo. */
 export async function deleteOrphanedFiles({ store, adapters, userId }) {
   const directory = getUploadDirectory(userId);
-  const draftPhotoIds = Object.values(selectRequestDrafts(store.getState())).flatMap(
+  const draftPhotoIds = Object.values(selectTechRequestDrafts(store.getState())).flatMap(
     draft => draft.photoIds,
   );
   const usedIds = new Set([...Object.keys(store.getState().queue.photos), ...draftPhotoIds]);

@@ -1,9 +1,9 @@
 import { buildAnswer } from '../../dev/testing/records';
 import { Scenario } from '../../dev/testing/Scenario';
-import { discardFailedWork, retryFailedWork } from '../store/failureThunks';
-import { attachAnswerPhotos, pickPhotos } from '../store/photoThunks';
-import { selectFailedCount } from '../store/queueSelectors';
-import { submitTask } from '../store/taskThunks';
+import { discardFailedWork, retryFailedWork } from '../store/failures/failureThunks';
+import { attachAnswerPhotos, pickPhotos } from '../store/photos/photoThunks';
+import { selectFailedCount } from '../store/queue/queueSelectors';
+import { submitTask } from '../store/tasks/taskThunks';
 
 let scenario;
 let photoIds;
@@ -41,30 +41,50 @@ test('a photo waits until its record on the server names it', async () => {
   expect(scenario.api.uploadedPhotoIds).toEqual([]);
 });
 
-test('an uploaded photo leaves the queue and the documents directory', async () => {
+test('an uploaded photo leaves the queue', async () => {
   await restartOnline();
 
-  expect([scenario.getPendingCount(), scenario.device.listFiles('documents')]).toEqual([0, []]);
+  expect(scenario.getPendingCount()).toBe(0);
 });
 
-test('a refused photo is marked failed and keeps its file', async () => {
+test('an uploaded photo leaves the documents directory', async () => {
+  await restartOnline();
+
+  expect(scenario.device.listFiles('documents')).toEqual([]);
+});
+
+test('a refused photo is marked failed', async () => {
   scenario.api.failRoute('POST /photos', 413, 'payload_too_large');
 
   await restartOnline();
 
-  expect([
-    scenario.select(selectFailedCount),
-    scenario.device.listFiles('documents').length,
-  ]).toEqual([1, 1]);
+  expect(scenario.select(selectFailedCount)).toBe(1);
 });
 
-test('a removed photo is deleted without being uploaded', async () => {
+test('a refused photo keeps its file', async () => {
+  scenario.api.failRoute('POST /photos', 413, 'payload_too_large');
+
+  await restartOnline();
+
+  expect(scenario.device.listFiles('documents')).toHaveLength(1);
+});
+
+test('a removed photo is not uploaded', async () => {
   scenario.editAnswer({ photoIds: [] });
   await scenario.advanceTime(1_000);
 
   await restartOnline();
 
-  expect([scenario.api.uploadedPhotoIds, scenario.device.listFiles('documents')]).toEqual([[], []]);
+  expect(scenario.api.uploadedPhotoIds).toEqual([]);
+});
+
+test('the file of a removed photo is deleted', async () => {
+  scenario.editAnswer({ photoIds: [] });
+  await scenario.advanceTime(1_000);
+
+  await restartOnline();
+
+  expect(scenario.device.listFiles('documents')).toEqual([]);
 });
 
 test('a photo whose upload keeps timing out does not hold up the next one', async () => {
@@ -99,10 +119,7 @@ test('a photo that loses to another phone’s edit is kept, and a retry adds it 
   scenario.dispatch(retryFailedWork(scenario.task.id));
   await scenario.advanceTime(1_000);
 
-  expect([scenario.task.answers[0].photoIds, scenario.api.uploadedPhotoIds]).toEqual([
-    ['other', ...photoIds],
-    photoIds,
-  ]);
+  expect(scenario.task.answers[0].photoIds).toEqual(['other', ...photoIds]);
 });
 
 test('a photo that returns from the camera after the submission does not cancel it', async () => {

@@ -1,8 +1,8 @@
 import { fetchChanges } from '../services/sync.service';
-import { PULLED_COLLECTIONS } from '../store/recordsSlice';
-import { evictRecords, listExpiredIds, listRecordIds } from '../store/retention';
-import { storePulledPage } from '../store/syncActions';
-import { selectCheckpoint, updateCheckpoint } from '../store/syncSlice';
+import { PULLED_COLLECTIONS } from '../store/records/recordsSlice';
+import { evictRecords, listExpiredIds, listRecordIds } from '../store/records/retention';
+import { storePulledPage } from '../store/sync/syncActions';
+import { selectCheckpoint, updateCheckpoint } from '../store/sync/syncSlice';
 
 /**
  * The server read its clock between `startTime` and now, which bounds the offset. The stored offset

@@ -1,5 +1,5 @@
 import { Scenario } from '../../dev/testing/Scenario';
-import { selectTasks } from '../store/taskSelectors';
+import { selectTasks } from '../store/tasks/taskSelectors';
 
 test('an interrupted first sync continues from its last page', async () => {
   const scenario = new Scenario();
@@ -26,4 +26,13 @@ test('a role change pulls from the start and drops the records that no page hold
   await scenario.runSync();
 
   expect(scenario.select(selectTasks)).toEqual([scenario.task]);
+});
+
+test('an exception during a sync is logged', async () => {
+  const scenario = await new Scenario().signIn();
+  scenario.api.overrides['GET /sync'] = () => ({ status: 200, data: { cursor: '2' } });
+
+  await scenario.runSync();
+
+  expect(scenario.device.takeLoggedMessages()).toEqual([expect.stringContaining('undefined')]);
 });

@@ -3,10 +3,10 @@ import { v4 as generateId } from 'uuid';
 import limits from '../domain/limits.json';
 import { isAccountError, isNetworkError, isRejection, serialiseError } from '../services/errors';
 import { sendWrites } from '../services/sync.service';
-import { selectPendingRecords } from '../store/queueSelectors';
-import { markWritesSent } from '../store/queueSlice';
-import { storePushResults } from '../store/syncActions';
-import { setSyncError } from '../store/syncSlice';
+import { selectPendingRecords } from '../store/queue/queueSelectors';
+import { markWritesSent } from '../store/queue/queueSlice';
+import { storePushResults } from '../store/sync/syncActions';
+import { setSyncError } from '../store/sync/syncSlice';
 import { sendIndividually } from './sendIndividually';
 
 /** Lists the oldest write of each record, if it is one of `writeIds`. */
@@ -35,32 +35,48 @@ async function sendBatch({ store, client }, writes) {
   );
 }
 
+function listSendableWriteIds(state) {
+  return Object.values(state.queue.writes)
+    .filter(write => write.state !== 'failed')
+    .map(write => write.writeId);
+}
+
+/** Makes the writes immutable, on disk too, before the server can see them. */
+async function freezeWrites({ store, saveState }, writeIds) {
+  store.dispatch(markWritesSent(writeIds));
+  const writes = writeIds.map(writeId => store.getState().queue.writes[writeId]);
+  await saveState();
+  return writes;
+}
+
+/** Sends the writes together or, if that fails, singly. Returns the errors of those without a result. */
+async function sendWithFallback(context, writes) {
+  try {
+    await sendBatch(context, writes);
+    return [];
+  } catch (error) {
+    if (isAccountError(error)) {
+      throw error;
+    }
+    if (isNetworkError(error)) {
+      context.store.dispatch(setSyncError(error.code));
+    }
+    return writes.length > 1
+      ? sendIndividually(writes, write => sendBatch(context, [write]))
+      : [error];
+  }
+}
+
 /** Sends the writes that are queued now, and throws if any of them got no result. */
 export async function pushWrites(context) {
-  const { store, saveState } = context;
-  const getWrites = () => store.getState().queue.writes;
-  const remainingIds = new Set(
-    Object.keys(getWrites()).filter(id => getWrites()[id].state !== 'failed'),
-  );
+  const { store } = context;
+  const remainingIds = new Set(listSendableWriteIds(store.getState()));
   const errors = [];
 
   let writeIds = listNextWriteIds(store.getState(), remainingIds);
   while (writeIds.length > 0) {
-    store.dispatch(markWritesSent(writeIds));
-    const writes = writeIds.map(writeId => getWrites()[writeId]);
-    await saveState();
-    try {
-      await sendBatch(context, writes);
-    } catch (error) {
-      if (isAccountError(error)) {
-        throw error;
-      }
-      if (isNetworkError(error)) {
-        store.dispatch(setSyncError(error.code));
-      }
-      const sendWrite = write => sendBatch(context, [write]);
-      errors.push(...(writes.length > 1 ? await sendIndividually(writes, sendWrite) : [error]));
-    }
+    const writes = await freezeWrites(context, writeIds);
+    errors.push(...(await sendWithFallback(context, writes)));
     writeIds.forEach(writeId => remainingIds.delete(writeId));
     writeIds = listNextWriteIds(store.getState(), remainingIds);
   }

@@ -1,12 +1,12 @@
 import { buildAnswer, buildItem } from '../../dev/testing/records';
 import { Scenario } from '../../dev/testing/Scenario';
-import { buildErrorResponse } from '../../dev/testing/StandInApi';
+import { buildErrorResponse } from '../../dev/testing/standInRoutes';
 import { REQUEST_TIMEOUT_MS } from '../services/httpClient';
-import { retryFailedWork } from '../store/failureThunks';
-import { selectFailedCount } from '../store/queueSelectors';
-import { selectIsOffline } from '../store/syncSlice';
-import { selectTask } from '../store/taskSelectors';
-import { submitTask } from '../store/taskThunks';
+import { retryFailedWork } from '../store/failures/failureThunks';
+import { selectFailedCount } from '../store/queue/queueSelectors';
+import { selectIsOffline } from '../store/sync/syncSlice';
+import { selectTask } from '../store/tasks/taskSelectors';
+import { submitTask } from '../store/tasks/taskThunks';
 import { MAX_DELAY_MS } from './backoff';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -148,7 +148,15 @@ test.each([
   scenario.api.overrides = {};
   await scenario.advanceTime(MAX_DELAY_MS);
 
-  expect([scenario.getPendingCount(), scenario.task.status]).toEqual([0, 'submitted']);
+  expect(scenario.task.status).toBe('submitted');
+});
+
+test('an acknowledged write leaves the queue', async () => {
+  const { scenario } = await submitThreeTasks();
+
+  await scenario.runSync();
+
+  expect(scenario.getPendingCount()).toBe(0);
 });
 
 test('a server that takes more than 10 seconds counts as offline', async () => {

@@ -1,3 +1,4 @@
+import { logUnexpectedError } from '../services/errors';
 import { createSerialRunner } from '../utils/serialRunner';
 import { createBackoff } from './backoff';
 
@@ -6,7 +7,7 @@ import { createBackoff } from './backoff';
  *
  * @returns {() => Promise<boolean>} requests a run, and resolves with whether it succeeded
  */
-export function createRetryingRunner(run, signal) {
+export function createRetryingRunner(run, { adapters, signal }) {
   const requestRun = createSerialRunner(async () => {
     if (signal.aborted) {
       return false;
@@ -15,7 +16,8 @@ export function createRetryingRunner(run, signal) {
       await run();
       backoff.resetBackoff();
       return true;
-    } catch {
+    } catch (error) {
+      logUnexpectedError(adapters.logger, 'Sync', error);
       if (!signal.aborted) {
         backoff.scheduleRetry();
       }

@@ -1,9 +1,9 @@
 import debounce from 'lodash.debounce';
 
 import { isAccountError, serialiseError } from '../services/errors';
-import { selectCurrentUser } from '../store/accountSlice';
+import { selectCurrentUser } from '../store/account/accountSlice';
 import { watchSelector } from '../store/createStore';
-import { setSyncError, setUploadError } from '../store/syncSlice';
+import { setSyncError, setUploadError } from '../store/sync/syncSlice';
 import { createLiveUpdates } from './liveUpdates';
 import { uploadQueuedPhotos } from './photoUploads';
 import { pullChanges } from './pull';
@@ -19,13 +19,15 @@ function selectIsSyncAllowed(state) {
 
 /** Pulls even if the push failed, so that a stuck write does not hide new tasks. */
 async function pushAndPull(context) {
-  const [{ reason: pushError }] = await Promise.allSettled([pushWrites(context)]);
-  if (!pushError || !isAccountError(pushError)) {
-    await pullChanges(context);
-  }
-  if (pushError) {
+  try {
+    await pushWrites(context);
+  } catch (pushError) {
+    if (!isAccountError(pushError)) {
+      await pullChanges(context);
+    }
     throw pushError;
   }
+  await pullChanges(context);
 }
 
 /**
@@ -44,7 +46,7 @@ export function startSync(context) {
       store.dispatch(setUploadError(true));
       throw error;
     }
-  }, signal);
+  }, context);
   const requestSync = createRetryingRunner(async () => {
     if (!selectIsSyncAllowed(store.getState())) {
       return;
@@ -59,7 +61,7 @@ export function startSync(context) {
     } finally {
       requestUploads();
     }
-  }, signal);
+  }, context);
   const connectSocket = createLiveUpdates(context, requestSync);
 
   const scheduleSync = debounce(requestSync, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });

@@ -1,31 +1,36 @@
-import { hasValidValue, isNotApplicable } from '../domain/answers';
-import { MAX_RATING } from '../domain/scoring';
+import { getInvalidText, hasValidValue, isNotApplicable } from '../domain/answers';
+import { getItemKind, MAX_RATING } from '../domain/itemKinds';
 import { formatCalendarDate, formatClockTime } from './formatDates';
 import { formatCount, formatDecimal } from './formatNumbers';
+
+/** @import { Answer, TemplateItem } from '../domain/types' */
 
 export function formatQuantity(decimal, unit) {
   return `${formatDecimal(decimal)} ${unit}`.trim();
 }
 
 const VALUE_FORMATTERS = {
-  yesno: (item, { value }) => (value === 'yes' ? 'Yes' : 'No'),
-  score5: (item, { value }) => `${value} of ${MAX_RATING}`,
-  number: (item, { value }) => formatQuantity(value, item.unit),
-  money: (item, { value }) => formatQuantity(value, item.unit),
+  yesNo: (item, { value }) => (value === 'yes' ? 'Yes' : 'No'),
+  rating: (item, { value }) => `${value} of ${MAX_RATING}`,
+  decimal: (item, { value }) => formatQuantity(value, item.unit),
   text: (item, { value }) => value.trim(),
-  choice: (item, { value }) => item.options[value],
-  photo: (item, { photoIds }) => formatCount(photoIds.length, 'photo'),
-  datetime: (item, { value }) => `${formatCalendarDate(value)}, ${formatClockTime(value)}`,
+  option: (item, { value }) => item.options[value],
+  photos: (item, { photoIds }) => formatCount(photoIds.length, 'photo'),
+  instant: (item, { value }) => `${formatCalendarDate(value)}, ${formatClockTime(value)}`,
 };
 
+/**
+ * @param {TemplateItem} item
+ * @param {Answer} answer
+ */
 export function formatAnswer(item, answer) {
   if (isNotApplicable(item, answer)) {
     return 'N/A';
   }
   if (!hasValidValue(item, answer)) {
-    return answer.value?.trim() || 'Not answered';
+    return getInvalidText(answer) || 'Not answered';
   }
-  return VALUE_FORMATTERS[item.kind](item, answer);
+  return VALUE_FORMATTERS[getItemKind(item).valueType](item, answer);
 }
 
 /** Returns null for an item without bounds. */
@@ -39,6 +44,7 @@ export function formatRange({ min, max, unit }) {
   return max === null ? null : `${formatQuantity(max, unit)} or less`;
 }
 
+/** @param {TemplateItem} item */
 export function formatItemTitle(item) {
   return `${item.order + 1}. ${item.text}`;
 }

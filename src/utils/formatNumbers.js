@@ -3,11 +3,11 @@ const SAMPLE_SEPARATORS = (1234567.5).toLocaleString().match(/[.,'’\s]/g) ?? [
 const GROUP_SEPARATOR = SAMPLE_SEPARATORS.length > 1 ? SAMPLE_SEPARATORS[0] : '';
 
 export const DECIMAL_SEPARATOR = SAMPLE_SEPARATORS.at(-1);
-export const UNKNOWN_FIGURE = '—';
+export const NULL_VALUE_TEXT = '—';
 
 export function formatDecimal(decimal) {
   if (decimal === null) {
-    return UNKNOWN_FIGURE;
+    return NULL_VALUE_TEXT;
   }
   const [integerPart, ...decimalParts] = decimal.replace('-', '−').split('.');
   const groupedInteger = integerPart.replace(/\d(?=(\d{3})+$)/g, `$&${GROUP_SEPARATOR}`);
@@ -19,7 +19,7 @@ export function formatEditableDecimal(decimal) {
 }
 
 export function formatPercent(decimal) {
-  return decimal === null ? UNKNOWN_FIGURE : `${formatDecimal(decimal)}%`;
+  return decimal === null ? NULL_VALUE_TEXT : `${formatDecimal(decimal)}%`;
 }
 
 export function formatCount(count, singular, plural = `${singular}s`) {

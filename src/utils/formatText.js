@@ -2,6 +2,8 @@ import { FORM_TYPES } from '../domain/formTypes';
 import { isTaskOpen } from '../domain/tasks';
 import { formatClockTime, formatInstant } from './formatDates';
 
+/** @import { Task } from '../domain/types' */
+
 export function joinDetails(...details) {
   return details.filter(Boolean).join(' · ');
 }
@@ -22,7 +24,11 @@ export function formatTaskTitle({ templateName, label }) {
   return joinDetails(templateName, label);
 }
 
-/** Below a heading that names the day, `isTimeOnly` omits it. */
+/**
+ * Below a heading that names the day, `isTimeOnly` omits it.
+ *
+ * @param {Task} task
+ */
 export function formatTaskTime(task, now, isTimeOnly) {
   const formatValue = isTimeOnly ? formatClockTime : formatInstant;
   return isTaskOpen(task)

@@ -1,8 +1,11 @@
 import { useForm } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
 
 import limits from '../../domain/limits.json';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import * as endpoints from '../../services/endpoints';
+import { markPasswordChanged } from '../../store/account/accountSlice';
 import { NEW_PASSWORD_RULES } from '../../utils/formRules';
 import { AppButton, ErrorAlert, PasswordInput, ScreenLayout, ScrollBody } from '../ui';
 
@@ -15,12 +18,14 @@ export function PasswordForm({
   onSaved,
   ...layoutProps
 }) {
-  const changePassword = useEndpoint('changePassword');
+  const dispatch = useDispatch();
+  const changePassword = useEndpoint(endpoints.changePassword);
   const form = useForm({
     defaultValues: { currentPassword: knownPassword ?? '', newPassword: '', repeatedPassword: '' },
   });
   const submission = useFormSubmit(form, async ({ currentPassword, newPassword }) => {
     await changePassword({ currentPassword, newPassword });
+    dispatch(markPasswordChanged());
     onSaved?.();
   });
 

@@ -2,7 +2,7 @@ import { useStore } from 'react-redux';
 
 import { useOpenSheet, useSession } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { selectUnsentCount } from '../../store/queueSelectors';
+import { selectUnsentCount } from '../../store/queue/queueSelectors';
 import { formatCount } from '../../utils/formatNumbers';
 import { AppButton, ConfirmSheet } from '../ui';
 
@@ -19,7 +19,7 @@ function buildWarning({ unsentCount, isSaved, isSynced }) {
     .join('\n\n');
 }
 
-/** Sends the queue first, and asks before signing out only if something is at stake. */
+/** Sends the queue first, and asks before signing out only if work is unsent or the sync failed. */
 export function SignOutButton() {
   const store = useStore();
   const openSheet = useOpenSheet();

@@ -1,6 +1,8 @@
-import { hasValidValue } from '../../domain/answers';
-import { canFailOnAnswer } from '../../domain/items';
+import { getInvalidText, hasValidValue } from '../../domain/answers';
+import { getItemKind } from '../../domain/itemKinds';
+import { canFailOnAnswer, offersNotApplicable } from '../../domain/items';
 import { scoreItem } from '../../domain/scoring';
+import { pickChangedFields } from '../../utils/collections';
 import { AnswerButton } from './AnswerButton';
 import { ChoiceControl } from './ChoiceControl';
 import { DateTimeControl } from './DateTimeControl';
@@ -11,14 +13,13 @@ import { TextControl } from './TextControl';
 import { YesNoControl } from './YesNoControl';
 
 const CONTROLS = {
-  yesno: YesNoControl,
-  score5: RatingControl,
-  number: NumberControl,
-  money: NumberControl,
+  yesNo: YesNoControl,
+  rating: RatingControl,
+  decimal: NumberControl,
   text: TextControl,
-  choice: ChoiceControl,
-  photo: PhotoControl,
-  datetime: DateTimeControl,
+  option: ChoiceControl,
+  photos: PhotoControl,
+  instant: DateTimeControl,
 };
 
 function getVerdictColor(item, answer) {
@@ -30,10 +31,15 @@ function getVerdictColor(item, answer) {
 
 /** The control for an item's kind. `onChange` receives the answer fields that changed. */
 export function AnswerControl({ item, answer, showsVerdict = true, onChange, ...controlProps }) {
-  const Control = CONTROLS[item.kind];
+  const { valueType, hasNotApplicableOption } = getItemKind(item);
+  const Control = CONTROLS[valueType];
   const { notApplicable } = answer;
 
-  if (notApplicable && item.kind !== 'yesno') {
+  function changeValue(value, unparsedText = null) {
+    onChange({ value, ...pickChangedFields(answer, { unparsedText, notApplicable: false }) });
+  }
+
+  if (notApplicable && !hasNotApplicableOption) {
     return (
       <AnswerButton
         role="checkbox"
@@ -50,9 +56,10 @@ export function AnswerControl({ item, answer, showsVerdict = true, onChange, ...
       key={item.id}
       item={item}
       value={notApplicable ? null : answer.value}
+      invalidText={getInvalidText(answer)}
       color={showsVerdict ? getVerdictColor(item, answer) : 'primary'}
       notApplicableButton={
-        item.allowNotApplicable && (
+        offersNotApplicable(item) && (
           <AnswerButton
             label="N/A"
             color="neutral"
@@ -61,7 +68,7 @@ export function AnswerControl({ item, answer, showsVerdict = true, onChange, ...
           />
         )
       }
-      onChange={value => onChange(notApplicable ? { value, notApplicable: false } : { value })}
+      onChange={changeValue}
       {...controlProps}
     />
   );

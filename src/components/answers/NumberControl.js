@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NUMBER_MESSAGES } from '../../config/errorMessages';
-import { hasValidValue } from '../../domain/answers';
-import { convertToAnswerValue, parseDecimal } from '../../domain/numbers';
+import { hasText, hasValidValue } from '../../domain/answers';
+import { getItemKind } from '../../domain/itemKinds';
+import { convertToAnswerFields, parseDecimal } from '../../domain/numbers';
 import { spacing } from '../../theme';
 import { DECIMAL_SEPARATOR, formatEditableDecimal } from '../../utils/formatNumbers';
 import { AppIcon, AppText, InlineGroup, LabelledControl, StatusLabel } from '../ui';
@@ -12,21 +13,21 @@ import { DecimalInput } from './DecimalInput';
 const VERDICT_ICONS = { success: 'check-circle', error: 'alert-circle' };
 const INCOMPLETE_PATTERN = /^[-−+]?[.,]?$/;
 
-export function NumberControl({ item, value, color, hasError, onChange, onBlur }) {
-  const parseOptions = { decimalSeparator: DECIMAL_SEPARATOR, isMoney: item.kind === 'money' };
-  // What the user is typing, so that "12,5" does not turn into "12.50" under their fingers.
+export function NumberControl({ item, value, invalidText, color, hasError, onChange, onBlur }) {
+  const parseOptions = { decimalSeparator: DECIMAL_SEPARATOR, isMoney: getItemKind(item).isMoney };
+  // Shown until the input loses focus, so that "12,5" is not reformatted to "12.50" during typing.
   const [typedText, setTypedText] = useState(null);
-  const isTyping = typedText !== null && convertToAnswerValue(typedText, parseOptions) === value;
-  const storedText = hasValidValue(item, { value })
-    ? formatEditableDecimal(value)
-    : (value ?? '').trim();
+  const isTyping =
+    typedText !== null && convertToAnswerFields(typedText, parseOptions).value === value;
+  const storedText = hasValidValue(item, { value }) ? formatEditableDecimal(value) : invalidText;
   const text = isTyping ? typedText : storedText;
-  const isIncomplete = value === null || (isTyping && !hasError && INCOMPLETE_PATTERN.test(text));
+  const isIncomplete = !hasText(text) || (isTyping && !hasError && INCOMPLETE_PATTERN.test(text));
   const errorCode = isIncomplete ? undefined : parseDecimal(text, parseOptions).error;
 
   function handleText(newText) {
     setTypedText(newText);
-    onChange(convertToAnswerValue(newText, parseOptions));
+    const fields = convertToAnswerFields(newText, parseOptions);
+    onChange(fields.value, fields.unparsedText);
   }
 
   function handleBlur() {

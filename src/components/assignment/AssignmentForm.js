@@ -7,8 +7,9 @@ import limits from '../../domain/limits.json';
 import { convertWeekdays } from '../../domain/weekdays';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
-import { selectOrganisation } from '../../store/accountSlice';
-import { selectTemplate } from '../../store/directorySelectors';
+import * as endpoints from '../../services/endpoints';
+import { selectOrganisation } from '../../store/account/accountSlice';
+import { selectTemplate } from '../../store/directory/directorySelectors';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { OfflineAlert } from '../sync/OfflineAlert';
 import { FormField, FormInput, FormLayout, InlineAlert, SegmentedInput } from '../ui';
@@ -27,7 +28,7 @@ const WEEKDAY_RULES = { validate: weekdays => weekdays.length > 0 || 'Choose at 
 export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
   const now = useNow();
   const organisation = useSelector(selectOrganisation);
-  const departments = useServerList('listDepartments', { limit: limits.MAX_PAGE_SIZE });
+  const departments = useServerList(endpoints.listDepartments, { limit: limits.MAX_PAGE_SIZE });
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
   const values = useWatch({ control });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { useOpenSheet } from '../../hooks/contexts';
-import { selectPublishedTemplates, selectTemplate } from '../../store/directorySelectors';
+import { selectPublishedTemplates, selectTemplate } from '../../store/directory/directorySelectors';
 import { convertToTemplateOption } from '../template/templateLabels';
 import { IconTile, ListRow, ListSection, OptionListSheet } from '../ui';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { formatPercent } from '../../utils/formatNumbers';
-import { AppText, DetailText, ProgressTrack } from '../ui';
+import { AppProgressBar, AppText, DetailText } from '../ui';
 
 /** `percent` is a decimal string or null. */
 export function PercentBar({ label, percent, text = formatPercent(percent), color }) {
@@ -12,7 +12,7 @@ export function PercentBar({ label, percent, text = formatPercent(percent), colo
         <DetailText style={styles.label}>{label}</DetailText>
         <AppText variant="bodyMedium">{text}</AppText>
       </View>
-      <ProgressTrack fraction={Number(percent) / 100} color={color} />
+      <AppProgressBar fraction={Number(percent) / 100} color={color} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { useEndpoint } from '../../hooks/useEndpoint';
+import * as endpoints from '../../services/endpoints';
 import { AppText, FormSheet } from '../ui';
 import { SuccessorField } from './SuccessorField';
 
@@ -11,12 +12,12 @@ const REACTIVATION_MESSAGE =
 
 /** Deactivates an active user, or reactivates an inactive one. */
 export function ActivationSheet({ user, onChanged, onClose }) {
-  const updateUser = useEndpoint('updateUser');
+  const updateUser = useEndpoint(endpoints.updateUser);
   const form = useForm({ defaultValues: {} });
   const verb = user.active ? 'Deactivate' : 'Reactivate';
 
   async function submitChange(values) {
-    onChanged(await updateUser({ ...values, id: user.id, active: !user.active }));
+    onChanged(await updateUser({ ...values, userId: user.id, active: !user.active }));
   }
 
   return (

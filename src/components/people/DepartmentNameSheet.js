@@ -1,4 +1,5 @@
 import { useCreateEndpoint, useEndpoint } from '../../hooks/useEndpoint';
+import * as endpoints from '../../services/endpoints';
 import { createRequiredRule } from '../../utils/formRules';
 import { TextPromptSheet } from '../ui';
 
@@ -10,12 +11,12 @@ const NAME_INPUT = {
 
 /** Renames `department`, or creates one if there is none. */
 export function DepartmentNameSheet({ department, onSaved, onClose }) {
-  const createDepartment = useCreateEndpoint('createDepartment');
-  const renameDepartment = useEndpoint('renameDepartment');
+  const createDepartment = useCreateEndpoint(endpoints.createDepartment);
+  const renameDepartment = useEndpoint(endpoints.renameDepartment);
 
   async function saveName(name) {
     const savedDepartment = await (department
-      ? renameDepartment({ id: department.id, name })
+      ? renameDepartment({ departmentId: department.id, name })
       : createDepartment({ name }));
     onSaved?.(savedDepartment);
   }

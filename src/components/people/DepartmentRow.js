@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useOpenSheet } from '../../hooks/contexts';
-import { selectDepartments } from '../../store/directorySelectors';
+import { selectDepartments } from '../../store/directory/directorySelectors';
 import { AppIcon, PickerRow } from '../ui';
 import { DepartmentNameSheet } from './DepartmentNameSheet';
 

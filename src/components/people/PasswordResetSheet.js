@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 
 import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
+import * as endpoints from '../../services/endpoints';
 import { generateTemporaryPassword } from '../../utils/passwords';
 import { AppText, FormSheet } from '../ui';
 import { CredentialsSheet } from './CredentialsSheet';
@@ -9,11 +10,11 @@ import { TemporaryPasswordInput } from './TemporaryPasswordInput';
 
 export function PasswordResetSheet({ user, onClose }) {
   const openSheet = useOpenSheet();
-  const resetPassword = useEndpoint('resetPassword');
+  const resetPassword = useEndpoint(endpoints.resetPassword);
   const form = useForm({ defaultValues: { temporaryPassword: generateTemporaryPassword() } });
 
   async function submitReset(values) {
-    await resetPassword({ ...values, id: user.id });
+    await resetPassword({ ...values, userId: user.id });
     openSheet(CredentialsSheet, { user, ...values });
   }
 

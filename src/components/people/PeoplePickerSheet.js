@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ROLE_LABELS } from '../../config/labels';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { joinDetails } from '../../utils/formatText';
 import { QueryFallback } from '../sync/QueryFallback';
 import {
@@ -18,7 +19,10 @@ import {
 export function PeoplePickerSheet({ initialPeople, isSingle, onChange, onClose }) {
   const [search, setSearch] = useState('');
   const [people, setPeople] = useState(initialPeople);
-  const list = useServerList('listUsers', { active: true, search: useDebouncedValue(search) });
+  const list = useServerList(endpoints.listUsers, {
+    active: true,
+    search: useDebouncedValue(search),
+  });
   const isSelected = user => people.some(({ id }) => id === user.id);
 
   function togglePerson(user) {

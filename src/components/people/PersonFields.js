@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import { convertToOptions, ROLE_LABELS } from '../../config/labels';
 import limits from '../../domain/limits.json';
+import { hasAdminRole } from '../../domain/roles';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { createRequiredRule } from '../../utils/formRules';
 import { FormField, FormInput, ListSection, PickerRow, SegmentedInput } from '../ui';
@@ -18,7 +19,7 @@ const ROLE_HINTS = {
 
 /** The fields that adding and editing a person share. `children` follow the login. */
 export function PersonFields({ control, userId, children }) {
-  const isAdmin = useCurrentUser().role === 'admin';
+  const isAdmin = hasAdminRole(useCurrentUser());
   const role = useWatch({ control, name: 'role' });
   const managerOptions = useManagerOptions(userId);
   return (

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectActiveUsers } from '../../store/directorySelectors';
+import { selectActiveUsers } from '../../store/directory/directorySelectors';
 import { formatCount } from '../../utils/formatNumbers';
 import { FormField, ListSection, PickerRow } from '../ui';
 import { useManagerOptions } from './useManagerOptions';

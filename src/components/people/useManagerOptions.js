@@ -1,8 +1,9 @@
 import { useSelector } from 'react-redux';
 
 import { ROLE_LABELS } from '../../config/labels';
+import { hasAdminRole, hasManagerRole } from '../../domain/roles';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { selectActiveUsers, selectUsersById } from '../../store/directorySelectors';
+import { selectActiveUsers, selectUsersById } from '../../store/directory/directorySelectors';
 import { UserAvatar } from '../ui';
 
 function listChainIds(user, usersById) {
@@ -22,10 +23,8 @@ export function useManagerOptions(excludedUserId) {
   const currentUser = useCurrentUser();
   const usersById = useSelector(selectUsersById);
   return useSelector(selectActiveUsers)
-    .filter(user => user.role !== 'employee' && user.id !== excludedUserId)
-    .filter(
-      user => currentUser.role === 'admin' || listChainIds(user, usersById).has(currentUser.id),
-    )
+    .filter(user => hasManagerRole(user) && user.id !== excludedUserId)
+    .filter(user => hasAdminRole(currentUser) || listChainIds(user, usersById).has(currentUser.id))
     .map(user => ({
       value: user.id,
       label: user.displayName,

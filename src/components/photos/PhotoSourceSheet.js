@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { useAdapters, useOpenSheet, useRuntime } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { pickPhotos } from '../../store/photoThunks';
+import { pickPhotos } from '../../store/photos/photoThunks';
 import { formatCount } from '../../utils/formatNumbers';
 import { showError, showMessage } from '../../utils/showMessage';
 import { BottomSheet, ConfirmSheet, ListRow } from '../ui';

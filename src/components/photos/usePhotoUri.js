@@ -1,13 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { loadPhotoUri } from '../../store/photoThunks';
+import { useAdapters } from '../../hooks/contexts';
+import { logUnexpectedError } from '../../services/errors';
+import { loadPhotoUri } from '../../store/photos/photoThunks';
 
 const RETRY_DELAY_MS = 5_000;
 
 /** Loads a photo as a local file, and keeps trying while it is missing or the phone is offline. */
 export function usePhotoUri(photoId, size) {
   const dispatch = useDispatch();
+  const { logger } = useAdapters();
   // The file moves to the cache when its upload finishes.
   const isQueued = useSelector(state => photoId in state.queue.photos);
   const [result, setResult] = useState({});
@@ -16,12 +19,17 @@ export function usePhotoUri(photoId, size) {
     let isCurrent = true;
     let timer;
     async function loadUri() {
-      const [{ value: uri, reason: error }] = await Promise.allSettled([
-        dispatch(loadPhotoUri(photoId, size)),
-      ]);
-      if (isCurrent) {
-        setResult({ photoId, uri, error });
-        timer = error && setTimeout(loadUri, RETRY_DELAY_MS);
+      try {
+        const uri = await dispatch(loadPhotoUri(photoId, size));
+        if (isCurrent) {
+          setResult({ photoId, uri });
+        }
+      } catch (error) {
+        logUnexpectedError(logger, 'Loading a photo', error);
+        if (isCurrent) {
+          setResult({ photoId, error });
+          timer = setTimeout(loadUri, RETRY_DELAY_MS);
+        }
       }
     }
     loadUri();
@@ -29,7 +37,7 @@ export function usePhotoUri(photoId, size) {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [dispatch, isQueued, photoId, size]);
+  }, [dispatch, isQueued, logger, photoId, size]);
 
   return result.photoId === photoId ? result : {};
 }

@@ -1,27 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RATING_LABELS } from '../../config/labels';
+import { getItemKind } from '../../domain/itemKinds';
 import { spacing } from '../../theme';
 import { formatQuantity } from '../../utils/formatAnswers';
 import { formatRelativeDay } from '../../utils/formatDates';
 import { formatCount, formatDecimal, formatPercent } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { PercentBar } from '../charts/PercentBar';
-import { ItemHeading } from '../task/ItemHeading';
-import { AppText, DetailText, InfoBadge, InlineGroup, MetricRow, ProgressTrack } from '../ui';
+import { ItemHeading } from '../taskForm/ItemHeading';
+import { AppProgressBar, AppText, DetailText, InfoBadge, InlineGroup, MetricRow } from '../ui';
 
-const OPTION_LABELLERS = {
-  yesno: value => (value === 'yes' ? 'Yes' : 'No'),
-  score5: value => joinDetails(value, RATING_LABELS[value - 1]),
-  choice: value => value,
+// The value types that have a spread. With `isBinary`, the failure rate says the same as the spread.
+const SPREADS = {
+  yesNo: { isBinary: true, formatOption: value => (value === 'yes' ? 'Yes' : 'No') },
+  rating: { formatOption: value => joinDetails(value, RATING_LABELS[value - 1]) },
+  option: { formatOption: value => value },
 };
 
-function NumberSummary({ item: { kind, unit, statistics } }) {
+function NumberSummary({ item: { unit, statistics }, isMoney }) {
   const { min, mean, max, total } = statistics;
   const metrics = Object.entries({ Minimum: min, Mean: mean, Maximum: max }).map(
     ([label, value]) => ({ label, value: formatDecimal(value) }),
   );
-  if (kind !== 'money') {
+  if (!isMoney) {
     return <MetricRow metrics={metrics} />;
   }
   return (
@@ -32,21 +34,21 @@ function NumberSummary({ item: { kind, unit, statistics } }) {
   );
 }
 
-/** A yes/no item that can fail shows only its failure rate, which says the same as its spread. */
 export function ItemReportRow({ item, isSurvey, now }) {
   const failureLabel = isSurvey ? 'negative' : 'failed';
-  const spread = item.answerCount > 0 && (item.kind !== 'yesno' || isSurvey) ? item.spread : [];
+  const { valueType, isMoney } = getItemKind(item);
+  const { isBinary, formatOption } = SPREADS[valueType] ?? {};
+  const spread = item.answerCount > 0 && (!isBinary || isSurvey) ? item.spread : [];
   return (
     <View style={styles.row}>
       <ItemHeading
-        title={item.kind === 'number' && item.unit ? `${item.text} (${item.unit})` : item.text}
+        title={!isMoney && item.unit ? `${item.text} (${item.unit})` : item.text}
         details={[
           joinDetails(
             !item.isCurrent && 'Earlier version',
             formatCount(item.answerCount, 'answer'),
             item.failedCount > 0 && `${item.failedCount} ${failureLabel}`,
-
-            item.kind === 'text' &&
+            item.recentAnswers.length > 0 &&
               item.recentAnswers.length < item.answerCount &&
               `The latest ${item.recentAnswers.length}`,
           ),
@@ -58,17 +60,17 @@ export function ItemReportRow({ item, isSurvey, now }) {
         }
       />
       {item.failedCount > 0 && spread.length === 0 && (
-        <ProgressTrack fraction={item.failedCount / item.answerCount} color="error" />
+        <AppProgressBar fraction={item.failedCount / item.answerCount} color="error" />
       )}
       {spread.map(({ value, count }) => (
         <PercentBar
           key={value}
-          label={OPTION_LABELLERS[item.kind](value)}
+          label={formatOption(value)}
           percent={(count / item.answerCount) * 100}
           text={String(count)}
         />
       ))}
-      {item.statistics && <NumberSummary item={item} />}
+      {item.statistics && <NumberSummary item={item} isMoney={isMoney} />}
       {item.recentAnswers.map(answer => (
         <View key={answer.taskId}>
           <AppText selectable>{`“${answer.text.trim()}”`}</AppText>

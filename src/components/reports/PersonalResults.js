@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { convertToPeriodParams } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerList, useServerQuery } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { formatPeriodLabel, formatRelativeDay } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
@@ -18,8 +19,8 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
   const now = useNow();
   const navigation = useNavigation();
   const params = { ...convertToPeriodParams(period, now), type };
-  const query = useServerQuery('getEfficiency', { ...params, userId });
-  const certificates = useServerList('listTeamTasks', {
+  const query = useServerQuery(endpoints.readEfficiency, { ...params, userId });
+  const certificates = useServerList(endpoints.listTasks, {
     assigneeId: userId,
     type: 'test',
     passed: true,

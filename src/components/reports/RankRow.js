@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { formatCount, formatDecimal, formatPercent } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
-import { AppText, DetailText, IconTile, ListRow, ProgressTrack, UserAvatar } from '../ui';
+import { AppProgressBar, AppText, DetailText, IconTile, ListRow, UserAvatar } from '../ui';
 
 const LOW_EFFICIENCY = 70;
 
@@ -38,7 +38,7 @@ export function RankRow({
           <AppText variant="button" align="right">
             {formatDecimal(efficiency)}
           </AppText>
-          <ProgressTrack
+          <AppProgressBar
             fraction={Number(efficiency) / 100}
             color={Number(efficiency) < LOW_EFFICIENCY ? 'warning' : 'primary'}
           />

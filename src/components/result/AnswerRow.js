@@ -1,17 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { hasText, isAnswered, isNotApplicable } from '../../domain/answers';
+import { getItemKind } from '../../domain/itemKinds';
 import { isGradable } from '../../domain/scoring';
 import { spacing } from '../../theme';
 import { formatAnswer, formatItemTitle, formatRange } from '../../utils/formatAnswers';
 import { formatCount, formatDecimal } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { PhotoGrid } from '../photos/PhotoGrid';
-import { ItemHeading } from '../task/ItemHeading';
+import { ItemHeading } from '../taskForm/ItemHeading';
 import { AppText, DetailText, InfoBadge } from '../ui';
-
-// Answers of these kinds can be long, so they get a paragraph and not a badge.
-const PARAGRAPH_KINDS = ['text', 'choice'];
 
 function formatPoints({ item, answer, earned }) {
   if (earned === null) {
@@ -34,9 +32,7 @@ export function AnswerRow({ entry, showsSection, children }) {
   const { item, answer, failed } = entry;
   const text = formatAnswer(item, answer);
   const isParagraph =
-    PARAGRAPH_KINDS.includes(item.kind) &&
-    isAnswered(item, answer) &&
-    !isNotApplicable(item, answer);
+    getItemKind(item).hasLongValue && isAnswered(item, answer) && !isNotApplicable(item, answer);
   const range = failed && formatRange(item);
   return (
     <View style={styles.row}>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useOpenSheet } from '../../hooks/contexts';
-import { CancelTasksSheet } from '../task/CancelTasksSheet';
-import { MoveDeadlineSheet } from '../task/MoveDeadlineSheet';
+import { CancelTasksSheet } from '../taskList/CancelTasksSheet';
+import { MoveDeadlineSheet } from '../taskList/MoveDeadlineSheet';
 import { AppButton, EqualColumns } from '../ui';
 
 export function OpenTaskActions({ task }) {

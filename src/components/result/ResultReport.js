@@ -6,10 +6,10 @@ import { useNow } from '../../hooks/useNow';
 import { toggleElement } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumbers';
 import { PercentBar } from '../charts/PercentBar';
-import { RepairLink } from '../requests/RepairLink';
-import { CancellationAlert } from '../task/CancellationAlert';
-import { FORM_FLOWS } from '../task/formFlows';
-import { ReviewAlert } from '../task/ReviewAlert';
+import { FORM_FLOWS } from '../formFlows';
+import { CancellationAlert } from '../taskForm/CancellationAlert';
+import { ReviewAlert } from '../taskForm/ReviewAlert';
+import { TechRequestLink } from '../techRequests/TechRequestLink';
 import { GroupedList, InlineAlert, LinkRow, NumberStepper, PaddedRow } from '../ui';
 import { AnswerRow } from './AnswerRow';
 import { HistoryRow } from './HistoryRow';
@@ -29,9 +29,9 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
   const rowRenderers = {
     answer: ({ entry, isFinding }) => (
       <AnswerRow entry={entry} showsSection={isFinding}>
-        {isFinding && formType.allowsEvidence && (
+        {isFinding && formType.offersTechRequests && (
           <LinkRow>
-            <RepairLink
+            <TechRequestLink
               taskId={task.id}
               item={entry.item}
               answer={entry.answer}

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
 import { ScoreRing } from '../charts/ScoreRing';
-import { TaskBadges } from '../task/TaskBadges';
+import { TaskBadges } from '../taskList/TaskBadges';
 import {
   AppText,
   DetailText,
@@ -19,13 +19,13 @@ import {
   SurfaceCard,
 } from '../ui';
 
-const MAX_UNMENTIONED_DELAY_MINUTES = 5;
+const RECEIPT_DELAY_THRESHOLD_MINUTES = 5;
 const RING_COLORS = { true: 'success', false: 'error', null: 'primary' };
 
-function buildMetrics(entries, { allowsEvidence }) {
+function buildMetrics(entries, { showsVerdictCounts }) {
   const countEntries = predicate => entries.filter(predicate).length;
   const failedCount = countEntries(({ failed }) => failed);
-  if (!allowsEvidence) {
+  if (!showsVerdictCounts) {
     return [
       { label: 'Questions', value: entries.length },
       { label: 'Answered', value: countEntries(({ item, answer }) => isAnswered(item, answer)) },
@@ -49,7 +49,7 @@ function isReceiptDelayed({ submittedAt, receivedAt }) {
   return (
     Boolean(receivedAt) &&
     differenceInMinutes(receivedAt, submittedAt, { roundingMethod: 'ceil' }) >
-      MAX_UNMENTIONED_DELAY_MINUTES
+      RECEIPT_DELAY_THRESHOLD_MINUTES
   );
 }
 

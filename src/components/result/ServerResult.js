@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { RetakeButton } from '../examination/RetakeButton';
 import { QueryFallback } from '../sync/QueryFallback';
 import { StaleDataAlert } from '../sync/StaleDataAlert';
@@ -25,7 +26,7 @@ function renderManagerActions(task) {
 
 /** The result of a task that this phone does not hold: someone else's, or an older one. */
 export function ServerResult({ taskId }) {
-  const query = useServerQuery('getTask', taskId);
+  const query = useServerQuery(endpoints.readTask, { taskId });
   const { data: task, refetch } = query;
   const hasPendingPhotos = task?.pendingPhotoIds.length > 0;
 

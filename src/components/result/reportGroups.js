@@ -43,10 +43,10 @@ export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
   const gradableEntries = isGrading
     ? entries.filter(({ item, answer }) => isGradable(item, answer))
     : [];
-  // An item being graded stays in its own group, so that rows do not move under the finger.
+  // An item being graded stays in its own group, so that a grade of 0 does not move its row.
   const failedEntries = entries.filter(entry => entry.failed && !gradableEntries.includes(entry));
   const scoredSections =
-    formType.leadsWithSections && task.submittedAt
+    formType.showsSectionScores && task.submittedAt
       ? groupEntriesBySection(entries).filter(({ name }) => name !== '')
       : [];
   return [

@@ -5,11 +5,13 @@ import { useDispatch } from 'react-redux';
 import { getFieldMessage } from '../../config/errorMessages';
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
-import { useOpenSheet } from '../../hooks/contexts';
+import { useAdapters, useOpenSheet } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
 import { waitForDoubleTapWindow } from '../../hooks/useSingleTap';
-import { callEndpoint } from '../../store/serverApi';
+import * as endpoints from '../../services/endpoints';
+import { logUnexpectedError } from '../../services/errors';
+import { callEndpoint } from '../../store/api/serverApi';
 import { formatCount } from '../../utils/formatNumbers';
 import { createRequiredRule } from '../../utils/formRules';
 import { showMessage } from '../../utils/showMessage';
@@ -27,13 +29,19 @@ export function useReviewActions(task, grades) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const createReview = useCreateEndpoint('createReview');
+  const { logger } = useAdapters();
+  const createReview = useCreateEndpoint(endpoints.createReview);
   const [isDecided, setIsDecided] = useState(false);
   const { isFromQueue } = useRoute().params;
 
   async function findNextTask() {
-    const queue = await dispatch(callEndpoint('listReviewQueue', { limit: 2 })).catch(() => null);
-    return queue?.pages[0].items.find(({ id }) => id !== task.id);
+    try {
+      const { items } = await dispatch(callEndpoint(endpoints.listReviewQueue, { limit: 2 }));
+      return items.find(({ id }) => id !== task.id);
+    } catch (error) {
+      logUnexpectedError(logger, 'Loading the next submission', error);
+      return undefined;
+    }
   }
 
   async function submitDecision(decision, comment) {

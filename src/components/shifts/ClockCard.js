@@ -6,8 +6,8 @@ import { getWorkedMs, isShiftTooLong, sumWorkedMinutes } from '../../domain/shif
 import { useOpenSheet } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { useSingleTap } from '../../hooks/useSingleTap';
-import { selectOpenShift } from '../../store/recordSelectors';
-import { clockIn, clockOut, endBreak, startBreak } from '../../store/shiftThunks';
+import { selectOpenShift } from '../../store/shifts/shiftSelectors';
+import { clockIn, clockOut, endBreak, startBreak } from '../../store/shifts/shiftThunks';
 import { spacing } from '../../theme';
 import { formatInstant } from '../../utils/formatDates';
 import { formatTimer, formatWorkedTime } from '../../utils/formatDurations';

@@ -3,7 +3,7 @@ import limits from '../../domain/limits.json';
 import { isShiftCounted, isShiftOpen, isShiftTooLong, sumWorkedMinutes } from '../../domain/shifts';
 import { formatClockTime, formatRelativeDay } from '../../utils/formatDates';
 import { formatWorkedTime } from '../../utils/formatDurations';
-import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
+import { NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { InfoBadge, InlineGroup, ListRow, UserAvatar } from '../ui';
 
@@ -33,7 +33,7 @@ export function ShiftRow({ shift, now, showsName, onPress }) {
         shift.breakMinutes > 0 && `${shift.breakMinutes} min break`,
       )}
       value={
-        isShiftCounted(shift) ? formatWorkedTime(sumWorkedMinutes([shift], now)) : UNKNOWN_FIGURE
+        isShiftCounted(shift) ? formatWorkedTime(sumWorkedMinutes([shift], now)) : NULL_VALUE_TEXT
       }
       leading={showsName && <UserAvatar name={shift.userName} />}
       onPress={onPress}>

@@ -4,10 +4,10 @@ import { spacing } from '../../theme';
 import { showMessage } from '../../utils/showMessage';
 import { StorageAlert } from '../sync/StorageAlert';
 import {
+  AppProgressBar,
   DetailText,
   DoubleTapGuard,
   IconAction,
-  ProgressTrack,
   ScreenLayout,
   ScrollBody,
 } from '../ui';
@@ -20,7 +20,7 @@ export function CustomerLayout({ pageNumber, pageCount, footer, onExit, children
     <View style={styles.header}>
       {pageCount > 0 && (
         <>
-          <ProgressTrack fraction={pageNumber / pageCount} style={styles.track} />
+          <AppProgressBar fraction={pageNumber / pageCount} style={styles.track} />
           <DetailText>{`${pageNumber} of ${pageCount}`}</DetailText>
         </>
       )}

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { submitSurveyResponse } from '../../store/taskThunks';
-import { FormIntroduction } from '../task/FormIntroduction';
+import { submitSurveyResponse } from '../../store/tasks/taskThunks';
+import { FormIntroduction } from '../taskForm/FormIntroduction';
 import { AppButton } from '../ui';
 import { CustomerLayout } from './CustomerLayout';
 import { SurveyHandOver } from './SurveyHandOver';

@@ -55,7 +55,7 @@ test('the next customer does not see the previous answers', async () => {
 });
 
 test('a customer who is not anonymous can give a name', async () => {
-  await pressControl('switch', 'Anonymous');
+  fireEvent(screen.getByRole('switch', { name: 'Anonymous' }), 'valueChange', false);
   typeText('Customer’s name', 'Kim');
 
   await finishResponse();

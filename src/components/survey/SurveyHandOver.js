@@ -1,8 +1,8 @@
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
 import { formatCount } from '../../utils/formatNumbers';
-import { CancellationAlert } from '../task/CancellationAlert';
-import { FormIntroduction } from '../task/FormIntroduction';
+import { CancellationAlert } from '../taskForm/CancellationAlert';
+import { FormIntroduction } from '../taskForm/FormIntroduction';
 import {
   AppButton,
   InlineAlert,

@@ -3,7 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { EMPTY_ANSWER } from '../../domain/answers';
 import { findAnswerError } from '../../domain/answerValidation';
-import { selectOrganisation } from '../../store/accountSlice';
+import { getItemKind } from '../../domain/itemKinds';
+import { selectOrganisation } from '../../store/account/accountSlice';
 import { AnswerControl } from '../answers/AnswerControl';
 import { AppButton, AppText, DetailText, EqualColumns, InlineAlert, LinkButton } from '../ui';
 import { CustomerLayout } from './CustomerLayout';
@@ -58,12 +59,14 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
         hasError={blockedIndex === index}
         onChange={changeAnswer}
       />
-      {item.allowNotApplicable && item.kind !== 'yesno' && !answer.notApplicable && (
-        <LinkButton
-          label="This does not apply"
-          onPress={() => changeAnswer({ notApplicable: true })}
-        />
-      )}
+      {item.allowNotApplicable &&
+        !getItemKind(item).hasNotApplicableOption &&
+        !answer.notApplicable && (
+          <LinkButton
+            label="This does not apply"
+            onPress={() => changeAnswer({ notApplicable: true })}
+          />
+        )}
       {blockedIndex === index && errorCode === 'required' && (
         <InlineAlert message="Please answer this question to continue." />
       )}

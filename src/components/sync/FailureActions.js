@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useOpenSheet, useRuntime } from '../../hooks/contexts';
-import { discardFailedWork, retryFailedWork } from '../../store/failureThunks';
+import { discardFailedWork, retryFailedWork } from '../../store/failures/failureThunks';
 import { spacing } from '../../theme';
 import { AppButton, DetailText, DiscardSheet, EqualColumns } from '../ui';
 import { describeWriteError } from './pendingDescriptions';

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useRuntime } from '../../hooks/contexts';
-import { selectHasSynced, selectSyncErrorCode } from '../../store/syncSlice';
+import { selectHasSynced, selectSyncErrorCode } from '../../store/sync/syncSlice';
 import { SkeletonList } from '../ui';
 import { LoadErrorView } from './LoadErrorView';
 

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectIsOffline } from '../../store/syncSlice';
+import { selectIsOffline } from '../../store/sync/syncSlice';
 import { InlineAlert } from '../ui';
 
 export function OfflineAlert({ message }) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import { useOpenSheet } from '../../hooks/contexts';
-import { hasFailure } from '../../store/queueSelectors';
+import { hasFailure } from '../../store/queue/queueSelectors';
 import { formatInstant } from '../../utils/formatDates';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { useNow } from '../../hooks/useNow';
 import { isNetworkError } from '../../services/errors';
-import { selectIsOffline } from '../../store/syncSlice';
+import { selectIsOffline } from '../../store/sync/syncSlice';
 import { formatInstant } from '../../utils/formatDates';
 import { DetailText, InlineAlert } from '../ui';
 

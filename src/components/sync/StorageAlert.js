@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useRuntime } from '../../hooks/contexts';
-import { selectHasStorageError } from '../../store/syncSlice';
+import { selectHasStorageError } from '../../store/sync/syncSlice';
 import { InlineAlert } from '../ui';
 
 export function StorageAlert() {

@@ -5,18 +5,23 @@ import {
   selectFailedCount,
   selectPendingCount,
   selectStalledPhotoCount,
-} from '../../store/queueSelectors';
-import { selectIsOffline, selectSyncErrorCode } from '../../store/syncSlice';
+} from '../../store/queue/queueSelectors';
+import { selectSyncErrorCode } from '../../store/sync/syncSlice';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { InlineAlert } from '../ui';
 import { StorageAlert } from './StorageAlert';
 
+const PROBLEM_LABELS = {
+  network_error: 'You are offline',
+  unexpected_error: 'Tickwell could not sync',
+};
+
 /** Shows nothing while sync works. */
 export function SyncBanner() {
   const navigation = useNavigation();
-  const hasSyncError = useSelector(selectSyncErrorCode) !== null;
-  const isOffline = useSelector(selectIsOffline);
+  const errorCode = useSelector(selectSyncErrorCode);
+  const hasSyncError = errorCode !== null;
   const pendingCount = useSelector(selectPendingCount);
   const failedCount = useSelector(selectFailedCount);
   const stalledPhotoCount = useSelector(selectStalledPhotoCount);
@@ -29,7 +34,7 @@ export function SyncBanner() {
           color="warning"
           icon="cloud-off-outline"
           message={joinDetails(
-            isOffline ? 'You are offline' : 'The server has a problem',
+            PROBLEM_LABELS[errorCode] ?? 'The server has a problem',
             pendingCount > 0 && `${pendingCount} pending`,
           )}
           action={action}

@@ -1,13 +1,13 @@
 // How the Unsent changes screen presents each type of queued record.
 import { getErrorMessage } from '../../config/errorMessages';
-import { PRIORITIES, REQUEST_STATUSES } from '../../config/labels';
+import { PRIORITIES, TECH_REQUEST_STATUSES } from '../../config/labels';
 import { pairAnswers } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { applyAnswerChanges, isTaskOpen } from '../../domain/tasks';
-import { canEditRequest } from '../../domain/techRequests';
-import { selectCurrentUser } from '../../store/accountSlice';
-import { selectRequest } from '../../store/recordSelectors';
-import { selectTask, selectTaskTemplate } from '../../store/taskSelectors';
+import { canEditTechRequest } from '../../domain/techRequests';
+import { selectCurrentUser } from '../../store/account/accountSlice';
+import { selectTask, selectTaskTemplate } from '../../store/tasks/taskSelectors';
+import { selectTechRequest } from '../../store/techRequests/techRequestSelectors';
 import { formatAnswer, formatItemTitle } from '../../utils/formatAnswers';
 import { formatCalendarDate, formatClockTime } from '../../utils/formatDates';
 import { formatTaskTitle, joinDetails } from '../../utils/formatText';
@@ -76,16 +76,16 @@ function describeShift(_, { writes }) {
   };
 }
 
-function describeRequest(state, { recordId, writes }) {
-  const request = selectRequest(state, recordId);
+function describeTechRequest(state, { recordId, writes }) {
+  const request = selectTechRequest(state, recordId);
   const entries = listFieldEntries(writes, {
     title: ['Title'],
     location: ['Location'],
     description: ['Description'],
     priority: ['Priority', priority => PRIORITIES[priority].label],
-    status: ['Status', status => REQUEST_STATUSES[status].label],
+    status: ['Status', status => TECH_REQUEST_STATUSES[status].label],
   });
-  const isFixable = request && canEditRequest(selectCurrentUser(state), request);
+  const isFixable = request && canEditTechRequest(selectCurrentUser(state), request);
   return {
     title: request?.title ?? 'Request',
     icon: 'wrench-outline',
@@ -93,12 +93,12 @@ function describeRequest(state, { recordId, writes }) {
     errorMessages: {
       forbidden: 'Someone has started, closed or reassigned this request in the meantime.',
     },
-    fixRoute: isFixable ? ['RequestDetail', { request }] : null,
+    fixRoute: isFixable ? ['TechRequestDetail', { request }] : null,
     entries,
   };
 }
 
-const DESCRIBERS = { task: describeTask, shift: describeShift, techRequest: describeRequest };
+const DESCRIBERS = { task: describeTask, shift: describeShift, techRequest: describeTechRequest };
 
 /** @returns {{title, icon, activity, items?, errorMessages?, fixRoute, entries: {title, text}[]}} */
 export function describePendingRecord(state, pendingRecord) {

@@ -1,5 +1,5 @@
 import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
-import { ITEM_KINDS } from '../../config/labels';
+import { getItemKind } from '../../domain/itemKinds';
 import { findItemError } from '../../domain/templateValidation';
 import { formatRange } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
@@ -8,10 +8,16 @@ import { AppIcon, FieldError, IconAction, ListRow } from '../ui';
 
 const EVIDENCE_LABELS = { comment: 'Comment if it fails', photo: 'Photo if it fails' };
 
+// What a row says in place of the kind's name.
+const KEY_DESCRIBERS = {
+  yesNo: item => (item.correctOption === 1 ? 'Passes on No' : ''),
+  decimal: formatRange,
+};
+
 function describeItem(item) {
+  const { valueType, label } = getItemKind(item);
   return joinDetails(
-    formatRange(item) ?? (item.kind !== 'yesno' && ITEM_KINDS[item.kind].label),
-    item.kind === 'yesno' && item.correctOption === 1 && 'Passes on No',
+    KEY_DESCRIBERS[valueType]?.(item) ?? label,
     item.points > 0 && formatCount(item.points, 'point'),
     item.required ? 'Required' : 'Optional',
     item.critical && 'Critical',
@@ -24,7 +30,7 @@ export function ItemRow({ item, formType, isEditable, onEdit, onOpenMenu }) {
     <ListRow
       title={item.text}
       subtitle={describeItem(item)}
-      leading={<AppIcon name={ITEM_KINDS[item.kind].icon} color="primary" />}
+      leading={<AppIcon name={getItemKind(item).icon} color="primary" />}
       action={
         isEditable && (
           <IconAction

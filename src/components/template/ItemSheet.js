@@ -1,20 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { canFailOnAnswer, isNumericKind } from '../../domain/items';
+import { ITEM_KINDS } from '../../domain/itemKinds';
+import { canFailOnAnswer } from '../../domain/items';
 import limits from '../../domain/limits.json';
-import { GRADED_KINDS } from '../../domain/scoring';
 import { createRequiredRule } from '../../utils/formRules';
-import { DetailText, FormField, FormInput, FormSheet, SegmentedInput, SwitchRow } from '../ui';
-import { ChoiceFields } from './ChoiceFields';
+import { FormField, FormInput, FormSheet, SwitchRow } from '../ui';
 import { convertToFormValues, convertToItem } from './itemFormValues';
 import { ItemRuleFields } from './ItemRuleFields';
+import { KindFields } from './KindFields';
 import { KindPicker } from './KindPicker';
-import { RangeFields } from './RangeFields';
-
-const PASSING_OPTIONS = [
-  { value: 0, label: 'Yes' },
-  { value: 1, label: 'No' },
-];
 
 export function ItemSheet({ item, formType, onSave, onClose }) {
   const form = useForm({ defaultValues: convertToFormValues(item) });
@@ -27,7 +21,7 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
   function changeKind(newKind) {
     form.setValue('kind', newKind, { shouldDirty: true });
     const getDefaults = itemKind =>
-      GRADED_KINDS.includes(itemKind) ? formType.freeFormDefaults : formType.itemDefaults;
+      ITEM_KINDS[itemKind].isGraded ? formType.freeFormDefaults : formType.itemDefaults;
     for (const name of Object.keys(formType.freeFormDefaults)) {
       if (isNew && editedItem[name] === getDefaults(kind)[name]) {
         form.setValue(name, getDefaults(newKind)[name]);
@@ -54,23 +48,7 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
         returnKeyType="done"
       />
       <KindPicker value={kind} excludedKinds={formType.excludedKinds} onChange={changeKind} />
-      {kind === 'yesno' && (
-        <FormField
-          component={SegmentedInput}
-          control={control}
-          name="passingOption"
-          label={formType.isExamination ? 'Correct answer' : 'Passing answer'}
-          options={PASSING_OPTIONS}
-        />
-      )}
-      {kind === 'choice' && <ChoiceFields control={control} needsKey={formType.isExamination} />}
-      {isNumericKind(kind) && <RangeFields control={control} isMoney={kind === 'money'} />}
-      {GRADED_KINDS.includes(kind) && (
-        <DetailText>
-          The reviewer awards the points for this kind of answer. With 0 points there is nothing to
-          grade.
-        </DetailText>
-      )}
+      <KindFields control={control} itemKind={ITEM_KINDS[kind]} formType={formType} />
       <ItemRuleFields control={control} formType={formType} canFail={canFailOnAnswer(editedItem)}>
         <FormField
           component={SwitchRow}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ITEM_KINDS } from '../../config/labels';
+import { ITEM_KINDS } from '../../domain/itemKinds';
 import { spacing } from '../../theme';
 import { splitIntoBatches } from '../../utils/collections';
 import { AppIcon, AppText, EqualColumns, OptionButton } from '../ui';

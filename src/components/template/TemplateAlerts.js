@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectUsersById } from '../../store/directorySelectors';
+import { selectUsersById } from '../../store/directory/directorySelectors';
 import { OfflineAlert } from '../sync/OfflineAlert';
 import { StorageAlert } from '../sync/StorageAlert';
 import { InlineAlert } from '../ui';

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
 import { findDraftError } from '../../domain/templateValidation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { saveTemplate, setTemplateArchived } from '../../store/templateThunks';
+import { saveTemplate, setTemplateArchived } from '../../store/templates/templateThunks';
 import { joinDetails } from '../../utils/formatText';
 import { showError, showMessage } from '../../utils/showMessage';
 import { AppButton, EqualColumns } from '../ui';

@@ -3,8 +3,12 @@ import { useDispatch } from 'react-redux';
 
 import { FORM_TYPES } from '../../domain/formTypes';
 import { useOpenSheet } from '../../hooks/contexts';
-import { discardTemplateDraft } from '../../store/templateDraftsSlice';
-import { deleteTemplate, duplicateTemplate, setTemplateArchived } from '../../store/templateThunks';
+import { discardTemplateDraft } from '../../store/templates/templateDraftsSlice';
+import {
+  deleteTemplate,
+  duplicateTemplate,
+  setTemplateArchived,
+} from '../../store/templates/templateThunks';
 import { showMessage } from '../../utils/showMessage';
 import { ConfirmSheet, DiscardSheet, IconAction, MenuSheet } from '../ui';
 

@@ -1,5 +1,6 @@
 // Converts between a template item and the values of the item sheet's form.
 import { hasText } from '../../domain/answers';
+import { usesItemField } from '../../domain/itemKinds';
 import { clearUnusedFields } from '../../domain/items';
 import { parseDecimal } from '../../domain/numbers';
 import { DECIMAL_SEPARATOR, formatEditableDecimal } from '../../utils/formatNumbers';
@@ -18,7 +19,7 @@ export function convertToFormValues({ options, correctOption, ...item }) {
     ...item,
     min: formatEditableDecimal(item.min),
     max: formatEditableDecimal(item.max),
-    passingOption: item.kind === 'yesno' ? (correctOption ?? 0) : 0,
+    passingOption: usesItemField(item, 'options') ? 0 : (correctOption ?? 0),
     choices: choices.length > 0 ? choices : [BLANK_CHOICE, BLANK_CHOICE],
   };
 }
@@ -35,6 +36,6 @@ export function convertToItem({ passingOption, choices, ...values }) {
     min: parseBound(values.min).value ?? null,
     max: parseBound(values.max).value ?? null,
     options: filledChoices.map(({ text }) => text.trim()),
-    correctOption: values.kind === 'yesno' ? passingOption : correctChoice,
+    correctOption: usesItemField(values, 'options') ? correctChoice : passingOption,
   });
 }

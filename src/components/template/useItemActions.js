@@ -16,7 +16,7 @@ import { useOpenSheet } from '../../hooks/contexts';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { ConfirmSheet, MenuSheet, OptionListSheet } from '../ui';
 import { ItemSheet } from './ItemSheet';
-import { runIfItemsFit, useSectionActions } from './useSectionActions';
+import { checkItemLimit, useSectionActions } from './useSectionActions';
 
 export function useItemActions({ draft, editSections }) {
   const openSheet = useOpenSheet();
@@ -26,13 +26,13 @@ export function useItemActions({ draft, editSections }) {
 
   function addItem(section) {
     const item = { ...BLANK_ITEM, ...formType.itemDefaults, id: generateId(), section };
-    runIfItemsFit(draft, 1, () =>
+    if (checkItemLimit(draft, 1)) {
       openSheet(ItemSheet, {
         item,
         formType,
         onSave: newItem => editSections(appendItems, [newItem]),
-      }),
-    );
+      });
+    }
   }
 
   function editItem(item) {
@@ -72,7 +72,7 @@ export function useItemActions({ draft, editSections }) {
           label: 'Duplicate',
           icon: 'content-copy',
           onPress: () =>
-            runIfItemsFit(draft, 1, () => editSections(duplicateItem, item.id, generateId())),
+            checkItemLimit(draft, 1) && editSections(duplicateItem, item.id, generateId()),
         },
         buildMoveAction('Move up', 'arrow-up', -1),
         buildMoveAction('Move down', 'arrow-down', 1),

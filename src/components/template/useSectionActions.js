@@ -16,13 +16,13 @@ import { formatCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 import { ConfirmSheet, MenuSheet, TextPromptSheet } from '../ui';
 
-/** Runs `action` unless `addedCount` more items would exceed the limit, which it then reports. */
-export function runIfItemsFit(draft, addedCount, action) {
-  if (countDraftItems(draft) + addedCount > limits.MAX_ITEM_COUNT) {
+/** Returns whether `addedCount` more items stay within the limit, and shows an error if not. */
+export function checkItemLimit(draft, addedCount) {
+  const isWithinLimit = countDraftItems(draft) + addedCount <= limits.MAX_ITEM_COUNT;
+  if (!isWithinLimit) {
     showMessage(`A template can have up to ${limits.MAX_ITEM_COUNT} items.`, 'error');
-  } else {
-    action();
   }
+  return isWithinLimit;
 }
 
 export function useSectionActions({ draft, editSections }) {
@@ -78,7 +78,7 @@ export function useSectionActions({ draft, editSections }) {
         {
           label: 'Duplicate',
           icon: 'content-copy',
-          onPress: () => runIfItemsFit(draft, items.length, promptForCopy),
+          onPress: () => checkItemLimit(draft, items.length) && promptForCopy(),
         },
         section !== sections[0] && {
           label: 'Move up',

@@ -1,19 +1,15 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import {
-  canEditTemplate,
-  createBlankDraft,
-  createDraft,
-  hasEqualFields,
-} from '../../domain/templateDrafts';
+import { hasEqualFields } from '../../domain/changes';
+import { canEditTemplate, createBlankDraft, createDraft } from '../../domain/templateDrafts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { selectTemplate } from '../../store/directorySelectors';
+import { selectTemplate } from '../../store/directory/directorySelectors';
 import {
   discardTemplateDraft,
   selectTemplateDrafts,
   storeTemplateDraft,
-} from '../../store/templateDraftsSlice';
+} from '../../store/templates/templateDraftsSlice';
 
 /** The editor's view of a template. The first edit stores a local copy, which works offline. */
 export function useTemplateDraft({ templateId, type = 'checklist' }) {

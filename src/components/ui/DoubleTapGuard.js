@@ -5,7 +5,7 @@ import { DOUBLE_TAP_WINDOW_MS } from '../../hooks/useSingleTap';
 
 /**
  * Covers its parent for a moment after it mounts, so that the second tap of a double tap does not
- * press a button that has appeared under the finger. Give it a `key` that changes with the buttons.
+ * press a button that has appeared at that position. Give it a `key` that changes with the buttons.
  */
 export function DoubleTapGuard() {
   const [isActive, setIsActive] = useState(true);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createStylesHook, spacing } from '../../theme';
-import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
+import { NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 import { AppText } from './AppText';
 import { DetailText } from './DetailText';
 
@@ -12,7 +12,7 @@ const VARIANTS_BY_CAPACITY = [
   { capacity: Infinity, variant: 'caption' },
 ];
 
-function getFigureVariant(metrics) {
+function getValueVariant(metrics) {
   const characterCount =
     metrics.length * Math.max(...metrics.map(({ value }) => String(value ?? '').length));
   return VARIANTS_BY_CAPACITY.find(({ capacity }) => characterCount <= capacity).variant;
@@ -21,7 +21,7 @@ function getFigureVariant(metrics) {
 /** @param {{metrics: {label: string, value?: number | string, color?: string}[]}} props */
 export function MetricRow({ metrics }) {
   const styles = useStyles();
-  const variant = getFigureVariant(metrics);
+  const variant = getValueVariant(metrics);
   return (
     <View style={styles.row}>
       {metrics.map(({ label, value, color }, index) => (
@@ -31,7 +31,7 @@ export function MetricRow({ metrics }) {
             maxFontSizeMultiplier={1.3}
             align="center"
             color={value ? color : undefined}>
-            {value ?? UNKNOWN_FIGURE}
+            {value ?? NULL_VALUE_TEXT}
           </AppText>
           <DetailText align="center" maxFontSizeMultiplier={1.3}>
             {label}

@@ -6,14 +6,14 @@ import { NoMatchView } from './NoMatchView';
 import { SearchListSheet } from './SearchListSheet';
 import { SelectableRow } from './SelectableRow';
 
-const MAX_UNSEARCHED_COUNT = 7;
+const SEARCH_THRESHOLD_COUNT = 7;
 
 /** @param {{options: {value, label: string, subtitle?: string, leading?: object}[]}} props */
 export function OptionListSheet({
   title,
   options,
   value,
-  isSearchable = options.length > MAX_UNSEARCHED_COUNT,
+  isSearchable = options.length > SEARCH_THRESHOLD_COUNT,
   onSelect,
   onClose,
 }) {

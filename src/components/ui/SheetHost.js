@@ -6,15 +6,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SheetContext } from '../../hooks/contexts';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
-const NO_SHEETS_YET = [];
-
 /**
  * Draws a screen's sheets above it. They are not native modals, because iOS cannot present a second
  * modal, or the camera, while one is closing.
  */
 export function SheetHost({ children }) {
   const navigation = useNavigation();
-  const [sheets, setSheets] = useState(NO_SHEETS_YET);
+  const [sheets, setSheets] = useState([]);
+  const [hasOpenedSheet, setHasOpenedSheet] = useState(false);
   const hasSheet = sheets.length > 0;
 
   // The iOS back swipe would close the screen, and with it a sheet that holds typed text.
@@ -31,6 +30,7 @@ export function SheetHost({ children }) {
     const closeSheet = () => setSheets(current => current.filter(sheet => sheet.key !== key));
     const newSheet = <Component key={key} {...props} onClose={closeSheet} />;
     Keyboard.dismiss();
+    setHasOpenedSheet(true);
     // A double tap opens one sheet.
     setSheets(current => (current.at(-1)?.type === Component ? current : [...current, newSheet]));
   }, []);
@@ -48,7 +48,7 @@ export function SheetHost({ children }) {
           {sheet}
         </View>
       ))}
-      {sheets !== NO_SHEETS_YET && <DoubleTapGuard key={sheets.at(-1)?.key} />}
+      {hasOpenedSheet && <DoubleTapGuard key={sheets.at(-1)?.key} />}
     </SheetContext>
   );
 }

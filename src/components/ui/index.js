@@ -1,5 +1,6 @@
 export { AppButton } from './AppButton';
 export { AppIcon } from './AppIcon';
+export { AppProgressBar } from './AppProgressBar';
 export { AppText } from './AppText';
 export { BottomSheet } from './BottomSheet';
 export { ChipRow } from './ChipRow';
@@ -42,7 +43,6 @@ export { PasswordInput } from './PasswordInput';
 export { PickerChip } from './PickerChip';
 export { PickerRow } from './PickerRow';
 export { PressableSurface } from './PressableSurface';
-export { ProgressTrack } from './ProgressTrack';
 export { ScreenLayout } from './ScreenLayout';
 export { ScrollBody } from './ScrollBody';
 export { SearchInput } from './SearchInput';

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 
 import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { FormTypeFilter } from '../../components/task/FormTypeFilter';
-import { OwnTaskRow } from '../../components/task/OwnTaskRow';
-import { TodaySummary } from '../../components/task/TodaySummary';
+import { FormTypeFilter } from '../../components/taskList/FormTypeFilter';
+import { OwnTaskRow } from '../../components/taskList/OwnTaskRow';
+import { TodaySummary } from '../../components/taskList/TodaySummary';
 import {
   EmptyView,
   GroupedList,
@@ -17,7 +17,7 @@ import { groupHomeTasks } from '../../domain/homeTabs';
 import { useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
-import { selectTasks } from '../../store/taskSelectors';
+import { selectTasks } from '../../store/tasks/taskSelectors';
 import { formatFullDay } from '../../utils/formatDates';
 import { formatCount } from '../../utils/formatNumbers';
 import { groupByDay } from '../../utils/groupByDay';

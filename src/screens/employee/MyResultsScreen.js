@@ -7,7 +7,7 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { ScreenLayout, TabHeader } from '../../components/ui';
 import { CURRENT_WEEK } from '../../domain/periods';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { selectOrganisation } from '../../store/accountSlice';
+import { selectOrganisation } from '../../store/account/accountSlice';
 
 export function MyResultsScreen() {
   const user = useCurrentUser();

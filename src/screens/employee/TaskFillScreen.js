@@ -2,16 +2,16 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
-import { FORM_FLOWS } from '../../components/task/formFlows';
-import { MissingTaskView } from '../../components/task/MissingTaskView';
-import { useTaskOutline } from '../../components/task/useTaskOutline';
+import { FORM_FLOWS } from '../../components/formFlows';
+import { MissingTaskView } from '../../components/taskForm/MissingTaskView';
+import { useTaskMetadata } from '../../components/taskForm/useTaskMetadata';
 import { FORM_TYPES } from '../../domain/formTypes';
-import { selectTaskTemplate } from '../../store/taskSelectors';
+import { selectTaskTemplate } from '../../store/tasks/taskSelectors';
 import { hideMessage } from '../../utils/showMessage';
 
 export function TaskFillScreen({ navigation, route }) {
   const { taskId } = route.params;
-  const task = useTaskOutline(taskId);
+  const task = useTaskMetadata(taskId);
   const template = useSelector(state => selectTaskTemplate(state, taskId));
   const formType = FORM_TYPES[task?.type];
   const isSubmitted = task?.isOpen === false && !formType.collectsResponses;

@@ -18,11 +18,11 @@ import { CURRENT_WEEK } from '../../domain/periods';
 import { groupWeekShifts, isShiftOpen, sumWorkedMinutes } from '../../domain/shifts';
 import { useRuntime } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
-import { selectShifts } from '../../store/recordSelectors';
-import { selectHasSynced } from '../../store/syncSlice';
+import { selectShifts } from '../../store/shifts/shiftSelectors';
+import { selectHasSynced } from '../../store/sync/syncSlice';
 import { formatFullDay, formatPeriodLabel } from '../../utils/formatDates';
 import { formatMinutes } from '../../utils/formatDurations';
-import { UNKNOWN_FIGURE } from '../../utils/formatNumbers';
+import { NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 
 const WEEK_ROW = { id: 'week' };
 
@@ -42,7 +42,7 @@ export function TimeClockScreen() {
           now,
         ),
       )
-    : UNKNOWN_FIGURE;
+    : NULL_VALUE_TEXT;
   const isCurrent = shift => isShiftOpen(shift) || isSameDay(shift.start, now);
 
   const weekSummary = (

@@ -2,14 +2,15 @@ import { AssignmentForm } from '../../components/assignment/AssignmentForm';
 import { createInitialValues } from '../../components/assignment/assignmentValues';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
-import { checkAssignmentExists } from '../../store/existenceThunks';
+import * as endpoints from '../../services/endpoints';
+import { checkAssignmentExists } from '../../store/api/existenceThunks';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 
 /** Optional params prefill the form: templateId, people and label. */
 export function AssignScreen({ route }) {
   const now = useNow();
-  const createAssignment = useCreateEndpoint('createAssignment', checkAssignmentExists);
+  const createAssignment = useCreateEndpoint(endpoints.createAssignment, checkAssignmentExists);
 
   async function assignTasks(request) {
     const { items } = await createAssignment(request);

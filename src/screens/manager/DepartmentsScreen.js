@@ -10,10 +10,12 @@ import {
   ScreenLayout,
   StackHeader,
 } from '../../components/ui';
+import { hasAdminRole } from '../../domain/roles';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 
@@ -26,9 +28,9 @@ function describeMembers({ memberCount, activeCount }) {
 
 export function DepartmentsScreen() {
   const openSheet = useOpenSheet();
-  const isAdmin = useCurrentUser().role === 'admin';
-  const list = useServerList('listDepartments');
-  const deleteDepartment = useEndpoint('deleteDepartment');
+  const isAdmin = hasAdminRole(useCurrentUser());
+  const list = useServerList(endpoints.listDepartments);
+  const deleteDepartment = useEndpoint(endpoints.deleteDepartment);
 
   function confirmDeletion({ id, name, memberCount }) {
     openSheet(ConfirmSheet, {
@@ -40,7 +42,7 @@ export function DepartmentsScreen() {
       confirmLabel: 'Delete',
       isDestructive: true,
       disabled: memberCount > 0,
-      onConfirm: () => deleteDepartment(id),
+      onConfirm: () => deleteDepartment({ departmentId: id }),
     });
   }
 

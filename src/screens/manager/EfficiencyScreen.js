@@ -24,11 +24,13 @@ import {
 import { convertToOptions } from '../../config/labels';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
+import { hasAdminRole } from '../../domain/roles';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { selectTemplates } from '../../store/directorySelectors';
+import * as endpoints from '../../services/endpoints';
+import { selectTemplates } from '../../store/directory/directorySelectors';
 import { formatDecimal } from '../../utils/formatNumbers';
 import { formatTypeFilter } from '../../utils/formatText';
 
@@ -58,11 +60,11 @@ export function EfficiencyScreen({ navigation, route }) {
   const { department, ...initialFilters } = route.params ?? { period: CURRENT_WEEK, type: null };
   const now = useNow();
   const openSheet = useOpenSheet();
-  const scopeName = useCurrentUser().role === 'admin' ? 'Organisation' : 'Your team';
+  const scopeName = hasAdminRole(useCurrentUser()) ? 'Organisation' : 'Your team';
   const [period, setPeriod] = useState(initialFilters.period);
   const [type, setType] = useState(initialFilters.type);
   const [tab, setTab] = useState('users');
-  const query = useServerQuery('getEfficiency', {
+  const query = useServerQuery(endpoints.readEfficiency, {
     ...convertToPeriodParams(period, now),
     type,
     departmentId: department?.id,

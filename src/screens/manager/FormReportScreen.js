@@ -17,7 +17,8 @@ import { FORM_TYPES } from '../../domain/formTypes';
 import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
-import { selectDepartments, selectTemplate } from '../../store/directorySelectors';
+import * as endpoints from '../../services/endpoints';
+import { selectDepartments, selectTemplate } from '../../store/directory/directorySelectors';
 import { formatCount } from '../../utils/formatNumbers';
 
 function renderSummary(report) {
@@ -45,8 +46,8 @@ export function FormReportScreen({ route }) {
   }));
   const [period, setPeriod] = useState(route.params.period ?? CURRENT_WEEK);
   const [departmentId, setDepartmentId] = useState(null);
-  const query = useServerQuery('getFormReport', {
-    id: templateId,
+  const query = useServerQuery(endpoints.readFormReport, {
+    templateId,
     ...convertToPeriodParams(period, now),
     departmentId,
   });

@@ -13,11 +13,13 @@ import {
   ScrollBody,
   TabHeader,
 } from '../../components/ui';
+import { hasAdminRole } from '../../domain/roles';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useServerQuery } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { isNetworkError } from '../../services/errors';
-import { selectOrganisation } from '../../store/accountSlice';
-import { selectPublishedTemplates } from '../../store/directorySelectors';
+import { selectOrganisation } from '../../store/account/accountSlice';
+import { selectPublishedTemplates } from '../../store/directory/directorySelectors';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 
@@ -25,7 +27,7 @@ export function ManageScreen({ navigation }) {
   const user = useCurrentUser();
   const organisation = useSelector(selectOrganisation);
   const templateCount = useSelector(selectPublishedTemplates).length;
-  const query = useServerQuery('getTeamDay');
+  const query = useServerQuery(endpoints.readTeamDay);
   const {
     doneCount,
     openCount,
@@ -41,7 +43,7 @@ export function ManageScreen({ navigation }) {
     { label: 'Overdue', value: overdueCount, color: 'error' },
     { label: 'On shift', value: onShiftCount },
   ];
-  const scopeName = (user.role !== 'admin' && user.departmentName) || organisation?.name;
+  const scopeName = (!hasAdminRole(user) && user.departmentName) || organisation?.name;
   const linkTo = screenName => () => navigation.navigate(screenName);
 
   return (
@@ -92,7 +94,11 @@ export function ManageScreen({ navigation }) {
             value={templateCount || undefined}
             onPress={linkTo('Templates')}
           />
-          <ListRow icon="calendar-sync-outline" title="Schedules" onPress={linkTo('Schedules')} />
+          <ListRow
+            icon="calendar-sync-outline"
+            title="Schedules"
+            onPress={linkTo('RecurrenceRules')}
+          />
         </ListSection>
         <ListSection title="Team">
           <ListRow icon="chart-bar" title="Efficiency" onPress={linkTo('Efficiency')} />

@@ -8,12 +8,13 @@ import { FormLayout } from '../../components/ui';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useCreateEndpoint } from '../../hooks/useEndpoint';
-import { checkUserExists } from '../../store/existenceThunks';
+import * as endpoints from '../../services/endpoints';
+import { checkUserExists } from '../../store/api/existenceThunks';
 
 export function NewPersonScreen() {
   const openSheet = useOpenSheet();
   const currentUser = useCurrentUser();
-  const createUser = useCreateEndpoint('createUser', checkUserExists);
+  const createUser = useCreateEndpoint(endpoints.createUser, checkUserExists);
   const form = useForm({
     defaultValues: {
       displayName: '',

@@ -18,6 +18,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
+import { usesItemField } from '../../domain/itemKinds';
 import { BLANK_ITEM, clearUnusedFields } from '../../domain/items';
 import limits from '../../domain/limits.json';
 import { parsePastedList } from '../../domain/pastedList';
@@ -53,7 +54,9 @@ export function PasteListScreen({ route }) {
   const openSheet = useOpenSheet();
   const formType = FORM_TYPES[draft.settings.type];
   // A pasted line has no options, so it cannot be a choice.
-  const kind = formType.itemDefaults.kind === 'choice' ? 'yesno' : formType.itemDefaults.kind;
+  const kind = usesItemField(formType.itemDefaults, 'options')
+    ? 'yesno'
+    : formType.itemDefaults.kind;
   const itemDefaults = { ...BLANK_ITEM, ...formType.itemDefaults, kind };
   const form = useForm({ mode: 'onChange', defaultValues: { ...itemDefaults, pastedText: '' } });
   const pastedText = useWatch({ control: form.control, name: 'pastedText' });
@@ -61,8 +64,8 @@ export function PasteListScreen({ route }) {
     () => parsePastedList(pastedText, route.params.section),
     [pastedText, route.params.section],
   );
-  const [flippedTexts, setFlippedTexts] = useState([]);
-  const isYesNo = kind === 'yesno';
+  const [passOnNoTexts, setPassOnNoTexts] = useState([]);
+  const hasPassingAnswer = usesItemField(itemDefaults, 'correctOption');
 
   const submission = useFormScreen(form, ({ pastedText: _, ...sharedFields }) => {
     const buildItem = entry =>
@@ -70,7 +73,7 @@ export function PasteListScreen({ route }) {
         ...sharedFields,
         ...entry,
         id: generateId(),
-        correctOption: flippedTexts.includes(entry.text) ? 1 : 0,
+        correctOption: passOnNoTexts.includes(entry.text) ? 1 : 0,
       });
     editSections(appendItems, entries.map(buildItem));
   });
@@ -78,20 +81,24 @@ export function PasteListScreen({ route }) {
   function openSettings() {
     openSheet(BottomSheet, {
       title: 'For every item',
-      children: <ItemRuleFields control={form.control} formType={formType} canFail={isYesNo} />,
+      children: (
+        <ItemRuleFields control={form.control} formType={formType} canFail={hasPassingAnswer} />
+      ),
     });
   }
 
   function renderEntry({ text }) {
-    const badge = flippedTexts.includes(text)
+    const badge = passOnNoTexts.includes(text)
       ? { label: 'Passes on No', color: 'primary' }
       : { label: 'Passes on Yes' };
     return (
       <ListRow
         title={text}
-        trailing={isYesNo && <InfoBadge {...badge} />}
+        trailing={hasPassingAnswer && <InfoBadge {...badge} />}
         hasChevron={false}
-        onPress={isYesNo ? () => setFlippedTexts(toggleElement(flippedTexts, text)) : undefined}
+        onPress={
+          hasPassingAnswer ? () => setPassOnNoTexts(toggleElement(passOnNoTexts, text)) : undefined
+        }
       />
     );
   }
@@ -113,7 +120,7 @@ export function PasteListScreen({ route }) {
         groups={groupBySection(entries.map((entry, id) => ({ ...entry, id }))).map(
           ({ name, items }) => ({
             title: formatSectionName(name),
-            detail: isYesNo && 'Tap to change the answer',
+            detail: hasPassingAnswer && 'Tap to change the answer',
             items,
           }),
         )}

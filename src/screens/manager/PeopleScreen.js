@@ -13,8 +13,10 @@ import {
   UserAvatar,
 } from '../../components/ui';
 import { ROLE_LABELS } from '../../config/labels';
+import { hasManagerRole } from '../../domain/roles';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { joinDetails } from '../../utils/formatText';
 
 const TABS = [
@@ -36,7 +38,7 @@ export function PeopleScreen({ navigation }) {
   const [active, setActive] = useState(true);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText);
-  const list = useServerList('listUsers', { relation: 'staff', active, search });
+  const list = useServerList(endpoints.listUsers, { relation: 'staff', active, search });
 
   return (
     <ScreenLayout
@@ -61,7 +63,7 @@ export function PeopleScreen({ navigation }) {
             title={user.displayName}
             subtitle={joinDetails(
               user.login,
-              user.role !== 'employee' && ROLE_LABELS[user.role],
+              hasManagerRole(user) && ROLE_LABELS[user.role],
               user.departmentName,
             )}
             leading={<UserAvatar name={user.displayName} />}

@@ -6,9 +6,11 @@ import { PersonFields } from '../../components/people/PersonFields';
 import { SuccessorField } from '../../components/people/SuccessorField';
 import { OfflineAlert } from '../../components/sync/OfflineAlert';
 import { FormLayout, InlineAlert, ListRow, ListSection } from '../../components/ui';
+import { hasManagerRole } from '../../domain/roles';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useEndpoint } from '../../hooks/useEndpoint';
+import * as endpoints from '../../services/endpoints';
 import { pickChangedFields } from '../../utils/collections';
 import { showMessage } from '../../utils/showMessage';
 
@@ -17,12 +19,12 @@ export function PersonScreen({ navigation, route }) {
   const { displayName, login, role, departmentId, managerId } = user;
   const openSheet = useOpenSheet();
   const isSelf = useCurrentUser().id === user.id;
-  const updateUser = useEndpoint('updateUser');
+  const updateUser = useEndpoint(endpoints.updateUser);
   const form = useForm({ defaultValues: { displayName, login, role, departmentId, managerId } });
-  const isEmployee = useWatch({ control: form.control, name: 'role' }) === 'employee';
+  const newRole = useWatch({ control: form.control, name: 'role' });
 
   async function saveChanges(values) {
-    await updateUser({ ...pickChangedFields(user, values), id: user.id });
+    await updateUser({ ...pickChangedFields(user, values), userId: user.id });
     showMessage('Changes saved');
   }
 
@@ -44,7 +46,7 @@ export function PersonScreen({ navigation, route }) {
         />
       )}
       <PersonFields control={form.control} userId={user.id} />
-      {isEmployee && <SuccessorField control={form.control} user={user} />}
+      {!hasManagerRole({ role: newRole }) && <SuccessorField control={form.control} user={user} />}
       {!isSelf && (
         <ListSection title="Access">
           <ListRow

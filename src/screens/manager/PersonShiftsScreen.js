@@ -7,12 +7,13 @@ import { AppButton, EmptyView, ScreenLayout, StackHeader } from '../../component
 import { convertToPeriodParams } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 
 export function PersonShiftsScreen({ navigation, route }) {
   const { person } = route.params;
   const now = useNow();
   const [period, setPeriod] = useState(route.params.period);
-  const list = useServerList('listShifts', {
+  const list = useServerList(endpoints.listShifts, {
     userId: person.id,
     ...convertToPeriodParams(period, now),
   });

@@ -1,18 +1,19 @@
 import { ServerList } from '../../components/sync/ServerList';
-import { TeamTaskRow } from '../../components/task/TeamTaskRow';
+import { TeamTaskRow } from '../../components/taskList/TeamTaskRow';
 import { AppButton, ConfirmSheet, EmptyView, ScreenLayout, StackHeader } from '../../components/ui';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { formatCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 
 export function ReviewQueueScreen({ navigation }) {
   const now = useNow();
   const openSheet = useOpenSheet();
-  const list = useServerList('listReviewQueue');
-  const acceptCleanSubmissions = useEndpoint('acceptCleanSubmissions');
+  const list = useServerList(endpoints.listReviewQueue);
+  const acceptCleanSubmissions = useEndpoint(endpoints.acceptCleanSubmissions);
   const { totalCount, cleanCount, revision } = list.data ?? {};
 
   function confirmBulkAccept() {

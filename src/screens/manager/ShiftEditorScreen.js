@@ -18,6 +18,7 @@ import limits from '../../domain/limits.json';
 import { isShiftOpen, isShiftTooLong } from '../../domain/shifts';
 import { useCreateEndpoint, useEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
+import * as endpoints from '../../services/endpoints';
 import { createRequiredRule } from '../../utils/formRules';
 import { showMessage } from '../../utils/showMessage';
 
@@ -42,25 +43,26 @@ function buildInitialValues(shift, now) {
 export function ShiftEditorScreen({ route }) {
   const { shift } = route.params;
   const now = useNow();
-  const addShift = useCreateEndpoint('addShift');
-  const correctShift = useEndpoint('correctShift');
-  const voidShift = useEndpoint('voidShift');
+  const addShift = useCreateEndpoint(endpoints.addShift);
+  const correctShift = useEndpoint(endpoints.correctShift);
+  const voidShift = useEndpoint(endpoints.voidShift);
   const form = useForm({ defaultValues: buildInitialValues(shift, now) });
   const { control } = form;
   const state = useWatch({ control, name: 'state' });
 
   async function saveShift({ start, end, breakMinutes, reason }) {
-    const body = {
-      id: shift.id,
-      userId: shift.userId,
-      baseRevision: shift.revision,
+    const times = {
       start: start.toISOString(),
       end: state === 'open' ? null : end.toISOString(),
       breakMinutes,
-      reason,
     };
-    const updateShift = state === 'voided' ? voidShift : correctShift;
-    await (shift.id ? updateShift(body) : addShift(body));
+    if (!shift.id) {
+      await addShift({ ...times, userId: shift.userId, reason });
+    } else if (state === 'voided') {
+      await voidShift({ shiftId: shift.id, reason });
+    } else {
+      await correctShift({ ...times, shiftId: shift.id, baseRevision: shift.revision, reason });
+    }
     showMessage('Shift saved');
   }
 

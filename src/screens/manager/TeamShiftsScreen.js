@@ -15,15 +15,16 @@ import {
 import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { formatWorkedTime } from '../../utils/formatDurations';
 import { formatCount } from '../../utils/formatNumbers';
 
 export function TeamShiftsScreen({ navigation }) {
   const now = useNow();
   const [period, setPeriod] = useState(CURRENT_WEEK);
-  const flaggedShifts = useServerList('listShifts', { state: 'flagged' });
-  const openShifts = useServerList('listShifts', { state: 'open' });
-  const hours = useServerList('listHours', convertToPeriodParams(period, now));
+  const flaggedShifts = useServerList(endpoints.listShifts, { state: 'flagged' });
+  const openShifts = useServerList(endpoints.listShifts, { state: 'open' });
+  const hours = useServerList(endpoints.listHours, convertToPeriodParams(period, now));
 
   function buildShiftRows(list) {
     const rows = list.items.map(shift => ({

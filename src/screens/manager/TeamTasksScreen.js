@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ServerList } from '../../components/sync/ServerList';
-import { CancelTasksSheet } from '../../components/task/CancelTasksSheet';
-import { TeamTaskFilters } from '../../components/task/TeamTaskFilters';
-import { TeamTaskRow } from '../../components/task/TeamTaskRow';
+import { CancelTasksSheet } from '../../components/taskList/CancelTasksSheet';
+import { TeamTaskFilters } from '../../components/taskList/TeamTaskFilters';
+import { TeamTaskRow } from '../../components/taskList/TeamTaskRow';
 import {
   AppButton,
   EmptyView,
@@ -16,6 +16,7 @@ import { isTaskOpen } from '../../domain/tasks';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { toggleElement } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumbers';
 import { groupByDay } from '../../utils/groupByDay';
@@ -27,7 +28,7 @@ export function TeamTasksScreen({ navigation }) {
   // Null unless the user is selecting tasks to cancel.
   const [selection, setSelection] = useState(null);
   const { status, person, templateId } = filters;
-  const list = useServerList('listTeamTasks', { status, assigneeId: person?.id, templateId });
+  const list = useServerList(endpoints.listTasks, { status, assigneeId: person?.id, templateId });
   const selectableIds = list.items
     .filter(task => task.canManage && isTaskOpen(task) && !task.cancelledAt)
     .map(task => task.id);

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { SurveyQuestions } from '../../components/survey/SurveyQuestions';
-import { FormItemList } from '../../components/task/FormItemList';
-import { FormProgress } from '../../components/task/FormProgress';
-import { ItemCard } from '../../components/task/ItemCard';
+import { FormItemList } from '../../components/taskForm/FormItemList';
+import { FormProgress } from '../../components/taskForm/FormProgress';
+import { ItemCard } from '../../components/taskForm/ItemCard';
 import { useTemplateDraft } from '../../components/template/useTemplateDraft';
 import { AppButton, ScreenLayout, SectionHeading, StackHeader } from '../../components/ui';
 import { EMPTY_ANSWER } from '../../domain/answers';

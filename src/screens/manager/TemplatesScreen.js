@@ -24,12 +24,12 @@ import { FORM_TYPES } from '../../domain/formTypes';
 import { getDraftContent } from '../../domain/templateDrafts';
 import { useOpenSheet, useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
-import { selectTemplates } from '../../store/directorySelectors';
-import { selectTemplateDrafts } from '../../store/templateDraftsSlice';
+import { selectTemplates } from '../../store/directory/directorySelectors';
+import { selectTemplateDrafts } from '../../store/templates/templateDraftsSlice';
 import { matchesSearch } from '../../utils/collections';
 import { joinDetails } from '../../utils/formatText';
 
-const MAX_UNSEARCHED_COUNT = 10;
+const SEARCH_THRESHOLD_COUNT = 10;
 const TABS = convertToOptions({ published: 'Published', draft: 'Drafts', archived: 'Archived' });
 const EMPTY_TABS = {
   published: {
@@ -113,7 +113,7 @@ export function TemplatesScreen({ navigation, route }) {
             value={status}
             onChange={value => navigation.setParams({ status: value })}
           />
-          {(templates.length > MAX_UNSEARCHED_COUNT || search !== '') && (
+          {(templates.length > SEARCH_THRESHOLD_COUNT || search !== '') && (
             <SearchInput value={search} onChange={setSearch} />
           )}
         </>

@@ -1,0 +1,163 @@
+// The stand-in API's default responses. Each takes the API and the request, {user, id, params, body}.
+import { v4 as generateId } from 'uuid';
+
+import { applyChange } from '../../src/domain/changes';
+import { hasManagerRole } from '../../src/domain/roles';
+import { isShiftOpen } from '../../src/domain/shifts';
+import { applyAnswerChanges, isTaskOpen } from '../../src/domain/tasks';
+import { buildReview, buildShift, buildTechRequest } from './records';
+
+function respond(data, status = 200) {
+  return { status, data };
+}
+
+function buildPageResponse(items, fields) {
+  return respond({ items, nextCursor: null, ...fields });
+}
+
+export function buildErrorResponse(status, code, fields = []) {
+  return respond({ code, message: code, fields }, status);
+}
+
+function findById(records, id) {
+  return records.find(record => record.id === id);
+}
+
+function issueTokens(api, user) {
+  if (!user) {
+    return buildErrorResponse(401, 'invalid_credentials');
+  }
+  const accessToken = generateId();
+  api.accessTokens.set(`Bearer ${accessToken}`, user);
+  return respond({ accessToken, refreshToken: user.id, user });
+}
+
+function pullChanges(api, { user, params }) {
+  const listChanged = records => records.filter(record => record.revision > Number(params.since));
+  const listForManager = records => (hasManagerRole(user) ? listChanged(records) : []);
+  return respond({
+    cursor: String(api.revision),
+    hasMore: false,
+    serverTime: new Date(Date.now() + api.clockOffsetMs).toISOString(),
+    user,
+    organisation: { id: user.orgId, name: 'Test Company', timeZone: api.timeZone, active: true },
+    tasks: listChanged(api.tasks).filter(task => task.assigneeId === user.id),
+    templateVersions: params.since ? [] : api.templateVersions,
+    templates: listForManager(api.templates),
+    users: listForManager(api.users),
+    departments: listForManager(api.departments),
+    shifts: listChanged(api.shifts).filter(shift => shift.userId === user.id),
+    requests: listChanged(api.techRequests),
+    removedIds: [],
+  });
+}
+
+function writeTask(api, { recordId, changes, submission }) {
+  const task = findById(api.tasks, recordId);
+  return api.updateRecord(task, {
+    answers: applyAnswerChanges(task.answers, changes),
+    status: submission ? 'submitted' : 'draft',
+    submittedAt: submission?.submittedAt ?? null,
+  });
+}
+
+function writeFields(api, records, { recordId, changes }, blankRecord) {
+  if (!findById(records, recordId)) {
+    records.push({ ...blankRecord, id: recordId });
+  }
+  const record = findById(records, recordId);
+  return api.updateRecord(record, changes.reduce(applyChange, record));
+}
+
+const WRITERS = {
+  task: writeTask,
+  shift: (api, write, user) => writeFields(api, api.shifts, write, buildShift(user, { end: null })),
+  techRequest: (api, write, user) =>
+    writeFields(api, api.techRequests, write, buildTechRequest(user)),
+};
+
+function applyWrite(api, write, user) {
+  const { writeId, recordId, type } = write;
+  const failure = api.writeErrors.get(recordId);
+  if (failure) {
+    return { writeId, status: failure.status, error: failure.data, record: null };
+  }
+  api.appliedWrites.push(write);
+  return { writeId, status: 200, error: null, record: WRITERS[type](api, write, user) };
+}
+
+function readTask(api, { user, id }) {
+  const task = findById(api.tasks, id);
+  return respond({
+    ...task,
+    template: api.templateVersions.find(({ templateId }) => templateId === task.templateId),
+    requests: api.techRequests.filter(({ taskId }) => taskId === id),
+    canReview: hasManagerRole(user) && task.assigneeId !== user.id,
+    canManage: hasManagerRole(user),
+    pendingPhotoIds: [],
+  });
+}
+
+function listReviewQueue(api) {
+  const tasks = api.tasks.filter(task => task.status === 'submitted');
+  const cleanCount = tasks.filter(task => task.failedCount === 0).length;
+  return buildPageResponse(tasks, { totalCount: tasks.length, cleanCount, revision: api.revision });
+}
+
+function createReview(api, { user, body: { id, taskId, decision, comment } }) {
+  const task = findById(api.tasks, taskId);
+  const review = buildReview(task, { id, decision, comment, reviewerId: user.id });
+  api.updateRecord(task, {
+    status: decision === 'accept' ? 'accepted' : 'returned',
+    reviews: [...task.reviews, review],
+  });
+  return respond(review, 201);
+}
+
+function readTeamDay(api) {
+  return respond({
+    doneCount: api.tasks.filter(task => !isTaskOpen(task)).length,
+    openCount: api.tasks.filter(isTaskOpen).length,
+    overdueCount: 0,
+    reviewCount: listReviewQueue(api).data.totalCount,
+    onShiftCount: api.shifts.filter(isShiftOpen).length,
+    flaggedShiftCount: 0,
+    peopleCount: api.users.length,
+  });
+}
+
+function uploadPhoto(api, { body }) {
+  api.uploadedPhotoIds.push(body.id);
+  return respond({ remoteKey: body.id }, 201);
+}
+
+export const DEFAULT_ROUTES = {
+  'POST /auth/login': (api, { body }) =>
+    issueTokens(
+      api,
+      api.users.find(user => user.login === body.login),
+    ),
+  'POST /auth/refresh': (api, { body }) => issueTokens(api, findById(api.users, body.refreshToken)),
+  'POST /auth/logout': () => ({ status: 204 }),
+  'GET /sync': pullChanges,
+  'POST /sync': (api, { user, body }) =>
+    respond({ results: body.writes.map(write => applyWrite(api, write, user)) }),
+  'POST /photos': uploadPhoto,
+  'GET /departments': api => buildPageResponse(api.departments),
+  'GET /users': api => buildPageResponse(api.users.map(user => ({ ...user, canEdit: true }))),
+  'PATCH /users/{user_id}': (api, { id, body }) =>
+    respond({ ...api.updateRecord(findById(api.users, id), body), canEdit: true }),
+  'GET /tasks': api => buildPageResponse(api.tasks.map(task => ({ ...task, canManage: true }))),
+  'POST /tasks': api => respond({ items: api.tasks }, 201),
+  'GET /tasks/{task_id}': readTask,
+  'GET /recurrence-rules': api => buildPageResponse(api.recurrenceRules),
+  'PUT /recurrence-rules/{rule_id}': (api, { id }) => respond(findById(api.recurrenceRules, id)),
+  'GET /reviews/queue': listReviewQueue,
+  'POST /reviews': createReview,
+  'GET /shifts': api =>
+    buildPageResponse(api.shifts.map(shift => ({ ...shift, canCorrect: true }))),
+  'GET /shifts/hours': () => buildPageResponse([]),
+  'PUT /shifts/{shift_id}': (api, { id }) => respond(findById(api.shifts, id)),
+  'POST /shifts/{shift_id}/void': (api, { id }) => respond(findById(api.shifts, id)),
+  'GET /reports/team-day': readTeamDay,
+};

@@ -1,0 +1,80 @@
+import { useDispatch } from 'react-redux';
+
+import { hasExpired } from '../../domain/examinations';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { getPassThreshold } from '../../domain/scoring';
+import { useNow } from '../../hooks/useNow';
+import { startExamination } from '../../store/tasks/examinationThunks';
+import { formatDayAndTime } from '../../utils/formatDates';
+import { formatTaskTitle } from '../../utils/formatText';
+import { OfflineAlert } from '../sync/OfflineAlert';
+import { CancellationAlert } from '../taskForm/CancellationAlert';
+import { FormIntroduction } from '../taskForm/FormIntroduction';
+import {
+  AppButton,
+  InlineAlert,
+  ListRow,
+  ListSection,
+  MetricRow,
+  ScreenLayout,
+  ScrollBody,
+  StackHeader,
+} from '../ui';
+
+export function ExaminationStartView({ task, template }) {
+  const now = useNow();
+  const dispatch = useDispatch();
+  const { items, timeLimitMin } = template;
+  const takeOverLabel = hasExpired(task, template, now)
+    ? 'Submit from this phone'
+    : 'Continue on this phone';
+  const metrics = [
+    { label: 'Questions', value: items.length },
+    { label: 'Time limit', value: timeLimitMin ? `${timeLimitMin} min` : 'None' },
+    { label: 'Pass mark', value: `${getPassThreshold(template)}%` },
+  ];
+  return (
+    <ScreenLayout
+      header={<StackHeader title="Test" />}
+      footer={
+        <AppButton
+          label={task.startedAt ? takeOverLabel : 'Start test'}
+          onPress={() => dispatch(startExamination(task.id))}
+        />
+      }>
+      <ScrollBody>
+        <CancellationAlert task={task} />
+        {task.startedAt && (
+          <InlineAlert
+            color="warning"
+            icon="cellphone"
+            message="You started this test on another phone. If you finish it here, answers that the other phone has not sent will not count."
+          />
+        )}
+        <FormIntroduction
+          icon={FORM_TYPES.test.icon}
+          title={formatTaskTitle(task)}
+          message={`Due ${formatDayAndTime(task.dueAt, now)}`}
+        />
+        <ListSection>
+          <MetricRow metrics={metrics} />
+        </ListSection>
+        <ListSection>
+          <ListRow
+            icon="numeric-1-circle-outline"
+            title="One attempt"
+            subtitle="Once you finish, your answers are final."
+          />
+          {timeLimitMin !== null && (
+            <ListRow
+              icon="timer-outline"
+              title="The timer does not pause"
+              subtitle="It keeps running if you leave. When it ends, the test submits itself."
+            />
+          )}
+        </ListSection>
+        <OfflineAlert message="You can take it offline. The result comes once you are back online." />
+      </ScrollBody>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,12 @@
+import { ExaminationFlow } from './examination/ExaminationFlow';
+import { ExaminationOutcome } from './examination/ExaminationOutcome';
+import { SurveyFlow } from './survey/SurveyFlow';
+import { SurveyOutcome } from './survey/SurveyOutcome';
+import { TaskForm } from './taskForm/TaskForm';
+
+/** The components for each `flow` in FORM_TYPES. `Outcome` leads the result. */
+export const FORM_FLOWS = {
+  form: { Fill: TaskForm },
+  examination: { Fill: ExaminationFlow, Outcome: ExaminationOutcome },
+  survey: { Fill: SurveyFlow, Outcome: SurveyOutcome },
+};

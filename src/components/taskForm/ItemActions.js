@@ -1,0 +1,39 @@
+import { getItemKind } from '../../domain/itemKinds';
+import { offersNotApplicable } from '../../domain/items';
+import { LinkButton, LinkRow } from '../ui';
+
+/** The links below an item's control. Each shows only where it can do something. */
+export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, children }) {
+  // A test question takes only its answer.
+  const takesAttachments = !item.keyHidden;
+  const hasNotApplicableLink =
+    offersNotApplicable(item) && !getItemKind(item).hasNotApplicableOption;
+  const hasAnswer = answer.value !== null || answer.unparsedText !== null || answer.notApplicable;
+  const isClearable =
+    hasAnswer && (!item.required || (hasNotApplicableLink && answer.notApplicable));
+  return (
+    <LinkRow>
+      {takesAttachments && onAddComment && (
+        <LinkButton icon="comment-text-outline" label="Comment" onPress={onAddComment} />
+      )}
+      {takesAttachments && !getItemKind(item).isAnsweredByPhotos && (
+        <LinkButton icon="camera-outline" label="Photo" onPress={onAddPhoto} />
+      )}
+      {hasNotApplicableLink && !answer.notApplicable && (
+        <LinkButton
+          icon="minus-circle-outline"
+          label="N/A"
+          onPress={() => onChange({ notApplicable: true })}
+        />
+      )}
+      {isClearable && (
+        <LinkButton
+          icon="backspace-outline"
+          label="Clear"
+          onPress={() => onChange({ value: null, unparsedText: null, notApplicable: false })}
+        />
+      )}
+      {children}
+    </LinkRow>
+  );
+}

@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+
+import { getItemKind } from '../../domain/itemKinds';
+import { scoreItem } from '../../domain/scoring';
+import { useRuntime } from '../../hooks/contexts';
+import { selectIsPhotoAccessDenied } from '../../store/device/deviceSlice';
+import { attachAnswerPhotos } from '../../store/photos/photoThunks';
+import { selectAnswer } from '../../store/tasks/taskSelectors';
+import { changeAnswer } from '../../store/tasks/taskThunks';
+import { usePhotoPicker } from '../photos/usePhotoPicker';
+import { TechRequestLink } from '../techRequests/TechRequestLink';
+import { ItemCard } from './ItemCard';
+
+function isSameAnswer(first, second) {
+  return (
+    ['value', 'unparsedText', 'notApplicable', 'comment'].every(
+      field => first[field] === second[field],
+    ) && shallowEqual(first.photoIds, second.photoIds)
+  );
+}
+
+function getDeniedHint(item) {
+  if (getItemKind(item).isAnsweredByPhotos && item.required) {
+    return 'This item cannot be submitted without one.';
+  }
+  return item.evidenceOnFail === 'photo'
+    ? 'Without it, describe any problem in a comment.'
+    : 'You can still answer and submit without a photo.';
+}
+
+/** Connects an ItemCard to the store, so that an answer re-renders only its own item. */
+export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
+  const dispatch = useDispatch();
+  const { saveState } = useRuntime();
+  const openPhotoPicker = usePhotoPicker();
+  const answer = useSelector(state => selectAnswer(state, taskId, item.id), isSameAnswer);
+  const isPhotoAccessDenied = useSelector(selectIsPhotoAccessDenied);
+
+  function addPhoto() {
+    openPhotoPicker({
+      photoCount: answer.photoIds.length,
+      deniedHint: getDeniedHint(item),
+      onPick: photoIds => dispatch(attachAnswerPhotos(taskId, item.id, photoIds)),
+    });
+  }
+
+  return (
+    <ItemCard
+      item={item}
+      answer={answer}
+      isPhotoAccessDenied={isPhotoAccessDenied}
+      onChange={fields => dispatch(changeAnswer(taskId, item.id, fields))}
+      onBlur={saveState}
+      onAddPhoto={addPhoto}
+      extraActions={
+        scoreItem(item, answer).failed && (
+          <TechRequestLink taskId={taskId} item={item} answer={answer} />
+        )
+      }
+      {...cardProps}
+    />
+  );
+});

@@ -1,0 +1,58 @@
+// The server's tests run the same files.
+import { buildAnswer, buildItem, buildUser } from '../../dev/testing/records';
+import openapi from '../../server/openapi.json';
+import mergingCases from '../../server/tests/cases/merging.json';
+import publishingCases from '../../server/tests/cases/publishing.json';
+import permissionCases from '../../server/tests/cases/tech_request_permissions.json';
+import { hasEqualFields } from './changes';
+import { FORM_TYPES } from './formTypes';
+import { ITEM_KINDS } from './itemKinds';
+import { clearForbiddenSettings } from './items';
+import { applyAnswerChanges } from './tasks';
+import { canEditTechRequest, listNextStatuses } from './techRequests';
+import { ITEM_FIELD_NAMES } from './templateDrafts';
+import { findItemError } from './templateValidation';
+
+test.each([
+  ['ItemKind', ITEM_KINDS],
+  ['FormType', FORM_TYPES],
+])('the app knows every %s of the API', (schemaName, table) => {
+  expect(Object.keys(table).sort()).toEqual(
+    [...openapi.components.schemas[schemaName].enum].sort(),
+  );
+});
+
+test.each(mergingCases)('merging: $name', ({ answer, change, expected }) => {
+  const item = buildItem();
+
+  const [merged] = applyAnswerChanges(
+    [buildAnswer(item, answer)],
+    [{ itemId: item.id, ...change }],
+  );
+
+  expect(merged).toMatchObject(expected);
+});
+
+test.each(publishingCases)('publishing: $name', ({ type, item: fields, expected }) => {
+  const item = buildItem(fields);
+  const isKeptAsIs = hasEqualFields(
+    item,
+    clearForbiddenSettings(item, FORM_TYPES[type]),
+    ITEM_FIELD_NAMES,
+  );
+
+  expect(isKeptAsIs && findItemError(item, FORM_TYPES[type]) === null).toBe(expected === null);
+});
+
+describe.each(permissionCases)('a request: $name', ({ role, relations, status, ...expected }) => {
+  const user = buildUser({ role });
+  const request = { status, ...Object.fromEntries(relations.map(name => [`${name}Id`, user.id])) };
+
+  test('next statuses', () => {
+    expect(listNextStatuses(user, request)).toEqual(expected.nextStatuses);
+  });
+
+  test('editing', () => {
+    expect(canEditTechRequest(user, request)).toBe(expected.canEdit);
+  });
+});

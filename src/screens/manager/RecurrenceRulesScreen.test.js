@@ -1,0 +1,23 @@
+import { buildRecurrenceRule } from '../../../dev/testing/records';
+import { openManagerScreen, pressControl } from '../../../dev/testing/renderApp';
+import { Scenario } from '../../../dev/testing/Scenario';
+
+async function openRules(ruleFields, scenario = new Scenario()) {
+  scenario.api.recurrenceRules.push(
+    buildRecurrenceRule(scenario.user, scenario.template, ruleFields),
+  );
+  await openManagerScreen(scenario, /Schedules/);
+  return scenario;
+}
+
+test('saving a rule unchanged keeps its weekdays', async () => {
+  const { api } = await openRules({ weekdays: [1, 3] });
+  await pressControl('button', /Opening/);
+  await pressControl('button', /Edit/);
+
+  await pressControl('button', 'Save schedule');
+
+  expect(api.listRequests('PUT /recurrence-rules/{rule_id}')).toMatchObject([
+    { body: { weekdays: [1, 3] } },
+  ]);
+});

@@ -1,0 +1,47 @@
+import { useSelector } from 'react-redux';
+
+import { ResultHeader } from '../../components/result/ResultHeader';
+import { ResultReport } from '../../components/result/ResultReport';
+import { ServerResult } from '../../components/result/ServerResult';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { AppButton, ScreenLayout } from '../../components/ui';
+import { FORM_TYPES } from '../../domain/formTypes';
+import { isTaskOpen } from '../../domain/tasks';
+import { useRuntime } from '../../hooks/contexts';
+import { selectTask, selectTaskTemplate } from '../../store/tasks/taskSelectors';
+
+function getFillLabel(task) {
+  if (FORM_TYPES[task.type].collectsResponses) {
+    return 'Next customer';
+  }
+  return isTaskOpen(task) && (task.submittedAt ? 'Edit answers' : 'Open task');
+}
+
+/** Params: taskId; isFromQueue; isManaging, which shows even the user's own task as a manager. */
+export function ResultScreen({ navigation, route }) {
+  const { taskId, isManaging } = route.params;
+  const { requestSync } = useRuntime();
+  const task = useSelector(state => selectTask(state, taskId));
+  const template = useSelector(state => selectTaskTemplate(state, taskId));
+
+  if (!task || isManaging) {
+    return <ServerResult key={taskId} taskId={taskId} />;
+  }
+  const fillLabel = getFillLabel(task);
+  return (
+    <ScreenLayout
+      header={<ResultHeader task={task} />}
+      footer={
+        fillLabel && (
+          <AppButton label={fillLabel} onPress={() => navigation.replace('TaskFill', { taskId })} />
+        )
+      }>
+      <ResultReport
+        task={task}
+        template={template}
+        header={<SyncBanner />}
+        onRefresh={requestSync}
+      />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,38 @@
+// The synced records that only managers hold.
+import { createSelector } from '@reduxjs/toolkit';
+
+import { sortByText } from '../../utils/collections';
+
+/** @import { Department, Template, User } from '../../domain/types' */
+
+/** @type {(state: object) => Template[]} */
+export const selectTemplates = createSelector([state => state.records.templates], templates =>
+  sortByText(Object.values(templates), template => template.name),
+);
+
+export const selectPublishedTemplates = createSelector([selectTemplates], templates =>
+  templates.filter(template => template.status === 'published'),
+);
+
+/** @returns {Template | undefined} */
+export function selectTemplate(state, templateId) {
+  return state.records.templates[templateId];
+}
+
+/** @type {(state: object) => Department[]} */
+export const selectDepartments = createSelector([state => state.records.departments], departments =>
+  sortByText(Object.values(departments), department => department.name),
+);
+
+/** @returns {Record<string, User>} */
+export function selectUsersById(state) {
+  return state.records.users;
+}
+
+/** @type {(state: object) => User[]} */
+export const selectActiveUsers = createSelector([selectUsersById], users =>
+  sortByText(
+    Object.values(users).filter(user => user.active),
+    user => user.displayName,
+  ),
+);

@@ -1,0 +1,27 @@
+import { buildChanges } from '../../domain/changes';
+import { getCorrectedTime } from '../sync/syncSlice';
+import { dequeuePhoto, enqueuePhoto, enqueueWrite } from './queueSlice';
+
+/** Queues the body that `buildBody(now)` returns. */
+export function queueEdit(type, recordId, buildBody) {
+  return (dispatch, getState) => {
+    const now = getCorrectedTime(getState());
+    const body = { changes: [], ...buildBody(now) };
+    dispatch(enqueueWrite({ type, recordId, queuedAt: now.toISOString(), body }));
+  };
+}
+
+/** Queues new values for fields of a shift or request. For a new record, pass only its id. */
+export function queueFieldEdit(type, { id, changedAt = {} }, fields) {
+  return queueEdit(type, id, now => ({ changes: buildChanges({ changedAt }, fields, now) }));
+}
+
+/** Queues the upload of the photos that an edit adds, and cancels that of those it removes. */
+export function updatePhotoQueue(owner, previousIds, photoIds = previousIds) {
+  return dispatch => {
+    photoIds
+      .filter(id => !previousIds.includes(id))
+      .forEach(id => dispatch(enqueuePhoto({ ...owner, id })));
+    previousIds.filter(id => !photoIds.includes(id)).forEach(id => dispatch(dequeuePhoto(id)));
+  };
+}

@@ -1,0 +1,54 @@
+import { max } from 'date-fns';
+import { v4 as generateId } from 'uuid';
+
+import { MINUTE_MS } from '../../domain/shifts';
+import { queueFieldEdit } from '../queue/queueThunks';
+import { getCorrectedTime } from '../sync/syncSlice';
+import { selectOpenShift } from './shiftSelectors';
+
+// Each thunk checks the current state, so that a double tap has no second effect.
+function editOpenShift(buildFields) {
+  return (dispatch, getState) => {
+    const shift = selectOpenShift(getState());
+    const fields =
+      shift &&
+      buildFields(shift, max([getCorrectedTime(getState()), shift.breakStartedAt ?? shift.start]));
+    if (fields) {
+      dispatch(queueFieldEdit('shift', shift, fields));
+    }
+  };
+}
+
+export function clockIn() {
+  return (dispatch, getState) => {
+    if (!selectOpenShift(getState())) {
+      dispatch(
+        queueFieldEdit(
+          'shift',
+          { id: generateId() },
+          { start: getCorrectedTime(getState()).toISOString() },
+        ),
+      );
+    }
+  };
+}
+
+export function clockOut() {
+  return editOpenShift((_, now) => ({ end: now.toISOString() }));
+}
+
+export function startBreak() {
+  return editOpenShift(
+    (shift, now) => !shift.breakStartedAt && { breakStartedAt: now.toISOString() },
+  );
+}
+
+export function endBreak() {
+  return editOpenShift(
+    ({ breakStartedAt, breakMinutes }, now) =>
+      breakStartedAt && {
+        breakStartedAt: null,
+        breakMinutes: breakMinutes + Math.round((now - new Date(breakStartedAt)) / MINUTE_MS),
+      },
+  );
+}
