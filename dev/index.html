@@ -16,8 +16,6 @@
       }
       #root {
         display: flex;
-        max-width: 430px;
-        margin: 0 auto;
       }
       input,
       textarea {

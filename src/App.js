@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { MessageHost } from './components/ui';
 import { AdaptersContext, SessionContext } from './hooks/contexts';
+import { useClockSettings } from './hooks/useClockSettings';
 import { SessionRoot } from './navigation/SessionRoot';
 import { createSessionManager } from './runtime/sessionManager';
 import { appThemes } from './theme';
@@ -14,7 +15,11 @@ export function App({ adapters }) {
   const theme = appThemes[useColorScheme()] ?? appThemes.light;
   const [sessionManager] = useState(() => createSessionManager(adapters));
   const snapshot = useSyncExternalStore(sessionManager.subscribe, sessionManager.getSnapshot);
-  const session = useMemo(() => ({ ...sessionManager, ...snapshot }), [sessionManager, snapshot]);
+  const hasTimeZoneChanged = useClockSettings(adapters.locale);
+  const session = useMemo(
+    () => ({ ...sessionManager, ...snapshot, hasTimeZoneChanged }),
+    [hasTimeZoneChanged, sessionManager, snapshot],
+  );
 
   useEffect(() => {
     sessionManager.restoreSession();

@@ -16,8 +16,18 @@ function subscribeToChanges(listener) {
   return () => controller.abort();
 }
 
+async function checkCameraAccess() {
+  const { state } = await navigator.permissions.query({ name: 'camera' });
+  // Like Android, it reveals a refusal only when access is requested.
+  return state === 'denied' ? 'unknown' : 'granted';
+}
+
 async function requestCameraAccess() {
-  return (await navigator.permissions.query({ name: 'camera' })).state !== 'denied';
+  return (await checkCameraAccess()) === 'granted';
+}
+
+function getClockOptions() {
+  return new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 }
 
 function openAppSettings() {
@@ -32,7 +42,12 @@ export const browserAdapters = {
   logger: {
     logError: (operation, cause) => reportError(new Error(`${operation} failed: ${cause.stack}`)),
   },
-  permissions: { requestCameraAccess, openAppSettings },
+  locale: {
+    getTimeZone: () => getClockOptions().timeZone,
+    uses24HourClock: () => !getClockOptions().hour12,
+    reloadTimeZone: () => location.reload(),
+  },
+  permissions: { checkCameraAccess, requestCameraAccess, openAppSettings },
   camera,
   files,
   transfers,

@@ -35,3 +35,7 @@ export async function deletePath(deletedPath) {
   const paths = (await listPaths()).filter(path => `${path}/`.startsWith(`${deletedPath}/`));
   await Promise.all(paths.map(path => cache.delete(`/${path}`)));
 }
+
+export async function deleteTemporaryFile(uri) {
+  URL.revokeObjectURL(uri);
+}

@@ -10,6 +10,10 @@ export class StandInDevice {
   loggedErrors = [];
   isStorageFull = false;
   isCameraAllowed = true;
+  timeZone = 'UTC';
+  uses24HourClock = true;
+  sockets = [];
+  networkListeners = new Set();
 
   /** `process.isKilled` cuts the adapters off, as if the operating system had ended the app. */
   createAdapters(api, process = {}) {
@@ -26,12 +30,24 @@ export class StandInDevice {
       files: guardAll(this.createFileActions()),
       network: {
         httpAdapter: guard(api.httpAdapter),
-        subscribeToChanges: () => () => {},
-        openSocket: () => ({ close() {} }),
+        subscribeToChanges: listener => {
+          this.networkListeners.add(listener);
+          return () => this.networkListeners.delete(listener);
+        },
+        openSocket: () => {
+          this.sockets.push({ send: jest.fn(), close: jest.fn() });
+          return this.sockets.at(-1);
+        },
+      },
+      locale: {
+        getTimeZone: () => this.timeZone,
+        uses24HourClock: () => this.uses24HourClock,
+        reloadTimeZone: this.reloadTimeZone,
       },
       transfers: guardAll({ uploadImage: upload => api.uploadImage(upload) }),
       camera: guardAll({ pickImages: () => this.pickImages() }),
       permissions: {
+        checkCameraAccess: async () => (this.isCameraAllowed ? 'granted' : 'unknown'),
         requestCameraAccess: async () => this.isCameraAllowed,
         openAppSettings: this.openAppSettings,
       },
@@ -39,6 +55,7 @@ export class StandInDevice {
   }
 
   openAppSettings = jest.fn();
+  reloadTimeZone = jest.fn();
 
   logError(error) {
     if (!(error instanceof StorageFullError)) {
@@ -63,6 +80,7 @@ export class StandInDevice {
   createFileActions() {
     return {
       importFile: (_, path) => this.files.add(path),
+      deleteTemporaryFile: uri => this.files.delete(uri),
       findFileUri: path => (this.files.has(path) ? path : null),
       listFileNames: directory => this.listFiles(directory).map(path => path.split('/').at(-1)),
       deletePath: path => this.listFiles(path).forEach(file => this.files.delete(file)),

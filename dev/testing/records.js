@@ -138,6 +138,7 @@ export function buildRecurrenceRule(user, template, fields) {
     weekdays: [],
     dueTime: '17:00:00',
     nextDueAt: '2027-03-10T17:00:00Z',
+    nextLocalDueAt: '2027-03-10T17:00:00',
     active: true,
     ...fields,
   };

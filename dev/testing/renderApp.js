@@ -4,13 +4,20 @@ import { AppState } from 'react-native';
 import { App } from '../../src/App';
 import { Scenario } from './Scenario';
 
+const appStateListeners = new Set();
+
+AppState.addEventListener.mockImplementation((_, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
 export function advanceTime(durationMs = 1_000) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Starts the whole app on the scenario's phone, killing any that is running. */
 export async function renderApp(scenario) {
-  AppState.addEventListener.mockClear();
+  appStateListeners.clear();
   render(<App adapters={scenario.startProcess()} />);
   await advanceTime();
 }
@@ -24,8 +31,10 @@ export function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export async function moveToBackground() {
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+/** @param {'active' | 'inactive' | 'background'} appState */
+export async function setAppState(appState) {
+  AppState.currentState = appState;
+  act(() => appStateListeners.forEach(listener => listener(appState)));
   await advanceTime(0);
 }
 

@@ -13,6 +13,7 @@ from pydantic.alias_generators import to_camel
 from tickwell.access.app_version import APP_VERSION_HEADER, require_supported_app
 from tickwell.auth.router import router as auth_router
 from tickwell.core.body_limit import BodyLimitMiddleware
+from tickwell.core.cache_control import NoStoreMiddleware
 from tickwell.core.clock import Clock, get_current_time
 from tickwell.core.database import POOL_SIZE, create_database_engine
 from tickwell.core.error_handlers import register_error_handlers
@@ -97,6 +98,7 @@ def create_app(settings: ApiSettings, clock: Clock = get_current_time) -> FastAP
     app.state.event_hub = EventHub(engine)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,

@@ -27,7 +27,11 @@ def send_digests() -> None:
     run_digest_job(engine, settings, get_current_time())
 
 
-app.add_periodic_task(
-    RECURRENCE_INTERVAL_SECONDS, create_recurring_tasks.s(), expires=RECURRENCE_INTERVAL_SECONDS
-)
-app.add_periodic_task(DIGEST_INTERVAL_SECONDS, send_digests.s(), expires=DIGEST_INTERVAL_SECONDS)
+# add_periodic_task would not reach a beat process that is spawned and not forked, as on macOS.
+app.conf.beat_schedule = {
+    task.name: {"task": task.name, "schedule": interval, "options": {"expires": interval}}
+    for task, interval in (
+        (create_recurring_tasks, RECURRENCE_INTERVAL_SECONDS),
+        (send_digests, DIGEST_INTERVAL_SECONDS),
+    )
+}

@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { getFieldMessage } from '../config/errorMessages';
 import { showMessage } from '../utils/showMessage';
 import { useAsyncAction } from './useAsyncAction';
@@ -20,7 +22,10 @@ export function useFormSubmit(form, submitValues) {
   const submission = useAsyncAction(
     () =>
       form.handleSubmit(
-        values => submitValues(values),
+        values => {
+          Keyboard.dismiss();
+          return submitValues(values);
+        },
         errors => reportOffscreenError(form, Object.values(errors)[0]),
       )(),
     error => {

@@ -33,13 +33,21 @@ export async function deletePath(path) {
   }
 }
 
+function convertUriToPath(uri) {
+  return decodeURI(uri.replace('file://', ''));
+}
+
+export function deleteTemporaryFile(uri) {
+  return unlink(convertUriToPath(uri));
+}
+
 /** Copies a file to `path`, atomically, unless a file is already there. */
 export async function importFile(sourceUri, path) {
   const directory = path.slice(0, path.lastIndexOf('/'));
   const temporaryPath = `${directory}/${generateId()}.tmp`;
   await mkdir(resolvePath(directory));
   try {
-    await copyFile(decodeURI(sourceUri.replace('file://', '')), resolvePath(temporaryPath));
+    await copyFile(convertUriToPath(sourceUri), resolvePath(temporaryPath));
     if (!(await exists(resolvePath(path)))) {
       await moveFile(resolvePath(temporaryPath), resolvePath(path));
     }

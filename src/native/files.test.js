@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 
-import { deletePath, findFileUri, importFile, listFileNames } from './files';
+import { deletePath, deleteTemporaryFile, findFileUri, importFile, listFileNames } from './files';
 
 // The library's functions, on a temporary directory.
 jest.mock('@dr.pogodin/react-native-fs', () => {
@@ -46,4 +46,10 @@ test('deleting a path twice is not an error', async () => {
   await deletePath('documents/photos');
 
   expect(await listFileNames('documents/photos')).toEqual([]);
+});
+
+test('a temporary file is deleted by its URI', async () => {
+  await deleteTemporaryFile(`file://${rootDirectory}/my%20photo.jpg`);
+
+  expect(fs.readdirSync(rootDirectory)).toEqual(['first']);
 });

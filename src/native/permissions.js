@@ -1,12 +1,22 @@
 import { Platform } from 'react-native';
-import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { check, openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+
+function getCameraPermission() {
+  return Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+}
 
 export async function requestCameraAccess() {
-  const permission = Platform.select({
-    ios: PERMISSIONS.IOS.CAMERA,
-    android: PERMISSIONS.ANDROID.CAMERA,
-  });
-  return (await request(permission)) === RESULTS.GRANTED;
+  return (await request(getCameraPermission())) === RESULTS.GRANTED;
+}
+
+/**
+ * Asks nothing. RESULTS.DENIED means "not yet asked" on iOS, and on Android either that or refused.
+ *
+ * @returns {Promise<'granted' | 'denied' | 'unknown'>}
+ */
+export async function checkCameraAccess() {
+  const result = await check(getCameraPermission());
+  return { [RESULTS.GRANTED]: 'granted', [RESULTS.DENIED]: 'unknown' }[result] ?? 'denied';
 }
 
 export function openAppSettings() {

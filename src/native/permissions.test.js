@@ -1,6 +1,7 @@
-import { request, RESULTS } from 'react-native-permissions';
+import { Platform } from 'react-native';
+import { check, request, RESULTS } from 'react-native-permissions';
 
-import { requestCameraAccess } from './permissions';
+import { checkCameraAccess, requestCameraAccess } from './permissions';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 
@@ -13,4 +14,26 @@ test.each([
   request.mockResolvedValue(result);
 
   expect(await requestCameraAccess()).toBe(expected);
+});
+
+test.each([
+  [RESULTS.GRANTED, 'granted'],
+  [RESULTS.DENIED, 'unknown'],
+  [RESULTS.BLOCKED, 'denied'],
+  [RESULTS.UNAVAILABLE, 'denied'],
+])('a check with the result %s gives %s', async (result, expected) => {
+  check.mockResolvedValue(result);
+
+  expect(await checkCameraAccess()).toBe(expected);
+});
+
+test.each([
+  ['ios', 'ios.permission.CAMERA'],
+  ['android', 'android.permission.CAMERA'],
+])('%s checks %s', async (platform, permission) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await checkCameraAccess();
+
+  expect(check).toHaveBeenLastCalledWith(permission);
 });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { hasManagerRole } from '../domain/roles';
+import { useTimeZoneReload } from '../hooks/useClockSettings';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { HomeScreen } from '../screens/employee/HomeScreen';
 import { MyResultsScreen } from '../screens/employee/MyResultsScreen';
@@ -17,6 +18,7 @@ function renderTabBar(props) {
 
 export function MainTabs() {
   const isManager = hasManagerRole(useCurrentUser());
+  useTimeZoneReload();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen

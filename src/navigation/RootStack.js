@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { InterruptedPickerNotice } from '../components/photos/InterruptedPickerNotice';
 import { SheetHost } from '../components/ui';
 import { hasManagerRole } from '../domain/roles';
 import { useCurrentUser } from '../hooks/useCurrentUser';
@@ -87,13 +89,24 @@ function getScreens(user, isUpdateRequired) {
 }
 
 function renderScreenLayout({ children }) {
-  return <SheetHost>{children}</SheetHost>;
+  return (
+    <SheetHost>
+      {children}
+      <InterruptedPickerNotice />
+    </SheetHost>
+  );
 }
+
+// Android leaves the keyboard open if its input unmounts while it has the focus.
+const SCREEN_LISTENERS = { beforeRemove: () => Keyboard.dismiss(), blur: () => Keyboard.dismiss() };
 
 export function RootStack() {
   const screens = getScreens(useCurrentUser(), useSelector(selectIsUpdateRequired));
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenListeners={SCREEN_LISTENERS}
+      screenOptions={{ headerShown: false }}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

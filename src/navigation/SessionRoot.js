@@ -7,6 +7,7 @@ import { getErrorMessage } from '../config/errorMessages';
 import { useAdapters, useSession } from '../hooks/contexts';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { selectPickerRoute } from '../store/device/deviceSlice';
 import { RootStack } from './RootStack';
 
 function renderRecovery({ resetErrorBoundary }) {
@@ -16,6 +17,19 @@ function renderRecovery({ resetErrorBoundary }) {
       onRetry={resetErrorBoundary}
     />
   );
+}
+
+/** Reopens the screen that was waiting for a photo when the system killed the app. */
+function getInitialNavigationState(state) {
+  const route = selectPickerRoute(state);
+  return route
+    ? {
+        routes: [
+          { name: 'Main' },
+          { ...route, params: { ...route.params, wasPickerInterrupted: true } },
+        ],
+      }
+    : undefined;
 }
 
 /** Chooses what to show for the session's status. The store outlives a crashed screen. */
@@ -45,7 +59,10 @@ export function SessionRoot({ navigationTheme }) {
   return (
     <StoreProvider store={runtime.store}>
       <ErrorBoundary fallbackRender={renderRecovery} onError={handleRenderError}>
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          theme={navigationTheme}
+          initialState={getInitialNavigationState(runtime.store.getState())}
+          documentTitle={{ enabled: false }}>
           <RootStack />
         </NavigationContainer>
       </ErrorBoundary>

@@ -1,12 +1,17 @@
 import { View } from 'react-native';
 
 import { AppIcon, AppText, PressableSurface } from '../components/ui';
+import { useSidePadding } from '../hooks/useSidePadding';
 import { createStylesHook, radii, spacing } from '../theme';
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const sidePadding = useSidePadding();
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      aria-label="Main"
+      style={[styles.bar, sidePadding, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
         const isSelected = index === state.index;

@@ -5,6 +5,8 @@ import { AppState } from 'react-native';
 import { createAuthorisedClient } from '../services/authorisedClient';
 import { PHOTO_CACHE_DIRECTORY } from '../services/photo.service';
 import { createStore } from '../store/createStore';
+import { refreshCameraAccess } from '../store/photos/photoThunks';
+import { selectPendingCount } from '../store/queue/queueSelectors';
 import { evictRecords, listRecordIds } from '../store/records/retention';
 import { openJsonStorage } from '../store/storage/jsonStorage';
 import { startPersistence } from '../store/storage/persistence';
@@ -82,14 +84,20 @@ export async function startUserRuntime({
     () => store.dispatch(finishExpiredExaminations()),
     EXPIRY_CHECK_INTERVAL_MS,
   );
-  const { requestSync, requestUploads } = startSync(context);
+  store.dispatch(refreshCameraAccess());
+  const { requestSync, requestUploads, restartConnection } = startSync(context);
 
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
       store.dispatch(invalidateQueries());
+      store.dispatch(refreshCameraAccess());
+      restartConnection();
+      return;
+    }
+    saveState();
+    // Timers stop in the background, so a debounced sync would wait for the next foreground.
+    if (appState === 'background' && selectPendingCount(store.getState()) > 0) {
       requestSync();
-    } else {
-      saveState();
     }
   });
 

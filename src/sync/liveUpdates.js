@@ -2,39 +2,70 @@ import { createBackoff } from './backoff';
 
 // OpenAPI does not describe WebSockets.
 const EVENTS_ENDPOINT = { method: 'GET', path: '/events' };
+// A phone's WebSocket has no read timeout, so only a missing reply reveals a dead one.
+export const HEARTBEAT_INTERVAL_MS = 25_000;
 
 /**
- * Syncs whenever the server reports a change. A closed socket also leads to a sync, which
+ * Syncs whenever the server reports a change. A closed or silent socket also leads to a sync, which
  * refreshes the access token, detects a lost connection or an ended session, and then reconnects.
- *
- * @returns {() => void} opens the socket unless it is open
  */
 export function createLiveUpdates({ client, adapters, signal }, requestSync) {
   const backoff = createBackoff(requestSync);
   let socket = null;
+  let heartbeatTimer;
+  let isAwaitingReply;
 
-  signal.addEventListener('abort', () => {
+  function closeSocket() {
+    clearInterval(heartbeatTimer);
+    if (socket) {
+      // A dead socket may report its closing minutes later.
+      Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
+      socket.close();
+      socket = null;
+    }
+  }
+
+  function handleDisconnection() {
+    closeSocket();
+    backoff.scheduleRetry();
+  }
+
+  function sendHeartbeat() {
+    if (isAwaitingReply) {
+      handleDisconnection();
+    } else {
+      isAwaitingReply = true;
+      socket.send(JSON.stringify({ type: 'ping' }));
+    }
+  }
+
+  function handleMessage({ data }) {
+    isAwaitingReply = false;
     backoff.resetBackoff();
-    socket?.close();
-  });
+    // "ready" also syncs, to cover changes between the last pull and the subscription.
+    if (JSON.parse(data).type !== 'pong') {
+      requestSync();
+    }
+  }
 
-  return function connectSocket() {
+  /** Does nothing if the socket is open. */
+  function openSocket() {
     if (socket || signal.aborted) {
       return;
     }
     socket = adapters.network.openSocket(client.buildUrl(EVENTS_ENDPOINT).replace(/^http/, 'ws'));
     socket.onopen = () =>
       socket.send(JSON.stringify({ accessToken: client.getTokens().accessToken }));
-    // "ready" also syncs, to cover changes between the last pull and the subscription.
-    socket.onmessage = () => {
-      backoff.resetBackoff();
-      requestSync();
-    };
-    socket.onclose = () => {
-      socket = null;
-      if (!signal.aborted) {
-        backoff.scheduleRetry();
-      }
-    };
-  };
+    socket.onmessage = handleMessage;
+    socket.onclose = handleDisconnection;
+    isAwaitingReply = true;
+    heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+  }
+
+  signal.addEventListener('abort', () => {
+    backoff.resetBackoff();
+    closeSocket();
+  });
+
+  return { openSocket, closeSocket };
 }

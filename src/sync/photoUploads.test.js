@@ -25,9 +25,11 @@ async function restartOnline() {
   await scenario.restartApp();
 }
 
-test('a photo uploads after its temporary file is cleared', async () => {
-  scenario.device.files.delete(scenario.device.pickedUris[0]);
+test('the picker’s temporary file is deleted', () => {
+  expect(scenario.device.listFiles('temporary')).toEqual([]);
+});
 
+test('a photo uploads after a restart', async () => {
   await restartOnline();
 
   expect(scenario.api.uploadedPhotoIds).toEqual(photoIds);

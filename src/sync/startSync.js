@@ -54,7 +54,7 @@ export function startSync(context) {
     try {
       await pushAndPull(context);
       store.dispatch(setSyncError(null));
-      connectSocket();
+      liveUpdates.openSocket();
     } catch (error) {
       store.dispatch(setSyncError(serialiseError(error).code));
       throw error;
@@ -62,7 +62,13 @@ export function startSync(context) {
       requestUploads();
     }
   }, context);
-  const connectSocket = createLiveUpdates(context, requestSync);
+  const liveUpdates = createLiveUpdates(context, requestSync);
+
+  /** A socket may not survive the background or a change of network. The sync opens a new one. */
+  function restartConnection() {
+    liveUpdates.closeSocket();
+    requestSync();
+  }
 
   const scheduleSync = debounce(requestSync, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
   function handleQueueChange(writes) {
@@ -75,10 +81,10 @@ export function startSync(context) {
     scheduleSync.cancel,
     watchSelector(store, state => state.queue.writes, handleQueueChange),
     watchSelector(store, selectIsSyncAllowed, requestSync),
-    adapters.network.subscribeToChanges(requestSync),
+    adapters.network.subscribeToChanges(restartConnection),
   ];
   signal.addEventListener('abort', () => cleanupFunctions.forEach(cleanUp => cleanUp()));
 
   requestSync();
-  return { requestSync, requestUploads };
+  return { requestSync, requestUploads, restartConnection };
 }

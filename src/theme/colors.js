@@ -20,6 +20,7 @@ export const lightColors = {
   infoContainer: '#EFF8FF',
   neutral: '#475467',
   neutralContainer: '#EAECF0',
+  ripple: 'rgba(16, 24, 40, 0.12)',
   backdrop: 'rgba(16, 24, 40, 0.45)',
 };
 
@@ -45,5 +46,6 @@ export const darkColors = {
   infoContainer: '#102A4C',
   neutral: '#C3C7CF',
   neutralContainer: '#232936',
+  ripple: 'rgba(245, 245, 246, 0.12)',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };

@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { darkColors, lightColors } from './colors';
 
 export { appThemes } from './appThemes';
-export { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
+export { CONTROL_HEIGHT, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from './metrics';
 export { fontFamilies, textStyles } from './textStyles';
 
 export function useColors() {

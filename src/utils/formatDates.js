@@ -12,12 +12,34 @@ import { getPeriodStart } from '../domain/periods';
 
 const RELATIVE_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
-function createFormatter(options) {
-  const format = new Intl.DateTimeFormat(undefined, options);
-  return instant => format.format(new Date(instant));
+// An Intl format is slow to build, and keeps the time zone in which it was built.
+const formatsByOptions = new Map();
+let clockSettings = {};
+
+/** @param {{timeZone: string, uses24HourClock: boolean}} settings the phone's current ones */
+export function setClockSettings(settings) {
+  if (settings.timeZone !== clockSettings.timeZone) {
+    formatsByOptions.clear();
+  }
+  clockSettings = settings;
 }
 
-export const formatClockTime = createFormatter({ timeStyle: 'short' });
+function createFormatter(options) {
+  return instant => {
+    if (!formatsByOptions.has(options)) {
+      formatsByOptions.set(options, new Intl.DateTimeFormat(undefined, options));
+    }
+    return formatsByOptions.get(options).format(new Date(instant));
+  };
+}
+
+const format24HourTime = createFormatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+const format12HourTime = createFormatter({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
+
+export function formatClockTime(instant) {
+  return clockSettings.uses24HourClock ? format24HourTime(instant) : format12HourTime(instant);
+}
+
 export const formatFullDay = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
 export const formatWeekday = createFormatter({ weekday: 'long' });
 export const formatCalendarDate = createFormatter({

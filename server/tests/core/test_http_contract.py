@@ -79,3 +79,8 @@ def test_every_request_body_refuses_unknown_fields():
 
     schemas = document["components"]["schemas"]
     assert {schemas[name].get("additionalProperties") for name in schema_names} == {False}
+
+
+@pytest.mark.parametrize("path", ["/sync", "/missing"])
+def test_response_must_not_be_cached(admin, path):
+    assert admin.get(path).headers["Cache-Control"] == "no-store"

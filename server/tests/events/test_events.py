@@ -71,3 +71,10 @@ def test_deactivation_closes_the_socket(manager, employee):
         manager.patch(f"/users/{employee.id}", active=False)
 
         assert wait_for_close_code(websocket) == UNAUTHENTICATED_CLOSE_CODE
+
+
+def test_heartbeat_is_answered(employee):
+    with open_socket(employee) as websocket:
+        websocket.send_json({"type": "ping"})
+
+        assert {"type": "pong"} in (websocket.receive_json() for _ in range(10))

@@ -1,5 +1,14 @@
+import pytest
+
 from tests.support.api import generate_id, parse_error, parse_field_errors
-from tests.support.tasks import assign_tasks, post_assignment, read_task, review_task, submit_task
+from tests.support.tasks import (
+    assign_task,
+    assign_tasks,
+    post_assignment,
+    read_task,
+    review_task,
+    submit_task,
+)
 
 
 def get_assignee_ids(response):
@@ -78,3 +87,10 @@ def test_later_submission_keeps_a_returned_copy(manager, template, employee, cow
     submit_task(coworker, other_task)
 
     assert read_task(manager, own_task)["cancelledAt"] is None
+
+
+@pytest.mark.parametrize("freq", ["none", "daily"])
+def test_deadline_without_an_offset_is_in_the_organisations_zone(manager, employee, template, freq):
+    task = assign_task(manager, template, employee, dueAt="2027-01-08T17:00:00", freq=freq)
+
+    assert task["dueAt"] == "2027-01-08T16:00:00Z"

@@ -45,14 +45,18 @@ def remove_unstorable_characters(value: object) -> object:
     return UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
 
 
-def convert_to_utc(instant: datetime) -> datetime:
+def validate_year(instant: datetime) -> datetime:
     if not MIN_YEAR <= instant.year <= MAX_YEAR:
         raise PydanticCustomError(
             "year_out_of_range",
             "Year should be between {min_year} and {max_year}",
             {"min_year": MIN_YEAR, "max_year": MAX_YEAR},
         )
-    return instant.astimezone(UTC)
+    return instant
+
+
+def convert_to_utc(instant: datetime) -> datetime:
+    return validate_year(instant).astimezone(UTC)
 
 
 Storable = BeforeValidator(remove_unstorable_characters)
@@ -67,6 +71,9 @@ ShortText = Annotated[
 ]
 LongText = Annotated[str, StringConstraints(max_length=limits.MAX_LONG_TEXT_LENGTH), Storable]
 Instant = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+
+# Without an offset, it is a wall-clock time in the organisation's time zone.
+InstantOrLocalTime = Annotated[datetime, AfterValidator(validate_year)]
 
 ItemT = TypeVar("ItemT")
 

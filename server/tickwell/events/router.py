@@ -37,6 +37,7 @@ async def authenticate_socket(websocket: WebSocket, hub: EventHub) -> Authentica
 async def stream_events(websocket: WebSocket) -> None:
     """Receive {accessToken}, answer {type: "ready"}, then send {type: "changed"} after changes.
 
+    Every further message is a heartbeat, and is answered with {type: "pong"}.
     The token is a message and not a query parameter, so that it stays out of access logs.
     """
     hub: EventHub = websocket.app.state.event_hub
@@ -46,7 +47,7 @@ async def stream_events(websocket: WebSocket) -> None:
             hub.subscribers[websocket] = await authenticate_socket(websocket, hub)
             await websocket.send_json({"type": "ready"})
             while (await websocket.receive())["type"] != "websocket.disconnect":
-                pass
+                await websocket.send_json({"type": "pong"})
         except WebSocketException as error:
             await websocket.close(error.code)
         finally:

@@ -40,4 +40,4 @@ def download_photo(
     path = get_photo_path(settings.photo_directory, photo.remote_key, size)
     if not path.is_file():
         raise NotFoundError("The file of photo", photo_id)
-    return FileResponse(path, media_type="image/jpeg", headers={"Cache-Control": "no-store"})
+    return FileResponse(path, media_type="image/jpeg")

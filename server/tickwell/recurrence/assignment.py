@@ -7,7 +7,7 @@ from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
-from tickwell.access.lookups import get_template
+from tickwell.access.lookups import get_template, get_time_zone
 from tickwell.access.revisions import advance_revision
 from tickwell.access.scope import Actor
 from tickwell.core.errors import IdConflictError
@@ -41,7 +41,8 @@ def insert_assignment(
         create_rule(session, actor=actor, data=data, revision=revision, now=now)
         return
     occurrence = Occurrence(
-        **data.model_dump(include={"template_id", "completion_mode", "label", "freq", "due_at"}),
+        **data.model_dump(include={"template_id", "completion_mode", "label", "freq"}),
+        due_at=data.get_local_deadline(get_time_zone(session, actor.org_id)),
         org_id=actor.org_id,
         assignment_id=data.id,
         recurrence_rule_id=None,

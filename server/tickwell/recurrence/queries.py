@@ -74,6 +74,10 @@ def serialise_rules(
                 if (rule.owner_id, user_id) in assignees
             ],
             next_due_at=compute_next_deadline(rule, now),
+            next_local_due_at=datetime.combine(
+                find_next_date(get_pattern(rule), earliest_date=rule.occurrence_date, now=now),
+                rule.due_time,
+            ),
         )
         for rule in rules
     ]

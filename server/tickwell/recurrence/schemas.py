@@ -1,11 +1,12 @@
 from datetime import datetime, time
 from typing import Annotated
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import Field, ValidationInfo, field_validator
 
 from tickwell.core import limits
-from tickwell.core.schemas import InputSchema, Instant, Schema, ShortText
+from tickwell.core.schemas import InputSchema, InstantOrLocalTime, Schema, ShortText
 from tickwell.forms.form_types import FormType
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.tasks.schemas import TaskSummary
@@ -14,7 +15,9 @@ from tickwell.tasks.schemas import TaskSummary
 class AssignmentSettings(InputSchema):
     assignee_ids: list[UUID] = Field(default=[], max_length=limits.MAX_ASSIGNEE_COUNT)
     department_id: UUID | None = None
-    due_at: Instant = Field(description="The deadline; for a recurring task, the next one.")
+    due_at: InstantOrLocalTime = Field(
+        description="The next deadline. Without an offset, it is in the organisation's time zone."
+    )
     freq: Frequency = Frequency.NONE
     weekdays: list[Annotated[int, Field(ge=1, le=7)]] = Field(
         default=[], max_length=7, description="Limits a daily rule. 1 is Monday and 7 is Sunday."
@@ -28,6 +31,11 @@ class AssignmentSettings(InputSchema):
         if weekdays and info.data.get("freq") is not Frequency.DAILY:
             raise ValueError("weekdays applies only when freq is daily")
         return weekdays
+
+    def get_local_deadline(self, time_zone: ZoneInfo) -> datetime:
+        if self.due_at.tzinfo:
+            return self.due_at.astimezone(time_zone)
+        return self.due_at.replace(tzinfo=time_zone)
 
 
 class AssignmentCreate(AssignmentSettings):
@@ -76,3 +84,6 @@ class RecurrenceRuleRead(RecurrenceRuleFields):
         description="Those of assigneeIds who are active and in the scope of the rule's owner."
     )
     next_due_at: datetime = Field(description="For a paused rule, the deadline if resumed now.")
+    next_local_due_at: datetime = Field(
+        description="nextDueAt as the organisation's wall-clock time."
+    )

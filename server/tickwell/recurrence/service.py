@@ -23,7 +23,7 @@ def create_rule(
     session: Session, *, actor: Actor, data: AssignmentCreate, revision: int, now: datetime
 ) -> None:
     time_zone = get_time_zone(session, actor.org_id)
-    first_deadline = data.due_at.astimezone(time_zone)
+    first_deadline = data.get_local_deadline(time_zone)
     session.add(
         RecurrenceRule(
             **data.model_dump(exclude={"due_at"}),
@@ -43,7 +43,7 @@ def reschedule_rule(rule: RecurrenceRule, *, data: RecurrenceRuleUpdate, now: da
     """Adopt only the parts of dueAt that changed, so a rule for the 31st survives February."""
     time_zone = get_pattern(rule).time_zone
     current_deadline = compute_next_deadline(rule, now).astimezone(time_zone)
-    new_deadline = data.due_at.astimezone(time_zone)
+    new_deadline = data.get_local_deadline(time_zone)
     if new_deadline.date() != current_deadline.date() or data.freq is not rule.freq:
         rule.start_date = new_deadline.date()
     if new_deadline.time() != current_deadline.time():

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { convertToOptions, FREQUENCY_LABELS } from '../../config/labels';
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
-import { convertWeekdays } from '../../domain/weekdays';
+import { useAdapters } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
@@ -27,7 +27,8 @@ const WEEKDAY_RULES = { validate: weekdays => weekdays.length > 0 || 'Choose at 
 /** A new assignment or, with `isRule`, an existing schedule. `onSubmit` gets the request body. */
 export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
   const now = useNow();
-  const organisation = useSelector(selectOrganisation);
+  const organisationZone = useSelector(selectOrganisation)?.timeZone;
+  const isInOtherZone = useAdapters().locale.getTimeZone() !== organisationZone;
   const departments = useServerList(endpoints.listDepartments, { limit: limits.MAX_PAGE_SIZE });
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
@@ -51,14 +52,6 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
     now,
   });
 
-  function submitValues(submittedValues) {
-    const request = convertToRequest(submittedValues);
-    const weekdays = convertWeekdays(request.weekdays, request.dueAt, {
-      toZone: organisation?.timeZone,
-    });
-    return onSubmit({ ...request, weekdays });
-  }
-
   return (
     <FormLayout
       title={title}
@@ -69,7 +62,7 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
         )
       }
       submitLabel={isRule ? 'Save schedule' : assignLabel}
-      onSubmit={submitValues}>
+      onSubmit={submittedValues => onSubmit(convertToRequest(submittedValues))}>
       <OfflineAlert message="You are offline. Assigning needs a connection." />
       <FormField
         component={TemplateField}
@@ -98,6 +91,7 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
       <DeadlineField
         control={control}
         title="When"
+        otherTimeZone={isRecurring && isInOtherZone ? organisationZone : undefined}
         dateLabel={isRule ? 'Next deadline' : newDeadlineLabel}
       />
       <FormField

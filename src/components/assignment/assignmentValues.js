@@ -1,5 +1,5 @@
 // Converts between the Assign form's values and the API's assignments and rules.
-import { addDays, addHours, set } from 'date-fns';
+import { addDays, addHours, format, parseISO, set } from 'date-fns';
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const DEFAULT_DUE_TIME = { hours: 17, minutes: 0, seconds: 0, milliseconds: 0 };
@@ -33,7 +33,7 @@ export function convertRuleToValues(rule) {
     },
     completionMode,
     label,
-    dueAt: new Date(rule.nextDueAt),
+    dueAt: parseISO(rule.nextLocalDueAt),
     freq,
     weekdays: rule.weekdays.length > 0 ? rule.weekdays : ALL_WEEKDAYS,
   };
@@ -46,7 +46,8 @@ export function convertToRequest({ audience, dueAt, weekdays, ...values }) {
     ...(audience.mode === 'people'
       ? { assigneeIds: audience.people.map(({ id }) => id) }
       : { departmentId: audience.departmentId }),
-    dueAt: dueAt.toISOString(),
+    // A rule's days and time are the organisation's. Without an offset, the server reads them so.
+    dueAt: values.freq === 'none' ? dueAt.toISOString() : format(dueAt, "yyyy-MM-dd'T'HH:mm:ss"),
     weekdays: isLimitedToWeekdays ? weekdays : [],
   };
 }

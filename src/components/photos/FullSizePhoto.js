@@ -1,10 +1,10 @@
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { EmptyView } from '../ui';
 import { usePhotoUri } from './usePhotoUri';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
-const MAX_ZOOM_SCALE = 4;
 const UPLOADING_CONTENT = {
   icon: 'cloud-upload-outline',
   title: 'Still uploading',
@@ -19,17 +19,7 @@ const UNAVAILABLE_CONTENT = {
 export function FullSizePhoto({ photoId, label }) {
   const { uri, error } = usePhotoUri(photoId, 'full');
   if (uri) {
-    return (
-      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fill}>
-        <Image
-          accessible
-          aria-label={label}
-          source={{ uri }}
-          resizeMode="contain"
-          style={styles.fill}
-        />
-      </ScrollView>
-    );
+    return <ZoomablePhoto uri={uri} label={label} />;
   }
   return (
     <View style={styles.placeholder}>
@@ -46,6 +36,5 @@ export function FullSizePhoto({ photoId, label }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   placeholder: { flex: 1, justifyContent: 'center' },
 });

@@ -1,8 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 
 import { useAdapters, useOpenSheet, useRuntime } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { setPickerRoute } from '../../store/device/deviceSlice';
 import { pickPhotos } from '../../store/photos/photoThunks';
 import { formatCount } from '../../utils/formatNumbers';
 import { showError, showMessage } from '../../utils/showMessage';
@@ -11,16 +13,26 @@ import { BottomSheet, ConfirmSheet, ListRow } from '../ui';
 const SOURCE_NAMES = { camera: 'Camera', gallery: 'Photo' };
 
 /** It stays open until the photos are attached, so that the form cannot be submitted without them. */
-export function PhotoSourceSheet({ maxCount, deniedHint, onPick, onClose }) {
+export function PhotoSourceSheet({ itemId, maxCount, deniedHint, onPick, onClose }) {
+  const route = useRoute();
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
   const { permissions } = useAdapters();
   const { saveState } = useRuntime();
 
-  const selection = useAsyncAction(async source => {
-    // Android may kill the app while the camera is open.
+  /** Android may kill the app while the picker is open. The next launch then reopens this route. */
+  async function runPicker(source) {
+    dispatch(setPickerRoute({ name: route.name, params: { ...route.params, itemId } }));
     await saveState();
-    const { photoIds, failedCount, error } = await dispatch(pickPhotos(source, maxCount));
+    try {
+      return await dispatch(pickPhotos(source, maxCount));
+    } finally {
+      dispatch(setPickerRoute(null));
+    }
+  }
+
+  const selection = useAsyncAction(async source => {
+    const { photoIds, failedCount, error } = await runPicker(source);
     if (photoIds.length > 0) {
       onPick(photoIds);
     }

@@ -9,12 +9,11 @@ import { PhotoSourceSheet } from './PhotoSourceSheet';
  */
 export function usePhotoPicker() {
   const openSheet = useOpenSheet();
-  return function openPhotoPicker({ photoCount, deniedHint, onPick }) {
+  return function openPhotoPicker({ photoCount, ...sheetProps }) {
     if (photoCount < limits.MAX_PHOTO_COUNT) {
       openSheet(PhotoSourceSheet, {
         maxCount: limits.MAX_PHOTO_COUNT - photoCount,
-        deniedHint,
-        onPick,
+        ...sheetProps,
       });
     } else {
       showMessage(`You can add up to ${limits.MAX_PHOTO_COUNT} photos. Remove one first.`, 'error');

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { EMPTY_ANSWER } from '../../domain/answers';
@@ -22,7 +23,13 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
   const changeAnswer = fields =>
     setFieldsByItemId({ ...fieldsByItemId, [item.id]: { ...fieldsByItemId[item.id], ...fields } });
 
+  function showPreviousPage() {
+    Keyboard.dismiss();
+    setIndex(index - 1);
+  }
+
   function advancePage() {
+    Keyboard.dismiss();
     if (errorCode) {
       setBlockedIndex(index);
     } else if (isLast) {
@@ -38,9 +45,7 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
         <InlineAlert color="neutral" icon="incognito" message="Your answers are anonymous" />
       )}
       <EqualColumns>
-        {index > 0 && (
-          <AppButton label="Back" variant="secondary" onPress={() => setIndex(index - 1)} />
-        )}
+        {index > 0 && <AppButton label="Back" variant="secondary" onPress={showPreviousPage} />}
         <AppButton label={isLast ? 'Finish' : 'Next'} onPress={advancePage} />
       </EqualColumns>
     </>

@@ -1,6 +1,7 @@
+import { useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { groupBySection } from '../../domain/sections';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
@@ -15,11 +16,16 @@ function buildRows(items) {
   ]);
 }
 
-/** A form's items under their section headings. `ref` gets scrollToItem and scrollToSection. */
+/**
+ * A form's items under their section headings. It opens at the route's `itemId`, if there is one.
+ * `ref` gets scrollToItem and scrollToSection.
+ */
 export function FormItemList({ ref, items, header, renderHeading, renderItem }) {
   const listRef = useRef(null);
   useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
   const rows = useMemo(() => buildRows(items), [items]);
+
+  const { itemId } = useRoute().params;
 
   useImperativeHandle(ref, () => {
     function scrollToKey(key) {
@@ -34,6 +40,7 @@ export function FormItemList({ ref, items, header, renderHeading, renderItem }) 
     <FlashList
       ref={listRef}
       data={rows}
+      initialScrollIndex={itemId && rows.findIndex(row => row.key === itemId)}
       renderItem={({ item: row }) =>
         row.section ? (
           <View style={styles.heading}>{renderHeading(row.section)}</View>
@@ -51,7 +58,7 @@ export function FormItemList({ ref, items, header, renderHeading, renderItem }) 
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
     />
   );

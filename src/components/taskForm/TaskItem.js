@@ -39,6 +39,7 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
 
   function addPhoto() {
     openPhotoPicker({
+      itemId: item.id,
       photoCount: answer.photoIds.length,
       deniedHint: getDeniedHint(item),
       onPick: photoIds => dispatch(attachAnswerPhotos(taskId, item.id, photoIds)),

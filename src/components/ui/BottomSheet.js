@@ -3,6 +3,7 @@ import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useSidePadding } from '../../hooks/useSidePadding';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
@@ -20,6 +21,7 @@ const TOP_MARGIN = 56;
 export function BottomSheet({ title, layout = 'form', footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sidePadding = useSidePadding();
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -36,7 +38,8 @@ export function BottomSheet({ title, layout = 'form', footer, onClose, children 
   }, [progress]);
 
   return (
-    <KeyboardAvoidingArea style={[styles.overlay, { paddingTop: insets.top + TOP_MARGIN }]}>
+    <KeyboardAvoidingArea
+      style={[styles.overlay, sidePadding, { paddingTop: insets.top + TOP_MARGIN }]}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <Pressable tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       </Animated.View>

@@ -6,6 +6,7 @@ import { ListSection } from './ListSection';
 
 export function DateTimeSection({
   title,
+  detail,
   dateLabel = 'Date',
   value,
   minimumDate,
@@ -15,7 +16,7 @@ export function DateTimeSection({
   const now = useNow();
   const openDatePicker = useDatePicker();
   return (
-    <ListSection title={title} error={error}>
+    <ListSection title={title} detail={detail} error={error}>
       <ListRow
         icon="calendar-outline"
         title={dateLabel}

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

@@ -97,6 +97,9 @@ const useStyles = createStylesHook(colors => ({
   untitledGroup: { paddingTop: spacing.md },
   row: {
     overflow: 'hidden',
+    // Android stops drawing a clipped, rounded view's content if a border width is removed.
+    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,

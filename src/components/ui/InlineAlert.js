@@ -1,9 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, useColors } from '../../theme';
+import { joinDetails } from '../../utils/formatText';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { LinkButton } from './LinkButton';
+
+const ANNOUNCED_COLORS = ['error', 'warning'];
 
 /** @param {{action?: {label: string, onPress: () => void}}} props */
 export function InlineAlert({
@@ -14,6 +18,7 @@ export function InlineAlert({
   action,
 }) {
   const colors = useColors();
+  useAnnouncement(ANNOUNCED_COLORS.includes(color) && joinDetails(title, message));
   return (
     <View
       role={color === 'error' ? 'alert' : 'status'}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSidePadding } from '../../hooks/useSidePadding';
 import { createStylesHook, spacing } from '../../theme';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 
@@ -11,16 +12,25 @@ import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 export function ScreenLayout({ header, toolbar, footer, isTab, isPlain, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sidePadding = useSidePadding();
   return (
     <KeyboardAvoidingArea style={[styles.screen, isPlain && styles.surface]}>
-      <View style={[styles.surface, !isPlain && styles.header, { paddingTop: insets.top }]}>
+      <View
+        style={[
+          styles.surface,
+          !isPlain && styles.header,
+          sidePadding,
+          { paddingTop: insets.top },
+        ]}>
         {header}
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </View>
-      <View style={styles.body}>{children}</View>
+      <View style={[styles.body, sidePadding]}>
+        <View style={styles.body}>{children}</View>
+      </View>
       {footer && (
-        <View style={[styles.surface, styles.footer, !isPlain && styles.footerBorder]}>
-          {footer}
+        <View style={[styles.surface, !isPlain && styles.footerBorder, sidePadding]}>
+          <View style={styles.footer}>{footer}</View>
         </View>
       )}
       {!isTab && <View style={[footer && styles.surface, { height: insets.bottom }]} />}

@@ -27,7 +27,10 @@ export function SheetHost({ children }) {
 
   const openSheet = useCallback((Component, props) => {
     const key = nanoid();
-    const closeSheet = () => setSheets(current => current.filter(sheet => sheet.key !== key));
+    const closeSheet = () => {
+      Keyboard.dismiss();
+      setSheets(current => current.filter(sheet => sheet.key !== key));
+    };
     const newSheet = <Component key={key} {...props} onClose={closeSheet} />;
     Keyboard.dismiss();
     setHasOpenedSheet(true);

@@ -3,9 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildItem } from '../../../dev/testing/records';
 import {
   advanceTime,
-  moveToBackground,
   openTask,
   pressControl,
+  renderApp,
+  setAppState,
   typeText,
 } from '../../../dev/testing/renderApp';
 
@@ -35,22 +36,39 @@ test('text is kept when the app goes to the background and is killed before the 
   const scenario = await openTask(TEXT_TEMPLATE);
   await typeWithinDebounce();
 
-  await moveToBackground();
+  await setAppState('background');
   await scenario.restartApp();
 
   expect(scenario.getAnswer().value).toBe('Torn');
 });
 
-test('the draft is intact when the app is killed while the camera is open', async () => {
-  const scenario = await openTask(TEXT_TEMPLATE);
-  scenario.device.pickImages = () => new Promise(() => scenario.startProcess());
-  await typeWithinDebounce();
+describe('after the app is killed while the camera is open', () => {
+  let scenario;
 
-  fireEvent.press(screen.getByRole('button', { name: 'Photo' }));
-  await pressControl('button', /Take a photo/);
-  await scenario.restartApp();
+  beforeEach(async () => {
+    scenario = await openTask(TEXT_TEMPLATE);
+    scenario.device.pickImages = () => new Promise(() => scenario.startProcess());
+    await typeWithinDebounce();
+    fireEvent.press(screen.getByRole('button', { name: 'Photo' }));
+    await pressControl('button', /Take a photo/);
+    await renderApp(scenario);
+  });
 
-  expect(scenario.getAnswer().value).toBe('Torn');
+  test('the app explains what happened', () => {
+    expect(screen.getByRole('heading', { name: 'Add the photo again' })).toBeOnTheScreen();
+  });
+
+  test('the form is open with its draft', async () => {
+    await pressControl('button', 'OK');
+
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue('Torn');
+  });
+
+  test('the launch after that opens on Tasks', async () => {
+    await renderApp(scenario);
+
+    expect(screen.getByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
+  });
 });
 
 test('a negative number is typed with the sign button and scored', async () => {
@@ -81,18 +99,43 @@ test('a failure without its evidence blocks Submit', async () => {
   expect(scenario.task.status).toBe('draft');
 });
 
-test('a comment replaces the evidence photo once camera access is denied', async () => {
-  const scenario = await openTask({ items: [buildItem({ evidenceOnFail: 'photo' })] });
-  scenario.device.isCameraAllowed = false;
-  await pressControl('radio', 'No');
-  await pressControl('button', 'Photo');
-  await pressControl('button', /Take a photo/);
-  await pressControl('button', 'Not now');
+describe('once camera access is denied', () => {
+  let scenario;
 
-  typeText('Comment', 'Torn');
-  await pressControl('button', 'Submit');
+  beforeEach(async () => {
+    scenario = await openTask({ items: [buildItem({ evidenceOnFail: 'photo' })] });
+    scenario.device.isCameraAllowed = false;
+    await pressControl('radio', 'No');
+    await pressControl('button', 'Photo');
+    await pressControl('button', /Take a photo/);
+    await pressControl('button', 'Not now');
+    typeText('Comment', 'Torn');
+    await advanceTime();
+  });
 
-  expect(scenario.task.status).toBe('submitted');
+  test('a comment replaces the evidence photo', async () => {
+    await pressControl('button', 'Submit');
+
+    expect(scenario.task.status).toBe('submitted');
+  });
+
+  test('a comment still replaces it after a restart', async () => {
+    await renderApp(scenario);
+    await pressControl('button', /Opening/);
+
+    await pressControl('button', 'Submit');
+
+    expect(scenario.task.status).toBe('submitted');
+  });
+
+  test('allowing access in Settings makes the photo necessary again', async () => {
+    scenario.device.isCameraAllowed = true;
+    await setAppState('active');
+
+    await pressControl('button', 'Submit');
+
+    expect(scenario.task.status).toBe('draft');
+  });
 });
 
 test('denied camera access offers a button to Settings', async () => {

@@ -1,5 +1,3 @@
-import { useSelector } from 'react-redux';
-
 import { describeRecurrence } from '../../components/assignment/assignmentText';
 import { ServerList } from '../../components/sync/ServerList';
 import {
@@ -13,13 +11,11 @@ import {
   StatusLabel,
 } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
-import { convertWeekdays } from '../../domain/weekdays';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { selectOrganisation } from '../../store/account/accountSlice';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { capitaliseText, formatTaskTitle, joinDetails } from '../../utils/formatText';
@@ -33,7 +29,7 @@ function describeRule(rule) {
     assignees.length === 1 ? assignees[0].displayName : formatPeopleCount(assignees.length);
   return joinDetails(
     rule.departmentName ?? people,
-    capitaliseText(describeRecurrence({ ...rule, dueAt: rule.nextDueAt })),
+    capitaliseText(describeRecurrence({ ...rule, dueAt: rule.nextLocalDueAt })),
   );
 }
 
@@ -51,11 +47,6 @@ export function RecurrenceRulesScreen({ navigation }) {
   const now = useNow();
   const openSheet = useOpenSheet();
   const list = useServerList(endpoints.listRules);
-  const fromZone = useSelector(selectOrganisation)?.timeZone;
-  const rules = list.items.map(rule => ({
-    ...rule,
-    weekdays: convertWeekdays(rule.weekdays, rule.nextDueAt, { fromZone }),
-  }));
   const pauseRule = useEndpoint(endpoints.pauseRule);
   const resumeRule = useEndpoint(endpoints.resumeRule);
   const endRule = useEndpoint(endpoints.endRule);
@@ -98,7 +89,6 @@ export function RecurrenceRulesScreen({ navigation }) {
     <ScreenLayout header={<StackHeader title="Schedules" />}>
       <ServerList
         list={list}
-        groups={[{ items: rules }]}
         renderRow={rule => (
           <ListRow
             title={formatTaskTitle(rule)}

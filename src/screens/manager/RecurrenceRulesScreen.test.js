@@ -21,3 +21,17 @@ test('saving a rule unchanged keeps its weekdays', async () => {
     { body: { weekdays: [1, 3] } },
   ]);
 });
+
+test('a rule is edited in the organisation’s time, even if the phone does not know that zone', async () => {
+  const scenario = new Scenario();
+  scenario.api.timeZone = 'Europe/Renamed';
+  await openRules({ nextLocalDueAt: '2027-03-11T05:00:00' }, scenario);
+  await pressControl('button', /Opening/);
+  await pressControl('button', /Edit/);
+
+  await pressControl('button', 'Save schedule');
+
+  expect(scenario.api.listRequests('PUT /recurrence-rules/{rule_id}')).toMatchObject([
+    { body: { dueAt: '2027-03-11T05:00:00' } },
+  ]);
+});

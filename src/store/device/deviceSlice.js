@@ -3,10 +3,15 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { isPhotoAccessDenied: false, runningExaminations: {}, techRequestDrafts: {} },
+  initialState: { camera: {}, runningExaminations: {}, techRequestDrafts: {} },
   reducers: {
-    setPhotoAccessDenied(state, { payload: isDenied }) {
-      state.isPhotoAccessDenied = isDenied;
+    /** Payload: "denied", "unavailable" or null. */
+    setCameraError(state, { payload: error }) {
+      state.camera.error = error;
+    },
+    /** Payload: the navigation route that waits for a photo, or null. */
+    setPickerRoute(state, { payload: route }) {
+      state.camera.pickerRoute = route;
     },
     addRunningExamination(state, { payload: taskId }) {
       state.runningExaminations[taskId] = true;
@@ -22,7 +27,9 @@ export const deviceSlice = createSlice({
     },
   },
   selectors: {
-    selectIsPhotoAccessDenied: state => state.isPhotoAccessDenied,
+    selectCameraError: state => state.camera.error,
+    selectIsPhotoAccessDenied: state => Boolean(state.camera.error),
+    selectPickerRoute: state => state.camera.pickerRoute,
     selectTechRequestDrafts: state => state.techRequestDrafts,
     selectRunningExaminations: state => state.runningExaminations,
   },
@@ -32,8 +39,14 @@ export const {
   addRunningExamination,
   discardTechRequestDraft,
   removeRunningExamination,
-  setPhotoAccessDenied,
+  setCameraError,
+  setPickerRoute,
   storeTechRequestDraft,
 } = deviceSlice.actions;
-export const { selectIsPhotoAccessDenied, selectTechRequestDrafts, selectRunningExaminations } =
-  deviceSlice.selectors;
+export const {
+  selectCameraError,
+  selectIsPhotoAccessDenied,
+  selectPickerRoute,
+  selectTechRequestDrafts,
+  selectRunningExaminations,
+} = deviceSlice.selectors;

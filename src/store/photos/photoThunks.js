@@ -3,7 +3,7 @@ import { v4 as generateId } from 'uuid';
 import { logUnexpectedError } from '../../services/errors';
 import { getUploadPath, resolvePhotoUri } from '../../services/photo.service';
 import { selectCurrentUser } from '../account/accountSlice';
-import { setPhotoAccessDenied } from '../device/deviceSlice';
+import { selectCameraError, setCameraError } from '../device/deviceSlice';
 import { selectAnswer } from '../tasks/taskSelectors';
 import { changeAnswer } from '../tasks/taskThunks';
 
@@ -14,7 +14,7 @@ async function collectFulfilled(promises, logger) {
     if (result.status === 'fulfilled') {
       values.push(result.value);
     } else {
-      logUnexpectedError(logger, 'Copying a photo', result.reason);
+      logUnexpectedError(logger, 'A photo file operation', result.reason);
     }
   }
   return values;
@@ -44,10 +44,26 @@ export function pickPhotos(source, maxCount) {
       ? await adapters.camera.pickImages({ source, maxCount })
       : { error: 'denied' };
     if (source === 'camera') {
-      dispatch(setPhotoAccessDenied(Boolean(error)));
+      dispatch(setCameraError(error ?? null));
     }
     const photoIds = await dispatch(importPhotos(uris));
+    await collectFulfilled(
+      uris.map(uri => adapters.files.deleteTemporaryFile(uri)),
+      adapters.logger,
+    );
     return { photoIds, failedCount: uris.length - photoIds.length, error };
+  };
+}
+
+/** The user can change the permission in Settings at any time. */
+export function refreshCameraAccess() {
+  return async (dispatch, getState, { adapters }) => {
+    const access = await adapters.permissions.checkCameraAccess();
+    if (access === 'denied') {
+      dispatch(setCameraError('denied'));
+    } else if (access === 'granted' && selectCameraError(getState()) === 'denied') {
+      dispatch(setCameraError(null));
+    }
   };
 }
 

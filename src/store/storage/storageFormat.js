@@ -1,6 +1,5 @@
 // The layout of a user's storage: "formatVersion", "account", "checkpoint", and one key
 // "<slice>/<collection>/<id>" per record, write, photo and draft.
-import { deviceSlice } from '../device/deviceSlice';
 import { RECORD_COLLECTIONS } from '../records/recordsSlice';
 import { syncSlice } from '../sync/syncSlice';
 
@@ -10,6 +9,7 @@ export const PERSISTED_COLLECTIONS = [
   ['queue', 'photos'],
   ['queue', 'writes'],
   ['templateDrafts', 'byId'],
+  ['device', 'camera'],
   ['device', 'runningExaminations'],
   ['device', 'techRequestDrafts'],
 ];
@@ -23,7 +23,9 @@ export function diffStates(savedState, state, storedKeys) {
     const values = state[slice][collection];
     if (values !== savedValues) {
       const prefix = `${slice}/${collection}/`;
-      const changedIds = Object.keys(values).filter(id => values[id] !== savedValues[id]);
+      const changedIds = Object.keys(values).filter(
+        id => values[id] && values[id] !== savedValues[id],
+      );
       changedEntries.push(...changedIds.map(id => [prefix + id, values[id]]));
       removedKeys.push(
         ...storedKeys.filter(key => key.startsWith(prefix) && !values[key.slice(prefix.length)]),
@@ -40,7 +42,6 @@ export function diffStates(savedState, state, storedKeys) {
 export function restoreState({ account, checkpoint, ...entries }) {
   const state = {
     account,
-    device: deviceSlice.getInitialState(),
     sync: { ...syncSlice.getInitialState(), ...(checkpoint && { checkpoint }) },
   };
   for (const [slice, collection] of PERSISTED_COLLECTIONS) {
