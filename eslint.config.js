@@ -6,6 +6,8 @@ const reactHooks = require('eslint-plugin-react-hooks');
 const importSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
+const openapi = require('./server/openapi.json');
+
 // A layer may import only from the layers after it.
 const LAYERS = [
   'native',
@@ -40,9 +42,10 @@ const PROPERTIES_MISSING_IN_HERMES = [
 ];
 const ITERATOR_HELPER_SELECTOR =
   'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/]';
-const KIND_COMPARISON_SELECTOR =
-  'BinaryExpression[right.type=Literal]:matches([left.name=kind], [left.property.name=kind])';
+const ITEM_KIND_PATTERN = `/^(${openapi.components.schemas.ItemKind.enum.join('|')})$/`;
+const KIND_COMPARISON_SELECTOR = `BinaryExpression[right.value=${ITEM_KIND_PATTERN}]:matches([left.name='kind'], [left.property.name='kind'])`;
 const PHONE_GLOBALS = [
+  'performance',
   '__DEV__',
   'AbortController',
   'clearInterval',
@@ -104,7 +107,7 @@ module.exports = [
   },
   {
     ...jest.configs['flat/recommended'],
-    files: ['**/*.test.js', 'dev/testing/**'],
+    files: ['**/*.{test,bench}.js', 'dev/testing/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ];

@@ -14,7 +14,7 @@ from dev.demo.pictures import draw_picture
 from tickwell.access.scope import Actor
 from tickwell.core.calendar import combine_to_utc
 from tickwell.photos.schemas import PhotoUpload
-from tickwell.photos.service import upload_photo
+from tickwell.photos.service import authorise_upload, insert_photo, store_photo_files
 from tickwell.sync.push import push_writes
 from tickwell.sync.schemas import PushRequest
 
@@ -42,13 +42,6 @@ class DemoContext:
 
     def upload_picture(self, login: str, subject: str, **ids: UUID) -> None:
         data = PhotoUpload(file=UploadFile(BytesIO(draw_picture(subject))), **ids)
-        actor = self.actors[login]
-        asyncio.run(
-            upload_photo(
-                self.session,
-                actor=actor,
-                data=data,
-                photo_directory=self.photo_directory,
-                now=self.now,
-            )
-        )
+        remote_key = authorise_upload(self.session, actor=self.actors[login], data=data)
+        asyncio.run(store_photo_files(data, self.photo_directory, remote_key))
+        insert_photo(self.session, data, remote_key, self.now)

@@ -31,7 +31,7 @@ def load_demo(settings: ApiSettings, now: datetime) -> None:
             return
         print(f"Loading the demo organisation with {HISTORY_DAYS} days of history...", flush=True)
         time_zone = get_localzone()
-        actors = create_people(session, time_zone=time_zone.key, now=now)
+        actors = create_people(session, time_zone=time_zone.key)
         demo = DemoContext(session, actors, time_zone, settings.photo_directory, now)
         start_date = now.astimezone(time_zone).date() - timedelta(days=HISTORY_DAYS)
         create_templates(demo, start_date)

@@ -1,16 +1,12 @@
 """The staff of Harbour Kitchen, a fictional restaurant."""
 
 from dataclasses import dataclass
-from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
-from tickwell.access.login_sessions import Authentication
-from tickwell.access.passwords import generate_temporary_password
 from tickwell.access.scope import Actor
-from tickwell.auth.schemas import PasswordChange
-from tickwell.auth.service import change_password
 from tickwell.departments.schemas import DepartmentCreate
 from tickwell.departments.service import create_department
 from tickwell.models.users import Role, User
@@ -45,17 +41,17 @@ PEOPLE = {
 }
 
 
-def create_people(session: Session, *, time_zone: str, now: datetime) -> dict[str, Actor]:
+def create_people(session: Session, *, time_zone: str) -> dict[str, Actor]:
     """Create the organisation and its users, and return the users by login."""
-    temporary_password = generate_temporary_password()
     organisation = OrganisationCreate(
         name="Harbour Kitchen",
         time_zone=time_zone,
         admin_login=ADMIN_LOGIN,
         admin_name="Olivia Grant",
-        temporary_password=temporary_password,
+        temporary_password=DEMO_PASSWORD,
     )
-    admin = Actor.from_user(create_organisation(session, data=organisation))
+    admin_user = create_organisation(session, data=organisation)
+    admin = Actor.from_user(admin_user)
     actors = {ADMIN_LOGIN: admin}
     department_ids: dict[str, UUID] = {}
     for login, person in PEOPLE.items():
@@ -67,18 +63,15 @@ def create_people(session: Session, *, time_zone: str, now: datetime) -> dict[st
             id=uuid4(),
             display_name=person.name,
             login=login,
-            temporary_password=temporary_password,
+            temporary_password=DEMO_PASSWORD,
             role=person.role,
             department_id=department_id,
             manager_id=actors[person.manager_login].id,
         )
-        create_user(session, actor=admin, data=user)
+        create_user(session, actor=admin, data=user, password_hash=admin_user.password_hash)
         actors[login] = Actor.from_user(session.get_one(User, user.id))
 
-    passwords = PasswordChange(current_password=temporary_password, new_password=DEMO_PASSWORD)
-    for actor in actors.values():
-        authentication = Authentication(actor, uuid4(), password_change_required=True)
-        change_password(
-            session, authentication=authentication, data=passwords, client_address="", now=now
-        )
+    session.execute(
+        update(User).where(User.org_id == admin.org_id).values(password_change_required=False)
+    )
     return actors

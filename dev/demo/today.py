@@ -15,7 +15,8 @@ def assign_task(
     demo: DemoContext, name: str, login: str, *, due_in_hours: int, label: str = ""
 ) -> Task:
     due_at = demo.now.replace(minute=0, second=0, microsecond=0) + timedelta(hours=due_in_hours)
-    task_id = assign_template(demo, name, [login], at=demo.now, due_at=due_at, label=label)
+    assigned_at = demo.now - timedelta(hours=3)
+    task_id = assign_template(demo, name, [login], at=assigned_at, due_at=due_at, label=label)
     return get_task(demo.session, actor=demo.actors[login], task_id=task_id)
 
 

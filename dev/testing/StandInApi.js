@@ -14,6 +14,7 @@ export class StandInApi {
   templates = [];
   templateVersions = [];
   tasks = [];
+  snapshots = [];
   recurrenceRules = [];
   shifts = [];
   techRequests = [];

@@ -13,6 +13,7 @@ export class StandInDevice {
   timeZone = 'UTC';
   uses24HourClock = true;
   sockets = [];
+  isSocketSilent = false;
   networkListeners = new Set();
 
   /** `process.isKilled` cuts the adapters off, as if the operating system had ended the app. */
@@ -35,8 +36,11 @@ export class StandInDevice {
           return () => this.networkListeners.delete(listener);
         },
         openSocket: () => {
-          this.sockets.push({ send: jest.fn(), close: jest.fn() });
-          return this.sockets.at(-1);
+          const send = () => this.isSocketSilent || socket.onmessage({ data: '{"type": "pong"}' });
+          const socket = { send, close: jest.fn() };
+          this.sockets.push(socket);
+          Promise.resolve().then(() => socket.onopen?.());
+          return socket;
         },
       },
       locale: {

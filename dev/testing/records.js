@@ -89,6 +89,12 @@ export function buildTask(user, template, fields) {
     parentTaskId: null,
     anonymous: false,
     respondentName: null,
+    receivedAfterLimit: false,
+    wasReturned: false,
+    answersDiffer: false,
+    hasCriticalSnapshot: false,
+    snapshotCount: 0,
+    photoIds: [],
     answers: [],
     submissions: [],
     reviews: [],
@@ -118,6 +124,22 @@ export function buildReview(task, fields) {
     decision: 'return',
     comment: 'Check again',
     at: NOW,
+    ...fields,
+  };
+}
+
+/** A snapshot whose `answers` all differ from the current ones. */
+export function buildSnapshot(answers, fields) {
+  return {
+    kind: 'submission',
+    submissionNumber: 1,
+    authorId: generateId(),
+    authorName: 'Cal Coworker',
+    submittedAt: NOW,
+    receivedAt: NOW,
+    answers,
+    isReviewed: false,
+    differingItemIds: answers.map(({ itemId }) => itemId),
     ...fields,
   };
 }
@@ -153,6 +175,9 @@ export function buildShift(user, fields) {
     end: '2027-03-09T16:00:00Z',
     breakMinutes: 0,
     breakStartedAt: null,
+    startReceivedAt: null,
+    endReceivedAt: null,
+    needsConfirmation: false,
     overlapping: false,
     locked: false,
     voidedAt: null,
@@ -170,6 +195,7 @@ export function buildTechRequest(author, fields) {
     id: generateId(),
     title: 'Leaking tap',
     status: 'new',
+    conflicts: [],
     authorId: author.id,
     authorName: author.displayName,
     assigneeId: null,

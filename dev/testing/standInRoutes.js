@@ -37,6 +37,7 @@ function pullChanges(api, { user, params }) {
   const listForManager = records => (hasManagerRole(user) ? listChanged(records) : []);
   return respond({
     cursor: String(api.revision),
+    fromStart: params.since === '',
     hasMore: false,
     serverTime: new Date(Date.now() + api.clockOffsetMs).toISOString(),
     user,
@@ -54,8 +55,10 @@ function pullChanges(api, { user, params }) {
 
 function writeTask(api, { recordId, changes, submission }) {
   const task = findById(api.tasks, recordId);
+  const answers = applyAnswerChanges(task.answers, changes);
   return api.updateRecord(task, {
-    answers: applyAnswerChanges(task.answers, changes),
+    answers,
+    photoIds: answers.flatMap(answer => answer.photoIds),
     status: submission ? 'submitted' : 'draft',
     submittedAt: submission?.submittedAt ?? null,
   });
@@ -80,10 +83,19 @@ function applyWrite(api, write, user) {
   const { writeId, recordId, type } = write;
   const failure = api.writeErrors.get(recordId);
   if (failure) {
-    return { writeId, status: failure.status, error: failure.data, record: null };
+    return {
+      writeId,
+      status: failure.status,
+      error: failure.data,
+      isHistoryOnly: false,
+      record: null,
+    };
   }
   api.appliedWrites.push(write);
-  return { writeId, status: 200, error: null, record: WRITERS[type](api, write, user) };
+  const task = findById(api.tasks, recordId);
+  const isHistoryOnly = task?.status === 'submitted' && !write.submission;
+  const record = isHistoryOnly ? task : WRITERS[type](api, write, user);
+  return { writeId, status: 200, error: null, isHistoryOnly, record };
 }
 
 function readTask(api, { user, id }) {
@@ -95,6 +107,7 @@ function readTask(api, { user, id }) {
     canReview: hasManagerRole(user) && task.assigneeId !== user.id,
     canManage: hasManagerRole(user),
     pendingPhotoIds: [],
+    snapshots: api.snapshots,
   });
 }
 

@@ -13,13 +13,24 @@ export class SimulatedPhone {
   /** The writes that the server acknowledged, whether or not the phone heard it. */
   appliedWrites = new Map();
 
+  /** The size of each exchange so far, headers included, with the response as compressed. */
+  byteCounts = [];
+  activeRequestCount = 0;
+
   constructor(serverUrl) {
     this.serverUrl = serverUrl;
   }
 
   async forwardRequest(url, options) {
+    this.activeRequestCount += 1;
     const response = await fetch(this.serverUrl + url, options);
     const text = await response.text();
+    this.activeRequestCount -= 1;
+    const headerText = [url, ...Object.entries(options.headers), ...response.headers].join();
+    this.byteCounts.push(
+      Buffer.byteLength(headerText + (options.body ?? '')) +
+        Number(response.headers.get('content-length')),
+    );
     const data = text && JSON.parse(text);
     data.results?.forEach(({ writeId, status }, index) => {
       if (status === 200) {
@@ -62,6 +73,10 @@ export class SimulatedPhone {
 
   getState() {
     return this.getRuntime().store.getState();
+  }
+
+  dispatch(action) {
+    return this.getRuntime().store.dispatch(action);
   }
 
   async startApp() {

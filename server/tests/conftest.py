@@ -5,6 +5,7 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
 from tests.support.accounts import create_department, create_organisation, create_user
+from tests.support.api import sign_in
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database
 from tests.support.tasks import assign_task, create_template
@@ -93,6 +94,12 @@ def unrelated_manager(admin):
 @pytest.fixture
 def employee(manager, department):
     return create_user(manager, displayName="Eli Employee", departmentId=department["id"])
+
+
+@pytest.fixture
+def second_phone(client, employee):
+    """Another login session of `employee`."""
+    return sign_in(client, employee.login, employee.password)
 
 
 @pytest.fixture

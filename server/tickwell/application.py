@@ -9,16 +9,18 @@ from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from tickwell.access.app_version import APP_VERSION_HEADER, require_supported_app
 from tickwell.auth.router import router as auth_router
 from tickwell.core.body_limit import BodyLimitMiddleware
 from tickwell.core.cache_control import NoStoreMiddleware
 from tickwell.core.clock import Clock, get_current_time
-from tickwell.core.database import POOL_SIZE, create_database_engine
-from tickwell.core.error_handlers import register_error_handlers
+from tickwell.core.database import create_database_engine
+from tickwell.core.error_handlers import handle_unexpected_error, register_error_handlers
 from tickwell.core.errors import ErrorBody
 from tickwell.core.settings import ApiSettings
+from tickwell.core.transactions import Database
 from tickwell.departments.router import router as departments_router
 from tickwell.efficiency.router import router as efficiency_router
 from tickwell.events.hub import EventHub
@@ -26,17 +28,19 @@ from tickwell.events.listener import run_listener
 from tickwell.events.router import router as events_router
 from tickwell.health.router import router as health_router
 from tickwell.photos.router import router as photos_router
+from tickwell.photos.storage import check_photo_directory
 from tickwell.recurrence.router import router as recurrence_router
 from tickwell.reports.router import router as reports_router
 from tickwell.reviews.router import router as reviews_router
 from tickwell.shifts.router import router as shifts_router
+from tickwell.sync.page_size import GZIP_LEVEL
 from tickwell.sync.router import router as sync_router
 from tickwell.tasks.router import router as tasks_router
 from tickwell.tech_requests.router import router as tech_requests_router
 from tickwell.templates.router import router as templates_router
 from tickwell.users.router import router as users_router
 
-MIN_COMPRESSED_BYTES = 16_000
+MIN_COMPRESSED_BYTES = 1_000
 
 ROUTERS = (
     health_router,
@@ -62,6 +66,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Otherwise every full garbage collection would traverse all imported modules and schemas.
     gc.freeze()
     state = app.state
+    check_photo_directory(state.settings.photo_directory)
     listener = asyncio.create_task(run_listener(state.event_hub, state.settings.database_url))
     yield
     listener.cancel()
@@ -93,13 +98,14 @@ def create_app(settings: ApiSettings, clock: Clock = get_current_time) -> FastAP
     app.state.settings = settings
     app.state.clock = clock
     app.state.engine = engine
-    app.state.snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
-    app.state.connection_semaphore = asyncio.Semaphore(POOL_SIZE)
-    app.state.event_hub = EventHub(engine)
+    app.state.database = Database(engine)
+    app.state.event_hub = EventHub(app.state.database)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    # Inside CORSMiddleware, so that a browser can tell a 500 from a lost connection.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -26,11 +26,11 @@ const ERROR_MESSAGES = {
     'This shift was already ended on another phone. If its end is wrong, ask your manager to correct it.',
   shift_corrected: 'A manager has corrected this shift. If its times are wrong, tell them.',
   payload_too_large: 'This is too large to send.',
-  service_unavailable: 'The server is busy. Try again in a moment.',
+  service_unavailable: 'The server has a problem. Try again in a moment.',
   storage_unavailable:
     'Tickwell could not use this phone’s storage. Free some space, or update the app.',
   photo_replaced:
-    'Another phone changed these photos. Retry adds yours back, if the form is still open.',
+    'The server no longer lists this photo. Retry adds it back, if the form is still open.',
   photo_file_missing: 'A photo is no longer on this phone.',
 };
 
@@ -56,6 +56,7 @@ const FIELD_MESSAGES = {
   break_too_long: 'The breaks are longer than the shift.',
   shift_overlap: 'This overlaps another of their shifts. Correct that one first.',
   not_an_image: 'A photo could not be read as an image.',
+  too_many_photos: `With other people’s, this has over ${limits.MAX_MERGED_PHOTO_COUNT} photos. Remove some.`,
   too_many_pixels: 'A photo is too large.',
 };
 

@@ -13,7 +13,12 @@ export const EMPTY_ANSWER = Object.freeze({
   answered: false,
   failed: false,
   changedAt: {},
+  givenBy: null,
+  commentedBy: null,
+  conflicts: [],
 });
+
+export const ANSWER_FIELD_NAMES = ['value', 'unparsedText', 'notApplicable', 'comment', 'photoIds'];
 
 export function hasText(text) {
   return Boolean(text?.trim());

@@ -1,24 +1,21 @@
-import { addMinutes } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns';
 
-/** @import { Task, TemplateVersion } from './types' */
-
+/** @import { TemplateVersion } from './types' */
 /**
- * Returns null for a test that has no time limit or has not started.
+ * Returns Infinity for a test without a time limit.
  *
- * @param {Task} task
  * @param {TemplateVersion} template
  */
-export function getExpiryTime(task, template) {
-  return task.startedAt && template.timeLimitMin
-    ? addMinutes(task.startedAt, template.timeLimitMin)
-    : null;
+export function getTimeLimitMs(template) {
+  return template.timeLimitMin ? minutesToMilliseconds(template.timeLimitMin) : Infinity;
 }
 
 /**
- * @param {Task} task
- * @param {TemplateVersion} template
+ * Advances a running test's {elapsedMs, deviceTimeMs} by whichever clock has moved furthest, so
+ * that setting one back gains nothing.
  */
-export function hasExpired(task, template, now) {
-  const expiryTime = getExpiryTime(task, template);
-  return expiryTime !== null && expiryTime <= now;
+export function advanceElapsedTime(progress, { deviceTimeMs, monotonicDeltaMs, sinceStartMs }) {
+  const deviceDeltaMs = deviceTimeMs - (progress.deviceTimeMs ?? deviceTimeMs);
+  const elapsedMs = progress.elapsedMs + Math.max(monotonicDeltaMs, deviceDeltaMs);
+  return { elapsedMs: Math.max(elapsedMs, sinceStartMs), deviceTimeMs };
 }

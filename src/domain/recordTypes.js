@@ -1,6 +1,6 @@
-import { isShiftOpen } from '../domain/shifts';
-import { isTaskOpen } from '../domain/tasks';
-import { isTechRequestClosed } from '../domain/techRequests';
+import { isShiftOpen } from './shifts';
+import { isTaskOpen } from './tasks';
+import { isTechRequestClosed } from './techRequests';
 
 /** The record types that the queue can write to, by the `type` of their writes. */
 export const RECORD_TYPES = {
@@ -8,7 +8,6 @@ export const RECORD_TYPES = {
     collection: 'tasks',
     isClosed: task => Boolean(task.cancelledAt) || !isTaskOpen(task),
     uploadField: 'taskId',
-    getPhotoIds: task => task.answers.flatMap(answer => answer.photoIds),
   },
   shift: {
     collection: 'shifts',
@@ -18,6 +17,5 @@ export const RECORD_TYPES = {
     collection: 'requests',
     isClosed: isTechRequestClosed,
     uploadField: 'requestId',
-    getPhotoIds: request => request.photoIds,
   },
 };

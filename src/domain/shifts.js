@@ -5,6 +5,7 @@ import limits from './limits.json';
 /** @import { Shift } from './types' */
 
 export const MINUTE_MS = 60_000;
+const MAX_UNREMARKED_DELAY_MS = 15 * MINUTE_MS;
 const MAX_SHIFT_MS = limits.MAX_SHIFT_HOURS * 60 * MINUTE_MS;
 
 /** @param {Shift} shift */
@@ -20,6 +21,18 @@ export function isShiftOpen(shift) {
 /** @param {Shift} shift */
 export function isShiftTooLong(shift, now) {
   return !shift.locked && new Date(shift.end ?? now) - new Date(shift.start) > MAX_SHIFT_MS;
+}
+
+/**
+ * Returns when the server received the shift's "start" or "end", if that was notably later.
+ *
+ * @param {Shift} shift
+ */
+export function getDelayedReceipt(shift, field) {
+  const receivedAt = shift[`${field}ReceivedAt`];
+  return receivedAt && new Date(receivedAt) - new Date(shift[field]) > MAX_UNREMARKED_DELAY_MS
+    ? receivedAt
+    : null;
 }
 
 /**

@@ -1,5 +1,5 @@
-import { EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
-import { applyChange, hasEqualFields } from './changes';
+import { ANSWER_FIELD_NAMES, EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
+import { applyChange, buildRepeatedChanges, hasEqualFields } from './changes';
 import { FORM_TYPES } from './formTypes';
 import { scoreForm } from './scoring';
 
@@ -26,12 +26,12 @@ export function getVersionKey(templateId, version) {
   return `${templateId}:${version}`;
 }
 
-/** A grade applies only to the content that the reviewer saw. */
+/** A grade and an author belong to the content that they were given for. */
 function applyAnswerChange(answer, change) {
   const newAnswer = applyChange(answer, change);
   return hasEqualFields(answer, newAnswer, GRADED_FIELDS)
     ? newAnswer
-    : { ...newAnswer, grade: null };
+    : { ...newAnswer, grade: null, givenBy: null };
 }
 
 /** @param {Answer[]} answers */
@@ -44,6 +44,48 @@ export function applyAnswerChanges(answers, changes) {
   return [...answersByItemId.values()];
 }
 
+/** @param {Answer[]} answers */
+export function repeatAnswers(answers, now) {
+  return answers.flatMap(answer =>
+    buildRepeatedChanges(answer, ANSWER_FIELD_NAMES, now).map(change => ({
+      itemId: answer.itemId,
+      ...change,
+    })),
+  );
+}
+
+/**
+ * The body of a write that submits `task`. It carries every answer that the user sees.
+ *
+ * @param {Task} task
+ */
+export function buildSubmissionBody(task, submittedAt) {
+  return {
+    repeatedChanges: repeatAnswers(task.answers, submittedAt),
+    submission: {
+      submissionNumber: task.submissions.length + 1,
+      submittedAt: submittedAt.toISOString(),
+      isComplete: true,
+    },
+  };
+}
+
+/**
+ * Whether the server's `task` lacks an edit that it had before, which only a restore can cause.
+ *
+ * @param {Task} previousTask
+ * @param {Task} task
+ */
+export function hasLostAnswers(previousTask, task) {
+  const answersByItemId = indexAnswers(task.answers);
+  return previousTask.answers.some(({ itemId, changedAt }) =>
+    Object.entries(changedAt).some(([name, previousTime]) => {
+      const time = answersByItemId.get(itemId)?.changedAt[name];
+      return time !== previousTime && (!time || Date.parse(time) < Date.parse(previousTime));
+    }),
+  );
+}
+
 function applySubmission(task, template, submission) {
   const score = scoreForm(
     template.items,
@@ -52,7 +94,7 @@ function applySubmission(task, template, submission) {
     FORM_TYPES[task.type],
   );
   const submittedAt = task.submittedAt ?? submission.submittedAt;
-  const earlierSubmissions = task.submissions.slice(0, task.reviews.length);
+  const earlierSubmissions = task.submissions.slice(0, submission.submissionNumber - 1);
   return {
     ...task,
     ...score,
@@ -83,7 +125,7 @@ export function applyTaskWrite(task, template, write) {
   const isSubmitting =
     write.state !== 'failed' &&
     task.status !== 'accepted' &&
-    submission?.submissionNumber > task.reviews.length;
+    submission?.submissionNumber > (task.reviews.at(-1)?.submissionNumber ?? 0);
   if (!isTaskOpen(task) && !isSubmitting) {
     return task;
   }

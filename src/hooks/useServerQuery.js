@@ -36,9 +36,9 @@ function getLastResult({ currentData, error }) {
   return error && isRejection(error) ? undefined : currentData;
 }
 
-/** @type {<Args, Result>(endpoint: Endpoint<Args, Result>, args: Args) => {data?: Result, error?: object, refetch: Function}} */
-export function useServerQuery(endpoint, args) {
-  const query = useReadQuery({ endpoint, args });
+/** @type {<Args, Result>(endpoint: Endpoint<Args, Result>, args: Args, options?: {skip: boolean}) => {data?: Result, error?: object, refetch: Function}} */
+export function useServerQuery(endpoint, args, options) {
+  const query = useReadQuery({ endpoint, args }, options);
   useRefetchWhenStale(query);
   return { ...query, data: getLastResult(query) };
 }

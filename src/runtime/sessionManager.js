@@ -1,5 +1,5 @@
 import { createLoginSession, revokeLoginSession } from '../services/account.service';
-import { ApiError, logUnexpectedError } from '../services/errors';
+import { ApiError, isAccountError, logUnexpectedError } from '../services/errors';
 import { createHttpClient } from '../services/httpClient';
 import { selectUnsentCount } from '../store/queue/queueSelectors';
 import { openJsonStorage } from '../store/storage/jsonStorage';
@@ -8,7 +8,7 @@ import { startUserRuntime } from './userRuntime';
 /**
  * Tracks who is signed in on this phone. Its snapshot is one of:
  * {status: "loading"}, {status: "failed"}, {status: "signedIn", runtime} and
- * {status: "signedOut", endCode, unsentCount, isSaved}, where endCode is the server's reason.
+ * {status: "signedOut", endCode, unsentCount, hasLostWork}, where endCode is the server's reason.
  */
 export function createSessionManager(adapters) {
   const httpClient = createHttpClient({
@@ -24,6 +24,21 @@ export function createSessionManager(adapters) {
     listeners.forEach(listener => listener());
   }
 
+  /** Sets how much work of `userId` stays on the phone, for the sign-in screen. */
+  async function updateKeptCount(userId, count) {
+    const key = `keptCounts/${userId}`;
+    await (count > 0
+      ? deviceStorage.writeEntries([[key, count]])
+      : deviceStorage.removeKeys([key]));
+  }
+
+  async function showSignIn(fields) {
+    const unsentCount = Object.entries(await deviceStorage.readAll())
+      .filter(([key]) => key.startsWith('keptCounts/'))
+      .reduce((sum, [, count]) => sum + count, 0);
+    setSnapshot({ status: 'signedOut', endCode: null, unsentCount, ...fields });
+  }
+
   async function endSession(runtime, endCode) {
     if (!runtime || snapshot.runtime !== runtime) {
       return;
@@ -35,7 +50,8 @@ export function createSessionManager(adapters) {
     try {
       await deviceStorage.removeKeys(['session']);
       const isSaved = await runtime.clearSyncedData();
-      setSnapshot({ status: 'signedOut', endCode, unsentCount, isSaved });
+      await updateKeptCount(runtime.userId, isSaved ? unsentCount : 0);
+      await showSignIn({ endCode, hasLostWork: unsentCount > 0 && !isSaved });
     } catch (error) {
       adapters.logger.logError('Ending the session', error);
       setSnapshot({ status: 'failed' });
@@ -53,6 +69,7 @@ export function createSessionManager(adapters) {
         deviceStorage.writeEntries([['session', { userId, refreshToken }]]),
       onSessionEnd: code => endSession(runtime, code),
     });
+    await updateKeptCount(userId, 0);
     setSnapshot({ status: 'signedIn', runtime, temporaryPassword });
   }
 
@@ -62,15 +79,19 @@ export function createSessionManager(adapters) {
     try {
       deviceStorage = await openJsonStorage(adapters.storage.openStorage('device'));
       const { session } = await deviceStorage.readAll();
-      if (session) {
+      if (session?.userId) {
         await startSession({
           userId: session.userId,
           tokens: { refreshToken: session.refreshToken },
         });
       } else {
-        setSnapshot({ status: 'signedOut', endCode: null, unsentCount: 0 });
+        await showSignIn();
       }
     } catch (error) {
+      if (isAccountError(error)) {
+        await showSignIn({ endCode: error.code });
+        return;
+      }
       adapters.logger.logError('Restoring the session', error);
       setSnapshot({ status: 'failed' });
     }
@@ -81,6 +102,7 @@ export function createSessionManager(adapters) {
     // Kept in memory only, so that the user need not type it again to replace it.
     const temporaryPassword = user.passwordChangeRequired ? credentials.password : undefined;
     try {
+      deviceStorage = await openJsonStorage(adapters.storage.openStorage('device'));
       await startSession({ userId: user.id, tokens, signedInUser: user, temporaryPassword });
     } catch (error) {
       adapters.logger.logError('Starting the session', error);
@@ -88,8 +110,22 @@ export function createSessionManager(adapters) {
     }
   }
 
+  /** Leaves a session that could not be opened. Its user's storage stays as it is. */
+  async function abandonSession() {
+    try {
+      await adapters.storage.openStorage('device').removeMany(['session']);
+    } catch (error) {
+      adapters.logger.logError('Abandoning the session', error);
+    }
+    setSnapshot({ status: 'signedOut', endCode: null, unsentCount: 0 });
+  }
+
   async function signOut() {
     const { runtime } = snapshot;
+    if (!runtime) {
+      await abandonSession();
+      return;
+    }
     await endSession(runtime, null);
     try {
       await revokeLoginSession(httpClient, runtime.client.getTokens().refreshToken);

@@ -3,30 +3,35 @@
 import { AppState } from 'react-native';
 
 import { createAuthorisedClient } from '../services/authorisedClient';
+import { ApiError } from '../services/errors';
 import { PHOTO_CACHE_DIRECTORY } from '../services/photo.service';
 import { createStore } from '../store/createStore';
+import { addNotice } from '../store/device/deviceSlice';
 import { refreshCameraAccess } from '../store/photos/photoThunks';
 import { selectPendingCount } from '../store/queue/queueSelectors';
 import { evictRecords, listRecordIds } from '../store/records/retention';
 import { openJsonStorage } from '../store/storage/jsonStorage';
 import { startPersistence } from '../store/storage/persistence';
+import { isUnsentWorkKey, readIntactEntries } from '../store/storage/quarantine';
 import { restoreState } from '../store/storage/storageFormat';
-import { readUpgradedEntries } from '../store/storage/storageUpgrade';
-import { invalidateQueries, resetCheckpoint } from '../store/sync/syncSlice';
-import { finishExpiredExaminations } from '../store/tasks/examinationThunks';
+import { upgradeEntries } from '../store/storage/storageUpgrade';
+import { invalidateQueries, resetCheckpoint, updateCheckpoint } from '../store/sync/syncSlice';
 import { deleteOrphanedFiles } from '../sync/photoUploads';
 import { startSync } from '../sync/startSync';
-
-const EXPIRY_CHECK_INTERVAL_MS = 500;
+import { startExaminationClock } from './examinationClock';
 
 /** `signedInUser` is given after a sign-in; after a restart the stored account is used. */
 async function loadState(jsonStorage, signedInUser) {
-  const state = restoreState(await readUpgradedEntries(jsonStorage));
+  const { entries, corruptKeys } = await readIntactEntries(jsonStorage);
+  const state = restoreState(await upgradeEntries(jsonStorage, entries));
   if (signedInUser) {
     state.account = { user: signedInUser, organisation: null };
     await jsonStorage.writeEntries([['account', state.account]]);
   }
-  return state;
+  if (!state.account) {
+    throw new ApiError({ status: 0, code: 'unauthenticated', message: 'No account is stored' });
+  }
+  return { state, corruptKeys };
 }
 
 export async function startUserRuntime({
@@ -46,11 +51,8 @@ export async function startUserRuntime({
     onRefresh: () => saveState(),
     onSessionEnd,
   });
-  const store = createStore({
-    client,
-    adapters,
-    preloadedState: await loadState(jsonStorage, signedInUser),
-  });
+  const { state: preloadedState, corruptKeys } = await loadState(jsonStorage, signedInUser);
+  const store = createStore({ client, adapters, preloadedState });
 
   let storedRefreshToken = null;
   async function saveSession() {
@@ -70,8 +72,11 @@ export async function startUserRuntime({
   const saveState = async () => !signal.aborted && persistence.saveState();
   const context = { store, client, adapters, userId, saveState, signal };
 
-  if (signedInUser) {
-    store.dispatch(resetCheckpoint());
+  if (corruptKeys.some(isUnsentWorkKey)) {
+    store.dispatch(addNotice({ id: 'corruptWork', kind: 'corruptWork' }));
+  }
+  if (signedInUser || corruptKeys.length > 0) {
+    store.dispatch(signedInUser ? resetCheckpoint() : updateCheckpoint({ cursor: '' }));
     await saveState();
   }
   try {
@@ -79,13 +84,9 @@ export async function startUserRuntime({
   } catch (error) {
     adapters.logger.logError('Deleting orphaned files', error);
   }
-  store.dispatch(finishExpiredExaminations());
-  const expiryTimer = setInterval(
-    () => store.dispatch(finishExpiredExaminations()),
-    EXPIRY_CHECK_INTERVAL_MS,
-  );
+  const stopExaminationClock = startExaminationClock(store);
   store.dispatch(refreshCameraAccess());
-  const { requestSync, requestUploads, restartConnection } = startSync(context);
+  const { restartConnection, ...sync } = startSync(context);
 
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
@@ -97,13 +98,13 @@ export async function startUserRuntime({
     saveState();
     // Timers stop in the background, so a debounced sync would wait for the next foreground.
     if (appState === 'background' && selectPendingCount(store.getState()) > 0) {
-      requestSync();
+      sync.requestSync();
     }
   });
 
   function stopRuntime() {
     abortController.abort();
-    clearInterval(expiryTimer);
+    stopExaminationClock();
     appStateSubscription.remove();
     persistence.stopAutosave();
   }
@@ -117,5 +118,5 @@ export async function startUserRuntime({
     return isSaved;
   }
 
-  return { store, client, saveState, requestSync, requestUploads, stopRuntime, clearSyncedData };
+  return { userId, store, client, saveState, ...sync, stopRuntime, clearSyncedData };
 }

@@ -16,6 +16,11 @@ export function isNetworkError(error) {
   return error.code === 'network_error';
 }
 
+/** Whether the request failed before the API could work on it, whatever its content. */
+export function isUnreachableError(error) {
+  return isNetworkError(error) || error.code === 'service_unavailable';
+}
+
 /** An account error concerns the caller and not the request, so it fails no queued write. */
 export function isAccountError(error) {
   return [
@@ -44,7 +49,7 @@ export function serialiseError({ status = 0, code = 'unexpected_error', message,
 
 /**
  * Returns the body of a successful response. A response that is not in the API's format comes from
- * a proxy or a Wi-Fi portal, and counts as a network error unless its status is 413.
+ * the server's proxy (413, and 500 to 504), or else from a Wi-Fi portal, which is a network error.
  */
 export function parseResponse({ status, data }) {
   const isJsonObject = typeof data === 'object' && data !== null;
@@ -56,6 +61,9 @@ export function parseResponse({ status, data }) {
   }
   if (status === 413) {
     throw new ApiError({ status, code: 'payload_too_large', message: 'A proxy refused the body' });
+  }
+  if (status >= 500 && status <= 504) {
+    throw new ApiError({ status, code: 'service_unavailable', message: 'A proxy got no response' });
   }
   throw createNetworkError(`The response with status ${status} is not from the API`);
 }

@@ -7,7 +7,7 @@ import {
   uploadPhoto,
 } from '../services/photo.service';
 import { selectTechRequestDrafts } from '../store/device/deviceSlice';
-import { selectIsPhotoReferenced, selectIsPhotoUploadable } from '../store/queue/queueSelectors';
+import { selectPhotoStatus } from '../store/queue/queueSelectors';
 import { dequeuePhoto, setPhotoError } from '../store/queue/queueSlice';
 import { sendIndividually } from './sendIndividually';
 
@@ -29,12 +29,16 @@ async function removePhoto({ store, adapters, userId, saveState }, photo) {
 
 async function sendPhoto(context, photo) {
   const { store, adapters, userId } = context;
-  if (!selectIsPhotoReferenced(store.getState(), photo)) {
-    // A later edit from another phone has replaced the photo list that named it.
-    throw createPhotoError('photo_replaced', photo);
-  }
-  if (!selectIsPhotoUploadable(store.getState(), photo)) {
+  const status = selectPhotoStatus(store.getState(), photo);
+  if (status === 'removed') {
+    await removePhoto(context, photo);
     return;
+  }
+  if (status === 'waiting' || photo.error) {
+    return;
+  }
+  if (status === 'unreferenced') {
+    throw createPhotoError('photo_replaced', photo);
   }
   const path = getUploadPath(userId, photo.id);
   const uri = await adapters.files.findFileUri(path);
@@ -57,7 +61,7 @@ export async function uploadQueuedPhotos(context) {
   const { store } = context;
   const errors = await sendIndividually(Object.keys(store.getState().queue.photos), async id => {
     const photo = store.getState().queue.photos[id];
-    if (photo && !photo.error) {
+    if (photo) {
       await sendPhoto(context, photo).catch(error => {
         if (!isRejection(error)) {
           throw error;

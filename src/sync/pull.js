@@ -1,8 +1,11 @@
+import { getVersionKey } from '../domain/tasks';
+import * as endpoints from '../services/endpoints';
 import { fetchChanges } from '../services/sync.service';
 import { PULLED_COLLECTIONS } from '../store/records/recordsSlice';
 import { evictRecords, listExpiredIds, listRecordIds } from '../store/records/retention';
 import { storePulledPage } from '../store/sync/syncActions';
 import { selectCheckpoint, updateCheckpoint } from '../store/sync/syncSlice';
+import { requeueLostAnswers } from '../store/tasks/taskThunks';
 
 /**
  * The server read its clock between `startTime` and now, which bounds the offset. The stored offset
@@ -15,13 +18,29 @@ function computeClockOffset(currentOffsetMs, serverTime, startTime) {
 
 /** In a pull from the start, every stored record is stale until a page holds it. */
 function listStaleIds(state, page) {
-  const { cursor, staleIds } = selectCheckpoint(state);
+  const staleIds = page.fromStart ? listRecordIds(state) : selectCheckpoint(state).staleIds;
   const pulledIds = new Set(
     PULLED_COLLECTIONS.flatMap(collection => page[collection].map(({ id }) => id)),
   );
-  return [...(cursor ? staleIds : listRecordIds(state)), ...page.removedIds].filter(
-    id => !pulledIds.has(id),
-  );
+  return [...staleIds, ...page.removedIds].filter(id => !pulledIds.has(id));
+}
+
+/** After the first sync, a page holds no template versions, since the phone has nearly all. */
+async function fetchPage({ store, client }, cursor) {
+  const page = await fetchChanges(client, cursor);
+  const heldKeys = new Set([
+    ...Object.keys(store.getState().records.templateVersions),
+    ...page.templateVersions.map(({ templateId, version }) => getVersionKey(templateId, version)),
+  ]);
+  for (const task of page.tasks) {
+    const key = getVersionKey(task.templateId, task.templateVersion);
+    if (!heldKeys.has(key)) {
+      const { template } = await client.sendRequest(endpoints.readTask, { taskId: task.id });
+      page.templateVersions.push(template);
+      heldKeys.add(key);
+    }
+  }
+  return page;
 }
 
 /** Pulls until the phone is up to date. After a failure, it continues from the last stored page. */
@@ -31,7 +50,7 @@ export async function pullChanges({ store, client }) {
   do {
     const { cursor, role, clockOffsetMs } = selectCheckpoint(store.getState());
     const startTime = Date.now();
-    page = await fetchChanges(client, cursor);
+    page = await fetchPage({ store, client }, cursor);
     hasRoleChanged = cursor !== '' && page.user.role !== role;
     const checkpoint = {
       cursor: hasRoleChanged ? '' : page.cursor,
@@ -39,6 +58,7 @@ export async function pullChanges({ store, client }) {
       staleIds: listStaleIds(store.getState(), page),
       clockOffsetMs: computeClockOffset(clockOffsetMs, page.serverTime, startTime),
     };
+    store.dispatch(requeueLostAnswers(page.tasks));
     store.dispatch(storePulledPage(page));
     store.dispatch(updateCheckpoint(checkpoint));
   } while (page.hasMore || hasRoleChanged);

@@ -1,5 +1,7 @@
+import { buildTask, buildTemplateVersion } from '../../dev/testing/records';
 import { Scenario } from '../../dev/testing/Scenario';
-import { selectTasks } from '../store/tasks/taskSelectors';
+import { selectTasks, selectTaskTemplate } from '../store/tasks/taskSelectors';
+import { DRAFT_DELAY_MS } from './startSync';
 
 test('an interrupted first sync continues from its last page', async () => {
   const scenario = new Scenario();
@@ -35,4 +37,28 @@ test('an exception during a sync is logged', async () => {
   await scenario.runSync();
 
   expect(scenario.device.takeLoggedMessages()).toEqual([expect.stringContaining('undefined')]);
+});
+
+test('a new task’s template version is fetched if the phone lacks it', async () => {
+  const scenario = await new Scenario().signIn();
+  const template = buildTemplateVersion({ name: 'Closing' });
+  const task = scenario.api.updateRecord(buildTask(scenario.user, template));
+  scenario.api.templateVersions.push(template);
+  scenario.api.tasks.push(task);
+
+  await scenario.runSync();
+
+  expect(scenario.select(selectTaskTemplate, task.id)).toEqual(template);
+});
+
+test('answers that a restore took from the server are sent again', async () => {
+  const scenario = await new Scenario().signIn();
+  scenario.editAnswer({ value: 'no' });
+  await scenario.runSync();
+  scenario.api.updateRecord(scenario.task, { status: 'assigned', answers: [] });
+
+  await scenario.runSync();
+  await scenario.advanceTime(DRAFT_DELAY_MS);
+
+  expect(scenario.task.answers).toMatchObject([{ value: 'no' }]);
 });

@@ -1,12 +1,19 @@
 import { v4 as generateId } from 'uuid';
 
 import limits from '../domain/limits.json';
-import { isAccountError, isNetworkError, isRejection, serialiseError } from '../services/errors';
+import {
+  isAccountError,
+  isRejection,
+  isUnreachableError,
+  serialiseError,
+} from '../services/errors';
 import { sendWrites } from '../services/sync.service';
+import { addNotice } from '../store/device/deviceSlice';
 import { selectPendingRecords } from '../store/queue/queueSelectors';
 import { markWritesSent } from '../store/queue/queueSlice';
 import { storePushResults } from '../store/sync/syncActions';
 import { setSyncError } from '../store/sync/syncSlice';
+import { requeueLostAnswers } from '../store/tasks/taskThunks';
 import { sendIndividually } from './sendIndividually';
 
 /** Lists the oldest write of each record, if it is one of `writeIds`. */
@@ -24,6 +31,14 @@ async function sendBatch({ store, client }, writes) {
     }
     throw error;
   });
+  const taskResults = results.filter(
+    ({ record }, index) => record && writes[index].type === 'task',
+  );
+  store.dispatch(requeueLostAnswers(taskResults.map(({ record }) => record)));
+  for (const { record } of taskResults.filter(result => result.isHistoryOnly)) {
+    const { id, templateName, label } = record;
+    store.dispatch(addNotice({ id, kind: 'lateWrite', templateName, label }));
+  }
   store.dispatch(
     storePushResults(
       results.map((result, index) => ({
@@ -58,7 +73,7 @@ async function sendWithFallback(context, writes) {
     if (isAccountError(error)) {
       throw error;
     }
-    if (isNetworkError(error)) {
+    if (isUnreachableError(error)) {
       context.store.dispatch(setSyncError(error.code));
     }
     return writes.length > 1

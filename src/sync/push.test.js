@@ -8,6 +8,7 @@ import { selectIsOffline } from '../store/sync/syncSlice';
 import { selectTask } from '../store/tasks/taskSelectors';
 import { submitTask } from '../store/tasks/taskThunks';
 import { MAX_DELAY_MS } from './backoff';
+import { DRAFT_DELAY_MS } from './startSync';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -179,4 +180,32 @@ test('a removed task stays on the phone while a write for it is queued', async (
   await scenario.runSync();
 
   expect(scenario.getAnswer().value).toBe('no');
+});
+
+describe('a draft that the server knows', () => {
+  let scenario;
+
+  beforeEach(async () => {
+    scenario = await new Scenario({}, { status: 'draft' }).signIn();
+    scenario.editAnswer({ value: 'no' });
+  });
+
+  test.each([
+    [DRAFT_DELAY_MS - 1, 0],
+    [DRAFT_DELAY_MS, 1],
+  ])('has, after %i ms, been pushed %i times', async (durationMs, expectedCount) => {
+    await scenario.advanceTime(durationMs);
+
+    expect(scenario.api.appliedWrites).toHaveLength(expectedCount);
+  });
+
+  test('is submitted with the answers that were already sent', async () => {
+    await scenario.runSync();
+
+    scenario.dispatch(submitTask(scenario.task.id));
+    await scenario.advanceTime(1_000);
+
+    const [draft, submission] = scenario.api.appliedWrites;
+    expect(submission.changes).toEqual(draft.changes);
+  });
 });

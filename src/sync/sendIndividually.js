@@ -1,4 +1,4 @@
-import { isAccountError, isNetworkError } from '../services/errors';
+import { isAccountError, isUnreachableError } from '../services/errors';
 
 // One request that times out may just be large; several mean that the server is unreachable.
 const MAX_NETWORK_FAILURE_COUNT = 3;
@@ -11,7 +11,7 @@ export async function sendIndividually(entries, sendEntry) {
       errors.push(error);
       if (
         isAccountError(error) ||
-        errors.filter(isNetworkError).length >= MAX_NETWORK_FAILURE_COUNT
+        errors.filter(isUnreachableError).length >= MAX_NETWORK_FAILURE_COUNT
       ) {
         throw error;
       }

@@ -12,6 +12,12 @@ import { createRetryingRunner } from './retryingRunner';
 
 const WRITE_DELAY_MS = 400;
 const MAX_WRITE_DELAY_MS = 3_000;
+export const DRAFT_DELAY_MS = 30_000;
+
+/** Nobody waits for the further answers of a task that the server already knows as a draft. */
+function isDeferrable(state, { recordId, body }) {
+  return state.records.tasks[recordId]?.status === 'draft' && !body.submission;
+}
 
 function selectIsSyncAllowed(state) {
   return !selectCurrentUser(state).passwordChangeRequired;
@@ -70,14 +76,30 @@ export function startSync(context) {
     requestSync();
   }
 
-  const scheduleSync = debounce(requestSync, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
-  function handleQueueChange(writes) {
-    if (Object.values(writes).some(write => write.state === 'unsent')) {
+  const scheduleSync = debounce(syncUnsentWrites, WRITE_DELAY_MS, { maxWait: MAX_WRITE_DELAY_MS });
+  const scheduleDraftSync = debounce(syncUnsentWrites, DRAFT_DELAY_MS, { maxWait: DRAFT_DELAY_MS });
+
+  function listUnsentWrites() {
+    return Object.values(store.getState().queue.writes).filter(write => write.state === 'unsent');
+  }
+
+  function syncUnsentWrites() {
+    if (listUnsentWrites().length > 0) {
+      requestSync();
+    }
+  }
+
+  function handleQueueChange() {
+    const writes = listUnsentWrites();
+    if (writes.some(write => !isDeferrable(store.getState(), write))) {
       scheduleSync();
+    } else if (writes.length > 0) {
+      scheduleDraftSync();
     }
   }
 
   const cleanupFunctions = [
+    scheduleDraftSync.cancel,
     scheduleSync.cancel,
     watchSelector(store, state => state.queue.writes, handleQueueChange),
     watchSelector(store, selectIsSyncAllowed, requestSync),
@@ -86,5 +108,5 @@ export function startSync(context) {
   signal.addEventListener('abort', () => cleanupFunctions.forEach(cleanUp => cleanUp()));
 
   requestSync();
-  return { requestSync, requestUploads, restartConnection };
+  return { requestSync, requestUploads, restartConnection, syncUnsentWrites };
 }

@@ -1,6 +1,6 @@
 import { getInvalidText, hasValidValue, isNotApplicable } from '../domain/answers';
 import { getItemKind, MAX_RATING } from '../domain/itemKinds';
-import { formatCalendarDate, formatClockTime } from './formatDates';
+import { formatTimestamp } from './formatDates';
 import { formatCount, formatDecimal } from './formatNumbers';
 
 /** @import { Answer, TemplateItem } from '../domain/types' */
@@ -16,7 +16,7 @@ const VALUE_FORMATTERS = {
   text: (item, { value }) => value.trim(),
   option: (item, { value }) => item.options[value],
   photos: (item, { photoIds }) => formatCount(photoIds.length, 'photo'),
-  instant: (item, { value }) => `${formatCalendarDate(value)}, ${formatClockTime(value)}`,
+  instant: (item, { value }) => formatTimestamp(value),
 };
 
 /**

@@ -91,3 +91,7 @@ export function formatPeriodLabel(period, now) {
     ? formatMonth(start)
     : `Quarter ${getQuarter(start)}, ${start.getFullYear()}`;
 }
+
+export function formatTimestamp(instant) {
+  return `${formatCalendarDate(instant)}, ${formatClockTime(instant)}`;
+}

@@ -1,4 +1,5 @@
 from fastapi.testclient import TestClient
+from sqlalchemy import text
 
 from tests.support.accounts import build_user
 from tests.support.api import (
@@ -9,6 +10,7 @@ from tests.support.api import (
     post_sign_in,
     sign_in,
 )
+from tickwell.access.passwords import password_context
 from tickwell.access.throttling import MAX_ATTEMPT_COUNT, WINDOW_MINUTES
 
 
@@ -142,3 +144,43 @@ def test_password_reset_ends_throttling(client, manager, employee):
     manager.post(f"/users/{employee.id}/password-reset", temporaryPassword=password)
 
     assert post_sign_in(client, employee.login, password).is_success
+
+
+def test_failures_across_logins_block_their_address(monkeypatch, client, admin):
+    monkeypatch.setattr("tickwell.access.throttling.MAX_ADDRESS_FAILURE_COUNT", 3)
+    for index in range(3):
+        post_sign_in(client, f"login{index}", generate_password())
+
+    response = post_sign_in(client, admin.login, admin.password)
+
+    assert parse_error(response) == (429, "too_many_attempts")
+
+
+def test_correct_password_of_an_inactive_account_is_no_failure(client, manager, employee):
+    manager.patch(f"/users/{employee.id}", active=False)
+    for _ in range(MAX_ATTEMPT_COUNT):
+        post_sign_in(client, employee.login, employee.password)
+
+    manager.patch(f"/users/{employee.id}", active=True)
+
+    assert post_sign_in(client, employee.login, employee.password).is_success
+
+
+def test_password_is_verified_outside_a_transaction(monkeypatch, client, engine, admin):
+    statement = text("""
+        SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND state = 'idle in transaction'
+            AND query LIKE '%password%'
+    """)
+    transaction_counts = []
+
+    def count_transactions(*_):
+        with engine.connect() as connection:
+            transaction_counts.append(connection.scalar(statement))
+        return True
+
+    monkeypatch.setattr(password_context, "verify", count_transactions)
+
+    post_sign_in(client, admin.login, admin.password)
+
+    assert transaction_counts == [0]

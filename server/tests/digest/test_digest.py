@@ -6,13 +6,14 @@ import socket
 
 import pytest
 from aiosmtpd.controller import Controller
+from sqlalchemy import func, select
 
 from tests.support.accounts import create_organisation
 from tests.support.api import generate_id, parse_field_errors
 from tests.support.shifts import build_shift_write
 from tests.support.tasks import apply_write, assign_task, build_item, create_template, submit_task
 from tickwell.core.settings import MailSettings
-from tickwell.digest.job import run_digest_job
+from tickwell.digest.job import ADVISORY_LOCK_KEY, run_digest_job
 
 ADDRESS = "manager@example.com"
 
@@ -79,7 +80,7 @@ def test_mail_has_a_section_for_each_subject(run_job, inbox, recipient, employee
         "Overdue tasks (1)",
         "Waiting for your review (1)",
         "High-priority requests (1)",
-        "Long or overlapping shifts (1)",
+        "Shifts to check (1)",
     ]
 
 
@@ -159,3 +160,21 @@ def test_organisation_name_cannot_add_a_header(run_job, inbox, client):
 
 def test_malformed_address_is_rejected(manager):
     assert list(parse_field_errors(manager.put("/users/me/profile", email="manager@"))) == ["email"]
+
+
+def test_mail_is_sent_by_the_run_after_a_server_that_hangs(monkeypatch, run_job, inbox, recipient):
+    with monkeypatch.context() as patch, socket.create_server(("127.0.0.1", 0)) as silent_server:
+        patch.setattr("tickwell.digest.mailer.SEND_TIMEOUT_SECONDS", 0.1)
+        run_job(mail_port=silent_server.getsockname()[1])
+
+    run_job()
+
+    assert len(inbox.messages) == 1
+
+
+def test_run_does_nothing_while_another_is_in_progress(run_job, engine, inbox, recipient):
+    with engine.begin() as connection:
+        connection.execute(select(func.pg_advisory_xact_lock(ADVISORY_LOCK_KEY)))
+        run_job()
+
+    assert inbox.messages == []

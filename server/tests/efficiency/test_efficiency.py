@@ -3,6 +3,7 @@
 import pytest
 
 from tests.support.api import get_ids
+from tests.support.clock import START_TIME
 from tests.support.tasks import assign_task, build_item, create_template, submit_task
 
 THURSDAY = "2027-01-07T17:00:00Z"
@@ -10,14 +11,15 @@ LAST_WEEK = "2026-12-30T17:00:00Z"
 
 
 @pytest.fixture
-def submit_score(manager, employee):
+def submit_score(clock, manager, employee):
     def submit_with_score(
         score, *, due_at=THURSDAY, is_late=False, user=employee, **template_fields
     ):
         items = [build_item(points=score), build_item(points=100 - score)]
-        task = assign_task(
-            manager, create_template(manager, items=items, **template_fields), user, dueAt=due_at
-        )
+        template = create_template(manager, items=items, **template_fields)
+        clock.set_time(min(due_at, START_TIME))
+        task = assign_task(manager, template, user, dueAt=due_at)
+        clock.reset_time()
         return submit_task(user, task, ["yes", "no"], **({} if is_late else {"at": due_at}))
 
     return submit_with_score

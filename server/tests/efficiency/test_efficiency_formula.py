@@ -111,6 +111,7 @@ def build_row(sample, user, template):
         "freq": "none",
         "completion_mode": "all",
         "label": "",
+        "created_at": NOW,
         "updated_at": NOW,
         "due_at": sample.due_at,
         "status": sample.status,

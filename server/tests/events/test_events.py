@@ -1,13 +1,17 @@
+import asyncio
 from contextlib import contextmanager
-from uuid import UUID
+from unittest.mock import AsyncMock
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy.orm import Session
 
 from tests.support.accounts import create_user
-from tests.support.tasks import create_template, submit_task
+from tests.support.tasks import create_template, save_draft, submit_task
+from tickwell.access.scope import Actor
 from tickwell.events.audience import get_audience_ids
-from tickwell.events.hub import UNAUTHENTICATED_CLOSE_CODE
+from tickwell.events.hub import UNAUTHENTICATED_CLOSE_CODE, EventHub
+from tickwell.models.users import Role
 
 
 @contextmanager
@@ -47,6 +51,12 @@ def test_task_change_reaches_only_those_who_can_see_the_task(
     assert audience == {employee.id, manager.id, department_manager.id, admin.id}
 
 
+def test_continued_draft_reaches_only_its_assignee(get_audience, employee, task):
+    save_draft(employee, task, value="no")
+
+    assert get_audience(save_draft(employee, task, value="yes")) == {employee.id}
+
+
 def test_template_change_reaches_only_managers(get_audience, admin, manager, employee):
     assert get_audience(create_template(manager)) == {manager.id, admin.id}
 
@@ -78,3 +88,15 @@ def test_heartbeat_is_answered(employee):
         websocket.send_json({"type": "ping"})
 
         assert {"type": "pong"} in (websocket.receive_json() for _ in range(10))
+
+
+def test_sender_is_not_told_of_its_own_change():
+    hub, user_id = EventHub(database=None), uuid4()
+    sender, receiver = AsyncMock(), AsyncMock()
+    for websocket in (sender, receiver):
+        actor = Actor(user_id, uuid4(), Role.EMPLOYEE, None, login_session_id=uuid4())
+        hub.subscribers[websocket] = actor
+
+    asyncio.run(hub.notify_users({user_id}, hub.subscribers[sender].login_session_id))
+
+    assert (sender.send_json.await_count, receiver.send_json.await_count) == (0, 1)

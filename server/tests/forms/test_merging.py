@@ -4,7 +4,8 @@ from uuid import uuid4
 from tests.support.cases import parametrize_cases
 from tests.support.clock import START_TIME
 from tickwell.forms.answers import Answer
-from tickwell.forms.merging import AnswerChange, merge_change
+from tickwell.forms.conflicts import Author
+from tickwell.forms.merging import AnswerChange, merge_answer
 
 
 @parametrize_cases("merging")
@@ -13,7 +14,9 @@ def test_merging_case(case):
     answer = Answer(item_id=item_id, **case["answer"])
     change = AnswerChange(item_id=item_id, **case["change"])
 
-    merged = merge_change(answer, change, datetime.fromisoformat(START_TIME))
+    author = Author(id=uuid4(), name="Eli Employee", login_session_id=uuid4())
+
+    merged = merge_answer(answer, [change], author, datetime.fromisoformat(START_TIME))
 
     fields = merged.model_dump(mode="json", by_alias=True)
     assert {name: fields[name] for name in case["expected"]} == case["expected"]

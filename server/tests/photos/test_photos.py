@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 
 import pytest
@@ -6,15 +7,16 @@ from PIL import ExifTags, Image
 from tests.support.api import generate_id, parse_error, parse_field_errors
 from tests.support.photos import attach_photo_id, encode_image, post_photo
 from tests.support.tasks import (
-    apply_write,
     assign_task,
     build_change,
     build_write,
     push_write,
     read_task,
     review_task,
+    save_draft,
     submit_task,
 )
+from tickwell.photos.storage import write_atomically
 
 
 @pytest.fixture
@@ -132,9 +134,8 @@ def test_naming_another_users_photo_grants_no_access(
 ):
     upload_photo()
     own_task = assign_task(manager, template, coworker)
-    change = build_change(own_task["items"][0], photoIds=[photo_id])
 
-    apply_write(coworker, build_write(own_task, change))
+    save_draft(coworker, own_task, photoIds=[photo_id])
 
     assert parse_error(coworker.get(f"/photos/{photo_id}")) == (404, "not_found")
 
@@ -147,3 +148,48 @@ def test_malformed_exif_tag_does_not_prevent_rotation(upload_photo, download_ima
     upload_photo(encode_image((64, 48), exif=exif).replace(rational_entry, ascii_entry))
 
     assert download_image().size == (48, 64)
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_size"),
+    [(encode_image((64, 48), "WEBP"), (64, 48)), (encode_image((1, 4000), "PNG"), (1, 1600))],
+    ids=["opaque WebP", "one pixel wide"],
+)
+def test_unusual_image_is_stored(upload_photo, download_image, content, expected_size):
+    upload_photo(content)
+
+    assert download_image().size == expected_size
+
+
+def test_dark_16_bit_grey_stays_dark(upload_photo, download_image):
+    upload_photo(encode_image(image_format="PNG", mode="I;16", color=16 * 256))
+
+    assert download_image().getpixel((0, 0)) == (16, 16, 16)
+
+
+def test_removed_photo_cannot_be_downloaded(upload_photo, employee, task, photo_id):
+    upload_photo()
+
+    save_draft(employee, task, removedPhotoIds=[photo_id])
+
+    assert parse_error(employee.get(f"/photos/{photo_id}")) == (404, "not_found")
+
+
+def test_repeated_upload_restores_a_missing_file(upload_photo, download_image, settings, photo_id):
+    upload_photo()
+    for path in settings.photo_directory.rglob(f"*{photo_id}*"):
+        path.unlink()
+
+    upload_photo()
+
+    assert download_image().size == (64, 48)
+
+
+def test_failed_write_leaves_no_temporary_file(tmp_path):
+    occupied_path = tmp_path / "photo.jpg"
+    occupied_path.mkdir()
+
+    with pytest.raises(IsADirectoryError):
+        asyncio.run(write_atomically(occupied_path, b"content"))
+
+    assert list(tmp_path.iterdir()) == [occupied_path]

@@ -5,6 +5,7 @@ from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.api import assert_fields, generate_id, get_ids, parse_error, parse_field_errors
+from tests.support.clock import START_TIME
 from tests.support.shifts import build_shift_write
 from tests.support.tasks import apply_write, parse_write_error, push_write
 from tickwell.models.shifts import Shift
@@ -219,3 +220,22 @@ def test_earlier_break_from_the_phone_loses_to_a_correction(manager, employee, s
     write = build_shift_write(shift["id"], build_instant("09:00"), breakMinutes=5)
 
     assert apply_write(employee, write)["breakMinutes"] == 60
+
+
+def test_clock_in_carries_its_time_of_receipt(employee):
+    assert clock_in(employee, "20:00")["startReceivedAt"] == START_TIME
+
+
+def test_shift_received_over_a_day_late_is_flagged_and_counted(manager, employee):
+    shift = clock_out(employee, clock_in(employee, "07:00"), "09:00")
+
+    assert list_shift_ids(manager, "flagged") == [shift["id"]]
+    assert read_worked_minutes(employee) == 120
+
+
+def test_confirmed_shift_is_no_longer_flagged(manager, employee):
+    shift = clock_out(employee, clock_in(employee, "07:00"), "09:00")
+
+    put_correction(manager, shift, end=shift["end"])
+
+    assert list_shift_ids(manager, "flagged") == []

@@ -1,3 +1,4 @@
+import secrets
 from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID, uuid4
 
@@ -7,13 +8,27 @@ from sqlalchemy.orm import Session
 from tests.support.accounts import create_department
 from tests.support.api import assert_fields, get_ids, parse_field_errors
 from tests.support.polling import wait_until
-from tests.support.tasks import assign_task, put_template, submit_task
+from tests.support.tasks import (
+    assign_task,
+    build_item,
+    create_template,
+    put_template,
+    save_draft,
+    submit_task,
+)
 from tickwell.access.revisions import advance_revision
 from tickwell.models.departments import Department
 
 
-def pull_changes(user, since=""):
-    return user.get_json("/sync", since=since)
+def pull_changes(user, since="", **params):
+    return user.get_json("/sync", since=since, **params)
+
+
+def pull_all_pages(user):
+    responses = [user.get("/sync")]
+    while responses[-1].json()["hasMore"]:
+        responses.append(user.get("/sync", since=responses[-1].json()["cursor"]))
+    return responses
 
 
 def insert_departments(session, admin, names):
@@ -89,16 +104,47 @@ def test_task_that_expired_since_the_cursor_is_in_removed_ids(clock, employee, t
     assert pull_changes(employee, cursor)["removedIds"] == [task["id"]]
 
 
-def test_page_ends_on_a_whole_revision(engine, admin):
+def test_large_revision_is_split_into_pages(engine, admin):
+    names = [f"Department {index:03}" for index in range(600)]
     with Session(engine) as session, session.begin():
-        for prefix in "ABC":
-            insert_departments(session, admin, [f"{prefix}{index}" for index in range(200)])
+        insert_departments(session, admin, names)
 
-    first = pull_changes(admin)
-    second = pull_changes(admin, first["cursor"])
+    pages = [response.json()["departments"] for response in pull_all_pages(admin)]
 
-    pages = [(len(page["departments"]), page["hasMore"]) for page in (first, second)]
-    assert pages == [(400, True), (200, False)]
+    assert len(pages) == 3
+    assert sorted(department["name"] for page in pages for department in page) == names
+
+
+def test_page_stays_within_150_kb_compressed(manager):
+    for _ in range(12):
+        create_template(manager, items=[build_item(text=secrets.token_hex(80)) for _ in range(200)])
+
+    responses = pull_all_pages(manager)
+
+    assert sum(len(response.json()["templates"]) for response in responses) == 12
+    assert max(response.num_bytes_downloaded for response in responses) <= 150_000
+
+
+def test_cursor_ahead_of_the_server_pulls_from_the_start(employee, task):
+    page = pull_changes(employee, "99999")
+
+    assert (page["fromStart"], get_ids(page["tasks"])) == (True, [task["id"]])
+
+
+def test_phone_is_not_sent_what_it_pushed(employee, task):
+    cursor = pull_changes(employee)["cursor"]
+    save_draft(employee, task, value="no")
+
+    assert pull_changes(employee, cursor, omitHeld=True)["tasks"] == []
+
+
+def test_second_phone_is_sent_the_task_without_its_template(employee, second_phone, task):
+    cursor = pull_changes(second_phone)["cursor"]
+    save_draft(employee, task, value="no")
+
+    page = pull_changes(second_phone, cursor, omitHeld=True)
+
+    assert (get_ids(page["tasks"]), page["templateVersions"]) == ([task["id"]], [])
 
 
 def test_pull_between_overlapping_transactions_misses_neither(engine, admin):

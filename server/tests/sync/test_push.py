@@ -114,7 +114,7 @@ def test_write_that_fails_after_changing_its_record_is_undone(monkeypatch, emplo
     def fail_scoring(*_, **__):
         raise ApiError(ErrorCode.FORBIDDEN, "Scoring failed")
 
-    monkeypatch.setattr("tickwell.tasks.submission.score_form", fail_scoring)
+    monkeypatch.setattr("tickwell.tasks.snapshots.score_form", fail_scoring)
 
     push_write(employee, build_submission(task))
 
@@ -161,3 +161,9 @@ def test_more_than_100_writes_are_rejected(employee, task):
     response = employee.post("/sync", writes=[build_write(task) for _ in range(101)])
 
     assert parse_field_errors(response) == {"writes": "too_long"}
+
+
+def test_list_of_field_errors_is_capped(employee, task):
+    result = push_write(employee, build_write(task, *[{}] * 5_000))
+
+    assert 0 < len(result["error"]["fields"]) <= 20

@@ -226,3 +226,19 @@ def test_manager_reads_another_submission_after_submitting_their_own(manager, at
     submit_task(manager, manager_task)
 
     assert manager.get(f"/tasks/{employee_task['id']}").is_success
+
+
+@pytest.mark.parametrize(("delay_minutes", "expected_count"), [(6, 1), (7, 0)])
+def test_attempt_is_clean_until_five_minutes_after_its_limit(
+    clock, manager, employee, task, delay_minutes, expected_count
+):
+    clock.advance_time(minutes=delay_minutes)
+    submit_task(employee, task, CORRECT_ANSWERS, startedAt=START_TIME)
+
+    assert manager.get_json("/reviews/queue")["cleanCount"] == expected_count
+
+
+def test_attempt_never_ends_before_its_start(clock, employee, task):
+    clock.set_time(AFTER_EXPIRY)
+
+    assert submit_task(employee, task, CORRECT_ANSWERS, startedAt=EXPIRY)["submittedAt"] == EXPIRY

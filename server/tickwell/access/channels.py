@@ -3,7 +3,7 @@
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-# The payload is "<organisation id> <revision>".
+# The payload is "<organisation id> <revision> <the id of the login session that pushed, if any>".
 CHANGE_CHANNEL = "tickwell_change"
 REVOCATION_CHANNEL = "tickwell_revocation"
 

@@ -5,7 +5,6 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
@@ -15,6 +14,7 @@ from tickwell.access.tokens import decode_access_token
 from tickwell.core.clock import Clock
 from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.core.settings import ApiSettings
+from tickwell.core.transactions import Database
 
 
 async def get_settings(request: Request) -> ApiSettings:
@@ -27,19 +27,16 @@ async def get_request_time(request: Request) -> datetime:
     return clock()
 
 
+async def get_database(request: Request) -> Database:
+    database: Database = request.app.state.database
+    return database
+
+
 async def open_transaction(request: Request) -> AsyncIterator[Session]:
     """Run the request in one transaction. A GET request reads a single snapshot."""
-    state = request.app.state
-    session = Session(state.snapshot_engine if request.method == "GET" else state.engine)
-    # Requests wait for a connection here, on the event loop. Waiting in the thread pool would use
-    # up the threads that the connections' holders need to finish, and deadlock under load.
-    async with state.connection_semaphore:
-        try:
-            yield session
-            await run_in_threadpool(session.commit)
-        except BaseException:
-            await run_in_threadpool(session.close)
-            raise
+    database = await get_database(request)
+    async with database.open_transaction(reads_snapshot=request.method == "GET") as session:
+        yield session
 
 
 Settings = Annotated[ApiSettings, Depends(get_settings)]
@@ -72,3 +69,24 @@ async def get_client_address(request: Request) -> str:
 
 CurrentActor = Annotated[Actor, Depends(get_actor)]
 ClientAddress = Annotated[str, Depends(get_client_address)]
+
+# A route with slow work, such as hashing or decoding, uses the dependencies below in place of
+# DatabaseSession and CurrentActor, so that it holds no connection during that work.
+DatabasePool = Annotated[Database, Depends(get_database)]
+
+
+async def authenticate_detached(
+    token: BearerToken, database: DatabasePool, settings: Settings, now: RequestTime
+) -> Authentication:
+    login_session_id = decode_access_token(token.credentials, secret=settings.jwt_secret, now=now)
+    return await database.run_transaction(authenticate_session, login_session_id)
+
+
+DetachedAuthentication = Annotated[Authentication, Depends(authenticate_detached)]
+
+
+async def get_detached_actor(authentication: DetachedAuthentication) -> Actor:
+    return await get_actor(authentication)
+
+
+DetachedActor = Annotated[Actor, Depends(get_detached_actor)]

@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import bindparam, or_, select, update
+from sqlalchemy import bindparam, delete, or_, select, update
 from sqlalchemy.orm import Session
 
 from tickwell.access.channels import publish_revocation
@@ -28,6 +28,7 @@ AUTHENTICATION_QUERY = (
         User.org_id,
         User.role,
         User.department_id,
+        User.display_name,
         User.password_change_required,
         (User.active & Organisation.active).label("is_account_active"),
         LoginSession.revoked_at,
@@ -41,7 +42,6 @@ AUTHENTICATION_QUERY = (
 @dataclass(frozen=True)
 class Authentication:
     actor: Actor
-    login_session_id: UUID
     password_change_required: bool
 
 
@@ -61,11 +61,15 @@ def authenticate_session(session: Session, login_session_id: UUID) -> Authentica
         raise ApiError(ErrorCode.ACCOUNT_INACTIVE, "The user or their organisation is inactive")
     if row is None or row.revoked_at is not None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The login session was revoked")
-    actor = Actor(row.id, row.org_id, row.role, row.department_id)
-    return Authentication(actor, login_session_id, row.password_change_required)
+    actor = Actor(
+        row.id, row.org_id, row.role, row.department_id, row.display_name, login_session_id
+    )
+    return Authentication(actor, row.password_change_required)
 
 
-def filter_valid_session_ids(session: Session, login_session_ids: Collection[UUID]) -> set[UUID]:
+def filter_valid_session_ids(
+    session: Session, login_session_ids: Collection[UUID | None]
+) -> set[UUID]:
     statement = (
         select(LoginSession.id)
         .join(User)
@@ -140,3 +144,8 @@ def revoke_login_sessions(
         statement = statement.where(LoginSession.id != except_id)
     publish_revocation(session)
     return len(session.scalars(statement.returning(LoginSession.id)).all())
+
+
+def delete_expired_login_sessions(session: Session, now: datetime) -> None:
+    """A revoked one stays until it expires, so that its phone learns if the account is inactive."""
+    session.execute(delete(LoginSession).where(LoginSession.refreshed_at < now - IDLE_TIMEOUT))

@@ -1,4 +1,7 @@
+import asyncio
+import os
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from typing import Annotated
 
 from passlib.context import CryptContext
@@ -13,6 +16,8 @@ TEMPORARY_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
 TEMPORARY_PASSWORD_LENGTH = 14
 
 password_context = CryptContext(schemes=["bcrypt"])
+# Its own threads, which leave a core and the request thread pool to other work.
+hashing_executor = ThreadPoolExecutor(max(1, (os.cpu_count() or 1) - 1), "password-hashing")
 
 
 def validate_password_size(password: str) -> str:
@@ -33,16 +38,18 @@ NewPassword = Annotated[
 ]
 
 
-def hash_password(password: str) -> str:
-    return password_context.hash(password)
+async def hash_password(password: str) -> str:
+    return await asyncio.wrap_future(hashing_executor.submit(password_context.hash, password))
 
 
-def verify_password(password: str, password_hash: str | None) -> bool:
+async def verify_password(password: str, password_hash: str | None) -> bool:
     """Take equally long when `password_hash` is None, so that timing reveals no login."""
     if password_hash is None or len(password.encode()) > limits.MAX_PASSWORD_BYTES:
-        password_context.dummy_verify()
+        await asyncio.wrap_future(hashing_executor.submit(password_context.dummy_verify))
         return False
-    return password_context.verify(password, password_hash)
+    return await asyncio.wrap_future(
+        hashing_executor.submit(password_context.verify, password, password_hash)
+    )
 
 
 def generate_temporary_password() -> str:

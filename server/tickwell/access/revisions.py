@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, update
+from sqlalchemy import Uuid, bindparam, func, update
 from sqlalchemy.orm import Session
 
 from tickwell.access.channels import CHANGE_CHANNEL
@@ -10,7 +10,9 @@ from tickwell.access.scope import Actor
 from tickwell.models.organisations import Organisation, SyncedRecord
 from tickwell.models.sync import Tombstone
 
-NOTIFICATION_PAYLOAD = func.concat(Organisation.id, " ", Organisation.revision)
+NOTIFICATION_PAYLOAD = func.concat(
+    Organisation.id, " ", Organisation.revision, " ", bindparam("sender_id", type_=Uuid)
+)
 ADVANCE_STATEMENT = (
     update(Organisation)
     .where(Organisation.id == bindparam("org_id"))
@@ -30,21 +32,24 @@ class WriteContext:
     now: datetime
 
 
-def advance_revision(session: Session, org_id: UUID) -> int:
+def advance_revision(session: Session, org_id: UUID, sender_id: UUID | None = None) -> int:
     """Increment the organisation's counter and return the revision for this transaction's rows.
 
     Call it before reading the rows to change. The row lock that it takes serialises the
     organisation's writes until commit, so revisions become visible in order and a pull cannot
     skip one. Keep slow work, such as password hashing, before the call.
 
-    The same statement queues the notification that drives live updates.
+    The same statement queues the notification that drives live updates, for every login session
+    but `sender_id`.
     """
-    revision: int = session.execute(ADVANCE_STATEMENT, {"org_id": org_id}).scalar_one()
+    parameters = {"org_id": org_id, "sender_id": sender_id}
+    revision: int = session.execute(ADVANCE_STATEMENT, parameters).scalar_one()
     return revision
 
 
 def begin_write(session: Session, actor: Actor, now: datetime) -> WriteContext:
-    return WriteContext(session, actor, advance_revision(session, actor.org_id), now)
+    revision = advance_revision(session, actor.org_id, actor.login_session_id)
+    return WriteContext(session, actor, revision, now)
 
 
 def delete_synced_record(session: Session, record: SyncedRecord, *, revision: int) -> None:

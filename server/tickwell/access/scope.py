@@ -5,7 +5,7 @@ themselves, their staff and the employees of their own department. For an admin,
 whole organisation. An employee has no staff and is alone in their scope.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import lru_cache
 from typing import Self
 from uuid import UUID
@@ -24,6 +24,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session, aliased
 
 from tickwell.core.errors import ApiError, ErrorCode
+from tickwell.forms.conflicts import Author
 from tickwell.models.tasks import Task
 from tickwell.models.users import Role, User
 
@@ -38,10 +39,17 @@ class Actor:
     org_id: UUID
     role: Role
     department_id: UUID | None
+    # Scope does not depend on these, so they are no part of the key of a cached statement.
+    display_name: str = field(default="", compare=False)
+    login_session_id: UUID | None = field(default=None, compare=False)
 
     @classmethod
     def from_user(cls, user: User) -> Self:
-        return cls(user.id, user.org_id, user.role, user.department_id)
+        return cls(user.id, user.org_id, user.role, user.department_id, user.display_name)
+
+    @property
+    def author(self) -> Author:
+        return Author(id=self.id, name=self.display_name, login_session_id=self.login_session_id)
 
     @property
     def is_admin(self) -> bool:

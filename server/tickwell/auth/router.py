@@ -6,8 +6,9 @@ from sqlalchemy.orm import Session
 from tickwell.access import login_sessions
 from tickwell.access.dependencies import (
     ClientAddress,
-    CurrentAuthentication,
+    DatabasePool,
     DatabaseSession,
+    DetachedAuthentication,
     RequestTime,
     Settings,
 )
@@ -32,15 +33,15 @@ def serialise_session(
 
 
 @router.post("/login")
-def sign_in(
+async def sign_in(
     data: SignInRequest,
-    session: DatabaseSession,
+    database: DatabasePool,
     settings: Settings,
     client_address: ClientAddress,
     now: RequestTime,
 ) -> SessionRead:
-    issued = service.sign_in(session, data=data, client_address=client_address, now=now)
-    return serialise_session(session, issued, settings, now)
+    issued = await service.sign_in(database, data=data, client_address=client_address, now=now)
+    return await database.run_transaction(serialise_session, issued, settings, now)
 
 
 @router.post("/refresh")
@@ -59,13 +60,13 @@ def sign_out(data: RefreshTokenRequest, session: DatabaseSession, now: RequestTi
 
 
 @router.post("/password", status_code=204)
-def change_password(
+async def change_password(
     data: PasswordChange,
-    session: DatabaseSession,
-    authentication: CurrentAuthentication,
+    database: DatabasePool,
+    authentication: DetachedAuthentication,
     client_address: ClientAddress,
     now: RequestTime,
 ) -> None:
-    service.change_password(
-        session, authentication=authentication, data=data, client_address=client_address, now=now
+    await service.change_password(
+        database, authentication=authentication, data=data, client_address=client_address, now=now
     )

@@ -1,16 +1,24 @@
 """Last-writer-wins merging, field by field, for every type of record."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
+from pydantic import Field
+
+from tickwell.core import limits
+from tickwell.core.errors import InvalidFieldError
 from tickwell.core.schemas import Instant, Schema
 
 MAX_CHANGE_COUNT = 200
 
-# When each field, named as in JSON, was last edited.
+# When each field, named as in JSON, was last edited. Each photo counts as the field "photo:<id>".
 FieldTimestamps = dict[str, datetime]
+AddedPhotoIds = Annotated[
+    list[UUID], Field(max_length=limits.MAX_PHOTO_COUNT, description="The photos to add.")
+]
+RemovedPhotoIds = Annotated[list[UUID], Field(max_length=limits.MAX_MERGED_PHOTO_COUNT)]
 
 
 class RecordWrite(Schema):
@@ -28,6 +36,13 @@ class FieldChange(Schema):
     changed_at: Instant
 
 
+class PhotoChange(FieldChange):
+    metadata_fields = FieldChange.metadata_fields | {"photo_ids", "removed_photo_ids"}
+
+    photo_ids: AddedPhotoIds = Field(default_factory=list)
+    removed_photo_ids: RemovedPhotoIds = Field(default_factory=list)
+
+
 def resolve_changes(
     timestamps: Mapping[str, datetime], changes: Iterable[FieldChange], now: datetime
 ) -> tuple[dict[str, Any], FieldTimestamps]:
@@ -43,3 +58,24 @@ def resolve_changes(
                 values[name] = getattr(change, name)
                 new_timestamps[json_name] = changed_at
     return values, new_timestamps
+
+
+def resolve_photo_changes(
+    photo_ids: Sequence[UUID],
+    timestamps: FieldTimestamps,
+    changes: Iterable[PhotoChange],
+    now: datetime,
+) -> tuple[list[UUID], FieldTimestamps]:
+    """Return the photos whose latest change adds them, and the new timestamps."""
+    is_attached_by_id = dict.fromkeys(photo_ids, True)
+    for change in changes:
+        for photo_id in change.photo_ids + change.removed_photo_ids:
+            name, changed_at = f"photo:{photo_id}", min(change.changed_at, now)
+            if changed_at >= timestamps.get(name, changed_at):
+                is_attached_by_id[photo_id] = photo_id not in change.removed_photo_ids
+                timestamps = timestamps | {name: changed_at}
+    new_ids = [photo_id for photo_id, is_attached in is_attached_by_id.items() if is_attached]
+    if len(new_ids) > limits.MAX_MERGED_PHOTO_COUNT:
+        message = f"photoIds would exceed {limits.MAX_MERGED_PHOTO_COUNT} photos in all"
+        raise InvalidFieldError("photoIds", "too_many_photos", message)
+    return new_ids, timestamps

@@ -22,6 +22,7 @@ from sqlalchemy.orm import DeclarativeBase, registry
 
 POOL_SIZE = 10
 LOCK_TIMEOUT_MS = 5_000
+CONNECT_TIMEOUT_SECONDS = 5
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -80,8 +81,11 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,
-        # JIT compilation takes longer than the report queries that trigger it.
-        connect_args={"options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_MS}"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation takes longer than the report queries that trigger it.
+            "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_MS}",
+        },
     )
 
 

@@ -63,6 +63,6 @@ def register_error_handlers(app: FastAPI) -> None:
         message = "The database is unavailable or busy; retry the request"
         return build_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, message))
 
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))
+
+async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    return build_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from enum import StrEnum, auto
 
+from tickwell.core import limits
 from tickwell.core.schemas import Schema
 
 
@@ -24,7 +25,6 @@ class ErrorCode(StrEnum):
     TASK_ACCEPTED = auto()
     TASK_SUBMITTED = auto()
     TASK_NOT_SUBMITTED = auto()
-    SUBMISSION_REVIEWED = auto()
     NOT_RETURNABLE = auto()
     SHIFT_CLOSED = auto()
     SHIFT_CORRECTED = auto()
@@ -54,7 +54,6 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.TASK_ACCEPTED: 409,
     ErrorCode.TASK_SUBMITTED: 409,
     ErrorCode.TASK_NOT_SUBMITTED: 409,
-    ErrorCode.SUBMISSION_REVIEWED: 409,
     ErrorCode.NOT_RETURNABLE: 409,
     ErrorCode.SHIFT_CLOSED: 409,
     ErrorCode.SHIFT_CORRECTED: 409,
@@ -83,7 +82,9 @@ class ApiError(Exception):
     def __init__(self, code: ErrorCode, message: str, fields: Sequence[FieldError] = ()) -> None:
         super().__init__(message)
         self.status = HTTP_STATUS_BY_CODE[code]
-        self.body = ErrorBody(code=code, message=message, fields=list(fields))
+        self.body = ErrorBody(
+            code=code, message=message, fields=list(fields[: limits.MAX_FIELD_ERROR_COUNT])
+        )
 
 
 class NotFoundError(ApiError):

@@ -81,7 +81,9 @@ def build_sections(
         build_section(
             session,
             "Critical failures",
-            tasks.where(Task.critical_failure, is_unreviewed_or_recent),
+            tasks.where(
+                Task.critical_failure | Task.has_critical_snapshot, is_unreviewed_or_recent
+            ),
             describe_task,
         ),
         build_section(
@@ -102,8 +104,6 @@ def build_sections(
             requests.order_by(TechRequest.created_at),
             describe_tech_request,
         ),
-        build_section(
-            session, "Long or overlapping shifts", shifts.order_by(Shift.start), describe_shift
-        ),
+        build_section(session, "Shifts to check", shifts.order_by(Shift.start), describe_shift),
     ]
     return [section for section in sections if section]

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Engine, select
+from sqlalchemy import Engine, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,7 @@ from tickwell.models.users import User
 
 # It is sent at 07:00 local time; the later hours cover downtime and failed attempts.
 SENDING_HOURS = range(7, 12)
+ADVISORY_LOCK_KEY = 1
 FOOTER = "Open Tickwell to deal with these. To stop this mail, remove your address in Profile."
 
 logger = logging.getLogger(__name__)
@@ -60,9 +61,7 @@ def send_digest(
         )
 
 
-def run_digest_job(engine: Engine, settings: MailSettings, now: datetime) -> None:
-    if not settings.mail_server:
-        return
+def send_due_digests(engine: Engine, settings: MailSettings, now: datetime) -> None:
     with Session(engine) as session:
         recipients = session.execute(
             select(User, Organisation)
@@ -73,11 +72,25 @@ def run_digest_job(engine: Engine, settings: MailSettings, now: datetime) -> Non
                 User.active,
                 Organisation.active,
             )
+            # A recipient whose mail always times out must not always end the run before others.
+            .order_by(func.random())
         ).all()
     for user, organisation in recipients:
         try:
             with Session(engine) as session, session.begin():
                 send_digest(session, settings, user=user, organisation=organisation, now=now)
+        except TimeoutError:
+            logger.warning("The mail server timed out; the next run sends the remaining digests")
+            return
         except Exception:
             # The rollback releases the date, so the next run retries without delaying other users.
             logger.exception("The digest to user %s failed", user.id)
+
+
+def run_digest_job(engine: Engine, settings: MailSettings, now: datetime) -> None:
+    """Do nothing while another run is in progress, so that slow mail occupies one process only."""
+    if not settings.mail_server:
+        return
+    with engine.begin() as connection:
+        if connection.scalar(select(func.pg_try_advisory_xact_lock(ADVISORY_LOCK_KEY))):
+            send_due_digests(engine, settings, now)

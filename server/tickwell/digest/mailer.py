@@ -4,6 +4,9 @@ from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 
 from tickwell.core.settings import MailSettings
 
+# For the whole exchange; the library's own timeout applies to each reply.
+SEND_TIMEOUT_SECONDS = 20
+
 
 def send_mail(settings: MailSettings, *, recipient: str, subject: str, body: str) -> None:
     config = ConnectionConfig(
@@ -20,4 +23,4 @@ def send_mail(settings: MailSettings, *, recipient: str, subject: str, body: str
     message = MessageSchema(
         recipients=[recipient], subject=subject, body=body, subtype=MessageType.plain
     )
-    asyncio.run(FastMail(config).send_message(message))
+    asyncio.run(asyncio.wait_for(FastMail(config).send_message(message), SEND_TIMEOUT_SECONDS))

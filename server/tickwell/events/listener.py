@@ -24,8 +24,10 @@ async def relay_notifications(hub: EventHub, database_url: str) -> None:
             if notification.channel == REVOCATION_CHANNEL:
                 await hub.close_revoked_sockets()
             else:
-                org_id, revision = notification.payload.split()
-                await hub.notify_audience(UUID(org_id), int(revision))
+                org_id, revision, sender_id = notification.payload.split(" ")
+                await hub.notify_audience(
+                    UUID(org_id), int(revision), UUID(sender_id) if sender_id else None
+                )
 
 
 async def run_listener(hub: EventHub, database_url: str) -> None:

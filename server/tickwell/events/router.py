@@ -5,7 +5,8 @@ from fastapi import APIRouter, WebSocket, WebSocketException
 from pydantic import ValidationError
 
 from tickwell.access.dependencies import get_actor
-from tickwell.access.login_sessions import Authentication, authenticate_session
+from tickwell.access.login_sessions import authenticate_session
+from tickwell.access.scope import Actor
 from tickwell.access.tokens import decode_access_token
 from tickwell.core.errors import ApiError
 from tickwell.core.schemas import LongText, Schema
@@ -20,17 +21,15 @@ class SubscribeMessage(Schema):
     access_token: LongText
 
 
-async def authenticate_socket(websocket: WebSocket, hub: EventHub) -> Authentication:
+async def authenticate_socket(websocket: WebSocket, hub: EventHub) -> Actor:
     state = websocket.app.state
     try:
         frame = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
         token = SubscribeMessage.model_validate_json(frame.get("text") or "").access_token
         session_id = decode_access_token(token, secret=state.settings.jwt_secret, now=state.clock())
-        authentication = await hub.run_query(authenticate_session, session_id)
-        await get_actor(authentication)
+        return await get_actor(await hub.database.run_transaction(authenticate_session, session_id))
     except (TimeoutError, ValidationError, ApiError) as error:
         raise WebSocketException(UNAUTHENTICATED_CLOSE_CODE) from error
-    return authentication
 
 
 @router.websocket("/events")

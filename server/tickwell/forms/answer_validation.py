@@ -35,12 +35,17 @@ def find_answer_error(item: TemplateItem, answer: Answer) -> str | None:
     return None if answer.photo_ids else "photo_required"
 
 
-def validate_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> None:
-    fields = [
+def list_answer_errors(
+    items: Sequence[TemplateItem], answers: Sequence[Answer]
+) -> list[FieldError]:
+    return [
         FieldError(path=f"answers.{item.id}", code=code, message=MESSAGE_BY_CODE[code])
         for item, answer in pair_answers(items, answers)
         if (code := find_answer_error(item, answer))
     ]
-    if fields:
+
+
+def validate_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> None:
+    if fields := list_answer_errors(items, answers):
         message = f"{len(fields)} of {len(items)} answers are missing or invalid"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, fields)

@@ -1,11 +1,13 @@
 """The answer to one item."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic import Field
 
 from tickwell.core.changes import FieldTimestamps
 from tickwell.core.schemas import Schema
+from tickwell.forms.conflicts import Author, Conflict
 from tickwell.forms.items import TemplateItem
 
 
@@ -23,6 +25,19 @@ class Answer(Schema):
     answered: bool = Field(default=False, description="It had a valid value when last scored.")
     failed: bool = Field(default=False, description="It had failed when last scored.")
     changed_at: FieldTimestamps = Field(default_factory=dict)
+    given_by: Author | None = None
+    commented_by: Author | None = None
+    conflicts: list[Conflict] = Field(default_factory=list)
+
+    @property
+    def shown_value(self) -> tuple[str | None, bool]:
+        """The text, valid or not, and whether N/A replaces it."""
+        return (None, True) if self.not_applicable else (self.value or self.unparsed_text, False)
+
+    @property
+    def content(self) -> tuple[object, ...]:
+        """Equal for two answers that read the same."""
+        return self.shown_value, self.comment or None, set(self.photo_ids)
 
 
 def has_text(text: str | None) -> bool:
@@ -31,3 +46,7 @@ def has_text(text: str | None) -> bool:
 
 def is_not_applicable(item: TemplateItem, answer: Answer) -> bool:
     return item.allow_not_applicable and answer.not_applicable
+
+
+def list_photo_ids(answers: Iterable[Answer]) -> list[UUID]:
+    return [photo_id for answer in answers for photo_id in answer.photo_ids]

@@ -1,47 +1,44 @@
-"""Merges a write's changes into a task's answers."""
+"""Merges a write's changes into a task's answers. No function modifies its arguments."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
-
-from tickwell.core import limits
-from tickwell.core.changes import FieldChange, resolve_changes
+from tickwell.core.changes import (
+    FieldTimestamps,
+    PhotoChange,
+    resolve_changes,
+    resolve_photo_changes,
+)
 from tickwell.core.errors import InvalidFieldError
 from tickwell.core.schemas import LongText
-from tickwell.forms.answers import Answer
+from tickwell.forms.answers import Answer, has_text
+from tickwell.forms.conflicts import Author, Conflict, add_conflict, is_same_session
 from tickwell.forms.items import TemplateItem
+from tickwell.forms.scoring import pair_answers
+
+VALUE_FIELDS = ("value", "unparsed_text", "not_applicable")
 
 
-class AnswerChange(FieldChange):
-    metadata_fields = FieldChange.metadata_fields | {"item_id"}
+class AnswerChange(PhotoChange):
+    metadata_fields = PhotoChange.metadata_fields | {"item_id"}
 
     item_id: UUID
     value: LongText | None = None
     unparsed_text: LongText | None = None
     not_applicable: bool = False
     comment: LongText | None = None
-    photo_ids: list[UUID] = Field(default_factory=list, max_length=limits.MAX_PHOTO_COUNT)
 
 
-def merge_change(answer: Answer, change: AnswerChange, now: datetime) -> Answer:
-    values, timestamps = resolve_changes(answer.changed_at, [change], now)
-    # A grade applies only to the content that the reviewer saw.
-    is_edited = any(getattr(answer, name) != values[name] for name in values.keys() - {"comment"})
-    grade = None if is_edited else answer.grade
-    return answer.model_copy(update=values | {"changed_at": timestamps, "grade": grade})
+ChangesByItemId = dict[UUID, list[AnswerChange]]
 
 
-def merge_answers(
-    items: Sequence[TemplateItem],
-    answers: Sequence[Answer],
-    changes: Sequence[AnswerChange],
-    now: datetime,
-) -> list[Answer]:
-    """Return `answers` with `changes` applied, in item order. The arguments are not modified."""
+def group_changes(
+    items: Sequence[TemplateItem], changes: Sequence[AnswerChange]
+) -> ChangesByItemId:
+    """Group the changes by item, and refuse any that the items do not allow."""
     items_by_id = {item.id: item for item in items}
-    merged = {answer.item_id: answer for answer in answers}
+    changes_by_item_id: ChangesByItemId = {}
     for index, change in enumerate(changes):
         item = items_by_id.get(change.item_id)
         if item is None:
@@ -50,5 +47,123 @@ def merge_answers(
         if change.not_applicable and not item.allow_not_applicable:
             message = f"Item {item.id} does not allow notApplicable"
             raise InvalidFieldError(f"answers.{item.id}", "invalid_value", message)
-        merged[item.id] = merge_change(merged.get(item.id) or Answer(item_id=item.id), change, now)
-    return [merged[item.id] for item in items if item.id in merged]
+        changes_by_item_id.setdefault(item.id, []).append(change)
+    return changes_by_item_id
+
+
+def apply_changes(
+    answer: Answer, timestamps: FieldTimestamps, changes: Sequence[AnswerChange], now: datetime
+) -> Answer:
+    """Apply the changes that are at least as recent as `timestamps`."""
+    values, timestamps = resolve_changes(timestamps, changes, now)
+    photo_ids, timestamps = resolve_photo_changes(answer.photo_ids, timestamps, changes, now)
+    return answer.model_copy(update=values | {"photo_ids": photo_ids, "changed_at": timestamps})
+
+
+def build_value_conflict(answer: Answer, author: Author | None) -> Conflict:
+    value, not_applicable = answer.shown_value
+    return Conflict(
+        value=value,
+        not_applicable=not_applicable,
+        author_name=author.name if author else None,
+        changed_at=answer.changed_at.get("notApplicable" if not_applicable else "value"),
+    )
+
+
+def build_comment_conflict(answer: Answer, author: Author | None) -> Conflict:
+    return Conflict(
+        comment=answer.comment,
+        author_name=author.name if author else None,
+        changed_at=answer.changed_at.get("comment"),
+    )
+
+
+def list_conflicts(
+    stored: Answer, proposed: Answer, merged: Answer, author: Author
+) -> list[Conflict]:
+    """Add whichever of two login sessions' values and comments did not end up in `merged`."""
+    conflicts = stored.conflicts
+    if not is_same_session(stored.given_by, author):
+        for answer, answer_author in ((stored, stored.given_by), (proposed, author)):
+            if answer.shown_value != merged.shown_value:
+                conflicts = add_conflict(conflicts, build_value_conflict(answer, answer_author))
+    if not is_same_session(stored.commented_by, author):
+        for answer, answer_author in ((stored, stored.commented_by), (proposed, author)):
+            if answer.comment != merged.comment:
+                conflicts = add_conflict(conflicts, build_comment_conflict(answer, answer_author))
+    return conflicts
+
+
+def merge_answer(
+    stored: Answer, changes: Sequence[AnswerChange], author: Author, now: datetime
+) -> Answer:
+    merged = apply_changes(stored, stored.changed_at, changes, now)
+    if stored.changed_at:
+        proposed = apply_changes(stored, {}, changes, now)
+        merged.conflicts = list_conflicts(stored, proposed, merged, author)
+    has_new_value = merged.shown_value != stored.shown_value
+    has_new_photos = merged.photo_ids != stored.photo_ids
+    if has_new_value or (has_new_photos and not any(merged.shown_value)):
+        merged.given_by = author
+    if merged.comment != stored.comment:
+        merged.commented_by = author
+    # A grade applies only to the content that the reviewer saw.
+    if stored.grade is not None and (has_new_value or has_new_photos):
+        merged.grade = None
+    return merged
+
+
+def merge_answers(
+    items: Sequence[TemplateItem],
+    answers: Sequence[Answer],
+    changes: ChangesByItemId,
+    author: Author,
+    now: datetime,
+) -> list[Answer]:
+    """Return `answers` in item order, with the later edit of each field."""
+    stored_ids = {answer.item_id for answer in answers}
+    return [
+        merge_answer(answer, changes[item.id], author, now) if item.id in changes else answer
+        for item, answer in pair_answers(items, answers)
+        if item.id in changes or item.id in stored_ids
+    ]
+
+
+def copy_content(answer: Answer) -> Answer:
+    return Answer(
+        **{
+            name: getattr(answer, name)
+            for name in ("item_id", *VALUE_FIELDS, "comment", "photo_ids")
+        }
+    )
+
+
+def overlay_changes(
+    answers: Iterable[Answer], changes: ChangesByItemId, now: datetime
+) -> list[Answer]:
+    """Return the content of `answers` with every change applied, whatever its time."""
+    overlaid = {answer.item_id: copy_content(answer) for answer in answers}
+    for item_id, item_changes in changes.items():
+        answer = overlaid.get(item_id) or Answer(item_id=item_id)
+        overlaid[item_id] = apply_changes(answer, {}, item_changes, now)
+    return list(overlaid.values())
+
+
+def restore_answer(current: Answer, submitted: Answer, author: Author) -> Answer:
+    """Give `current` the content of `submitted`. What that replaces is kept, photos included."""
+    restored = current.model_copy()
+    restored.photo_ids = list(dict.fromkeys(current.photo_ids + submitted.photo_ids))
+    if current.shown_value != submitted.shown_value:
+        restored = restored.model_copy(
+            update={name: getattr(submitted, name) for name in VALUE_FIELDS}
+        )
+        restored.conflicts = add_conflict(
+            restored.conflicts, build_value_conflict(current, current.given_by)
+        )
+        restored.given_by, restored.grade = author, None
+    if has_text(submitted.comment) and current.comment != submitted.comment:
+        restored.conflicts = add_conflict(
+            restored.conflicts, build_comment_conflict(current, current.commented_by)
+        )
+        restored.comment, restored.commented_by = submitted.comment, author
+    return restored

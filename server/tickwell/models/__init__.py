@@ -10,6 +10,7 @@ from tickwell.models import (
     recurrence,
     reviews,
     shifts,
+    snapshots,
     sync,
     tasks,
     tech_requests,

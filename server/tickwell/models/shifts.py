@@ -57,6 +57,11 @@ class Shift(ExpiringRecord):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     start: Mapped[datetime]
     end: Mapped[datetime | None]
+    # When the server received the clock-in and the clock-out. Null for a time that a manager set.
+    start_received_at: Mapped[datetime | None]
+    end_received_at: Mapped[datetime | None]
+    # One of them arrived over a day late, and no manager has confirmed the shift since.
+    needs_confirmation: Mapped[bool] = mapped_column(default=False, server_default="false")
     break_minutes: Mapped[int]
     break_started_at: Mapped[datetime | None]
     changed_at: Mapped[FieldTimestamps] = mapped_column(JsonDocument(TypeAdapter(FieldTimestamps)))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwell.core.database import Base
@@ -11,10 +11,15 @@ class AppliedWrite(Base):
     """A queued write that has taken effect. Its replay changes nothing."""
 
     __tablename__ = "applied_writes"
+    __table_args__ = (Index(None, "login_session_id", "revision"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     write_id: Mapped[UUID] = mapped_column(primary_key=True)
     applied_at: Mapped[datetime]
+    # That login session got the record, at that revision, as the write's result.
+    login_session_id: Mapped[UUID | None]
+    record_id: Mapped[UUID | None]
+    revision: Mapped[int | None] = mapped_column(BigInteger)
 
 
 class Tombstone(Base):

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import (
     ARRAY,
+    BigInteger,
     CheckConstraint,
     ForeignKey,
     ForeignKeyConstraint,
@@ -15,7 +16,7 @@ from sqlalchemy import (
     Uuid,
     text,
 )
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from tickwell.core.database import Base, JsonDocument
 from tickwell.forms.answers import Answer
@@ -23,6 +24,7 @@ from tickwell.forms.form_types import FormType
 from tickwell.models.organisations import ExpiringRecord
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.models.reviews import Review
+from tickwell.models.snapshots import Snapshot
 from tickwell.models.templates import TemplateVersion
 from tickwell.models.users import User
 
@@ -104,6 +106,7 @@ class Task(ExpiringRecord):
     freq: Mapped[Frequency]
     completion_mode: Mapped[CompletionMode]
     label: Mapped[str]
+    created_at: Mapped[datetime]
     due_at: Mapped[datetime]
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.ASSIGNED)
 
@@ -122,6 +125,15 @@ class Task(ExpiringRecord):
     critical_failure: Mapped[bool] = mapped_column(default=False)
     failed_count: Mapped[int] = mapped_column(default=0)
     ungraded_count: Mapped[int] = mapped_column(default=0)
+    # A timed examination arrived well after its time limit.
+    received_after_limit: Mapped[bool] = mapped_column(default=False, server_default="false")
+
+    snapshot_count: Mapped[int] = mapped_column(default=0, server_default="0")
+    # An unreviewed snapshot differs from the current answers; and one such has a critical failure.
+    answers_differ: Mapped[bool] = mapped_column(default=False, server_default="false")
+    has_critical_snapshot: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # Equal to `revision` if the last change only continued a draft, which no manager's list shows.
+    draft_revision: Mapped[int | None] = mapped_column(BigInteger)
 
     cancelled_at: Mapped[datetime | None]
     cancellation_cause: Mapped[CancellationCause | None]
@@ -130,8 +142,12 @@ class Task(ExpiringRecord):
     answers: Mapped[list[Answer]] = mapped_column(
         JsonDocument(TypeAdapter(list[Answer])), default=list
     )
-    # The photo ids of all answers, for queries that compare them with the uploaded photos.
+    # The photos that an answer or a snapshot names, and those that a snapshot names.
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    snapshot_photo_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
+    was_returned: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     template: Mapped[TemplateVersion] = relationship(lazy="raise", viewonly=True)
     assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)
@@ -142,6 +158,7 @@ class Task(ExpiringRecord):
         lazy="raise", order_by=Submission.submission_number
     )
     reviews: Mapped[list[Review]] = relationship(lazy="raise", order_by=Review.submission_number)
+    snapshots: WriteOnlyMapped[Snapshot] = relationship(order_by=Snapshot.sequence)
 
     @property
     def late(self) -> bool | None:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwell.core.changes import FieldTimestamps
 from tickwell.core.database import JsonDocument
+from tickwell.forms.conflicts import Author, Conflict
 from tickwell.models.organisations import ExpiringRecord
 from tickwell.models.users import User
 
@@ -45,6 +46,11 @@ class TechRequest(ExpiringRecord):
     title: Mapped[str]
     location: Mapped[str]
     description: Mapped[str]
+    described_by: Mapped[Author | None] = mapped_column(JsonDocument(TypeAdapter(Author | None)))
+    # The descriptions that lost to another login session's.
+    conflicts: Mapped[list[Conflict]] = mapped_column(
+        JsonDocument(TypeAdapter(list[Conflict])), server_default="[]"
+    )
     priority: Mapped[Priority]
     status: Mapped[TechRequestStatus]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))

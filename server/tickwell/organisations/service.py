@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickwell.access.channels import publish_revocation
-from tickwell.access.passwords import hash_password
+from tickwell.access.passwords import password_context
 from tickwell.access.revisions import advance_revision
 from tickwell.access.scope import Actor
 from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
@@ -30,7 +30,7 @@ def create_organisation(session: Session, *, data: OrganisationCreate) -> User:
         login=data.admin_login,
         display_name=data.admin_name,
         role=Role.ADMIN,
-        password_hash=hash_password(data.temporary_password),
+        password_hash=password_context.hash(data.temporary_password),
     )
     users.insert_user(session, admin)
     return admin
@@ -63,5 +63,9 @@ def reset_admin_password(
     if not admin.is_admin:
         raise ApiError(ErrorCode.FORBIDDEN, f"Login {login!r} does not belong to an admin")
     users.reset_password(
-        session, actor=admin, user_id=admin.id, temporary_password=temporary_password, now=now
+        session,
+        actor=admin,
+        user_id=admin.id,
+        password_hash=password_context.hash(temporary_password),
+        now=now,
     )

@@ -4,7 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Form
 from fastapi.responses import FileResponse
 
-from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime, Settings
+from tickwell.access.dependencies import (
+    CurrentActor,
+    DatabasePool,
+    DatabaseSession,
+    DetachedActor,
+    RequestTime,
+    Settings,
+)
 from tickwell.core.errors import NotFoundError
 from tickwell.photos import service
 from tickwell.photos.schemas import PhotoRead, PhotoSize, PhotoUpload
@@ -16,13 +23,13 @@ router = APIRouter(prefix="/photos", tags=["photos"])
 @router.post("", status_code=201)
 async def upload_photo(
     data: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
-    session: DatabaseSession,
-    actor: CurrentActor,
+    database: DatabasePool,
+    actor: DetachedActor,
     settings: Settings,
     now: RequestTime,
 ) -> PhotoRead:
     return await service.upload_photo(
-        session, actor=actor, data=data, photo_directory=settings.photo_directory, now=now
+        database, actor=actor, data=data, photo_directory=settings.photo_directory, now=now
     )
 
 

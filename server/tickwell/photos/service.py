@@ -3,7 +3,7 @@ from pathlib import Path
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import select
+from sqlalchemy import any_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,12 +16,13 @@ from tickwell.core.errors import (
     InvalidFieldError,
     NotFoundError,
 )
+from tickwell.core.transactions import Database
 from tickwell.models.photos import Photo
 from tickwell.models.tasks import Task
 from tickwell.models.tech_requests import TechRequest
 from tickwell.photos.images import render_photo
 from tickwell.photos.schemas import PhotoRead, PhotoUpload
-from tickwell.photos.storage import build_remote_key, write_photo_files
+from tickwell.photos.storage import build_remote_key, has_photo_files, write_photo_files
 from tickwell.tech_requests.queries import build_tech_request_scope_condition, read_tech_request
 
 
@@ -59,24 +60,32 @@ def authorise_upload(session: Session, *, actor: Actor, data: PhotoUpload) -> st
     if data.id not in photo_ids:
         message = f"The photoIds of record {record_id} do not include {data.id}"
         raise InvalidFieldError("id", "unreferenced_photo", message)
-    return build_remote_key(org_id=actor.org_id, record_id=record_id, photo_id=data.id)
+    remote_key = build_remote_key(org_id=actor.org_id, record_id=record_id, photo_id=data.id)
+    stored_photo = session.get(Photo, data.id)
+    if stored_photo and stored_photo.remote_key != remote_key:
+        raise IdConflictError(data.id)
+    return remote_key
+
+
+def insert_photo(session: Session, data: PhotoUpload, remote_key: str, now: datetime) -> None:
+    statement = insert(Photo).values(
+        **data.model_dump(exclude={"file"}), remote_key=remote_key, uploaded_at=now
+    )
+    session.execute(statement.on_conflict_do_nothing())
+
+
+async def store_photo_files(data: PhotoUpload, photo_directory: Path, remote_key: str) -> None:
+    if not await run_in_threadpool(has_photo_files, photo_directory, remote_key):
+        await write_photo_files(photo_directory, remote_key, await render_photo(data.file.file))
 
 
 async def upload_photo(
-    session: Session, *, actor: Actor, data: PhotoUpload, photo_directory: Path, now: datetime
+    database: Database, *, actor: Actor, data: PhotoUpload, photo_directory: Path, now: datetime
 ) -> PhotoRead:
     """Store a photo once. It takes no organisation lock and leaves the record's revision alone."""
-    remote_key = await run_in_threadpool(authorise_upload, session, actor=actor, data=data)
-    existing_photo = await run_in_threadpool(session.get, Photo, data.id)
-    if existing_photo is None:
-        content_by_size = await run_in_threadpool(render_photo, await data.file.read())
-        await write_photo_files(photo_directory, remote_key, content_by_size)
-        statement = insert(Photo).values(
-            **data.model_dump(exclude={"file"}), remote_key=remote_key, uploaded_at=now
-        )
-        await run_in_threadpool(session.execute, statement.on_conflict_do_nothing())
-    elif existing_photo.remote_key != remote_key:
-        raise IdConflictError(data.id)
+    remote_key = await database.run_transaction(authorise_upload, actor=actor, data=data)
+    await store_photo_files(data, photo_directory, remote_key)
+    await database.run_transaction(insert_photo, data, remote_key, now)
     return PhotoRead(remote_key=remote_key)
 
 
@@ -87,6 +96,7 @@ def get_photo(session: Session, *, actor: Actor, photo_id: UUID) -> Photo:
         .outerjoin(TechRequest, TechRequest.id == Photo.request_id)
         .where(
             Photo.id == photo_id,
+            (Photo.id == any_(Task.photo_ids)) | (Photo.id == any_(TechRequest.photo_ids)),
             build_task_scope_condition(actor) | build_tech_request_scope_condition(actor),
         )
     )

@@ -83,7 +83,7 @@ def create_tasks(
     now: datetime,
 ) -> None:
     """Insert the copies that do not exist yet, in one statement."""
-    values = asdict(occurrence) | {"revision": revision, "updated_at": now}
+    values = asdict(occurrence) | {"revision": revision, "created_at": now, "updated_at": now}
     literals = [literal(value, Task.__table__.c[name].type) for name, value in values.items()]
     rows = select(func.gen_random_uuid(), User.id, *literals).where(User.id.in_(assignee_ids))
     restored_values = {name: values[name] for name in RESTORED_COLUMNS}

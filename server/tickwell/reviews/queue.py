@@ -29,27 +29,36 @@ def build_queue_condition(actor: Actor) -> ColumnElement[bool]:
     )
 
 
+HAS_CRITICAL_FINDING = Task.critical_failure | Task.has_critical_snapshot
+HAS_NO_PROBLEM = and_(
+    Task.failed_count == 0,
+    Task.passed.is_not(False),
+    Task.ungraded_count == 0,
+    ~Task.answers_differ,
+    ~Task.was_returned,
+    ~Task.received_after_limit,
+)
+
+
 def build_clean_condition() -> ColumnElement[bool]:
     photo_count = func.cardinality(Task.photo_ids)
     uploaded_count = select(func.count()).where(
         Photo.task_id == Task.id, Photo.id == any_(Task.photo_ids)
     )
     return and_(
-        Task.failed_count == 0,
-        Task.passed.is_not(False),
-        Task.ungraded_count == 0,
+        HAS_NO_PROBLEM,
         or_(photo_count == 0, photo_count == uploaded_count.scalar_subquery()),
     )
 
 
 def list_queue(session: Session, *, actor: Actor, query: PageQuery) -> ReviewQueuePage:
-    """List critical failures first, then the oldest submissions."""
+    """List critical failures first, then other problems, each oldest first."""
     scope.require_manager(actor)
     tasks, next_cursor = fetch_page(
         session,
         select(Task).options(*SUMMARY_LOAD_OPTIONS).where(build_queue_condition(actor)),
         query=query,
-        sort_key=(~Task.critical_failure, Task.submitted_at, Task.id),
+        sort_key=(~HAS_CRITICAL_FINDING, HAS_NO_PROBLEM, Task.submitted_at, Task.id),
     )
     total_count, clean_count, revision = session.execute(
         select(

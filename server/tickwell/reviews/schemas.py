@@ -26,7 +26,7 @@ class ReviewCreate(InputSchema):
 class ReviewQueuePage(Page[TaskSummary]):
     total_count: int
     clean_count: int = Field(
-        description="Submissions with no failure, nothing to grade and no pending photo."
+        description="The submissions that POST /reviews/accept-clean would accept."
     )
     revision: int
 

@@ -4,7 +4,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell.access import scope
-from tickwell.access.revisions import advance_revision
+from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
 from tickwell.core.errors import (
     ApiError,
@@ -14,13 +14,16 @@ from tickwell.core.errors import (
     StaleRevisionError,
 )
 from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.merging import copy_content
 from tickwell.forms.scoring import is_gradable, pair_answers
 from tickwell.models.reviews import Decision, Review
+from tickwell.models.snapshots import SnapshotKind
 from tickwell.models.tasks import Task, TaskStatus
 from tickwell.models.users import User
 from tickwell.reviews.schemas import Grade, ReviewCreate
 from tickwell.tasks.queries import can_review_task, get_task
 from tickwell.tasks.schemas import ReviewRead
+from tickwell.tasks.snapshots import add_snapshot
 from tickwell.tasks.submission import update_score
 
 STATUS_BY_DECISION = {Decision.ACCEPT: TaskStatus.ACCEPTED, Decision.RETURN: TaskStatus.RETURNED}
@@ -59,14 +62,19 @@ def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
         answers[item.id] = answer.model_copy(update={"grade": grade.earned})
     task.answers = list(answers.values())
     update_score(task)
+    if not task.answers_differ:
+        task.submissions[-1].score_pct = task.score_pct
     if task.ungraded_count and FORM_RULES[task.type].is_examination:
         message = f"Accepting this test requires {task.ungraded_count} more grades"
         raise InvalidFieldError("grades", "grades_required", message)
 
 
-def record_review(
-    task: Task, *, reviewer: User, data: ReviewCreate, revision: int, now: datetime
-) -> Review:
+def record_review(context: WriteContext, task: Task, data: ReviewCreate) -> Review:
+    now, reviewer = context.now, context.session.get_one(User, context.actor.id)
+    if data.decision is Decision.RETURN:
+        answers = list(map(copy_content, task.answers))
+        add_snapshot(context, task, SnapshotKind.RETURN, answers=answers, submitted_at=now)
+        task.was_returned = True
     review = Review(
         id=data.id,
         task_id=task.id,
@@ -79,7 +87,8 @@ def record_review(
     )
     task.reviews.append(review)
     task.status = STATUS_BY_DECISION[data.decision]
-    task.mark_changed(revision=revision, now=now)
+    task.answers_differ = task.has_critical_snapshot = False
+    task.mark_changed(revision=context.revision, now=now)
     return review
 
 
@@ -87,15 +96,14 @@ def create_review(
     session: Session, *, actor: Actor, data: ReviewCreate, now: datetime
 ) -> ReviewRead:
     scope.require_manager(actor)
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     review = session.get(Review, data.id, options=[joinedload(Review.reviewer)])
     if review is None:
         task = get_task(session, actor=actor, task_id=data.task_id)
         require_reviewable(session, task, actor=actor, data=data)
-        reviewer = session.get_one(User, actor.id)
-        review = record_review(task, reviewer=reviewer, data=data, revision=revision, now=now)
         if data.grades or task.ungraded_count:
             apply_grades(task, data.grades)
+        review = record_review(context, task, data)
     elif (review.reviewer_id, review.task_id) != (actor.id, data.task_id):
         raise IdConflictError(data.id)
     return ReviewRead.model_validate(review)

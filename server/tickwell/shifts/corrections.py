@@ -66,6 +66,7 @@ def record_correction(
     revision: int,
     now: datetime,
 ) -> None:
+    shift.needs_confirmation = False
     shift.corrections.append(
         ShiftCorrection(
             revision=revision,
@@ -86,6 +87,10 @@ def set_times(
     validate_times(data, now)
     if data.break_minutes != shift.break_minutes:
         shift.changed_at = shift.changed_at | {"breakMinutes": now}
+    if data.start != shift.start:
+        shift.start_received_at = None
+    if data.end != shift.end:
+        shift.end_received_at = None
     shift.start, shift.end, shift.break_minutes = data.start, data.end, data.break_minutes
     shift.voided_at = None
     shift.locked = data.end is not None

@@ -25,9 +25,9 @@ IS_SHIFT_OPEN = and_(Shift.end.is_(None), IS_COUNTED)
 
 
 def build_flagged_condition(now: datetime) -> ColumnElement[bool]:
-    """Overlapping and overlong shifts, until a manager corrects, confirms or voids them."""
+    """Overlapping, overlong and late-reported shifts that no manager has confirmed or voided."""
     is_too_long = func.coalesce(Shift.end, now) - Shift.start > MAX_SHIFT_DURATION
-    return and_(~Shift.locked, or_(Shift.overlapping, is_too_long))
+    return and_(~Shift.locked, or_(Shift.overlapping, is_too_long, Shift.needs_confirmation))
 
 
 def build_shift_scope_condition(actor: Actor) -> ColumnElement[bool]:

@@ -24,7 +24,7 @@ class ShiftChange(FieldChange):
 
 class ShiftWrite(RecordWrite):
     type: Literal["shift"]
-    changes: list[ShiftChange] = Field(max_length=MAX_CHANGE_COUNT)
+    changes: list[ShiftChange] = Field(max_length=MAX_CHANGE_COUNT, fail_fast=True)
 
 
 class ShiftVoid(InputSchema):
@@ -77,6 +77,9 @@ class ShiftRead(Schema):
     end: datetime | None
     break_minutes: int
     break_started_at: datetime | None
+    start_received_at: datetime | None
+    end_received_at: datetime | None
+    needs_confirmation: bool
     overlapping: bool
     locked: bool
     voided_at: datetime | None

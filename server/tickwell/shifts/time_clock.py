@@ -1,6 +1,7 @@
 """Applies a user's own clock-in, breaks and clock-out."""
 
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from tickwell.access.revisions import WriteContext
@@ -11,6 +12,8 @@ from tickwell.models.shifts import Shift
 from tickwell.shifts.overlaps import save_shift
 from tickwell.shifts.queries import find_shift
 from tickwell.shifts.schemas import ShiftWrite
+
+MAX_UNCONFIRMED_DELAY = timedelta(hours=24)
 
 
 def build_shift(*, shift_id: UUID, org_id: UUID, user_id: UUID) -> Shift:
@@ -31,6 +34,14 @@ def end_open_break(shift: Shift) -> None:
             0, round((shift.end - shift.break_started_at) / timedelta(minutes=1))
         )
         shift.break_started_at = None
+
+
+def record_receipt(shift: Shift, values: dict[str, Any], now: datetime) -> None:
+    for name in ("start", "end"):
+        if reported_at := values.get(name):
+            setattr(shift, f"{name}_received_at", now)
+            if now - reported_at > MAX_UNCONFIRMED_DELAY:
+                shift.needs_confirmation = True
 
 
 def apply_shift_write(context: WriteContext, write: ShiftWrite) -> None:
@@ -61,5 +72,6 @@ def apply_shift_write(context: WriteContext, write: ShiftWrite) -> None:
         raise InvalidFieldError("end", "end_before_start", f"end {end} is before start {start}")
 
     assign_attributes(shift, values | {"changed_at": timestamps})
+    record_receipt(shift, values, now)
     end_open_break(shift)
     save_shift(session, shift, revision=context.revision, now=now)

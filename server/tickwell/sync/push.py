@@ -6,7 +6,6 @@ from itertools import groupby
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickwell.access.revisions import WriteContext, begin_write
@@ -15,7 +14,12 @@ from tickwell.core.changes import RecordWrite
 from tickwell.core.error_handlers import convert_validation_errors
 from tickwell.core.errors import ApiError
 from tickwell.core.schemas import Schema
-from tickwell.models.sync import AppliedWrite
+from tickwell.models.snapshots import LATE_KINDS, Snapshot
+from tickwell.sync.applied_writes import (
+    list_new_writes,
+    record_applied_writes,
+    select_snapshot_write_ids,
+)
 from tickwell.sync.registry import TYPE_BY_WRITE_SCHEMA
 from tickwell.sync.schemas import MalformedWrite, PushResponse, ValidWrite, Write, WriteResult
 
@@ -35,28 +39,13 @@ def find_schema_errors(writes: Sequence[Write]) -> ErrorsByWriteId:
     return errors
 
 
-def list_new_writes(context: WriteContext, writes: Sequence[RecordWrite]) -> list[RecordWrite]:
-    """Leave out the replays of writes that have already been applied."""
-    writes_by_id = {write.write_id: write for write in writes}
-    statement = select(AppliedWrite.write_id).where(
-        AppliedWrite.user_id == context.actor.id, AppliedWrite.write_id.in_(writes_by_id)
-    )
-    applied_ids = set(context.session.scalars(statement))
-    return [write for write in writes_by_id.values() if write.write_id not in applied_ids]
-
-
 def apply_atomically(context: WriteContext, writes: Sequence[RecordWrite]) -> ApiError | None:
     """Apply `writes` in order under one savepoint. If one fails, undo all and return its error."""
     try:
         with context.session.begin_nested():
             for write_schema, same_type_writes in groupby(writes, type):
                 TYPE_BY_WRITE_SCHEMA[write_schema].apply_writes(context, list(same_type_writes))
-            context.session.add_all(
-                AppliedWrite(
-                    user_id=context.actor.id, write_id=write.write_id, applied_at=context.now
-                )
-                for write in writes
-            )
+            record_applied_writes(context, writes)
     except ApiError as error:
         return error
     return None
@@ -98,6 +87,9 @@ def push_writes(
     errors |= apply_batch(context, list_new_writes(context, valid_writes))
     records = read_written_records(context, valid_writes)
 
+    snapshot_write_ids = select_snapshot_write_ids(actor, records)
+    late_write_ids = set(session.scalars(snapshot_write_ids.where(Snapshot.kind.in_(LATE_KINDS))))
+
     def build_result(write_id: UUID) -> WriteResult:
         error = errors.get(write_id)
         return WriteResult(
@@ -105,6 +97,7 @@ def push_writes(
             status=error.status if error else 200,
             error=error.body if error else None,
             record=records.get(write_id),
+            is_history_only=write_id in late_write_ids,
         )
 
     return PushResponse(results=[build_result(write.write_id) for write in writes])

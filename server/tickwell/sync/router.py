@@ -4,20 +4,19 @@ from fastapi import APIRouter, Query
 
 from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
 from tickwell.sync import pull, push
-from tickwell.sync.schemas import PullPage, PullResponse, PushRequest, PushResponse
+from tickwell.sync.schemas import PullPage, PullQuery, PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
-
-Cursor = Annotated[
-    str, Query(pattern=r"^[0-9]{0,18}$", description="The cursor of the previous response.")
-]
 
 
 @router.get("", response_model=PullResponse)
 def pull_changes(
-    session: DatabaseSession, actor: CurrentActor, now: RequestTime, since: Cursor = ""
+    query: Annotated[PullQuery, Query()],
+    session: DatabaseSession,
+    actor: CurrentActor,
+    now: RequestTime,
 ) -> PullPage:
-    return pull.pull_changes(session, actor=actor, since=int(since or 0), now=now)
+    return pull.pull_changes(session, actor=actor, query=query, now=now)
 
 
 @router.post("")

@@ -11,12 +11,25 @@ from tickwell.core.errors import ErrorBody
 from tickwell.core.schemas import InputSchema, Schema
 from tickwell.forms.content import TemplateVersionRead
 from tickwell.organisations.schemas import OrganisationRead
+from tickwell.sync.cursor import CURSOR_PATTERN
 from tickwell.sync.registry import RECORD_TYPES, TYPE_BY_WRITE_SCHEMA
 from tickwell.users.schemas import CurrentUserRead
 
 
+class PullQuery(InputSchema):
+    since: str = Field(
+        default="", pattern=CURSOR_PATTERN, description="The cursor of the previous response."
+    )
+    omit_held: bool = Field(
+        default=False,
+        description="After the first sync, leave out template versions, and the records that this "
+        "login session's own pushes have returned. GET /tasks/{id} has a task's version.",
+    )
+
+
 class PullPage(Schema):
     cursor: str
+    from_start: bool = Field(description="since was empty or ahead of the server's revision.")
     has_more: bool
     server_time: datetime
     user: CurrentUserRead
@@ -52,6 +65,7 @@ class WriteResult(Schema):
     write_id: UUID
     status: int = Field(description="The HTTP status that the write would have by itself.")
     error: ErrorBody | None
+    is_history_only: bool = Field(description="It came too late to change the task's answers.")
     record: RecordRead | None = Field(description="The record's current state.")
 
 

@@ -8,13 +8,24 @@ from tickwell.forms.item_kinds import has_valid_value
 from tickwell.forms.items import TemplateItem
 from tickwell.forms.scoring import is_gradable, pair_answers
 from tickwell.models.tasks import Task
-from tickwell.tasks.writes import TaskWrite
+from tickwell.tasks.writes import TaskWrite, clamp_reported_time
+
+RECEIPT_GRACE_PERIOD = timedelta(minutes=5)
+
+
+def is_past_grace_period(task: Task, now: datetime) -> bool:
+    if task.started_at is None or task.template.time_limit_min is None:
+        return False
+    return (
+        now - task.started_at
+        > timedelta(minutes=task.template.time_limit_min) + RECEIPT_GRACE_PERIOD
+    )
 
 
 def resolve_start_time(task: Task, write: TaskWrite, now: datetime) -> datetime:
     """The first stored start time is final. Without startedAt, the first answer starts the test."""
     first_edit_at = min((change.changed_at for change in write.changes), default=now)
-    return task.started_at or min(write.started_at or first_edit_at, now)
+    return task.started_at or clamp_reported_time(task, write.started_at or first_edit_at, now)
 
 
 def drop_invalid_changes(task: Task, write: TaskWrite) -> TaskWrite:

@@ -21,6 +21,7 @@ from tickwell.models.templates import Template, TemplateVersion
 from tickwell.models.users import User
 from tickwell.tasks.conditions import IS_TASK_OPEN, build_counted_condition, build_status_condition
 from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
+from tickwell.tasks.snapshots import read_snapshots
 from tickwell.tech_requests.queries import list_task_tech_requests
 
 SUMMARY_LOAD_OPTIONS = (
@@ -98,6 +99,7 @@ def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
         **dict(TaskRead.model_validate(task)),
         template=serialise_version(task.template, can_see_key=can_see_key),
         requests=list_task_tech_requests(session, actor=actor, task_id=task_id),
+        snapshots=read_snapshots(session, task),
         can_review=can_review_task(session, actor, task),
         can_manage=scope.can_manage_task(actor, task.assignee_id, task.assigned_by_id),
         pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),

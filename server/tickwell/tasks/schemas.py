@@ -14,6 +14,7 @@ from tickwell.forms.content import TemplateVersionRead
 from tickwell.forms.form_types import FormType
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.models.reviews import Decision
+from tickwell.models.snapshots import SnapshotKind
 from tickwell.models.tasks import CancellationCause, TaskStatus
 from tickwell.tech_requests.schemas import TechRequestRead
 
@@ -90,6 +91,10 @@ class TaskSummary(Schema):
     critical_failure: bool
     failed_count: int
     ungraded_count: int
+    received_after_limit: bool = Field(description="A timed test arrived over 5 minutes late.")
+    was_returned: bool
+    answers_differ: bool = Field(description="An unreviewed snapshot differs from the answers.")
+    has_critical_snapshot: bool = Field(description="Such a snapshot has a critical failure.")
     cancelled_at: datetime | None
     cancellation_cause: CancellationCause | None
     cancellation_reason: str | None
@@ -110,13 +115,28 @@ class TaskRead(TaskSummary):
     anonymous: bool
     respondent_name: str | None
     answers: list[Answer]
+    photo_ids: list[UUID] = Field(description="Those that an answer or a snapshot names.")
+    snapshot_count: int
     submissions: list[SubmissionRead]
     reviews: list[ReviewRead]
 
 
+class SnapshotRead(Schema):
+    kind: SnapshotKind
+    submission_number: int | None
+    author_id: UUID
+    author_name: str
+    submitted_at: datetime
+    received_at: datetime
+    answers: list[Answer]
+    is_reviewed: bool
+    differing_item_ids: list[UUID] = Field(description="Where the current answers are different.")
+
+
 class TaskDetail(TaskRead):
+    snapshots: list[SnapshotRead] = Field(description="In the order of receipt.")
     template: TemplateVersionRead
     requests: list[TechRequestRead] = Field(description="Those raised from its items.")
     can_review: bool
     can_manage: bool
-    pending_photo_ids: list[UUID] = Field(description="Named by an answer but not yet uploaded.")
+    pending_photo_ids: list[UUID] = Field(description="Those of photoIds not yet uploaded.")

@@ -1,36 +1,64 @@
 """Applies an assignee's edits and submissions to a task."""
 
+from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
 
 from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
 from tickwell.core.errors import ApiError, ErrorCode
-from tickwell.forms.answer_validation import validate_answers
+from tickwell.forms.answer_validation import list_answer_errors, validate_answers
 from tickwell.forms.answers import Answer, is_not_applicable
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_kinds import has_valid_value
 from tickwell.forms.items import TemplateItem
-from tickwell.forms.merging import merge_answers
-from tickwell.forms.scoring import ItemScore, score_form
+from tickwell.forms.merging import (
+    ChangesByItemId,
+    group_changes,
+    merge_answers,
+    overlay_changes,
+    restore_answer,
+)
+from tickwell.forms.scoring import ItemScore, pair_answers
 from tickwell.models.recurrence import CompletionMode
+from tickwell.models.snapshots import Snapshot, SnapshotKind
 from tickwell.models.tasks import CancellationCause, Submission, Task, TaskStatus
+from tickwell.models.users import User
 from tickwell.tasks.cancellation import cancel_open_tasks
-from tickwell.tasks.examinations import complete_answers, drop_invalid_changes, enforce_time_limit
-from tickwell.tasks.writes import TaskWrite
+from tickwell.tasks.examinations import (
+    complete_answers,
+    drop_invalid_changes,
+    enforce_time_limit,
+    is_past_grace_period,
+)
+from tickwell.tasks.snapshots import (
+    add_snapshot,
+    flag_differences,
+    load_unreviewed_snapshots,
+    score_answers,
+    update_photo_ids,
+)
+from tickwell.tasks.writes import TaskWrite, clamp_reported_time
 
 
-def require_writable(task: Task, *, actor: Actor, write: TaskWrite) -> None:
+def require_writable(task: Task, actor: Actor) -> None:
     if task.assignee_id != actor.id:
         raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignee can fill in task {task.id}")
     if task.status is TaskStatus.ACCEPTED:
         raise ApiError(ErrorCode.TASK_ACCEPTED, f"Task {task.id} is accepted and cannot change")
-    is_mergeable = write.submission is not None and not FORM_RULES[task.type].is_examination
-    if task.status is TaskStatus.SUBMITTED and not is_mergeable:
-        message = f"Task {task.id} is submitted and takes no further edits"
+    if task.status is TaskStatus.SUBMITTED and FORM_RULES[task.type].is_examination:
+        message = f"Task {task.id} is a submitted examination and cannot change"
         raise ApiError(ErrorCode.TASK_SUBMITTED, message)
-    if write.submission and write.submission.submission_number <= len(task.reviews):
-        message = f"submissionNumber {write.submission.submission_number} is already reviewed"
-        raise ApiError(ErrorCode.SUBMISSION_REVIEWED, message)
+
+
+def is_late_write(task: Task, write: TaskWrite) -> bool:
+    """Whether a draft comes after a submission, or a submission after the review of its round."""
+    if write.submission is None:
+        return task.status is TaskStatus.SUBMITTED
+    reviewed_number = task.reviews[-1].submission_number if task.reviews else 0
+    return write.submission.submission_number <= reviewed_number
 
 
 def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Answer:
@@ -45,19 +73,13 @@ def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Ans
 
 
 def update_score(task: Task) -> None:
-    """Score the task's answers, and store the result on it and on its latest submission."""
-    score = score_form(
-        task.template.items,
-        task.answers,
-        task.template.pass_threshold,
-        is_examination=FORM_RULES[task.type].is_examination,
-    )
+    score = score_answers(task, task.answers)
     items_by_id = {item.id: item for item in task.template.items}
     task.answers = [
         annotate_answer(items_by_id[answer.item_id], answer, score.item_scores[answer.item_id])
         for answer in task.answers
     ]
-    task.score_pct = task.submissions[-1].score_pct = score.score_pct
+    task.score_pct = score.score_pct
     task.quality_pct = score.score_pct if task.template.counts_towards_quality else None
     task.passed = score.passed
     task.critical_failure = score.critical_failure
@@ -65,55 +87,150 @@ def update_score(task: Task) -> None:
     task.ungraded_count = score.ungraded_count
 
 
-def record_submission(task: Task, *, submitted_at: datetime, now: datetime) -> None:
-    """Add a submission, or merge a second device's into the one that awaits review."""
-    if task.status is TaskStatus.SUBMITTED:
-        latest = task.submissions[-1]
-        latest.submitted_at = min(latest.submitted_at, submitted_at)
+def build_seen_answers(
+    task: Task, write: TaskWrite, changes: ChangesByItemId, now: datetime
+) -> list[Answer]:
+    """Return the answers as the write's author saw them; for a draft, only the changed ones."""
+    if write.submission is None:
+        stored_answers = [answer for answer in task.answers if answer.item_id in changes]
     else:
-        number = len(task.submissions) + 1
-        task.submissions.append(
-            Submission(submission_number=number, submitted_at=submitted_at, received_at=now)
+        stored_answers = [] if write.submission.is_complete else task.answers
+    return overlay_changes(stored_answers, changes, now)
+
+
+def store_late_write(
+    context: WriteContext, task: Task, write: TaskWrite, seen_answers: list[Answer]
+) -> None:
+    if write.submission:
+        kind, reported_at = SnapshotKind.LATE_SUBMISSION, write.submission.submitted_at
+    else:
+        kind = SnapshotKind.LATE_DRAFT
+        reported_at = max((change.changed_at for change in write.changes), default=context.now)
+    snapshots = load_unreviewed_snapshots(context.session, task)
+    submitted_at = min(max(reported_at, task.created_at), context.now)
+    snapshots.append(
+        add_snapshot(
+            context,
+            task,
+            kind,
+            answers=seen_answers,
+            submitted_at=submitted_at,
+            write_id=write.write_id,
         )
+    )
+    flag_differences(task, snapshots)
+
+
+def restore_latest_submission(session: Session, task: Task, snapshots: Sequence[Snapshot]) -> None:
+    """Replace merged answers that are invalid together, although each submission was valid."""
+    submitted = (snapshot for snapshot in snapshots if snapshot.kind is SnapshotKind.SUBMISSION)
+    latest = max(submitted, key=lambda snapshot: (snapshot.submitted_at, snapshot.sequence))
+    author = Actor.from_user(session.get_one(User, latest.author_id)).author
+    items = task.template.items
+    pairs = zip(pair_answers(items, task.answers), pair_answers(items, latest.answers), strict=True)
+    task.answers = [restore_answer(current, seen, author) for (_, current), (_, seen) in pairs]
+
+
+def add_submission(task: Task, submitted_at: datetime, now: datetime) -> Submission:
+    submission = Submission(
+        submission_number=len(task.submissions) + 1, submitted_at=submitted_at, received_at=now
+    )
+    task.submissions.append(submission)
+    if task.submitted_at is None or submitted_at < task.submitted_at:
+        task.submitted_at, task.received_at = submitted_at, now
     task.status = TaskStatus.SUBMITTED
-    task.submitted_at = task.submissions[0].submitted_at
-    task.received_at = task.submissions[0].received_at
     task.cancelled_at = task.cancellation_cause = task.cancellation_reason = None
+    return submission
+
+
+def submit_task(
+    context: WriteContext,
+    task: Task,
+    *,
+    write_id: UUID,
+    reported_at: datetime,
+    seen_answers: list[Answer],
+) -> None:
+    """Record a submission whose changes are already merged into the task's answers."""
+    items, is_examination = task.template.items, FORM_RULES[task.type].is_examination
+    if is_examination:
+        task.answers = complete_answers(items, task.answers)
+        task.received_after_limit = is_past_grace_period(task, context.now)
+    else:
+        validate_answers(items, seen_answers)
+
+    snapshots = load_unreviewed_snapshots(context.session, task)
+    submitted_at = clamp_reported_time(task, reported_at, context.now)
+    submission = add_submission(task, submitted_at, context.now)
+    snapshot = add_snapshot(
+        context,
+        task,
+        SnapshotKind.SUBMISSION,
+        answers=seen_answers,
+        submitted_at=submitted_at,
+        write_id=write_id,
+    )
+    snapshots.append(snapshot)
+    flag_differences(task, snapshots)
+    if task.answers_differ and not is_examination and list_answer_errors(items, task.answers):
+        restore_latest_submission(context.session, task, snapshots)
+        flag_differences(task, snapshots)
     update_score(task)
+    submission.score_pct = (
+        score_answers(task, seen_answers).score_pct if task.answers_differ else task.score_pct
+    )
+
+
+def cancel_other_copies(context: WriteContext, task: Task) -> None:
+    cancel_open_tasks(
+        context.session,
+        Task.assignment_id == task.assignment_id,
+        Task.occurrence_date == task.occurrence_date,
+        Task.org_id == task.org_id,
+        Task.submitted_at.is_(None),
+        cause=CancellationCause.COMPLETED_BY_OTHER,
+        revision=context.revision,
+        now=context.now,
+    )
+
+
+def merge_write(
+    context: WriteContext, task: Task, write: TaskWrite, changes: ChangesByItemId
+) -> None:
+    task.answers = merge_answers(
+        task.template.items, task.answers, changes, context.actor.author, context.now
+    )
+    if FORM_RULES[task.type].collects_responses:
+        task.anonymous = write.anonymous
+        task.respondent_name = None if write.anonymous else write.respondent_name or None
 
 
 def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> None:
-    session, revision, now = context.session, context.revision, context.now
-    require_writable(task, actor=context.actor, write=write)
-    rules = FORM_RULES[task.type]
-    if rules.is_examination:
-        write = enforce_time_limit(task, drop_invalid_changes(task, write), now)
-    answers = merge_answers(task.template.items, task.answers, write.changes, now)
-    if write.submission and rules.is_examination:
-        answers = complete_answers(task.template.items, answers)
-    elif write.submission:
-        validate_answers(task.template.items, answers)
-
-    if rules.is_examination:
+    require_writable(task, context.actor)
+    if FORM_RULES[task.type].is_examination:
+        write = enforce_time_limit(task, drop_invalid_changes(task, write), context.now)
         task.started_at = write.started_at
-    if rules.collects_responses:
-        task.anonymous = write.anonymous
-        task.respondent_name = None if write.anonymous else write.respondent_name or None
-    task.answers = answers
-    task.photo_ids = sorted({photo_id for answer in answers for photo_id in answer.photo_ids})
-    task.mark_changed(revision=revision, now=now)
-    if write.submission is None:
-        task.status = TaskStatus.DRAFT
-        return
-    record_submission(task, submitted_at=min(write.submission.submitted_at, now), now=now)
-    if task.completion_mode is CompletionMode.ANY:
-        cancel_open_tasks(
-            session,
-            Task.assignment_id == task.assignment_id,
-            Task.occurrence_date == task.occurrence_date,
-            Task.org_id == task.org_id,
-            Task.submitted_at.is_(None),
-            cause=CancellationCause.COMPLETED_BY_OTHER,
-            revision=revision,
-            now=now,
+    changes = group_changes(task.template.items, write.changes)
+    seen_answers = build_seen_answers(task, write, changes, context.now)
+    was_draft = task.status is TaskStatus.DRAFT and task.revision != context.revision
+
+    if is_late_write(task, write):
+        store_late_write(context, task, write, seen_answers)
+    elif write.submission:
+        merge_write(context, task, write, changes)
+        submit_task(
+            context,
+            task,
+            write_id=write.write_id,
+            reported_at=write.submission.submitted_at,
+            seen_answers=seen_answers,
         )
+        if task.completion_mode is CompletionMode.ANY:
+            cancel_other_copies(context, task)
+    else:
+        merge_write(context, task, write, changes)
+        task.status = TaskStatus.DRAFT
+
+    update_photo_ids(task)
+    task.mark_changed(revision=context.revision, now=context.now)
+    task.draft_revision = context.revision if was_draft and not write.submission else None

@@ -10,7 +10,7 @@ from tickwell.core.errors import IdConflictError, InvalidFieldError
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.models.tasks import OPEN_STATUSES, Task, TaskStatus
-from tickwell.tasks.writes import TaskWrite
+from tickwell.tasks.writes import TaskWrite, clamp_reported_time
 
 INHERITED_ATTRIBUTES = (
     "org_id",
@@ -19,6 +19,7 @@ INHERITED_ATTRIBUTES = (
     "template",
     "type",
     "label",
+    "created_at",
     "occurrence_date",
     "assignee_id",
     "assigned_by_id",
@@ -37,6 +38,8 @@ def build_survey_response(parent: Task, *, response_id: UUID, submitted_at: date
         status=TaskStatus.ASSIGNED,
         due_at=submitted_at,
         answers=[],
+        snapshot_count=0,
+        snapshot_photo_ids=[],
         submissions=[],
         reviews=[],
     )
@@ -49,7 +52,7 @@ def resolve_target(context: WriteContext, task: Task, write: TaskWrite) -> Task:
             message = "parentTaskId requires a survey task and a submission"
             raise InvalidFieldError("parentTaskId", "not_a_response", message)
         return task
-    submitted_at = min(write.submission.submitted_at, context.now)
+    submitted_at = clamp_reported_time(task, write.submission.submitted_at, context.now)
     if write.parent_task_id:
         if context.session.scalar(select(Task.id).where(Task.id == write.record_id)):
             raise IdConflictError(write.record_id)

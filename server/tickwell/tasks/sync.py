@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, select, tuple_
+from sqlalchemy import ColumnElement, CompoundSelect, select, tuple_, union
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
@@ -33,7 +33,10 @@ def build_visibility(actor: Actor, cutoff: datetime) -> Visibility:
 def select_audience_ids(
     org_id: ColumnElement[UUID], is_changed: ColumnElement[bool]
 ) -> CompoundSelect[UUID]:
-    return scope.select_observer_ids(org_id, select(Task.assignee_id).where(is_changed))
+    assignee_ids = select(Task.assignee_id).where(is_changed)
+    is_listed_change = Task.draft_revision.is_distinct_from(Task.revision)
+    observer_ids = scope.select_observer_ids(org_id, assignee_ids.where(is_listed_change))
+    return union(assignee_ids, observer_ids)
 
 
 def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> list[TaskRead]:
@@ -41,13 +44,25 @@ def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> 
     return [TaskRead.model_validate(task) for task in tasks if task.assignee_id == actor.id]
 
 
-def read_template_versions(
-    session: Session, tasks: Sequence[TaskRead]
-) -> list[TemplateVersionRead]:
-    keys = {(task.template_id, task.template_version) for task in tasks}
-    is_used = tuple_(TemplateVersion.template_id, TemplateVersion.version).in_(keys)
-    versions = session.scalars(select(TemplateVersion).where(is_used)).all() if keys else []
-    return [serialise_version(version, can_see_key=False) for version in versions]
+def read_first_versions(
+    session: Session, task_ids: Sequence[UUID]
+) -> dict[UUID, TemplateVersionRead]:
+    """Return each template version that the tasks use, by the id of the first task that uses it."""
+    statement = select(Task.id, Task.template_id, Task.template_version).where(
+        Task.id.in_(task_ids)
+    )
+    keys = {
+        task_id: (template_id, version)
+        for task_id, template_id, version in session.execute(statement)
+    }
+    first_ids = {keys[task_id]: task_id for task_id in reversed(task_ids)}
+    is_used = tuple_(TemplateVersion.template_id, TemplateVersion.version).in_(first_ids)
+    return {
+        first_ids[version.template_id, version.version]: serialise_version(
+            version, can_see_key=False
+        )
+        for version in session.scalars(select(TemplateVersion).where(is_used))
+    }
 
 
 def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:

@@ -1,5 +1,6 @@
 """The schema of a queued write to a task."""
 
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -9,8 +10,10 @@ from tickwell.core import limits
 from tickwell.core.changes import RecordWrite
 from tickwell.core.schemas import Instant, Schema, ShortText
 from tickwell.forms.merging import AnswerChange
+from tickwell.models.tasks import Task
 
 ANSWER_FIELD_COUNT = len(AnswerChange.model_fields.keys() - AnswerChange.metadata_fields)
+MAX_ANSWER_CHANGE_COUNT = limits.MAX_ITEM_COUNT * (ANSWER_FIELD_COUNT + limits.MAX_PHOTO_COUNT)
 
 
 class SubmissionCreate(Schema):
@@ -18,11 +21,15 @@ class SubmissionCreate(Schema):
         ge=1, description="The task's submission count, as the phone knows it, plus one."
     )
     submitted_at: Instant
+    is_complete: bool = Field(
+        default=False,
+        description="The changes hold every answer that the user saw, and not only the new ones.",
+    )
 
 
 class TaskWrite(RecordWrite):
     type: Literal["task"]
-    changes: list[AnswerChange] = Field(max_length=limits.MAX_ITEM_COUNT * ANSWER_FIELD_COUNT)
+    changes: list[AnswerChange] = Field(max_length=MAX_ANSWER_CHANGE_COUNT, fail_fast=True)
     submission: SubmissionCreate | None = None
     started_at: Instant | None = None
     parent_task_id: UUID | None = Field(
@@ -30,3 +37,9 @@ class TaskWrite(RecordWrite):
     )
     anonymous: bool = True
     respondent_name: ShortText | None = None
+
+
+def clamp_reported_time(task: Task, instant: datetime, now: datetime) -> datetime:
+    """Nothing happens before the task was assigned, started or returned, or after its receipt."""
+    earliest = task.reviews[-1].at if task.reviews else task.started_at or task.created_at
+    return min(max(instant, earliest), now)

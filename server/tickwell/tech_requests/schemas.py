@@ -4,10 +4,17 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tickwell.core import limits
-from tickwell.core.changes import MAX_CHANGE_COUNT, FieldChange, FieldTimestamps, RecordWrite
+from tickwell.core.changes import (
+    MAX_CHANGE_COUNT,
+    AddedPhotoIds,
+    FieldTimestamps,
+    PhotoChange,
+    RecordWrite,
+    RemovedPhotoIds,
+)
 from tickwell.core.pagination import PageQuery
 from tickwell.core.schemas import InputSchema, LongText, Schema, ShortText
+from tickwell.forms.conflicts import Conflict
 from tickwell.models.tech_requests import Priority, TechRequestStatus
 
 
@@ -18,7 +25,6 @@ class TechRequestFields(Schema):
     location: ShortText = ""
     description: LongText = ""
     priority: Priority = Priority.NORMAL
-    photo_ids: list[UUID] = Field(default=[], max_length=limits.MAX_PHOTO_COUNT)
     task_id: UUID | None = None
     item_id: UUID | None = None
     status: TechRequestStatus = TechRequestStatus.NEW
@@ -27,19 +33,23 @@ class TechRequestFields(Schema):
 
 class TechRequestCreate(TechRequestFields, InputSchema):
     id: UUID
+    photo_ids: AddedPhotoIds = Field(default=[])
 
 
 class TechRequestUpdate(TechRequestFields, InputSchema):
     """Omitted fields keep their values."""
 
+    photo_ids: AddedPhotoIds = Field(default=[])
+    removed_photo_ids: RemovedPhotoIds = Field(default=[])
 
-class TechRequestChange(TechRequestFields, FieldChange):
+
+class TechRequestChange(TechRequestFields, PhotoChange):
     pass
 
 
 class TechRequestWrite(RecordWrite):
     type: Literal["techRequest"]
-    changes: list[TechRequestChange] = Field(max_length=MAX_CHANGE_COUNT)
+    changes: list[TechRequestChange] = Field(max_length=MAX_CHANGE_COUNT, fail_fast=True)
 
 
 class TechRequestQuery(PageQuery):
@@ -48,6 +58,8 @@ class TechRequestQuery(PageQuery):
 
 class TechRequestRead(TechRequestFields):
     id: UUID
+    photo_ids: list[UUID]
+    conflicts: list[Conflict]
     author_id: UUID
     author_name: str
     assignee_name: str | None

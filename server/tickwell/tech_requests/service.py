@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tickwell.access import scope
 from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
-from tickwell.core.changes import resolve_changes
+from tickwell.core.changes import resolve_changes, resolve_photo_changes
 from tickwell.core.database import assign_attributes
 from tickwell.core.errors import (
     ApiError,
@@ -18,6 +18,7 @@ from tickwell.core.errors import (
     InvalidFieldError,
     NotFoundError,
 )
+from tickwell.forms.conflicts import Author, Conflict, add_conflict, is_same_session
 from tickwell.models.tasks import Task
 from tickwell.models.tech_requests import CLOSED_STATUSES, TechRequest
 from tickwell.models.users import User
@@ -48,10 +49,34 @@ def validate_edits(context: WriteContext, request: TechRequest, edits: dict[str,
             raise NotFoundError("Active user", assignee_id)
 
 
+def track_description(
+    request: TechRequest, change: TechRequestChange, *, author: Author, has_won: bool
+) -> None:
+    """Keep the loser of two login sessions' descriptions. Call it before applying `change`."""
+    if "description" not in change.model_fields_set or change.description == request.description:
+        return
+    stored = Conflict(
+        comment=request.description,
+        author_name=request.described_by.name if request.described_by else None,
+        changed_at=request.changed_at.get("description"),
+    )
+    proposed = Conflict(
+        comment=change.description, author_name=author.name, changed_at=change.changed_at
+    )
+    if not is_same_session(request.described_by, author):
+        request.conflicts = add_conflict(request.conflicts, stored if has_won else proposed)
+    if has_won:
+        request.described_by = author
+
+
 def apply_change(context: WriteContext, request: TechRequest, change: TechRequestChange) -> None:
     values, timestamps = resolve_changes(request.changed_at, [change], context.now)
+    values["photo_ids"], timestamps = resolve_photo_changes(
+        request.photo_ids, timestamps, [change], context.now
+    )
     edits = {name: value for name, value in values.items() if value != getattr(request, name)}
     validate_edits(context, request, edits)
+    track_description(request, change, author=context.actor.author, has_won="description" in edits)
     if "assignee_id" in edits and request.assignee_id:
         request.former_assignee_ids = [*request.former_assignee_ids, request.assignee_id]
     assign_attributes(request, edits | {"changed_at": timestamps})
@@ -72,6 +97,8 @@ def apply_tech_request_changes(
             org_id=actor.org_id,
             author_id=actor.id,
             former_assignee_ids=[],
+            photo_ids=[],
+            conflicts=[],
             created_at=min([context.now, *(change.changed_at for change in changes)]),
             changed_at={},
         )

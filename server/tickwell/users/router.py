@@ -3,7 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.access.dependencies import (
+    CurrentActor,
+    DatabasePool,
+    DatabaseSession,
+    DetachedActor,
+    RequestTime,
+)
 from tickwell.core.schemas import Page
 from tickwell.users import queries, service
 from tickwell.users.schemas import (
@@ -27,8 +33,11 @@ def list_users(
 
 
 @router.post("", status_code=201)
-def create_user(data: UserCreate, session: DatabaseSession, actor: CurrentActor) -> UserRead:
-    return service.create_user(session, actor=actor, data=data)
+async def create_user(data: UserCreate, database: DatabasePool, actor: DetachedActor) -> UserRead:
+    password_hash = await service.hash_temporary_password(actor, data.temporary_password)
+    return await database.run_transaction(
+        service.create_user, actor=actor, data=data, password_hash=password_hash
+    )
 
 
 @router.put("/me/profile")
@@ -51,13 +60,14 @@ def update_user(
 
 
 @router.post("/{user_id}/password-reset", status_code=204)
-def reset_password(
+async def reset_password(
     user_id: UUID,
     data: PasswordReset,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    database: DatabasePool,
+    actor: DetachedActor,
     now: RequestTime,
 ) -> None:
-    service.reset_password(
-        session, actor=actor, user_id=user_id, temporary_password=data.temporary_password, now=now
+    password_hash = await service.hash_temporary_password(actor, data.temporary_password)
+    await database.run_transaction(
+        service.reset_password, actor=actor, user_id=user_id, password_hash=password_hash, now=now
     )

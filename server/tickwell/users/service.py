@@ -86,9 +86,16 @@ def validate_position(
         )
 
 
-def create_user(session: Session, *, actor: Actor, data: UserCreate) -> UserRead:
+async def hash_temporary_password(actor: Actor, password: str) -> str:
+    """Check the role first, so that an employee cannot occupy the hashing threads."""
     scope.require_manager(actor)
-    password_hash = hash_password(data.temporary_password)
+    return await hash_password(password)
+
+
+def create_user(
+    session: Session, *, actor: Actor, data: UserCreate, password_hash: str
+) -> UserRead:
+    scope.require_manager(actor)
     revision = begin_user_change(session, actor)
     if session.get(User, data.id) is None:
         validate_position(session, actor=actor, user_id=data.id, data=data)
@@ -151,10 +158,9 @@ def update_user(
 
 
 def reset_password(
-    session: Session, *, actor: Actor, user_id: UUID, temporary_password: str, now: datetime
+    session: Session, *, actor: Actor, user_id: UUID, password_hash: str, now: datetime
 ) -> None:
     scope.require_manager(actor)
-    password_hash = hash_password(temporary_password)
     revision = begin_user_change(session, actor)
     user = get_editable_user(session, actor=actor, user_id=user_id)
     user.password_hash = password_hash

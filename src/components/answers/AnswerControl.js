@@ -36,7 +36,12 @@ export function AnswerControl({ item, answer, showsVerdict = true, onChange, ...
   const { notApplicable } = answer;
 
   function changeValue(value, unparsedText = null) {
-    onChange({ value, ...pickChangedFields(answer, { unparsedText, notApplicable: false }) });
+    onChange({
+      value,
+      ...pickChangedFields(answer, { unparsedText }),
+      // Sent even if unchanged, to replace an earlier N/A from a phone that has not synced yet.
+      ...(item.allowNotApplicable && { notApplicable: false }),
+    });
   }
 
   if (notApplicable && !hasNotApplicableOption) {

@@ -67,3 +67,12 @@ test('an expired test that was started on another phone is left to that phone', 
 
   expect(scenario.api.appliedWrites).toEqual([]);
 });
+
+test('setting the clock back does not extend the test', async () => {
+  await answerOffline();
+
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await advanceTime(60_000);
+
+  expect(screen.queryByRole('button', { name: 'Finish test' })).not.toBeOnTheScreen();
+});

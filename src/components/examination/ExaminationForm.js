@@ -1,7 +1,6 @@
 import { useDispatch, useStore } from 'react-redux';
 
 import { getAnsweredItems } from '../../domain/answers';
-import { getExpiryTime } from '../../domain/examinations';
 import { getPassThreshold } from '../../domain/scoring';
 import { useOpenSheet } from '../../hooks/contexts';
 import { finishExamination } from '../../store/tasks/examinationThunks';
@@ -21,7 +20,6 @@ export function ExaminationForm({ task, template }) {
   const dispatch = useDispatch();
   const openSheet = useOpenSheet();
   const { items, timeLimitMin } = template;
-  const expiryTime = getExpiryTime(task, template);
 
   function confirmFinish() {
     const missingCount =
@@ -46,7 +44,8 @@ export function ExaminationForm({ task, template }) {
           title={formatTaskTitle(task)}
           subtitle={`Pass mark ${getPassThreshold(template)}%`}
           action={
-            expiryTime && <ExaminationTimer expiryTime={expiryTime} timeLimitMin={timeLimitMin} />
+            task.isOpen &&
+            timeLimitMin && <ExaminationTimer taskId={task.id} timeLimitMin={timeLimitMin} />
           }
         />
       }

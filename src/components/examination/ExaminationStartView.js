@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import { hasExpired } from '../../domain/examinations';
+import { getTimeLimitMs } from '../../domain/examinations';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { getPassThreshold } from '../../domain/scoring';
 import { useNow } from '../../hooks/useNow';
@@ -25,9 +25,10 @@ export function ExaminationStartView({ task, template }) {
   const now = useNow();
   const dispatch = useDispatch();
   const { items, timeLimitMin } = template;
-  const takeOverLabel = hasExpired(task, template, now)
-    ? 'Submit from this phone'
-    : 'Continue on this phone';
+  const takeOverLabel =
+    now - new Date(task.startedAt) >= getTimeLimitMs(template)
+      ? 'Submit from this phone'
+      : 'Continue on this phone';
   const metrics = [
     { label: 'Questions', value: items.length },
     { label: 'Time limit', value: timeLimitMin ? `${timeLimitMin} min` : 'None' },

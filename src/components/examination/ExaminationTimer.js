@@ -1,8 +1,8 @@
-import { differenceInSeconds } from 'date-fns';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { useNow } from '../../hooks/useNow';
+import { selectRunningExaminations } from '../../store/device/deviceSlice';
 import { radii, spacing, useColors } from '../../theme';
 import { formatTimer } from '../../utils/formatDurations';
 import { showMessage } from '../../utils/showMessage';
@@ -11,13 +11,13 @@ import { AppIcon, AppText } from '../ui';
 const MAX_WARNING_SECONDS = 60;
 const WARNING_FRACTION = 0.25;
 
-export function ExaminationTimer({ expiryTime, timeLimitMin }) {
+export function ExaminationTimer({ taskId, timeLimitMin }) {
   const colors = useColors();
   const limitSeconds = timeLimitMin * 60;
-  const secondsUntilExpiry = differenceInSeconds(expiryTime, useNow(250), {
-    roundingMethod: 'ceil',
-  });
-  const remainingSeconds = Math.max(0, Math.min(limitSeconds, secondsUntilExpiry));
+  const elapsedSeconds = useSelector(state =>
+    Math.floor((selectRunningExaminations(state)[taskId]?.elapsedMs ?? 0) / 1_000),
+  );
+  const remainingSeconds = Math.max(0, limitSeconds - elapsedSeconds);
   const isEnding =
     remainingSeconds <= Math.min(MAX_WARNING_SECONDS, limitSeconds * WARNING_FRACTION);
   const color = isEnding ? 'error' : 'neutral';

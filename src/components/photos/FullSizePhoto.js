@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { isNetworkError } from '../../services/errors';
 import { EmptyView } from '../ui';
 import { usePhotoUri } from './usePhotoUri';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -10,11 +11,19 @@ const UPLOADING_CONTENT = {
   title: 'Still uploading',
   message: 'It will appear here once the phone that took it has sent it.',
 };
-const UNAVAILABLE_CONTENT = {
-  icon: 'cloud-off-outline',
-  title: 'Could not load the photo',
-  message: 'It will appear as soon as you are back online.',
-};
+
+function describeError(error) {
+  if (error.code === 'not_found') {
+    return UPLOADING_CONTENT;
+  }
+  return {
+    icon: isNetworkError(error) ? 'cloud-off-outline' : 'alert-circle-outline',
+    title: 'Could not load the photo',
+    message: isNetworkError(error)
+      ? 'It will appear as soon as you are back online.'
+      : 'The server has a problem. Tickwell will keep trying.',
+  };
+}
 
 export function FullSizePhoto({ photoId, label }) {
   const { uri, error } = usePhotoUri(photoId, 'full');
@@ -24,10 +33,7 @@ export function FullSizePhoto({ photoId, label }) {
   return (
     <View style={styles.placeholder}>
       {error ? (
-        <EmptyView
-          color="warning"
-          {...(error.code === 'not_found' ? UPLOADING_CONTENT : UNAVAILABLE_CONTENT)}
-        />
+        <EmptyView color="warning" {...describeError(error)} />
       ) : (
         <ActivityIndicator aria-label="Loading" />
       )}

@@ -8,6 +8,7 @@ import { formatAnswer, formatItemTitle, formatRange } from '../../utils/formatAn
 import { formatCount, formatDecimal } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { PhotoGrid } from '../photos/PhotoGrid';
+import { ConflictList } from '../sync/ConflictList';
 import { ItemHeading } from '../taskForm/ItemHeading';
 import { AppText, DetailText, InfoBadge } from '../ui';
 
@@ -28,7 +29,7 @@ function getVerdictColor({ item, answer, earned, failed }) {
 }
 
 /** A read-only answer with its evidence. `entry` comes from scoreItems. */
-export function AnswerRow({ entry, showsSection, children }) {
+export function AnswerRow({ entry, showsSection, showsAuthor, children }) {
   const { item, answer, failed } = entry;
   const text = formatAnswer(item, answer);
   const isParagraph =
@@ -43,6 +44,7 @@ export function AnswerRow({ entry, showsSection, children }) {
             showsSection && item.section,
             formatPoints(entry),
             item.critical && 'Critical',
+            showsAuthor && answer.givenBy?.name,
           ),
           range && `Out of range. Allowed: ${range}`,
         ]}
@@ -57,6 +59,7 @@ export function AnswerRow({ entry, showsSection, children }) {
       {hasText(answer.comment) && (
         <DetailText selectable>{`“${answer.comment.trim()}”`}</DetailText>
       )}
+      <ConflictList conflicts={answer.conflicts} item={item} />
       {children}
     </View>
   );

@@ -1,19 +1,27 @@
 import { REVIEW_DECISIONS } from '../../config/labels';
+import { useOpenSheet } from '../../hooks/contexts';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
-import { capitaliseText } from '../../utils/formatText';
+import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { AppIcon, AppText, ListRow } from '../ui';
+import { SnapshotSheet } from './SnapshotSheet';
 
-/** Shows either a submission or a review. */
-export function HistoryRow({ submission, review, now }) {
-  const subtitle = capitaliseText(formatDayAndTime(submission?.submittedAt ?? review.at, now));
-  if (submission) {
+/** Shows one of buildHistoryRows. An entry that differs from the current answers can be opened. */
+export function HistoryRow({ row: { title, at, scorePct, snapshot, review }, entries, now }) {
+  const openSheet = useOpenSheet();
+  const time = capitaliseText(formatDayAndTime(at, now));
+  if (!review) {
     return (
       <ListRow
-        title={submission.submissionNumber === 1 ? 'Submitted' : 'Resubmitted'}
-        subtitle={subtitle}
-        value={submission.scorePct === null ? undefined : formatPercent(submission.scorePct)}
+        title={title}
+        subtitle={joinDetails(time, snapshot?.authorName)}
+        value={scorePct ? formatPercent(scorePct) : undefined}
         leading={<AppIcon name="send-outline" color="info" />}
+        onPress={
+          snapshot?.differingItemIds.length > 0
+            ? () => openSheet(SnapshotSheet, { title, snapshot, entries })
+            : undefined
+        }
       />
     );
   }
@@ -21,7 +29,7 @@ export function HistoryRow({ submission, review, now }) {
   return (
     <ListRow
       title={`${verb} by ${review.reviewerName}`}
-      subtitle={subtitle}
+      subtitle={time}
       leading={<AppIcon name={icon} color={color} />}>
       {review.comment !== '' && <AppText selectable>{`“${review.comment}”`}</AppText>}
     </ListRow>

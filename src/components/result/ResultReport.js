@@ -10,8 +10,9 @@ import { FORM_FLOWS } from '../formFlows';
 import { CancellationAlert } from '../taskForm/CancellationAlert';
 import { ReviewAlert } from '../taskForm/ReviewAlert';
 import { TechRequestLink } from '../techRequests/TechRequestLink';
-import { GroupedList, InlineAlert, LinkRow, NumberStepper, PaddedRow } from '../ui';
+import { GroupedList, InlineAlert, LinkRow, ListRow, NumberStepper, PaddedRow } from '../ui';
 import { AnswerRow } from './AnswerRow';
+import { DifferenceRow } from './DifferenceRow';
 import { HistoryRow } from './HistoryRow';
 import { buildReportGroups } from './reportGroups';
 import { ResultSummary } from './ResultSummary';
@@ -28,7 +29,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
 
   const rowRenderers = {
     answer: ({ entry, isFinding }) => (
-      <AnswerRow entry={entry} showsSection={isFinding}>
+      <AnswerRow entry={entry} showsSection={isFinding} showsAuthor={!formType.collectsResponses}>
         {isFinding && formType.offersTechRequests && (
           <LinkRow>
             <TechRequestLink
@@ -69,9 +70,11 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
         onToggle={() => setExpandedNames(toggleElement(expandedNames, section.name))}
       />
     ),
-    history: ({ submission, review }) => (
-      <HistoryRow submission={submission} review={review} now={now} />
+    difference: ({ entry, snapshot }) => <DifferenceRow entry={entry} snapshot={snapshot} />,
+    unchanged: () => (
+      <ListRow icon="alert-outline" title="Nothing was changed" titleColor="warning" />
     ),
+    history: row => <HistoryRow row={row} entries={entries} now={now} />,
   };
 
   return (

@@ -14,6 +14,15 @@ import { ResultReport } from './ResultReport';
 import { ReviewView } from './ReviewView';
 
 const PHOTO_POLL_INTERVAL_MS = 5_000;
+const DRAFT_POLL_INTERVAL_MS = 15_000;
+
+/** No live update announces an upload, or the further answers of a draft. */
+function getPollInterval(task) {
+  if (task?.pendingPhotoIds.length > 0) {
+    return PHOTO_POLL_INTERVAL_MS;
+  }
+  return task?.status === 'draft' ? DRAFT_POLL_INTERVAL_MS : null;
+}
 
 function renderManagerActions(task) {
   if (isTaskOpen(task)) {
@@ -28,13 +37,12 @@ function renderManagerActions(task) {
 export function ServerResult({ taskId }) {
   const query = useServerQuery(endpoints.readTask, { taskId });
   const { data: task, refetch } = query;
-  const hasPendingPhotos = task?.pendingPhotoIds.length > 0;
+  const pollIntervalMs = getPollInterval(task);
 
-  // An upload does not change the task's revision, so no live update announces it.
   useEffect(() => {
-    const timer = hasPendingPhotos ? setInterval(refetch, PHOTO_POLL_INTERVAL_MS) : undefined;
+    const timer = pollIntervalMs ? setInterval(refetch, pollIntervalMs) : undefined;
     return () => clearInterval(timer);
-  }, [hasPendingPhotos, refetch]);
+  }, [pollIntervalMs, refetch]);
 
   if (!task) {
     return (

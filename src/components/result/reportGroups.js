@@ -2,6 +2,7 @@
 import { FORM_TYPES } from '../../domain/formTypes';
 import { computeScorePct, isGradable } from '../../domain/scoring';
 import { groupBySection } from '../../domain/sections';
+import { buildDifferenceGroups, buildHistoryRows } from './historyGroups';
 
 function buildAnswerRows(entries, fields) {
   return entries.map(entry => ({ id: entry.item.id, type: 'answer', entry, ...fields }));
@@ -29,15 +30,6 @@ function buildSectionRows(entries, expandedNames) {
   });
 }
 
-function buildHistoryRows({ submissions, reviews }) {
-  return submissions.flatMap(submission => [
-    { id: submission.submissionNumber, type: 'history', submission },
-    ...reviews
-      .filter(review => review.submissionNumber === submission.submissionNumber)
-      .map(review => ({ id: review.id, type: 'history', review })),
-  ]);
-}
-
 export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
   const formType = FORM_TYPES[task.type];
   const gradableEntries = isGrading
@@ -50,6 +42,7 @@ export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
       ? groupEntriesBySection(entries).filter(({ name }) => name !== '')
       : [];
   return [
+    ...buildDifferenceGroups(task, entries),
     {
       title: 'Section scores',
       items: scoredSections.map(section => ({ id: section.name, type: 'sectionScore', section })),

@@ -11,6 +11,7 @@ import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { InlineAlert } from '../ui';
 import { StorageAlert } from './StorageAlert';
+import { SyncNotices } from './SyncNotices';
 
 const PROBLEM_LABELS = {
   network_error: 'You are offline',
@@ -29,6 +30,7 @@ export function SyncBanner() {
   return (
     <>
       <StorageAlert />
+      <SyncNotices />
       {hasSyncError && (
         <InlineAlert
           color="warning"

@@ -9,7 +9,7 @@ import { selectCurrentUser } from '../../store/account/accountSlice';
 import { selectTask, selectTaskTemplate } from '../../store/tasks/taskSelectors';
 import { selectTechRequest } from '../../store/techRequests/techRequestSelectors';
 import { formatAnswer, formatItemTitle } from '../../utils/formatAnswers';
-import { formatCalendarDate, formatClockTime } from '../../utils/formatDates';
+import { formatTimestamp } from '../../utils/formatDates';
 import { formatTaskTitle, joinDetails } from '../../utils/formatText';
 
 const ANSWER_ERROR_MESSAGES = {
@@ -29,6 +29,9 @@ export function describeWriteError(error, { items = [], errorMessages = {} }) {
 
 function describeTask(state, { recordId, writes }) {
   const task = selectTask(state, recordId);
+  if (!task) {
+    return { title: 'Task', icon: 'clipboard-outline', activity: 'Edited', entries: [] };
+  }
   const { items } = selectTaskTemplate(state, recordId);
   const changes = writes.flatMap(write => write.body.changes);
   const changedItems = items.filter(item => changes.some(change => change.itemId === item.id));
@@ -49,9 +52,6 @@ function describeTask(state, { recordId, writes }) {
     ),
   };
 }
-
-const formatTimestamp = instant =>
-  instant && `${formatCalendarDate(instant)}, ${formatClockTime(instant)}`;
 
 /** Lists the queued values of the fields in `formatters`, which maps a field to [title, format]. */
 function listFieldEntries(writes, formatters) {

@@ -8,7 +8,8 @@ import { formatItemTitle, formatRange } from '../../utils/formatAnswers';
 import { joinDetails } from '../../utils/formatText';
 import { AnswerControl } from '../answers/AnswerControl';
 import { PhotoGrid } from '../photos/PhotoGrid';
-import { FieldError, InfoBadge, InputBox, SurfaceCard } from '../ui';
+import { ConflictList } from '../sync/ConflictList';
+import { DetailText, FieldError, InfoBadge, InputBox, SurfaceCard } from '../ui';
 import { ItemActions } from './ItemActions';
 import { ItemHeading } from './ItemHeading';
 
@@ -28,6 +29,7 @@ function getRequiredMessage(item, isPhotoAccessDenied) {
 export function ItemCard({
   item,
   answer,
+  authorName,
   showsErrors,
   isPhotoAccessDenied,
   extraActions,
@@ -85,6 +87,8 @@ export function ItemCard({
           onBlur={handleCommentBlur}
         />
       )}
+      {authorName && <DetailText>{`Answered by ${authorName}`}</DetailText>}
+      <ConflictList conflicts={answer.conflicts} item={item} />
       <FieldError
         message={
           hasError && errorCode === 'required'

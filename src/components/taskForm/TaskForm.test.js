@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildItem } from '../../../dev/testing/records';
-import { advanceTime, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { buildAnswer, buildItem, NOW } from '../../../dev/testing/records';
+import { advanceTime, openTask, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { Scenario } from '../../../dev/testing/Scenario';
 import { AppText } from '../ui/AppText';
 
@@ -45,4 +45,22 @@ test('an answer writes one storage key', async () => {
   await advanceTime(300);
 
   expect(scenario.device.writtenKeys).toEqual([expect.stringMatching(/^queue\/writes\//)]);
+});
+
+test('a value that lost to another phone’s is shown under its item', async () => {
+  const item = buildItem();
+  const conflict = {
+    value: 'no',
+    notApplicable: false,
+    comment: null,
+    authorName: 'Cal',
+    changedAt: NOW,
+  };
+
+  await openTask(
+    { items: [item] },
+    { answers: [buildAnswer(item, { value: 'yes', conflicts: [conflict] })] },
+  );
+
+  expect(screen.getByText('Also answered: No')).toBeOnTheScreen();
 });

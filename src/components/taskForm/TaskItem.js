@@ -1,9 +1,12 @@
 import { memo } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { ANSWER_FIELD_NAMES } from '../../domain/answers';
+import { hasEqualFields } from '../../domain/changes';
 import { getItemKind } from '../../domain/itemKinds';
 import { scoreItem } from '../../domain/scoring';
 import { useRuntime } from '../../hooks/contexts';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectIsPhotoAccessDenied } from '../../store/device/deviceSlice';
 import { attachAnswerPhotos } from '../../store/photos/photoThunks';
 import { selectAnswer } from '../../store/tasks/taskSelectors';
@@ -14,9 +17,8 @@ import { ItemCard } from './ItemCard';
 
 function isSameAnswer(first, second) {
   return (
-    ['value', 'unparsedText', 'notApplicable', 'comment'].every(
-      field => first[field] === second[field],
-    ) && shallowEqual(first.photoIds, second.photoIds)
+    first === second ||
+    hasEqualFields(first, second, [...ANSWER_FIELD_NAMES, 'givenBy', 'conflicts'])
   );
 }
 
@@ -35,6 +37,7 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
   const { saveState } = useRuntime();
   const openPhotoPicker = usePhotoPicker();
   const answer = useSelector(state => selectAnswer(state, taskId, item.id), isSameAnswer);
+  const user = useCurrentUser();
   const isPhotoAccessDenied = useSelector(selectIsPhotoAccessDenied);
 
   function addPhoto() {
@@ -50,6 +53,7 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
     <ItemCard
       item={item}
       answer={answer}
+      authorName={answer.givenBy?.id === user.id ? undefined : answer.givenBy?.name}
       isPhotoAccessDenied={isPhotoAccessDenied}
       onChange={fields => dispatch(changeAnswer(taskId, item.id, fields))}
       onBlur={saveState}

@@ -15,6 +15,13 @@ export function TaskBadges({ task }) {
       )}
       {task.status === 'assigned' && task.completionMode === 'any' && <InfoBadge label="Shared" />}
       {!isOpen && task.criticalFailure && <InfoBadge label="Failed: critical item" color="error" />}
+      {task.answersDiffer && (
+        <InfoBadge label="Answers differ" color={task.hasCriticalSnapshot ? 'error' : 'warning'} />
+      )}
+      {task.status === 'submitted' && task.wasReturned && <InfoBadge label="Resubmitted" />}
+      {task.receivedAfterLimit && (
+        <InfoBadge label="Received after the time limit" color="warning" />
+      )}
       {!isOpen && task.late && <InfoBadge label="Late" color="warning" />}
       {task.isSubmissionPending && <InfoBadge label="Not sent yet" color="warning" />}
     </>

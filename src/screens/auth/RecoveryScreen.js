@@ -1,10 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { EmptyView, ScreenLayout, ScrollBody } from '../../components/ui';
+import { AppButton, EmptyView, ScreenLayout, ScrollBody } from '../../components/ui';
+import { useSession } from '../../hooks/contexts';
 
 export function RecoveryScreen({ message, onRetry }) {
+  const { signOut } = useSession();
   return (
-    <ScreenLayout isPlain>
+    <ScreenLayout
+      isPlain
+      footer={<AppButton label="Sign out" variant="secondary" icon="logout" onPress={signOut} />}>
       <ScrollBody contentStyle={styles.content}>
         <EmptyView
           icon="alert-circle-outline"

@@ -20,7 +20,7 @@ import { formatCount } from '../../utils/formatNumbers';
 import { createRequiredRule } from '../../utils/formRules';
 
 export function SignInScreen() {
-  const { signIn, endCode, unsentCount, isSaved } = useSession();
+  const { signIn, endCode, unsentCount, hasLostWork } = useSession();
   const form = useForm({ defaultValues: { login: '', password: '' } });
   const submission = useFormSubmit(form, signIn);
 
@@ -50,10 +50,10 @@ export function SignInScreen() {
           onSubmitEditing={submission.run}
         />
         <ErrorAlert error={submission.error ?? (endCode && { code: endCode })} />
-        {unsentCount > 0 && !isSaved && (
+        {hasLostWork && (
           <InlineAlert message="This phone’s storage was full, so your latest unsent changes may not have been kept." />
         )}
-        {unsentCount > 0 && isSaved && (
+        {unsentCount > 0 && (
           <InlineAlert
             color="warning"
             icon="content-save-outline"

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { FORM_FLOWS } from '../../components/formFlows';
 import { MissingTaskView } from '../../components/taskForm/MissingTaskView';
 import { useTaskMetadata } from '../../components/taskForm/useTaskMetadata';
 import { FORM_TYPES } from '../../domain/formTypes';
+import { useRuntime } from '../../hooks/contexts';
 import { selectTaskTemplate } from '../../store/tasks/taskSelectors';
 import { hideMessage } from '../../utils/showMessage';
 
@@ -15,6 +16,9 @@ export function TaskFillScreen({ navigation, route }) {
   const template = useSelector(state => selectTaskTemplate(state, taskId));
   const formType = FORM_TYPES[task?.type];
   const isSubmitted = task?.isOpen === false && !formType.collectsResponses;
+
+  const { syncUnsentWrites } = useRuntime();
+  useEffect(() => syncUnsentWrites, [syncUnsentWrites]);
 
   // This also follows a submission from another device.
   useFocusEffect(

@@ -2,6 +2,7 @@ import { addHours, min, startOfHour, startOfMinute, subDays } from 'date-fns';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { CorrectionHistory } from '../../components/shifts/CorrectionHistory';
+import { describeDelayedReceipts } from '../../components/shifts/shiftText';
 import { OfflineAlert } from '../../components/sync/OfflineAlert';
 import {
   DateTimeSection,
@@ -35,7 +36,7 @@ function buildInitialValues(shift, now) {
       ? new Date(shift.end)
       : startOfMinute(min([addHours(start, SUGGESTED_SHIFT_HOURS), now])),
     breakMinutes: shift.breakMinutes ?? 0,
-    reason: '',
+    reason: shift.needsConfirmation ? 'Times confirmed' : '',
   };
 }
 
@@ -79,6 +80,14 @@ export function ShiftEditorScreen({ route }) {
           color="warning"
           icon="clock-alert-outline"
           message="No clock-out was recorded. The end below is only a suggestion."
+        />
+      )}
+      {shift.needsConfirmation && (
+        <InlineAlert
+          color="warning"
+          icon="clock-alert-outline"
+          title="Sent over a day late"
+          message={`${describeDelayedReceipts(shift, now)}. Save the shift to confirm its times.`}
         />
       )}
       {shift.overlapping && (

@@ -8,6 +8,8 @@ import { AppButton, ScreenLayout } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
 import { useRuntime } from '../../hooks/contexts';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import * as endpoints from '../../services/endpoints';
 import { selectTask, selectTaskTemplate } from '../../store/tasks/taskSelectors';
 
 function getFillLabel(task) {
@@ -24,6 +26,9 @@ export function ResultScreen({ navigation, route }) {
   const task = useSelector(state => selectTask(state, taskId));
   const template = useSelector(state => selectTaskTemplate(state, taskId));
 
+  const hasOtherVersions = Boolean(task?.snapshotCount > 1 || task?.answersDiffer);
+  const detail = useServerQuery(endpoints.readTask, { taskId }, { skip: !hasOtherVersions });
+
   if (!task || isManaging) {
     return <ServerResult key={taskId} taskId={taskId} />;
   }
@@ -37,7 +42,7 @@ export function ResultScreen({ navigation, route }) {
         )
       }>
       <ResultReport
-        task={task}
+        task={{ ...task, snapshots: task.isSubmissionPending ? [] : detail.data?.snapshots }}
         template={template}
         header={<SyncBanner />}
         onRefresh={requestSync}

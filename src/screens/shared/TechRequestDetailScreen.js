@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { ConflictList } from '../../components/sync/ConflictList';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   AppButton,
@@ -104,6 +105,7 @@ export function TechRequestDetailScreen({ navigation, route }) {
               {request.description}
             </AppText>
           )}
+          <ConflictList conflicts={request.conflicts} />
           <PhotoGrid photoIds={request.photoIds} />
         </SurfaceCard>
         <ListSection>

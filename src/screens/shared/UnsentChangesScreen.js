@@ -2,40 +2,48 @@ import { useSelector } from 'react-redux';
 
 import { PendingRecordRow } from '../../components/sync/PendingRecordRow';
 import { StorageAlert } from '../../components/sync/StorageAlert';
+import { SyncNotices } from '../../components/sync/SyncNotices';
 import {
   AppButton,
   EmptyView,
   GroupedList,
+  IconTile,
   InlineAlert,
+  ListRow,
   ScreenLayout,
   StackHeader,
 } from '../../components/ui';
+import { FORM_TYPES } from '../../domain/formTypes';
 import { useRuntime } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
 import { hasFailure, selectPendingRecords } from '../../store/queue/queueSelectors';
 import {
   selectHasStorageError,
+  selectIsOffline,
   selectSyncedAt,
   selectSyncErrorCode,
 } from '../../store/sync/syncSlice';
+import { selectTemplateDrafts } from '../../store/templates/templateDraftsSlice';
 import { formatInstant } from '../../utils/formatDates';
 import { showMessage } from '../../utils/showMessage';
 
-export function UnsentChangesScreen() {
+export function UnsentChangesScreen({ navigation }) {
   const now = useNow();
   const { requestSync } = useRuntime();
   const syncedAt = useSelector(selectSyncedAt);
   const isWaiting = useSelector(
     state => selectSyncErrorCode(state) !== null && !selectHasStorageError(state),
   );
+  const isOffline = useSelector(selectIsOffline);
+  const templateDrafts = Object.values(useSelector(selectTemplateDrafts));
   const rows = [...useSelector(selectPendingRecords)].map(([id, pendingRecord]) => ({
     id,
     pendingRecord,
   }));
   const sync = useAsyncAction(async () => {
     if (!(await requestSync())) {
-      showMessage('The server still cannot be reached. Tickwell will keep trying.', 'error');
+      showMessage('Still could not sync. Tickwell will keep trying.', 'error');
     }
   });
 
@@ -55,16 +63,33 @@ export function UnsentChangesScreen() {
             items: rows.filter(row => hasFailure(row.pendingRecord)),
           },
           { title: 'Waiting to send', items: rows.filter(row => !hasFailure(row.pendingRecord)) },
+          { title: 'Only on this phone', items: templateDrafts },
         ]}
-        renderRow={row => <PendingRecordRow pendingRecord={row.pendingRecord} now={now} />}
+        renderRow={row =>
+          row.pendingRecord ? (
+            <PendingRecordRow pendingRecord={row.pendingRecord} now={now} />
+          ) : (
+            <ListRow
+              title={row.settings.name || 'Untitled template'}
+              subtitle="Open this template to save or publish it"
+              leading={<IconTile icon={FORM_TYPES[row.settings.type].icon} />}
+              onPress={() => navigation.navigate('TemplateEditor', { templateId: row.id })}
+            />
+          )
+        }
         header={
           <>
             <StorageAlert />
+            <SyncNotices />
             {isWaiting && (
               <InlineAlert
                 color="warning"
                 icon="cloud-off-outline"
-                message="Your work is saved on this phone and will be sent when you are back online."
+                message={
+                  isOffline
+                    ? 'Your work is saved on this phone and will be sent when you are back online.'
+                    : 'The server has a problem. Your work is saved on this phone, and Tickwell keeps trying to send it.'
+                }
               />
             )}
           </>

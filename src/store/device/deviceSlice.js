@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { camera: {}, runningExaminations: {}, techRequestDrafts: {} },
+  initialState: { camera: {}, notices: {}, runningExaminations: {}, techRequestDrafts: {} },
   reducers: {
     /** Payload: "denied", "unavailable" or null. */
     setCameraError(state, { payload: error }) {
@@ -13,8 +13,15 @@ export const deviceSlice = createSlice({
     setPickerRoute(state, { payload: route }) {
       state.camera.pickerRoute = route;
     },
-    addRunningExamination(state, { payload: taskId }) {
-      state.runningExaminations[taskId] = true;
+    /** Payload: {id, kind}, with the task's templateName and label for the kind "lateWrite". */
+    addNotice(state, { payload: notice }) {
+      state.notices[notice.id] = notice;
+    },
+    dismissNotice(state, { payload: id }) {
+      delete state.notices[id];
+    },
+    storeRunningExamination(state, { payload: { taskId, ...progress } }) {
+      state.runningExaminations[taskId] = progress;
     },
     removeRunningExamination(state, { payload: taskId }) {
       delete state.runningExaminations[taskId];
@@ -29,6 +36,7 @@ export const deviceSlice = createSlice({
   selectors: {
     selectCameraError: state => state.camera.error,
     selectIsPhotoAccessDenied: state => Boolean(state.camera.error),
+    selectNotices: state => state.notices,
     selectPickerRoute: state => state.camera.pickerRoute,
     selectTechRequestDrafts: state => state.techRequestDrafts,
     selectRunningExaminations: state => state.runningExaminations,
@@ -36,16 +44,19 @@ export const deviceSlice = createSlice({
 });
 
 export const {
-  addRunningExamination,
+  addNotice,
   discardTechRequestDraft,
+  dismissNotice,
   removeRunningExamination,
   setCameraError,
   setPickerRoute,
+  storeRunningExamination,
   storeTechRequestDraft,
 } = deviceSlice.actions;
 export const {
   selectCameraError,
   selectIsPhotoAccessDenied,
+  selectNotices,
   selectPickerRoute,
   selectTechRequestDrafts,
   selectRunningExaminations,

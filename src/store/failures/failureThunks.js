@@ -6,8 +6,8 @@ import { toggleElement } from '../../utils/collections';
 import { selectCurrentUser } from '../account/accountSlice';
 import {
   selectFailedWrite,
-  selectIsPhotoReferenced,
   selectPendingRecords,
+  selectPhotoStatus,
 } from '../queue/queueSelectors';
 import { dequeuePhoto, discardWrite, retryWrite, setPhotoError } from '../queue/queueSlice';
 import { selectAnswer, selectTask } from '../tasks/taskSelectors';
@@ -58,7 +58,7 @@ export function discardFailedWork(recordId) {
       dispatch(discardWrite(failedWrite.writeId));
     }
     for (const photo of listPhotos(getState(), recordId)) {
-      if (photo.error || !selectIsPhotoReferenced(getState(), photo)) {
+      if (photo.error || selectPhotoStatus(getState(), photo) === 'unreferenced') {
         dispatch(setPhotoAttached(photo, false));
         dispatch(dequeuePhoto(photo.id));
       }

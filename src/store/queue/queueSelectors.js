@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getPhotoTimestampName, listWriteChanges } from '../../domain/changes';
 import { RECORD_TYPES } from '../../domain/recordTypes';
 import { sortWrites } from './queueSlice';
 
@@ -45,20 +46,27 @@ export function selectUnsentCount(state) {
   return selectPendingCount(state) + Object.keys(state.templateDrafts.byId).length;
 }
 
-/** The server takes a photo only once its record there names it. */
-export function selectIsPhotoUploadable(state, photo) {
-  const { collection, getPhotoIds } = RECORD_TYPES[photo.type];
-  const record = state.records[collection][photo.recordId];
-  return Boolean(record) && getPhotoIds(record).includes(photo.id);
-}
-
-export function selectIsPhotoReferenced(state, photo) {
+/**
+ * The server takes a photo only while its record there names it. A removed photo stays "waiting"
+ * until the removal is sent, because a snapshot may still need it.
+ *
+ * @returns {'uploadable' | 'waiting' | 'removed' | 'unreferenced'}
+ */
+export function selectPhotoStatus(state, { id, type, recordId }) {
+  const record = state.records[RECORD_TYPES[type].collection][recordId];
   const changes =
-    selectRecordWrites(state, photo.recordId)?.flatMap(({ body }) => body.changes) ?? [];
-  return (
-    selectIsPhotoUploadable(state, photo) ||
-    changes.some(change => change.photoIds?.includes(photo.id))
+    selectRecordWrites(state, recordId)?.flatMap(({ body }) => listWriteChanges(body)) ?? [];
+  const isRemovalQueued = changes.some(change => change.removedPhotoIds?.includes(id));
+  if (record?.photoIds.includes(id)) {
+    return isRemovalQueued ? 'waiting' : 'uploadable';
+  }
+  if (changes.some(change => change.photoIds?.includes(id))) {
+    return 'waiting';
+  }
+  const wasNamed = (record?.answers ?? [record]).some(
+    owner => owner?.changedAt[getPhotoTimestampName(id)],
   );
+  return isRemovalQueued || wasNamed ? 'removed' : 'unreferenced';
 }
 
 export function selectStalledPhotoCount(state) {

@@ -1,8 +1,8 @@
 // Work that the server has not acknowledged.
 //
-// Edits merge into a record's "unsent" write. A "sent" write is immutable, because the server may
-// have applied it under its id. A "failed" write is its record's only write, and stays until the
-// user acts.
+// Edits merge into a record's "unsent" write, unless it is a submission. A "sent" write is
+// immutable, because the server may have applied it under its id. A "failed" write is its record's
+// only write, and stays until the user acts.
 import { createSlice, original } from '@reduxjs/toolkit';
 import { v4 as generateId } from 'uuid';
 
@@ -26,7 +26,7 @@ function mergeBodies(earlierBody, laterBody) {
 }
 
 /** An edit after a refused submission reopens the form, which the user then submits again. */
-function dropSubmission({ body: { submission, ...body }, ...write }) {
+function dropSubmission({ body: { submission, repeatedChanges, ...body }, ...write }) {
   return { ...write, body };
 }
 
@@ -87,7 +87,7 @@ export const queueSlice = createSlice({
       prepare: addWriteId,
       reducer(state, { payload: write }) {
         const lastWrite = listRecordWrites(state, write.recordId).at(-1);
-        if (lastWrite?.state === 'unsent') {
+        if (lastWrite?.state === 'unsent' && !lastWrite.body.submission) {
           mergeIntoUnsentWrite(state, lastWrite, write);
         } else if (lastWrite?.state === 'failed') {
           mergeIntoFailedWrite(state, lastWrite, write);

@@ -1,5 +1,6 @@
 import { buildChanges } from '../../domain/changes';
 import { getCorrectedTime } from '../sync/syncSlice';
+import { selectPhotoStatus } from './queueSelectors';
 import { dequeuePhoto, enqueuePhoto, enqueueWrite } from './queueSlice';
 
 /** Queues the body that `buildBody(now)` returns. */
@@ -12,16 +13,23 @@ export function queueEdit(type, recordId, buildBody) {
 }
 
 /** Queues new values for fields of a shift or request. For a new record, pass only its id. */
-export function queueFieldEdit(type, { id, changedAt = {} }, fields) {
-  return queueEdit(type, id, now => ({ changes: buildChanges({ changedAt }, fields, now) }));
+export function queueFieldEdit(type, { id, photoIds, changedAt = {} }, fields) {
+  return queueEdit(type, id, now => ({
+    changes: buildChanges({ photoIds, changedAt }, fields, now),
+  }));
 }
 
-/** Queues the upload of the photos that an edit adds, and cancels that of those it removes. */
+/** Queues the upload of the photos that an edit adds, and drops the removed ones that nothing names. */
 export function updatePhotoQueue(owner, previousIds, photoIds = previousIds) {
-  return dispatch => {
+  return (dispatch, getState) => {
     photoIds
       .filter(id => !previousIds.includes(id))
       .forEach(id => dispatch(enqueuePhoto({ ...owner, id })));
-    previousIds.filter(id => !photoIds.includes(id)).forEach(id => dispatch(dequeuePhoto(id)));
+    previousIds
+      .filter(
+        id =>
+          !photoIds.includes(id) && selectPhotoStatus(getState(), { ...owner, id }) === 'removed',
+      )
+      .forEach(id => dispatch(dequeuePhoto(id)));
   };
 }

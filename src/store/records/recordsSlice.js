@@ -32,7 +32,7 @@ export const recordsSlice = createSlice({
     builder
       .addCase(storePulledPage, (state, { payload: page }) => {
         for (const version of page.templateVersions) {
-          state.templateVersions[getVersionKey(version.templateId, version.version)] ??= version;
+          state.templateVersions[getVersionKey(version.templateId, version.version)] = version;
         }
         for (const collection of PULLED_COLLECTIONS) {
           for (const record of page[collection]) {

@@ -20,6 +20,15 @@ function splitText(text) {
   return [text.slice(0, length), ...splitText(text.slice(length))];
 }
 
+/** Returns corrupt JSON as its text, so that one value cannot make the others unreadable. */
+function parseText(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
 export async function openJsonStorage(storage) {
   const storedKeys = new Set(await storage.getAllKeys());
 
@@ -45,7 +54,7 @@ export async function openJsonStorage(storage) {
       listPartKeys(key)
         .map(partKey => parts[partKey])
         .join('');
-    return Object.fromEntries(listKeys().map(key => [key, JSON.parse(readText(key))]));
+    return Object.fromEntries(listKeys().map(key => [key, parseText(readText(key))]));
   }
 
   /** Writes [key, value] entries in order. Each batch, and so each value, is atomic. */

@@ -6,6 +6,7 @@ import { syncSlice } from '../sync/syncSlice';
 // In the order of saving: an entry never refers to one that is saved after it.
 export const PERSISTED_COLLECTIONS = [
   ...RECORD_COLLECTIONS.map(collection => ['records', collection]),
+  ['device', 'notices'],
   ['queue', 'photos'],
   ['queue', 'writes'],
   ['templateDrafts', 'byId'],

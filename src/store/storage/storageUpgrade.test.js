@@ -1,11 +1,14 @@
 import releasedPhone from '../../../dev/releases/1.0.0/phone.json';
 import { StandInDevice } from '../../../dev/testing/StandInDevice';
 import { openJsonStorage } from './jsonStorage';
-import { readUpgradedEntries } from './storageUpgrade';
+import { upgradeEntries } from './storageUpgrade';
 
 const { userId } = JSON.parse(releasedPhone.storages.device.session);
 // Enough entries for the upgrade to take several batches.
-const FILLER_ENTRIES = Array.from({ length: 900 }, (_, index) => [`records/users/${index}`, '{}']);
+const FILLER_ENTRIES = Array.from({ length: 900 }, (_, index) => [
+  `records/users/${index}`,
+  JSON.stringify({ id: index, displayName: 'Filler' }),
+]);
 
 function createReleasedStorage() {
   const device = new StandInDevice();
@@ -32,7 +35,8 @@ function limitChanges(storage, changeCount) {
 }
 
 async function upgradeStorage(storage) {
-  return readUpgradedEntries(await openJsonStorage(storage));
+  const jsonStorage = await openJsonStorage(storage);
+  return upgradeEntries(jsonStorage, await jsonStorage.readAll());
 }
 
 test('an upgrade is saved, so the next launch writes nothing', async () => {

@@ -1,11 +1,11 @@
-import { min } from 'date-fns';
+import { addMilliseconds } from 'date-fns';
 
-import { getExpiryTime, hasExpired } from '../../domain/examinations';
-import { isTaskOpen } from '../../domain/tasks';
+import { advanceElapsedTime, getTimeLimitMs } from '../../domain/examinations';
+import { buildSubmissionBody, isTaskOpen } from '../../domain/tasks';
 import {
-  addRunningExamination,
   removeRunningExamination,
   selectRunningExaminations,
+  storeRunningExamination,
 } from '../device/deviceSlice';
 import { queueEdit } from '../queue/queueThunks';
 import { getCorrectedTime } from '../sync/syncSlice';
@@ -14,26 +14,29 @@ import { selectTask, selectTaskTemplate } from './taskSelectors';
 /** Starts a test, or takes over one that was started on another phone. */
 export function startExamination(taskId) {
   return (dispatch, getState) => {
-    dispatch(addRunningExamination(taskId));
     if (!selectTask(getState(), taskId).startedAt) {
       dispatch(queueEdit('task', taskId, now => ({ startedAt: now.toISOString() })));
     }
+    dispatch(storeRunningExamination({ taskId, elapsedMs: 0 }));
+    dispatch(advanceExaminations(0));
   };
 }
 
-/** Submits whatever is answered. After the time limit, the submission is dated at the expiry. */
+/** Submits whatever is answered. A timed test's submission is dated by its elapsed time. */
 export function finishExamination(taskId) {
   return (dispatch, getState) => {
     const task = selectTask(getState(), taskId);
-    const expiryTime = getExpiryTime(task, selectTaskTemplate(getState(), taskId));
-    if (isTaskOpen(task)) {
+    const template = selectTaskTemplate(getState(), taskId);
+    const progress = selectRunningExaminations(getState())[taskId];
+    if (isTaskOpen(task) && progress) {
+      const durationMs = Math.min(progress.elapsedMs, getTimeLimitMs(template));
       dispatch(
-        queueEdit('task', taskId, now => ({
-          submission: {
-            submissionNumber: 1,
-            submittedAt: min([now, expiryTime ?? now]).toISOString(),
-          },
-        })),
+        queueEdit('task', taskId, now =>
+          buildSubmissionBody(
+            task,
+            template.timeLimitMin ? addMilliseconds(task.startedAt, durationMs) : now,
+          ),
+        ),
       );
     }
     dispatch(removeRunningExamination(taskId));
@@ -41,13 +44,22 @@ export function finishExamination(taskId) {
 }
 
 /** Only the phone on which a test is taken finishes it, because that phone holds the answers. */
-export function finishExpiredExaminations() {
+export function advanceExaminations(monotonicDeltaMs) {
   return (dispatch, getState) => {
     const state = getState();
-    for (const taskId of Object.keys(selectRunningExaminations(state))) {
-      const task = selectTask(state, taskId);
-      if (task && hasExpired(task, selectTaskTemplate(state, taskId), getCorrectedTime(state))) {
-        dispatch(finishExamination(taskId));
+    for (const [taskId, progress] of Object.entries(selectRunningExaminations(state))) {
+      const startedAt = selectTask(state, taskId)?.startedAt;
+      const template = selectTaskTemplate(state, taskId);
+      if (startedAt && template.timeLimitMin) {
+        const newProgress = advanceElapsedTime(progress, {
+          deviceTimeMs: Date.now(),
+          monotonicDeltaMs,
+          sinceStartMs: getCorrectedTime(state) - new Date(startedAt),
+        });
+        dispatch(storeRunningExamination({ taskId, ...newProgress }));
+        if (newProgress.elapsedMs >= getTimeLimitMs(template)) {
+          dispatch(finishExamination(taskId));
+        }
       }
     }
   };

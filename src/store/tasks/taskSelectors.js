@@ -1,4 +1,4 @@
-// Screens read a task with its queued writes applied.
+// Screens read a task with its queued writes applied, and only if its template version is stored.
 import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_ANSWER, indexAnswers } from '../../domain/answers';
@@ -18,8 +18,8 @@ const selectEditedTasks = createSelector(
     for (const { recordId, writes } of pendingRecords.values()) {
       const parent = tasks[writes[0]?.body.parentTaskId];
       const record = tasks[recordId] ?? (parent && buildSurveyResponse(parent, recordId));
-      if (record) {
-        const template = findVersion(versions, record);
+      const template = findVersion(versions, record);
+      if (template) {
         editedTasks[recordId] = writes.reduce(
           (task, write) => applyTaskWrite(task, template, write),
           record,
@@ -32,13 +32,15 @@ const selectEditedTasks = createSelector(
 
 /** @type {(state: object) => Task[]} */
 export const selectTasks = createSelector(
-  [state => state.records.tasks, selectEditedTasks],
-  (tasks, editedTasks) => Object.values({ ...tasks, ...editedTasks }),
+  [state => state.records.tasks, state => state.records.templateVersions, selectEditedTasks],
+  (tasks, versions, editedTasks) =>
+    Object.values({ ...tasks, ...editedTasks }).filter(task => findVersion(versions, task)),
 );
 
 /** @returns {Task | undefined} */
 export function selectTask(state, taskId) {
-  return selectEditedTasks(state)[taskId] ?? state.records.tasks[taskId];
+  const task = selectEditedTasks(state)[taskId] ?? state.records.tasks[taskId];
+  return findVersion(state.records.templateVersions, task) && task;
 }
 
 /** @returns {TemplateVersion | undefined} */

@@ -2,11 +2,13 @@ import { v4 as generateId } from 'uuid';
 
 import { findInvalidItemIds } from '../../domain/answerValidation';
 import { buildChanges } from '../../domain/changes';
-import { isTaskOpen } from '../../domain/tasks';
+import { buildSubmissionBody, hasLostAnswers, isTaskOpen, repeatAnswers } from '../../domain/tasks';
 import { selectIsPhotoAccessDenied } from '../device/deviceSlice';
 import { selectFailedWrite } from '../queue/queueSelectors';
 import { queueEdit, updatePhotoQueue } from '../queue/queueThunks';
 import { selectAnswer, selectTask, selectTaskTemplate } from './taskSelectors';
+
+/** @import { Task } from '../../domain/types' */
 
 export function changeAnswer(taskId, itemId, fields) {
   return (dispatch, getState) => {
@@ -43,12 +45,7 @@ export function submitTask(taskId) {
       },
     );
     if (invalidItemIds.length === 0 && isTaskOpen(task)) {
-      const submissionNumber = task.submissions.length + 1;
-      dispatch(
-        queueEdit('task', taskId, now => ({
-          submission: { submissionNumber, submittedAt: now.toISOString() },
-        })),
-      );
+      dispatch(queueEdit('task', taskId, now => buildSubmissionBody(task, now)));
     }
     return invalidItemIds;
   };
@@ -68,8 +65,27 @@ export function submitSurveyResponse(taskId, fieldsByItemId, respondent) {
           changedAt: now.toISOString(),
           ...fields,
         })),
-        submission: { submissionNumber: 1, submittedAt: now.toISOString() },
+        submission: { submissionNumber: 1, submittedAt: now.toISOString(), isComplete: true },
       })),
     );
+  };
+}
+
+/**
+ * Sends the phone's answers again if the server has lost any. Call it before storing `tasks`.
+ *
+ * @param {Task[]} tasks
+ */
+export function requeueLostAnswers(tasks) {
+  return (dispatch, getState) => {
+    for (const task of tasks.filter(isTaskOpen)) {
+      const previousTask = getState().records.tasks[task.id];
+      if (previousTask && hasLostAnswers(previousTask, task)) {
+        const { answers, startedAt } = selectTask(getState(), task.id) ?? previousTask;
+        dispatch(
+          queueEdit('task', task.id, now => ({ changes: repeatAnswers(answers, now), startedAt })),
+        );
+      }
+    }
   };
 }

@@ -10,6 +10,7 @@ function buildBlankTechRequest(user, write) {
   return {
     ...BLANK_TECH_REQUEST,
     status: 'new',
+    conflicts: [],
     assigneeId: null,
     authorId: user.id,
     authorName: user.displayName,

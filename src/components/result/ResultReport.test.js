@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAnswer, buildSnapshot, NOW } from '../../../dev/testing/records';
+import { openManagerScreen, pressControl } from '../../../dev/testing/renderApp';
+import { Scenario } from '../../../dev/testing/Scenario';
+
+async function openSubmission(buildSnapshots) {
+  const scenario = new Scenario({}, { status: 'submitted', submittedAt: NOW });
+  const [item] = scenario.template.items;
+  scenario.task.answers = [buildAnswer(item, { value: 'yes' })];
+  scenario.api.snapshots = buildSnapshots(item);
+  await openManagerScreen(scenario, /Review queue/);
+  await pressControl('button', /Opening/);
+}
+
+test('an overruled answer is shown with its comment', async () => {
+  await openSubmission(item => [
+    buildSnapshot([buildAnswer(item, { value: 'no', comment: 'Torn' })]),
+  ]);
+
+  expect(screen.getByText('“Torn”')).toBeOnTheScreen();
+});
+
+test('a resubmission without a change says so', async () => {
+  await openSubmission(() => [buildSnapshot([], { kind: 'return', submissionNumber: null })]);
+
+  expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
+});

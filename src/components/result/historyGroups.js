@@ -1,0 +1,67 @@
+// The report's groups about earlier versions of the answers. Snapshots exist only online.
+
+const LATE_TITLES = {
+  late_draft: 'Draft received after the submission',
+  late_submission: 'Submission received after the review',
+};
+
+export function listDifferingEntries(snapshot, entries) {
+  return entries.filter(({ item }) => snapshot.differingItemIds.includes(item.id));
+}
+
+function buildDifferenceRows(snapshots, entries) {
+  return snapshots.flatMap((snapshot, index) =>
+    listDifferingEntries(snapshot, entries).map(entry => ({
+      id: `${index}:${entry.item.id}`,
+      type: 'difference',
+      entry,
+      snapshot,
+    })),
+  );
+}
+
+export function buildDifferenceGroups({ status, snapshots = [] }, entries) {
+  const comparedSnapshots = status === 'submitted' ? snapshots : [];
+  const returnSnapshots = comparedSnapshots.filter(({ kind }) => kind === 'return').slice(-1);
+  const changedRows = buildDifferenceRows(returnSnapshots, entries);
+  const isUnchanged = returnSnapshots.length > 0 && changedRows.length === 0;
+  const unreviewedSnapshots = snapshots.filter(
+    ({ kind, isReviewed }) => kind !== 'return' && !isReviewed,
+  );
+  return [
+    { title: 'Answers differ', items: buildDifferenceRows(unreviewedSnapshots, entries) },
+    {
+      title: 'Changed since it was returned',
+      items: isUnchanged ? [{ id: 'unchanged', type: 'unchanged' }] : changedRows,
+    },
+  ];
+}
+
+function getSubmissionTitle({ submissionNumber }, reviews) {
+  if (submissionNumber === 1) {
+    return 'Submitted';
+  }
+  return reviews.some(review => review.submissionNumber === submissionNumber - 1)
+    ? 'Resubmitted'
+    : 'Also submitted';
+}
+
+/** Each row is {title, at} with a review, or with any of a score and a snapshot. */
+export function buildHistoryRows({ submissions, reviews, snapshots = [] }) {
+  const rows = submissions.flatMap(submission => {
+    const hasSameNumber = entry => entry.submissionNumber === submission.submissionNumber;
+    return [
+      {
+        title: getSubmissionTitle(submission, reviews),
+        at: submission.submittedAt,
+        scorePct: submission.scorePct,
+        snapshot: snapshots.find(hasSameNumber),
+      },
+      ...reviews.filter(hasSameNumber).map(review => ({ review, at: review.at })),
+    ];
+  });
+  const lateRows = snapshots
+    .filter(({ kind }) => kind in LATE_TITLES)
+    .map(snapshot => ({ title: LATE_TITLES[snapshot.kind], at: snapshot.submittedAt, snapshot }));
+  return [...rows, ...lateRows].map((row, index) => ({ ...row, id: index, type: 'history' }));
+}

@@ -1,0 +1,71 @@
+// The conversion from storage format 1. It imports nothing, so that later changes cannot alter it.
+
+const NEW_KEY_PREFIXES = {
+  'device/runningTests/': 'device/runningExaminations/',
+  'device/requestDrafts/': 'device/techRequestDrafts/',
+};
+
+function convertTask(task) {
+  return {
+    ...task,
+    answers: task.answers.map(answer => ({
+      ...answer,
+      givenBy: null,
+      commentedBy: null,
+      conflicts: [],
+    })),
+    photoIds: task.answers.flatMap(answer => answer.photoIds),
+    snapshotCount: 0,
+  };
+}
+
+function listPreviousPhotoIds(entries, write, itemId) {
+  const collection = write.type === 'task' ? 'tasks' : 'requests';
+  const record = entries[`records/${collection}/${write.recordId}`];
+  const earlierChanges = Object.values(entries)
+    .filter(({ recordId, sequence }) => recordId === write.recordId && sequence < write.sequence)
+    .sort((first, second) => first.sequence - second.sequence)
+    .flatMap(({ body }) => body.changes);
+  const versions = [...(record?.answers ?? [record]), ...earlierChanges];
+  return (
+    versions.filter(version => version?.photoIds && version.itemId === itemId).at(-1)?.photoIds ??
+    []
+  );
+}
+
+/** In format 1, a change's photoIds replaced the whole list. */
+function convertWrite(write, entries) {
+  const changes = write.body.changes.flatMap(({ photoIds, ...change }) => {
+    if (!photoIds) {
+      return [change];
+    }
+    const removedIds = listPreviousPhotoIds(entries, write, change.itemId).filter(
+      id => !photoIds.includes(id),
+    );
+    return [
+      ...photoIds.map(id => ({ ...change, photoIds: [id] })),
+      ...removedIds.map(id => ({ ...change, removedPhotoIds: [id] })),
+    ];
+  });
+  return { ...write, body: { ...write.body, changes } };
+}
+
+const CONVERTERS_BY_KEY_PREFIX = {
+  checkpoint: checkpoint => ({ ...checkpoint, cursor: '' }),
+  'records/tasks/': convertTask,
+  'records/requests/': request => ({ ...request, conflicts: [] }),
+  'queue/writes/': convertWrite,
+  'device/runningTests/': () => ({ elapsedMs: 0 }),
+};
+
+export function convertToFormat2(entries) {
+  return Object.fromEntries(
+    Object.entries(entries).map(([key, value]) => {
+      const prefix = key.replace(/\/[^/]*$/, '/');
+      return [
+        key.replace(prefix, NEW_KEY_PREFIXES[prefix] ?? prefix),
+        CONVERTERS_BY_KEY_PREFIX[prefix]?.(value, entries) ?? value,
+      ];
+    }),
+  );
+}
