@@ -47,6 +47,7 @@ export const browserAdapters = {
     uses24HourClock: () => !getClockOptions().hour12,
     reloadTimeZone: () => location.reload(),
   },
+  haptics: { playTap: () => navigator.vibrate?.(5) },
   permissions: { checkCameraAccess, requestCameraAccess, openAppSettings },
   camera,
   files,

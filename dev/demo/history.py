@@ -44,7 +44,8 @@ def assign_template(
 def create_templates(demo: DemoContext, start_date: date) -> None:
     at = demo.build_instant(start_date, 0)
     for entry in TEMPLATES:
-        data = TemplateCreate.model_validate({"id": uuid4(), "status": "published"} | entry)
+        content = {name: entry[name] for name in entry.keys() - {"author", "schedules"}}
+        data = TemplateCreate.model_validate({"id": uuid4(), "status": "published"} | content)
         create_template(demo.session, actor=demo.actors[entry["author"]], data=data, now=at)
         demo.template_ids[data.name] = data.id
         for schedule in entry.get("schedules", []):

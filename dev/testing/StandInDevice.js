@@ -12,6 +12,7 @@ export class StandInDevice {
   isCameraAllowed = true;
   timeZone = 'UTC';
   uses24HourClock = true;
+  haptics = { playTap: jest.fn() };
   sockets = [];
   isSocketSilent = false;
   networkListeners = new Set();
@@ -43,6 +44,7 @@ export class StandInDevice {
           return socket;
         },
       },
+      haptics: this.haptics,
       locale: {
         getTimeZone: () => this.timeZone,
         uses24HourClock: () => this.uses24HourClock,

@@ -59,6 +59,9 @@ function writeTask(api, { recordId, changes, submission }) {
   return api.updateRecord(task, {
     answers,
     photoIds: answers.flatMap(answer => answer.photoIds),
+    submissions: submission
+      ? [{ ...submission, receivedAt: submission.submittedAt, scorePct: null }]
+      : task.submissions,
     status: submission ? 'submitted' : 'draft',
     submittedAt: submission?.submittedAt ?? null,
   });

@@ -3,7 +3,9 @@ const { captureScreen, test } = require('./fixtures');
 
 test('test and survey', async ({ launchPhone }) => {
   const phone = await launchPhone('ana');
+  await phone.pressButtons('Filter by form type');
   await phone.selectOption('Tests');
+  await captureScreen(phone, 'tasks-home-filtered');
   const form = await TaskForm.open(phone, 'Allergen awareness');
   await captureScreen(phone, 'test-start');
   await phone.pressButtons('Start test');
@@ -18,6 +20,7 @@ test('test and survey', async ({ launchPhone }) => {
   await captureScreen(phone, 'test-certificate');
 
   await phone.pressButtons('Back', 'Back');
+  await phone.pressButtons('Tests only');
   await phone.selectOption('Surveys');
   await phone.pressButtons(/^Guest feedback/);
   await captureScreen(phone, 'survey-hand-over');
@@ -39,7 +42,7 @@ test('test and survey', async ({ launchPhone }) => {
 test('audit result', async ({ launchPhone }) => {
   const phone = await launchPhone('marta');
   await phone.selectTab('Done');
-  await phone.pressButtons(/^Food hygiene audit.* [1-8]\d\.\d%$/);
+  await phone.pressButtons(/^Food hygiene audit.* [1-8]\d\.\d%/);
   await captureScreen(phone, 'audit-result');
 });
 

@@ -94,7 +94,9 @@ test('a conflicting publish', async ({ manager, launchPhone }) => {
   await phone.pressButtons(/^Opening/);
   await phone.fillInputs({ Name: 'Morning round' });
   await manager.sendRequest('PUT', `/templates/${template.id}`, {
-    ...template,
+    type: template.type,
+    status: template.status,
+    items: template.items,
     name: 'Early check',
     baseRevision: template.revision,
   });

@@ -142,7 +142,9 @@ class Phone {
   async signIn(user) {
     await this.submitSignIn(user);
     await expect(this.getByRole('heading', 'Tasks')).toBeVisible();
-    await expect(this.getText(/^(All|No tasks assigned)$/)).toBeVisible();
+    await expect(
+      this.getButton('Filter by form type').or(this.getText('No tasks assigned')),
+    ).toBeVisible();
   }
 
   async openManageScreen(name) {

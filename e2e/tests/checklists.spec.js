@@ -33,7 +33,7 @@ test('acceptance 3: three yes and one no at 16:00 score 75.0% and are not late',
 }) => {
   await manager.createTemplate();
   const managerPhone = await launchPhone(manager);
-  await managerPhone.openManageScreen('Assign a task');
+  await managerPhone.openManageScreen('Assign');
   await managerPhone.pressButtons('Choose a template');
   await managerPhone.selectOption(/^Opening/);
   await managerPhone.pressButtons('Choose people');
@@ -91,7 +91,7 @@ test('acceptance 8: a returned task shows its comment, and is edited and resubmi
   await managerPhone.fillInputs({ Comment: 'Mop the floor' });
   await managerPhone.pressButtons('Return');
 
-  await expect(phone.getButton(/^Opening/)).toContainText('Returned“Mop the floor”');
+  await expect(phone.getButton(/^Opening/)).toContainText('“Mop the floor”17:00Returned');
   const form = await TaskForm.open(phone);
   await expect(phone.getText('Mop the floor')).toBeVisible();
   await form.selectAnswers({ 'Floor is dry': 'Yes' });

@@ -43,7 +43,7 @@ test('a repair requested offline from a failed item carries its text, comment an
   const form = await TaskForm.open(phone);
   await form.answerDefaultItems('No');
   await form.addPhotos('Exits are clear', 1);
-  await form.pressItemButton('Exits are clear', 'Comment');
+  await form.pressItemButton('Exits are clear', 'Add a comment');
   await phone.fillInputs({ Comment: 'Door is jammed' });
 
   await phone.pressButtons('Request repair', 'Send request', 'Submit', 'View');

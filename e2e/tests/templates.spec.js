@@ -84,7 +84,7 @@ test('another author’s template is edited as a copy', async ({ admin, manager,
 test('a new date item in a log has no points to grade', async ({ manager, launchPhone }) => {
   const phone = await launchPhone(manager);
   await phone.openManageScreen('Templates');
-  await phone.pressButtons('New template', /^Production log/, 'Add item');
+  await phone.pressButtons('New template', /^Log/, 'Add item');
 
   await phone.selectOption('Date');
 

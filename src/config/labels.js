@@ -3,8 +3,8 @@
 export const ROLE_LABELS = { employee: 'Employee', manager: 'Manager', admin: 'Admin' };
 
 export const TASK_STATUSES = {
-  assigned: { label: 'Assigned', color: 'neutral' },
-  draft: { label: 'Draft', color: 'warning' },
+  assigned: { label: 'To do', color: 'neutral' },
+  draft: { label: 'Draft', color: 'neutral' },
   submitted: { label: 'Submitted', color: 'info' },
   accepted: { label: 'Accepted', color: 'success' },
   returned: { label: 'Returned', color: 'error' },

@@ -1,62 +1,52 @@
-import { addHours, endOfDay, isSameDay, max } from 'date-fns';
+import { addHours, endOfDay, isSameDay, max, startOfDay } from 'date-fns';
 
-import { findReturnReview, isTaskOpen } from './tasks';
+import { findReturnReview, getLatestSubmissionTime, isTaskOpen } from './tasks';
 
 /** @import { Task } from './types' */
 
 // A night shift sees the tasks that are due after midnight under Today.
 const NIGHT_SHIFT_HOURS = 8;
 
-function getEndOfToday(now) {
-  return max([endOfDay(now), addHours(now, NIGHT_SHIFT_HOURS)]);
-}
-
-/** @param {Task} task */
-export function getHomeGroup(task, now, endOfToday = getEndOfToday(now)) {
-  if (!isTaskOpen(task)) {
-    return 'done';
-  }
-  if (findReturnReview(task)) {
-    return 'returned';
-  }
-  const dueAt = new Date(task.dueAt);
-  if (dueAt < now) {
-    return 'overdue';
-  }
-  return dueAt <= endOfToday ? 'today' : 'upcoming';
-}
-
-function sortByInstant(tasks, field) {
+function sortByInstant(tasks, getInstant) {
   return tasks
-    .map(task => ({ task, time: Date.parse(task[field]) }))
+    .map(task => ({ task, time: Date.parse(getInstant(task)) }))
     .sort((first, second) => first.time - second.time)
     .map(({ task }) => task);
 }
 
 /**
- * Open tasks are ordered by deadline, overdue ones latest first, and done ones by latest submission.
+ * Groups tasks for the Tasks tab. A task that became overdue today is in both `doNow` and `overdue`.
+ * `doneToday` holds the done tasks that were, or would be, under Today.
  *
  * @param {Task[]} tasks
  */
 export function groupHomeTasks(tasks, now) {
-  const groups = { returned: [], today: [], overdue: [], upcoming: [], done: [] };
-  const endOfToday = getEndOfToday(now);
-  for (const task of sortByInstant(tasks, 'dueAt')) {
-    if (!task.cancelledAt && !task.parentTaskId) {
-      groups[getHomeGroup(task, now, endOfToday)].push(task);
-    }
-  }
-  return {
-    ...groups,
-    overdue: groups.overdue.reverse(),
-    done: sortByInstant(groups.done, 'submittedAt').reverse(),
-  };
-}
+  const [dayStart, dayEnd] = [startOfDay(now), endOfDay(now)];
+  const nightEnd = max([dayEnd, addHours(now, NIGHT_SHIFT_HOURS)]);
+  const isDueBetween = (start, end) => task =>
+    Date.parse(task.dueAt) >= start && Date.parse(task.dueAt) < end;
+  const isResubmittedToday = task =>
+    task.reviews.some(({ decision }) => decision === 'return') &&
+    isSameDay(getLatestSubmissionTime(task), now);
 
-export function summariseToday(groups, now) {
-  const isDueToday = task => isSameDay(task.dueAt, now);
-  const doneCount = groups.done.filter(isDueToday).length;
-  const openCount =
-    groups.returned.length + groups.today.length + groups.overdue.filter(isDueToday).length;
-  return { doneCount, totalCount: doneCount + openCount, nextDueAt: groups.today[0]?.dueAt };
+  const listed = sortByInstant(
+    tasks.filter(task => !task.cancelledAt && !task.parentTaskId),
+    task => task.dueAt,
+  );
+  const open = listed.filter(task => isTaskOpen(task) && !findReturnReview(task));
+  const done = listed.filter(task => !isTaskOpen(task));
+  return {
+    doNow: [
+      ...open.filter(isDueBetween(dayStart, now)),
+      ...listed.filter(findReturnReview),
+      ...open.filter(isDueBetween(now, dayEnd)),
+    ],
+    afterMidnight: open.filter(isDueBetween(dayEnd, nightEnd)),
+    overdue: open.filter(isDueBetween(-Infinity, now)).reverse(),
+    upcoming: open.filter(isDueBetween(nightEnd, Infinity)),
+    done: sortByInstant(done, getLatestSubmissionTime).reverse(),
+    doneToday: done.filter(
+      task => isDueBetween(dayStart, nightEnd)(task) || isResubmittedToday(task),
+    ),
+  };
 }

@@ -40,6 +40,10 @@ const BASE_KIND = {
   hasNotApplicableOption: false,
   // Its answer can take several lines.
   hasLongValue: false,
+  // Its control leaves room for the comment and photo buttons on its line.
+  hasNarrowControl: false,
+  // It is answered on the keyboard.
+  isTyped: false,
   isMoney: false,
 };
 
@@ -49,6 +53,8 @@ const DECIMAL_KIND = {
   scoreValue: (item, value) => convertToOutcome(isInRange(item, new Big(value))),
   hasKey: item => item.min !== null || item.max !== null,
   itemFields: ['min', 'max', 'unit'],
+  hasNarrowControl: true,
+  isTyped: true,
 };
 
 export const ITEM_KINDS = {
@@ -62,6 +68,7 @@ export const ITEM_KINDS = {
     hasKey: () => true,
     itemFields: ['correctOption'],
     hasNotApplicableOption: true,
+    hasNarrowControl: true,
   },
   score5: {
     ...BASE_KIND,
@@ -96,6 +103,7 @@ export const ITEM_KINDS = {
     isValidValue: (item, value) => value.trim() !== '',
     isGraded: true,
     hasLongValue: true,
+    isTyped: true,
   },
   choice: {
     ...BASE_KIND,
@@ -116,6 +124,7 @@ export const ITEM_KINDS = {
     valueType: 'photos',
     isGraded: true,
     isAnsweredByPhotos: true,
+    hasNarrowControl: true,
   },
   datetime: {
     ...BASE_KIND,

@@ -57,3 +57,18 @@ test('any amount of money survives typing with either separator', () => {
 
   fc.assert(property, { seed: 1 });
 });
+
+test.each([
+  ['٣٫٥', '3.5'],
+  ['١٫٢٣٤', '1.234'],
+  ['３．５', '3.5'],
+  ['४', '4'],
+  ['–18', '-18'],
+  ['\u200E-18', '-18'],
+])('%j from another keyboard is %s', (text, value) => {
+  expect(parseDecimal(text, { decimalSeparator: ',' })).toEqual({ value });
+});
+
+test('a superscript is not a digit', () => {
+  expect(parseDecimal('3²', { decimalSeparator: '.' })).toEqual({ error: 'not_a_number' });
+});

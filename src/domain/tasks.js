@@ -22,6 +22,25 @@ export function findReturnReview(task) {
   return isTaskOpen(task) ? task.reviews.at(-1) : undefined;
 }
 
+/** @param {Task} task */
+export function isTaskOverdue(task, now) {
+  return !task.submittedAt && !task.cancelledAt && new Date(task.dueAt) < now;
+}
+
+/** @param {Task} task */
+export function getLatestSubmissionTime(task) {
+  return task.submissions.at(-1)?.submittedAt ?? task.submittedAt;
+}
+
+/**
+ * Whether the task's score describes its current answers. A returned task loses it once edited.
+ *
+ * @param {Task} task
+ */
+export function isScoreCurrent(task) {
+  return task.submittedAt !== null && task.status !== 'draft';
+}
+
 export function getVersionKey(templateId, version) {
   return `${templateId}:${version}`;
 }

@@ -5,6 +5,7 @@ import Config from 'react-native-config';
 import * as camera from './camera';
 import { DatePicker } from './DatePicker';
 import * as files from './files';
+import * as haptics from './haptics';
 import * as locale from './locale';
 import * as logger from './logger';
 import * as network from './network';
@@ -20,6 +21,7 @@ export const nativeAdapters = {
   storage: { openStorage: createAsyncStorage },
   camera,
   files,
+  haptics,
   locale,
   logger,
   network,

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { InterruptedPickerNotice } from '../components/photos/InterruptedPickerNotice';
-import { SheetHost } from '../components/ui';
+import { DoubleTapGuard, SheetHost } from '../components/ui';
 import { hasManagerRole } from '../domain/roles';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
@@ -97,6 +97,15 @@ function renderScreenLayout({ children }) {
   );
 }
 
+function renderStackLayout({ children, state }) {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard key={state.routes[state.index].key} />
+    </>
+  );
+}
+
 // Android leaves the keyboard open if its input unmounts while it has the focus.
 const SCREEN_LISTENERS = { beforeRemove: () => Keyboard.dismiss(), blur: () => Keyboard.dismiss() };
 
@@ -104,6 +113,7 @@ export function RootStack() {
   const screens = getScreens(useCurrentUser(), useSelector(selectIsUpdateRequired));
   return (
     <Stack.Navigator
+      layout={renderStackLayout}
       screenLayout={renderScreenLayout}
       screenListeners={SCREEN_LISTENERS}
       screenOptions={{ headerShown: false }}>

@@ -8,6 +8,7 @@ import { useAdapters, useSession } from '../hooks/contexts';
 import { RecoveryScreen } from '../screens/auth/RecoveryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { selectPickerRoute } from '../store/device/deviceSlice';
+import { hideStaleMessage } from '../utils/showMessage';
 import { RootStack } from './RootStack';
 
 function renderRecovery({ resetErrorBoundary }) {
@@ -62,6 +63,7 @@ export function SessionRoot({ navigationTheme }) {
         <NavigationContainer
           theme={navigationTheme}
           initialState={getInitialNavigationState(runtime.store.getState())}
+          onStateChange={hideStaleMessage}
           documentTitle={{ enabled: false }}>
           <RootStack />
         </NavigationContainer>

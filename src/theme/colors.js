@@ -1,3 +1,9 @@
+const ON_SUMMARY_COLORS = {
+  onSummary: '#FFFFFF',
+  onSummarySecondary: '#E0E7FF',
+  summaryFill: 'rgba(255, 255, 255, 0.18)',
+};
+
 export const lightColors = {
   background: '#F4F5F7',
   surface: '#FFFFFF',
@@ -20,6 +26,20 @@ export const lightColors = {
   infoContainer: '#EFF8FF',
   neutral: '#475467',
   neutralContainer: '#EAECF0',
+  // For rings and bars only: as text on white it has too little contrast.
+  amber: '#DC8803',
+  summary: '#4338CA',
+  ...ON_SUMMARY_COLORS,
+  audit: '#6927DA',
+  auditContainer: '#F5F3FF',
+  inspection: '#3E4784',
+  inspectionContainer: '#EAECF5',
+  log: '#0E7090',
+  logContainer: '#E3F9FE',
+  financial: '#107569',
+  financialContainer: '#E4FAF4',
+  survey: '#C11574',
+  surveyContainer: '#FDF2FA',
   ripple: 'rgba(16, 24, 40, 0.12)',
   backdrop: 'rgba(16, 24, 40, 0.45)',
 };
@@ -46,6 +66,19 @@ export const darkColors = {
   infoContainer: '#102A4C',
   neutral: '#C3C7CF',
   neutralContainer: '#232936',
+  amber: '#FDB94E',
+  summary: '#312E81',
+  ...ON_SUMMARY_COLORS,
+  audit: '#C3B5FD',
+  auditContainer: '#2B1C55',
+  inspection: '#B3B8DB',
+  inspectionContainer: '#232842',
+  log: '#67E3F9',
+  logContainer: '#0D2D3A',
+  financial: '#5FE9D0',
+  financialContainer: '#0A2926',
+  survey: '#FAA7E0',
+  surveyContainer: '#421232',
   ripple: 'rgba(245, 245, 246, 0.12)',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };

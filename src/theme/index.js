@@ -19,3 +19,8 @@ export function createStylesHook(buildStyles) {
     return useTheme().dark ? darkStyles : lightStyles;
   };
 }
+
+/** Returns `durationMs`, or 0 under the system's Reduce Motion setting. */
+export function useMotionDuration(durationMs) {
+  return durationMs * useTheme().animation.scale;
+}

@@ -1,12 +1,5 @@
 // Dates and times in the phone's locale and time zone. Arguments are Dates or ISO strings.
-import {
-  addDays,
-  differenceInCalendarDays,
-  differenceInMinutes,
-  getQuarter,
-  isSameYear,
-  setISODay,
-} from 'date-fns';
+import { addDays, differenceInCalendarDays, getQuarter, isSameYear, setISODay } from 'date-fns';
 
 import { getPeriodStart } from '../domain/periods';
 
@@ -74,11 +67,6 @@ export function formatDayAndTime(instant, now) {
 export function formatInstant(instant, now) {
   const isToday = differenceInCalendarDays(instant, now) === 0;
   return isToday ? formatClockTime(instant) : formatDayAndTime(instant, now);
-}
-
-export function formatTimeUntil(instant, now) {
-  const minuteCount = differenceInMinutes(instant, now, { roundingMethod: 'ceil' });
-  return minuteCount < 60 ? `in ${minuteCount} min` : `at ${formatClockTime(instant)}`;
 }
 
 export function formatPeriodLabel(period, now) {

@@ -2,8 +2,13 @@ import Toast from 'react-native-toast-message';
 
 import { getErrorMessage } from '../config/errorMessages';
 
-/** @param {'success' | 'error'} type */
+// A message that is younger than this announces the change of screen, and so outlives it.
+const HAND_OVER_MS = 300;
+
+let shownAt = 0;
+
 export function showMessage(text, type = 'success') {
+  shownAt = performance.now();
   Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 5_000 : 2_500 });
 }
 
@@ -11,6 +16,9 @@ export function showError(error) {
   showMessage(getErrorMessage(error), 'error');
 }
 
-export function hideMessage() {
-  Toast.hide();
+/** Call it when another screen or a sheet opens. */
+export function hideStaleMessage() {
+  if (performance.now() - shownAt > HAND_OVER_MS) {
+    Toast.hide();
+  }
 }

@@ -22,7 +22,7 @@ const CONTROLS = {
   instant: DateTimeControl,
 };
 
-function getVerdictColor(item, answer) {
+function getAnswerColor(item, answer) {
   if (!canFailOnAnswer(item) || !hasValidValue(item, answer)) {
     return 'primary';
   }
@@ -62,7 +62,7 @@ export function AnswerControl({ item, answer, showsVerdict = true, onChange, ...
       item={item}
       value={notApplicable ? null : answer.value}
       invalidText={getInvalidText(answer)}
-      color={showsVerdict ? getVerdictColor(item, answer) : 'primary'}
+      color={showsVerdict ? getAnswerColor(item, answer) : 'primary'}
       notApplicableButton={
         offersNotApplicable(item) && (
           <AnswerButton

@@ -51,7 +51,7 @@ describe.each([
 
     await pressControl('button', 'Submit');
 
-    expect(screen.getByText('All answers')).toBeOnTheScreen();
+    expect(screen.getByText('History')).toBeOnTheScreen();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

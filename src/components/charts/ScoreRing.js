@@ -1,40 +1,65 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useColors } from '../../theme';
+import { useColors, useMotionDuration } from '../../theme';
 import { AppText, DetailText } from '../ui';
 
-const SIZE = 116;
-const STROKE_WIDTH = 9;
+const SIZE = 112;
+const STROKE_WIDTH = 8;
 const CENTRE = SIZE / 2;
 const RADIUS = CENTRE - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
-const MAX_HEADLINE_LENGTH = 5;
+const MAX_FONT_SCALE = 1.4;
+const FILL_DURATION_MS = 350;
 
-/** `percent` is a decimal string or null; `text` is how it reads. */
+function ScoreArc({ percent, color }) {
+  const duration = useMotionDuration(FILL_DURATION_MS);
+  const [animatedPercent] = useState(() => new Animated.Value(0));
+  const [shownPercent, setShownPercent] = useState(0);
+
+  useEffect(() => {
+    const listenerId = animatedPercent.addListener(({ value }) => setShownPercent(value));
+    Animated.timing(animatedPercent, {
+      toValue: percent,
+      duration,
+      useNativeDriver: false,
+    }).start();
+    return () => animatedPercent.removeListener(listenerId);
+  }, [animatedPercent, duration, percent]);
+
+  return (
+    shownPercent > 0 && (
+      <Circle
+        {...CIRCLE_PROPS}
+        stroke={color}
+        strokeLinecap="round"
+        strokeDasharray={[(CIRCUMFERENCE * shownPercent) / 100, CIRCUMFERENCE]}
+      />
+    )
+  );
+}
+
+/** `percent` is a decimal string or null; `text` is how it reads. The ring grows with its text. */
 export function ScoreRing({ percent, text, label, color }) {
   const colors = useColors();
-  const arcLength = (CIRCUMFERENCE * Number(percent)) / 100;
+  const size = SIZE * Math.max(1, Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE));
   return (
-    <View accessible style={styles.ring}>
-      <Svg aria-hidden width={SIZE} height={SIZE} style={styles.drawing}>
+    <View accessible style={[styles.ring, { width: size, height: size }]}>
+      <Svg
+        aria-hidden
+        width={size}
+        height={size}
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
+        style={styles.drawing}>
         <Circle {...CIRCLE_PROPS} stroke={colors.fill} />
-        {arcLength > 0 && (
-          <Circle
-            {...CIRCLE_PROPS}
-            stroke={colors[color]}
-            strokeLinecap="round"
-            strokeDasharray={[arcLength, CIRCUMFERENCE]}
-          />
-        )}
+        <ScoreArc percent={Number(percent)} color={colors[color]} />
       </Svg>
-      <AppText
-        variant={text.length > MAX_HEADLINE_LENGTH ? 'figure' : 'headline'}
-        maxFontSizeMultiplier={1.1}>
+      <AppText variant="figure" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </AppText>
-      <DetailText variant="caption" maxFontSizeMultiplier={1.1}>
+      <DetailText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </DetailText>
     </View>
@@ -42,6 +67,6 @@ export function ScoreRing({ percent, text, label, color }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -6,7 +6,7 @@ import { useOpenSheet } from '../../hooks/contexts';
 import { finishExamination } from '../../store/tasks/examinationThunks';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { formatCount } from '../../utils/formatNumbers';
-import { formatTaskTitle } from '../../utils/formatText';
+import { joinDetails } from '../../utils/formatText';
 import { StorageAlert } from '../sync/StorageAlert';
 import { FormItemList } from '../taskForm/FormItemList';
 import { TaskItem } from '../taskForm/TaskItem';
@@ -41,8 +41,8 @@ export function ExaminationForm({ task, template }) {
     <ScreenLayout
       header={
         <StackHeader
-          title={formatTaskTitle(task)}
-          subtitle={`Pass mark ${getPassThreshold(template)}%`}
+          title={task.templateName}
+          subtitle={joinDetails(task.label, `Pass mark ${getPassThreshold(template)}%`)}
           action={
             task.isOpen &&
             timeLimitMin && <ExaminationTimer taskId={task.id} timeLimitMin={timeLimitMin} />

@@ -54,6 +54,7 @@ export function ExaminationStartView({ task, template }) {
         )}
         <FormIntroduction
           icon={FORM_TYPES.test.icon}
+          color={FORM_TYPES.test.color}
           title={formatTaskTitle(task)}
           message={`Due ${formatDayAndTime(task.dueAt, now)}`}
         />

@@ -52,13 +52,11 @@ export function ItemReportRow({ item, isSurvey, now }) {
               item.recentAnswers.length < item.answerCount &&
               `The latest ${item.recentAnswers.length}`,
           ),
-        ]}
-        badge={
-          item.failedCount > 0 && (
-            <InfoBadge label={`${formatPercent(item.failurePct)} ${failureLabel}`} color="error" />
-          )
-        }
-      />
+        ]}>
+        {item.failedCount > 0 && (
+          <InfoBadge label={`${formatPercent(item.failurePct)} ${failureLabel}`} color="error" />
+        )}
+      </ItemHeading>
       {item.failedCount > 0 && spread.length === 0 && (
         <AppProgressBar fraction={item.failedCount / item.answerCount} color="error" />
       )}

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { hasText, isAnswered, isNotApplicable } from '../../domain/answers';
+import { hasText, hasValidValue } from '../../domain/answers';
 import { getItemKind } from '../../domain/itemKinds';
 import { isGradable } from '../../domain/scoring';
+import { getEntryOutcome } from '../../domain/verdicts';
 import { spacing } from '../../theme';
 import { formatAnswer, formatItemTitle, formatRange } from '../../utils/formatAnswers';
 import { formatCount, formatDecimal } from '../../utils/formatNumbers';
@@ -10,61 +11,80 @@ import { joinDetails } from '../../utils/formatText';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { ConflictList } from '../sync/ConflictList';
 import { ItemHeading } from '../taskForm/ItemHeading';
-import { AppText, DetailText, InfoBadge } from '../ui';
+import { AppIcon, AppText, InfoBadge } from '../ui';
 
+const OUTCOME_ICONS = {
+  passed: { name: 'check-circle', color: 'success' },
+  failed: { name: 'close-circle', color: 'error' },
+  recorded: { name: 'circle-small', color: 'textMuted' },
+  skipped: { name: 'circle-outline', color: 'textMuted' },
+  notApplicable: { name: 'minus-circle-outline', color: 'textMuted' },
+};
+
+/** Points are worth stating only if the answer earned some of them, or awaits its grade. */
 function formatPoints({ item, answer, earned }) {
   if (earned === null) {
     return isGradable(item, answer) && 'Not graded';
   }
   return (
-    item.points > 0 && `${formatDecimal(earned.toFixed())} of ${formatCount(item.points, 'point')}`
+    earned.gt(0) &&
+    earned.lt(item.points) &&
+    `${formatDecimal(earned.toFixed())} of ${formatCount(item.points, 'point')}`
   );
 }
 
-function getVerdictColor({ item, answer, earned, failed }) {
-  if (failed) {
-    return 'error';
-  }
-  return earned !== null && item.points > 0 && isAnswered(item, answer) ? 'success' : 'neutral';
-}
-
-/** A read-only answer with its evidence. `entry` comes from scoreItems. */
-export function AnswerRow({ entry, showsSection, showsAuthor, children }) {
+/**
+ * A read-only answer with its evidence. `entry` comes from scoreItems. It names its author unless
+ * that is `submitterId`, whom the summary names.
+ */
+export function AnswerRow({ entry, showsSection, submitterId, children }) {
   const { item, answer, failed } = entry;
+  const outcome = getEntryOutcome(entry);
   const text = formatAnswer(item, answer);
   const isParagraph =
-    getItemKind(item).hasLongValue && isAnswered(item, answer) && !isNotApplicable(item, answer);
+    getItemKind(item).hasLongValue && hasValidValue(item, answer) && outcome !== 'notApplicable';
   const range = failed && formatRange(item);
+  const value = failed ? (
+    <InfoBadge label={text} color="error" />
+  ) : (
+    <AppText color="textSecondary" maxFontSizeMultiplier={1.3}>
+      {text}
+    </AppText>
+  );
+  const details = joinDetails(
+    showsSection && item.section,
+    range && `Allowed: ${range}`,
+    formatPoints(entry),
+    failed && item.critical && 'Critical',
+    answer.givenBy?.id !== submitterId && answer.givenBy?.name,
+  );
   return (
     <View style={styles.row}>
-      <ItemHeading
-        title={formatItemTitle(item)}
-        details={[
-          joinDetails(
-            showsSection && item.section,
-            formatPoints(entry),
-            item.critical && 'Critical',
-            showsAuthor && answer.givenBy?.name,
-          ),
-          range && `Out of range. Allowed: ${range}`,
-        ]}
-        badge={!isParagraph && <InfoBadge label={text} color={getVerdictColor(entry)} />}
-      />
-      {isParagraph && (
-        <AppText color={failed ? 'error' : 'text'} selectable>
-          {text}
-        </AppText>
-      )}
-      <PhotoGrid photoIds={answer.photoIds} />
-      {hasText(answer.comment) && (
-        <DetailText selectable>{`“${answer.comment.trim()}”`}</DetailText>
-      )}
-      <ConflictList conflicts={answer.conflicts} item={item} />
-      {children}
+      {!showsSection && <AppIcon {...OUTCOME_ICONS[outcome]} size={20} />}
+      <View style={styles.content}>
+        <ItemHeading title={formatItemTitle(item)} details={[details]}>
+          {!isParagraph && value}
+        </ItemHeading>
+        {isParagraph && (
+          <AppText color={failed ? 'error' : 'textSecondary'} selectable>
+            {text}
+          </AppText>
+        )}
+        {hasText(answer.comment) && <AppText selectable>{`“${answer.comment.trim()}”`}</AppText>}
+        <PhotoGrid photoIds={answer.photoIds} />
+        <ConflictList conflicts={answer.conflicts} item={item} />
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
+  content: { flex: 1, gap: 6 },
 });

@@ -36,11 +36,9 @@ export function DifferenceRow({ entry: { item, answer }, snapshot }) {
       : `${snapshot.authorName}, ${formatClockTime(snapshot.submittedAt)}`;
   return (
     <View style={styles.row}>
-      <ItemHeading
-        title={formatItemTitle(item)}
-        details={[]}
-        badge={item.critical && <InfoBadge label="Critical" color="error" />}
-      />
+      <ItemHeading title={formatItemTitle(item)}>
+        {item.critical && <InfoBadge label="Critical" color="error" />}
+      </ItemHeading>
       <View style={styles.versions}>
         <AnswerVersion label={label} item={item} answer={snapshotAnswer} />
         <AnswerVersion label="Now" item={item} answer={answer} />

@@ -2,19 +2,20 @@ import { useState } from 'react';
 
 import { FORM_TYPES } from '../../domain/formTypes';
 import { getPassThreshold, scoreItems } from '../../domain/scoring';
+import { isScoreCurrent } from '../../domain/tasks';
 import { useNow } from '../../hooks/useNow';
 import { toggleElement } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumbers';
-import { PercentBar } from '../charts/PercentBar';
 import { FORM_FLOWS } from '../formFlows';
 import { CancellationAlert } from '../taskForm/CancellationAlert';
 import { ReviewAlert } from '../taskForm/ReviewAlert';
 import { TechRequestLink } from '../techRequests/TechRequestLink';
-import { GroupedList, InlineAlert, LinkRow, ListRow, NumberStepper, PaddedRow } from '../ui';
+import { GroupedList, InlineAlert, LinkRow, ListRow, NumberStepper } from '../ui';
+import { AmountsCard } from './AmountsCard';
 import { AnswerRow } from './AnswerRow';
 import { DifferenceRow } from './DifferenceRow';
 import { HistoryRow } from './HistoryRow';
-import { buildReportGroups } from './reportGroups';
+import { buildReportGroups, listLeadingAmounts } from './reportGroups';
 import { ResultSummary } from './ResultSummary';
 import { SectionScoreRow } from './SectionScoreRow';
 
@@ -29,7 +30,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
 
   const rowRenderers = {
     answer: ({ entry, isFinding }) => (
-      <AnswerRow entry={entry} showsSection={isFinding} showsAuthor={!formType.collectsResponses}>
+      <AnswerRow entry={entry} showsSection={isFinding} submitterId={task.assigneeId}>
         {isFinding && formType.offersTechRequests && (
           <LinkRow>
             <TechRequestLink
@@ -42,22 +43,14 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
         )}
       </AnswerRow>
     ),
-    sectionScore: ({ section: { name, scorePct } }) => (
-      <PaddedRow>
-        <PercentBar
-          label={name}
-          percent={scorePct}
-          color={Number(scorePct) >= getPassThreshold(template) ? 'success' : 'error'}
-        />
-      </PaddedRow>
-    ),
     grade: ({ entry }) => (
-      <AnswerRow entry={entry} showsSection>
+      <AnswerRow entry={entry} showsSection submitterId={task.assigneeId}>
         <NumberStepper
           key={entry.item.id}
           label={`Points out of ${entry.item.points}`}
           value={entry.answer.grade}
           max={entry.item.points}
+          isClearable
           onChange={points => onGrade(entry.item.id, points)}
         />
       </AnswerRow>
@@ -65,7 +58,8 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
     section: ({ section, isExpanded }) => (
       <SectionScoreRow
         section={section}
-        isScored={task.submittedAt !== null}
+        isScored={isScoreCurrent(task)}
+        passThreshold={formType.showsSectionScores ? getPassThreshold(template) : undefined}
         isExpanded={isExpanded}
         onToggle={() => setExpandedNames(toggleElement(expandedNames, section.name))}
       />
@@ -86,8 +80,9 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
           {header}
           <CancellationAlert task={task} />
           {task.status !== 'submitted' && <ReviewAlert review={task.reviews.at(-1)} />}
-          {Outcome && <Outcome task={task} template={template} />}
-          <ResultSummary task={task} entries={entries} now={now} />
+          <AmountsCard entries={listLeadingAmounts(task, entries)} />
+          <ResultSummary task={task} template={template} entries={entries} now={now} />
+          {Outcome && <Outcome task={task} />}
           {pendingPhotoCount > 0 && (
             <InlineAlert
               color="warning"

@@ -1,49 +1,29 @@
 import { differenceInMinutes } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
-import { isAnswered, isNotApplicable } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
+import { isScoreCurrent } from '../../domain/tasks';
+import { getEntryOutcome, getVerdictColor } from '../../domain/verdicts';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
+import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { ScoreRing } from '../charts/ScoreRing';
+import { StackedBar } from '../charts/StackedBar';
+import { FormProgress } from '../taskForm/FormProgress';
+import { FormTypeTile } from '../taskList/FormTypeTile';
 import { TaskBadges } from '../taskList/TaskBadges';
-import {
-  AppText,
-  DetailText,
-  IconTile,
-  InfoBadge,
-  InlineGroup,
-  MetricRow,
-  SurfaceCard,
-} from '../ui';
+import { describeTaskStatus } from '../taskList/taskStatus';
+import { AppText, DetailText, InfoBadge, StatusLabel, SurfaceCard } from '../ui';
+import { describeVerdict } from './verdictText';
 
 const RECEIPT_DELAY_THRESHOLD_MINUTES = 5;
-const RING_COLORS = { true: 'success', false: 'error', null: 'primary' };
-
-function buildMetrics(entries, { showsVerdictCounts }) {
-  const countEntries = predicate => entries.filter(predicate).length;
-  const failedCount = countEntries(({ failed }) => failed);
-  if (!showsVerdictCounts) {
-    return [
-      { label: 'Questions', value: entries.length },
-      { label: 'Answered', value: countEntries(({ item, answer }) => isAnswered(item, answer)) },
-    ];
-  }
-  return [
-    {
-      label: 'Passed',
-      value: countEntries(
-        ({ item, answer, earned, failed }) =>
-          earned !== null && !failed && isAnswered(item, answer),
-      ),
-    },
-    { label: 'Failed', value: failedCount, color: 'error' },
-    { label: 'N/A', value: countEntries(({ item, answer }) => isNotApplicable(item, answer)) },
-    { label: 'Photos', value: entries.flatMap(({ answer }) => answer.photoIds).length },
-  ];
-}
+const OUTCOME_LABELS = {
+  passed: 'passed',
+  failed: 'failed',
+  skipped: 'skipped',
+  notApplicable: 'N/A',
+};
 
 function isReceiptDelayed({ submittedAt, receivedAt }) {
   return (
@@ -53,42 +33,74 @@ function isReceiptDelayed({ submittedAt, receivedAt }) {
   );
 }
 
-export function ResultSummary({ task, entries, now }) {
+function OutcomeBreakdown({ entries }) {
+  const outcomes = entries.map(getEntryOutcome);
+  const getCount = outcome => outcomes.filter(other => other === outcome).length;
+  const texts = Object.entries(OUTCOME_LABELS).map(
+    ([outcome, label]) => getCount(outcome) > 0 && `${getCount(outcome)} ${label}`,
+  );
   return (
-    <SurfaceCard isPadded={false}>
+    getCount('passed') + getCount('failed') > 0 && (
+      <View style={styles.breakdown}>
+        <StackedBar
+          countsByColor={{
+            success: getCount('passed'),
+            error: getCount('failed'),
+            outline: getCount('skipped'),
+          }}
+        />
+        <DetailText>{joinDetails(...texts)}</DetailText>
+      </View>
+    )
+  );
+}
+
+export function ResultSummary({ task, template, entries, now }) {
+  const { title, explanation } = describeVerdict(task, template, entries);
+  const isScored = isScoreCurrent(task);
+  const verdictColor = getVerdictColor(task);
+  const formatTime = instant => formatDayAndTime(instant, now);
+  return (
+    <SurfaceCard>
       <View style={styles.overview}>
-        {entries.some(({ item }) => item.points > 0) ? (
+        {isScored && task.scorePct !== null ? (
           <ScoreRing
             percent={task.scorePct}
             text={formatPercent(task.scorePct)}
             label="Score"
-            color={RING_COLORS[task.passed]}
+            color={verdictColor === 'warning' ? 'amber' : verdictColor}
           />
         ) : (
-          <IconTile icon={FORM_TYPES[task.type].icon} size={72} isRound />
+          <FormTypeTile type={task.type} size={56} />
         )}
         <View style={styles.facts}>
-          <AppText variant="title">{task.assigneeName}</AppText>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
           <View>
-            {task.submittedAt && (
-              <DetailText>{`Submitted ${formatDayAndTime(task.submittedAt, now)}`}</DetailText>
-            )}
+            <DetailText>
+              {joinDetails(
+                task.assigneeName,
+                task.submittedAt && capitaliseText(formatTime(task.submittedAt)),
+              )}
+            </DetailText>
             {isReceiptDelayed(task) && (
-              <DetailText>{`Received ${formatDayAndTime(task.receivedAt, now)}`}</DetailText>
+              <DetailText>{`Received ${formatTime(task.receivedAt)}`}</DetailText>
             )}
-            <DetailText>{`Due ${formatDayAndTime(task.dueAt, now)}`}</DetailText>
+            {task.late !== false && <DetailText>{`Due ${formatTime(task.dueAt)}`}</DetailText>}
           </View>
-          <InlineGroup>
-            <TaskBadges task={task} />
+          <TaskBadges task={task} showsFindings={false}>
+            <StatusLabel {...describeTaskStatus(task, now)} />
             {task.late === false && <InfoBadge label="On time" color="success" />}
-            {task.passed === false && !task.criticalFailure && (
-              <InfoBadge label="Below pass mark" color="error" />
-            )}
-          </InlineGroup>
+          </TaskBadges>
         </View>
       </View>
-      <Divider bold />
-      <MetricRow metrics={buildMetrics(entries, FORM_TYPES[task.type])} />
+      {explanation && <DetailText>{explanation}</DetailText>}
+      {isScored ? (
+        FORM_TYPES[task.type].showsVerdictCounts && <OutcomeBreakdown entries={entries} />
+      ) : (
+        <FormProgress items={template.items} answers={task.answers} />
+      )}
     </SurfaceCard>
   );
 }
@@ -100,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    padding: spacing.lg,
   },
   facts: { flex: 1, minWidth: 120, gap: spacing.xs },
+  breakdown: { gap: spacing.sm },
 });

@@ -15,6 +15,11 @@ export function ReviewView({ task, ...reportProps }) {
   const gradedTask = applyGrades(task, task.template, grades);
   const { acceptance, isDecided, requestAcceptance, promptForReturn, promptForAcceptance } =
     useReviewActions(gradedTask, grades);
+  function setGrade(itemId, points) {
+    const { [itemId]: previousPoints, ...otherGrades } = grades;
+    setGrades(points === null ? otherGrades : { ...otherGrades, [itemId]: points });
+  }
+
   return (
     <ScreenLayout
       header={
@@ -49,7 +54,7 @@ export function ReviewView({ task, ...reportProps }) {
       <ResultReport
         task={gradedTask}
         template={task.template}
-        onGrade={(itemId, points) => setGrades({ ...grades, [itemId]: points })}
+        onGrade={setGrade}
         {...reportProps}
       />
     </ScreenLayout>

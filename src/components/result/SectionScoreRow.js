@@ -1,27 +1,51 @@
+import { StyleSheet } from 'react-native';
+
 import { isAnswered } from '../../domain/answers';
+import { spacing } from '../../theme';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { formatPercent } from '../../utils/formatNumbers';
-import { AppIcon, ListRow } from '../ui';
+import { AppIcon, AppProgressBar, AppText, ListRow } from '../ui';
 
+/** Opens and closes a section's answers. With `passThreshold`, it draws the score as a bar. */
 export function SectionScoreRow({
   section: { name, entries, scorePct },
   isScored,
+  passThreshold,
   isExpanded,
   onToggle,
 }) {
   const answeredCount = entries.filter(({ item, answer }) => isAnswered(item, answer)).length;
   const hasScore = isScored && scorePct !== null;
+  const passColor = entries.some(({ failed }) => failed) ? 'amber' : 'success';
   return (
     <ListRow
       title={formatSectionName(name)}
       subtitle={!hasScore && `${answeredCount} of ${entries.length} answered`}
-      value={hasScore ? formatPercent(scorePct) : undefined}
       trailing={
-        <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" size={20} />
+        <>
+          {hasScore && (
+            <AppText color="textSecondary" align="right" style={styles.score}>
+              {formatPercent(scorePct)}
+            </AppText>
+          )}
+          <AppIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" size={20} />
+        </>
       }
       hasChevron={false}
       aria-expanded={isExpanded}
-      onPress={onToggle}
-    />
+      onPress={onToggle}>
+      {hasScore && passThreshold !== undefined && (
+        <AppProgressBar
+          fraction={Number(scorePct) / 100}
+          color={Number(scorePct) >= passThreshold ? passColor : 'error'}
+          style={styles.bar}
+        />
+      )}
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  score: { minWidth: 56 },
+  bar: { marginVertical: spacing.xs },
+});

@@ -53,19 +53,18 @@ export function useReviewActions(task, grades) {
       grades: Object.entries(grades).map(([itemId, earned]) => ({ itemId, earned })),
     });
     setIsDecided(true);
+    // A double tap must not accept the next submission unseen.
+    const [nextTask] = isFromQueue
+      ? await Promise.all([findNextTask(), waitForDoubleTapWindow()])
+      : [];
     showMessage(
       decision === 'accept'
         ? `Accepted ${task.assigneeName}’s work`
         : `Returned to ${task.assigneeName}`,
     );
-    if (!isFromQueue) {
-      return;
-    }
-    // A double tap must not accept the next submission unseen.
-    const [nextTask] = await Promise.all([findNextTask(), waitForDoubleTapWindow()]);
     if (nextTask) {
       navigation.setParams({ taskId: nextTask.id });
-    } else if (navigation.isFocused()) {
+    } else if (isFromQueue && navigation.isFocused()) {
       navigation.goBack();
     }
   }

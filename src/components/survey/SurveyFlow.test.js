@@ -62,3 +62,13 @@ test('a customer who is not anonymous can give a name', async () => {
 
   expect(scenario.api.appliedWrites).toMatchObject([{ anonymous: false, respondentName: 'Kim' }]);
 });
+
+test('a customer can clear an optional rating', async () => {
+  await openTask({ type: 'survey', items: [buildItem({ kind: 'score5' })] });
+  await pressControl('button', 'Start survey');
+  await pressControl('radio', '4, Good');
+
+  await pressControl('button', 'Clear');
+
+  expect(screen.getByRole('radio', { name: '4, Good' })).not.toBeChecked();
+});

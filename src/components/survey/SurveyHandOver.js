@@ -31,6 +31,7 @@ export function SurveyHandOver({
     <>
       <FormIntroduction
         icon={FORM_TYPES.survey.icon}
+        color={FORM_TYPES.survey.color}
         title={task.templateName}
         message={`${formatCount(itemCount, 'question')}. Start the survey, then hand the phone to the customer.`}
       />

@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 
 import { EMPTY_ANSWER } from '../../domain/answers';
 import { findAnswerError } from '../../domain/answerValidation';
-import { getItemKind } from '../../domain/itemKinds';
 import { selectOrganisation } from '../../store/account/accountSlice';
 import { AnswerControl } from '../answers/AnswerControl';
-import { AppButton, AppText, DetailText, EqualColumns, InlineAlert, LinkButton } from '../ui';
+import { ItemActions } from '../taskForm/ItemActions';
+import { AppButton, AppText, DetailText, EqualColumns, InlineAlert } from '../ui';
 import { CustomerLayout } from './CustomerLayout';
 
 /** One question a page. `onFinish` receives the changed answer fields by item id. */
@@ -64,14 +64,12 @@ export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
         hasError={blockedIndex === index}
         onChange={changeAnswer}
       />
-      {item.allowNotApplicable &&
-        !getItemKind(item).hasNotApplicableOption &&
-        !answer.notApplicable && (
-          <LinkButton
-            label="This does not apply"
-            onPress={() => changeAnswer({ notApplicable: true })}
-          />
-        )}
+      <ItemActions
+        item={item}
+        answer={answer}
+        notApplicableLabel="This does not apply"
+        onChange={changeAnswer}
+      />
       {blockedIndex === index && errorCode === 'required' && (
         <InlineAlert message="Please answer this question to continue." />
       )}

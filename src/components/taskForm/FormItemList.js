@@ -1,72 +1,91 @@
 import { useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { groupBySection } from '../../domain/sections';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { spacing } from '../../theme';
+import { ReadingFocusContext, useReadingFocus } from '../answers/readingFocus';
+import { CardRow } from '../ui';
 
 function buildRows(items) {
   const sections = groupBySection(items);
   const hasHeadings = sections.some(section => section.name !== '');
   return sections.flatMap(section => [
     ...(hasHeadings ? [{ key: `section:${section.name}`, section }] : []),
-    ...section.items.map(item => ({ key: item.id, item })),
+    ...section.items.map((item, index) => ({
+      key: item.id,
+      item,
+      isFirst: index === 0,
+      isLast: index === section.items.length - 1,
+    })),
   ]);
 }
 
 /**
- * A form's items under their section headings. It opens at the route's `itemId`, if there is one.
+ * A form's items, one card a section. It opens at the route's `itemId`, if there is one.
  * `ref` gets scrollToItem and scrollToSection.
  */
 export function FormItemList({ ref, items, header, renderHeading, renderItem }) {
   const listRef = useRef(null);
   useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
   const rows = useMemo(() => buildRows(items), [items]);
-
   const { itemId } = useRoute().params;
 
-  useImperativeHandle(ref, () => {
-    function scrollToKey(key) {
+  const scrollToKey = useCallback(
+    key => {
       const index = rows.findIndex(row => row.key === key);
       // An animation would measure the rows that it passes, which moves the target offset.
       listRef.current.scrollToIndex({ index, viewOffset: -spacing.sm, animated: false });
-    }
-    return { scrollToItem: scrollToKey, scrollToSection: name => scrollToKey(`section:${name}`) };
-  }, [rows]);
+    },
+    [rows],
+  );
+  const readingFocus = useReadingFocus(items, scrollToKey);
+  useImperativeHandle(ref, () => ({
+    scrollToItem: scrollToKey,
+    scrollToSection: name => scrollToKey(`section:${name}`),
+  }));
+
+  function renderRow({ item: { section, item, isFirst, isLast } }) {
+    return section ? (
+      <View style={styles.heading}>{renderHeading(section)}</View>
+    ) : (
+      <View style={isLast && styles.sectionEnd}>
+        <CardRow isFirst={isFirst} isLast={isLast}>
+          {renderItem(item)}
+        </CardRow>
+      </View>
+    );
+  }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      initialScrollIndex={itemId && rows.findIndex(row => row.key === itemId)}
-      renderItem={({ item: row }) =>
-        row.section ? (
-          <View style={styles.heading}>{renderHeading(row.section)}</View>
-        ) : (
-          <View style={styles.item}>{renderItem(row.item)}</View>
-        )
-      }
-      keyExtractor={row => row.key}
-      getItemType={row => row.item?.kind ?? 'heading'}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          <View />
-        </View>
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={styles.content}
-    />
+    <ReadingFocusContext value={readingFocus}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        initialScrollIndex={itemId && rows.findIndex(row => row.key === itemId)}
+        renderItem={renderRow}
+        keyExtractor={row => row.key}
+        getItemType={row => row.item?.kind ?? 'heading'}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <View />
+          </View>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.content}
+      />
+    </ReadingFocusContext>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   header: { gap: spacing.md },
   heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  item: { paddingBottom: spacing.md },
+  sectionEnd: { paddingBottom: spacing.md },
 });

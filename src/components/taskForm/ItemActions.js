@@ -3,9 +3,7 @@ import { offersNotApplicable } from '../../domain/items';
 import { LinkButton, LinkRow } from '../ui';
 
 /** The links below an item's control. Each shows only where it can do something. */
-export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, children }) {
-  // A test question takes only its answer.
-  const takesAttachments = !item.keyHidden;
+export function ItemActions({ item, answer, notApplicableLabel = 'N/A', onChange, children }) {
   const hasNotApplicableLink =
     offersNotApplicable(item) && !getItemKind(item).hasNotApplicableOption;
   const hasAnswer = answer.value !== null || answer.unparsedText !== null || answer.notApplicable;
@@ -13,16 +11,10 @@ export function ItemActions({ item, answer, onChange, onAddComment, onAddPhoto, 
     hasAnswer && (!item.required || (hasNotApplicableLink && answer.notApplicable));
   return (
     <LinkRow>
-      {takesAttachments && onAddComment && (
-        <LinkButton icon="comment-text-outline" label="Comment" onPress={onAddComment} />
-      )}
-      {takesAttachments && !getItemKind(item).isAnsweredByPhotos && (
-        <LinkButton icon="camera-outline" label="Photo" onPress={onAddPhoto} />
-      )}
       {hasNotApplicableLink && !answer.notApplicable && (
         <LinkButton
           icon="minus-circle-outline"
-          label="N/A"
+          label={notApplicableLabel}
           onPress={() => onChange({ notApplicable: true })}
         />
       )}

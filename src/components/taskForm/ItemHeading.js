@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { AppText, DetailText } from '../ui';
+import { AppText, DetailText, InlineGroup } from '../ui';
 
-export function ItemHeading({ title, details, badge }) {
+/** `children` stand at the end of the title's line, or below it if they do not fit. */
+export function ItemHeading({ title, details = [], children }) {
   return (
     <View style={styles.heading}>
-      <View style={styles.titleRow}>
+      <InlineGroup>
         <AppText variant="bodyMedium" style={styles.title}>
           {title}
         </AppText>
-        {badge && <View style={styles.badge}>{badge}</View>}
-      </View>
+        {children}
+      </InlineGroup>
       {details.filter(Boolean).map(detail => (
         <DetailText key={detail}>{detail}</DetailText>
       ))}
@@ -21,7 +21,5 @@ export function ItemHeading({ title, details, badge }) {
 
 const styles = StyleSheet.create({
   heading: { gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
-  badge: { maxWidth: '45%' },
+  title: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -35,8 +35,6 @@ test('an answer and its sync re-render only its own item and the progress header
     '2. Check 2',
     'Yes',
     'No',
-    'Comment',
-    'Photo',
     'Request repair',
   ]);
 });

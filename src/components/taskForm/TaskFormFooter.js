@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 
-import { getHomeGroup } from '../../domain/homeTabs';
-import { useOpenSheet, useRuntime } from '../../hooks/contexts';
+import { groupHomeTasks } from '../../domain/homeTabs';
+import { useAdapters, useOpenSheet, useRuntime } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClock } from '../../hooks/useNow';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { submitTask } from '../../store/tasks/taskThunks';
+import { spacing } from '../../theme';
 import { formatRelativeDay } from '../../utils/formatDates';
 import { showMessage } from '../../utils/showMessage';
 import { StorageAlert } from '../sync/StorageAlert';
-import { AppButton, ConfirmSheet, EqualColumns } from '../ui';
+import { AppButton, ConfirmSheet } from '../ui';
 import { CancellationAlert } from './CancellationAlert';
 
 export function TaskFormFooter({ task, onBlocked }) {
@@ -18,6 +20,7 @@ export function TaskFormFooter({ task, onBlocked }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
+  const { haptics } = useAdapters();
   const getTime = useClock();
   const { saveState, requestSync } = useRuntime();
 
@@ -32,13 +35,15 @@ export function TaskFormFooter({ task, onBlocked }) {
     const invalidItemIds = dispatch(submitTask(task.id));
     if (invalidItemIds.length > 0) {
       onBlocked(invalidItemIds);
+    } else {
+      haptics.playTap();
     }
     saveState().then(requestSync);
   }
 
   function handleSubmit() {
     const isUpcoming =
-      getHomeGroup(selectTask(store.getState(), task.id), getTime()) === 'upcoming';
+      groupHomeTasks([selectTask(store.getState(), task.id)], getTime()).upcoming.length > 0;
     if (!isUpcoming || task.freq !== 'daily') {
       submitAnswers();
       return;
@@ -55,12 +60,20 @@ export function TaskFormFooter({ task, onBlocked }) {
     <>
       <StorageAlert />
       <CancellationAlert task={task} />
-      <EqualColumns>
-        {!task.cancelledAt && (
-          <AppButton label="Save draft" variant="secondary" onPress={draftSave.run} />
-        )}
-        <AppButton label="Submit" onPress={handleSubmit} />
-      </EqualColumns>
+      <View style={styles.buttons}>
+        <View style={styles.draftButton}>
+          <AppButton label="Save draft" variant="quiet" onPress={draftSave.run} />
+        </View>
+        <View style={styles.submitButton}>
+          <AppButton label="Submit" onPress={handleSubmit} />
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  draftButton: { minWidth: 108 },
+  submitButton: { flex: 1 },
+});

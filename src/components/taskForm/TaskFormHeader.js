@@ -1,20 +1,24 @@
 import { useSelector } from 'react-redux';
 
+import { isTaskOverdue } from '../../domain/tasks';
 import { useNow } from '../../hooks/useNow';
 import { selectHasStorageError } from '../../store/sync/syncSlice';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { formatInstant } from '../../utils/formatDates';
-import { formatTaskTitle, joinDetails } from '../../utils/formatText';
+import { joinDetails } from '../../utils/formatText';
 import { StackHeader } from '../ui';
 
 export function TaskFormHeader({ task, action }) {
   const now = useNow();
   const isDraft = useSelector(state => selectTask(state, task.id)?.status === 'draft');
   const saveStatus = useSelector(selectHasStorageError) ? 'Not saved' : 'Saved';
+  const isOverdue = isTaskOverdue(task, now);
+  const deadline = `${isOverdue ? 'Overdue since' : 'Due'} ${formatInstant(task.dueAt, now)}`;
   return (
     <StackHeader
-      title={formatTaskTitle(task)}
-      subtitle={joinDetails(`Due ${formatInstant(task.dueAt, now)}`, isDraft && saveStatus)}
+      title={task.templateName}
+      subtitle={joinDetails(task.label, deadline, isDraft && saveStatus)}
+      subtitleColor={isOverdue ? 'error' : undefined}
       action={action}
     />
   );

@@ -5,7 +5,7 @@ import { ANSWER_FIELD_NAMES } from '../../domain/answers';
 import { hasEqualFields } from '../../domain/changes';
 import { getItemKind } from '../../domain/itemKinds';
 import { scoreItem } from '../../domain/scoring';
-import { useRuntime } from '../../hooks/contexts';
+import { useAdapters, useRuntime } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectIsPhotoAccessDenied } from '../../store/device/deviceSlice';
 import { attachAnswerPhotos } from '../../store/photos/photoThunks';
@@ -13,7 +13,7 @@ import { selectAnswer } from '../../store/tasks/taskSelectors';
 import { changeAnswer } from '../../store/tasks/taskThunks';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { TechRequestLink } from '../techRequests/TechRequestLink';
-import { ItemCard } from './ItemCard';
+import { FormItem } from './FormItem';
 
 function isSameAnswer(first, second) {
   return (
@@ -31,14 +31,22 @@ function getDeniedHint(item) {
     : 'You can still answer and submit without a photo.';
 }
 
-/** Connects an ItemCard to the store, so that an answer re-renders only its own item. */
+/** Connects a FormItem to the store, so that an answer re-renders only its own item. */
 export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
   const dispatch = useDispatch();
   const { saveState } = useRuntime();
+  const { haptics } = useAdapters();
   const openPhotoPicker = usePhotoPicker();
   const answer = useSelector(state => selectAnswer(state, taskId, item.id), isSameAnswer);
   const user = useCurrentUser();
   const isPhotoAccessDenied = useSelector(selectIsPhotoAccessDenied);
+
+  function handleChange(fields) {
+    dispatch(changeAnswer(taskId, item.id, fields));
+    if (fields.notApplicable || (fields.value && !getItemKind(item).isTyped)) {
+      haptics.playTap();
+    }
+  }
 
   function addPhoto() {
     openPhotoPicker({
@@ -50,12 +58,12 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
   }
 
   return (
-    <ItemCard
+    <FormItem
       item={item}
       answer={answer}
       authorName={answer.givenBy?.id === user.id ? undefined : answer.givenBy?.name}
       isPhotoAccessDenied={isPhotoAccessDenied}
-      onChange={fields => dispatch(changeAnswer(taskId, item.id, fields))}
+      onChange={handleChange}
       onBlur={saveState}
       onAddPhoto={addPhoto}
       extraActions={

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { getAnsweredItems } from '../../domain/answers';
 import { selectTaskTemplate } from '../../store/tasks/taskSelectors';
-import { AppProgressBar, DetailText } from '../ui';
+import { AppProgressBar, DetailText, InlineGroup } from '../ui';
 
 export function DraftProgress({ task }) {
   const items = useSelector(state => selectTaskTemplate(state, task.id)?.items);
@@ -12,10 +12,10 @@ export function DraftProgress({ task }) {
   }
   const answeredCount = getAnsweredItems(items, task.answers).length;
   return (
-    <>
+    <InlineGroup>
       <AppProgressBar fraction={answeredCount / items.length} style={styles.track} />
       <DetailText>{`${answeredCount} of ${items.length}`}</DetailText>
-    </>
+    </InlineGroup>
   );
 }
 

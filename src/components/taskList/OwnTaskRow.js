@@ -1,42 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { isSameDay } from 'date-fns';
+import { useSelector } from 'react-redux';
 
 import { FORM_TYPES } from '../../domain/formTypes';
-import { findReturnReview, isTaskOpen } from '../../domain/tasks';
-import { formatTaskTime, formatTaskTitle, joinDetails } from '../../utils/formatText';
-import { DetailText, IconTile, InlineGroup, ListRow } from '../ui';
+import { findReturnReview, getLatestSubmissionTime, isTaskOpen } from '../../domain/tasks';
+import { selectResponseCount, selectTaskTemplate } from '../../store/tasks/taskSelectors';
+import { formatClockTime, formatDayAndTime, formatRelativeDay } from '../../utils/formatDates';
+import { formatCount } from '../../utils/formatNumbers';
+import { capitaliseText, joinDetails } from '../../utils/formatText';
+import { DetailText, ListRow } from '../ui';
 import { DraftProgress } from './DraftProgress';
-import { FormTypeBadges } from './FormTypeBadges';
+import { FormTypeTile } from './FormTypeTile';
+import { RowFigure } from './RowFigure';
 import { TaskBadges } from './TaskBadges';
 import { TaskScore } from './TaskScore';
+import { describeTaskStatus } from './taskStatus';
 
-export function OwnTaskRow({ task, now, isTimeOnly }) {
-  const navigation = useNavigation();
-  const formType = FORM_TYPES[task.type];
+/** The reviewer's comment, a test's time limit or the number of responses to a survey. */
+function selectNote(state, task) {
   const review = findReturnReview(task);
+  if (review) {
+    return `“${review.comment}”`;
+  }
+  if (isTaskOpen(task)) {
+    const timeLimitMin = selectTaskTemplate(state, task.id)?.timeLimitMin;
+    return timeLimitMin && `${timeLimitMin} min`;
+  }
   return (
-    <ListRow
-      title={formatTaskTitle(task)}
-      subtitle={joinDetails(formType.label, formatTaskTime(task, now, isTimeOnly))}
-      leading={<IconTile icon={formType.icon} />}
-      trailing={<TaskScore task={task} />}
-      hasChevron={false}
-      onPress={() =>
-        navigation.navigate(isTaskOpen(task) ? 'TaskFill' : 'Result', { taskId: task.id })
-      }>
-      <InlineGroup style={styles.status}>
-        <TaskBadges task={task} />
-        <FormTypeBadges task={task} />
-        {review && (
-          <DetailText numberOfLines={1} style={styles.comment}>{`“${review.comment}”`}</DetailText>
-        )}
-        {!review && task.status === 'draft' && <DraftProgress task={task} />}
-      </InlineGroup>
-    </ListRow>
+    FORM_TYPES[task.type].collectsResponses &&
+    formatCount(selectResponseCount(state, task.id), 'response')
   );
 }
 
-const styles = StyleSheet.create({
-  status: { marginTop: 2 },
-  comment: { flex: 1 },
-});
+/** The list's heading names the day, except for a returned task. */
+function TaskDeadline({ task, status, now }) {
+  const showsDay = task.submittedAt && !isSameDay(task.dueAt, now);
+  return (
+    <RowFigure
+      value={
+        showsDay ? capitaliseText(formatRelativeDay(task.dueAt, now)) : formatClockTime(task.dueAt)
+      }
+      valueColor={status.color === 'neutral' ? 'text' : status.color}
+      status={status.label}
+      statusColor={status.color}
+    />
+  );
+}
+
+function formatPastDeadline(task, now) {
+  const isOnSameDay = isSameDay(task.dueAt, getLatestSubmissionTime(task));
+  return `Due ${isOnSameDay ? formatClockTime(task.dueAt) : formatDayAndTime(task.dueAt, now)}`;
+}
+
+export function OwnTaskRow({ task, now }) {
+  const navigation = useNavigation();
+  const note = useSelector(state => selectNote(state, task));
+  const isOpen = isTaskOpen(task);
+  const Figure = isOpen ? TaskDeadline : TaskScore;
+  return (
+    <ListRow
+      title={task.templateName}
+      leading={<FormTypeTile type={task.type} />}
+      trailing={<Figure task={task} status={describeTaskStatus(task, now)} now={now} />}
+      hasChevron={false}
+      onPress={() => navigation.navigate(isOpen ? 'TaskFill' : 'Result', { taskId: task.id })}>
+      <DetailText numberOfLines={2}>
+        {joinDetails(
+          FORM_TYPES[task.type].label,
+          task.label,
+          !isOpen && formatPastDeadline(task, now),
+          note,
+        )}
+      </DetailText>
+      {task.status === 'draft' && !task.submittedAt && <DraftProgress task={task} />}
+      <TaskBadges task={task} />
+    </ListRow>
+  );
+}

@@ -1,29 +1,42 @@
-import { FREQUENCY_LABELS, TASK_STATUSES } from '../../config/labels';
+import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
-import { InfoBadge, StatusLabel } from '../ui';
+import { formatCount } from '../../utils/formatNumbers';
+import { InfoBadge, InlineGroup } from '../ui';
 
-const CANCELLED_STATUS = { label: 'Cancelled', color: 'neutral' };
+function listBadges(task, showsFindings) {
+  const awaitsReview = task.status === 'submitted';
+  const findingsLabel = task.criticalFailure
+    ? 'Failed: critical item'
+    : formatCount(task.failedCount, FORM_TYPES[task.type].findingNoun);
+  return [
+    showsFindings &&
+      task.failedCount > 0 && {
+        label: findingsLabel,
+        color: task.passed === false ? 'error' : 'warning',
+      },
+    task.answersDiffer && {
+      label: 'Answers differ',
+      color: task.hasCriticalSnapshot ? 'error' : 'warning',
+    },
+    awaitsReview &&
+      task.ungradedCount > 0 && { label: `${task.ungradedCount} to grade`, color: 'primary' },
+    awaitsReview && task.wasReturned && { label: 'Resubmitted' },
+    task.receivedAfterLimit && { label: 'Received after the time limit', color: 'warning' },
+    task.late && { label: 'Late', color: 'warning' },
+  ].filter(Boolean);
+}
 
-/** A task's status and what else is worth knowing at a glance, for use in an InlineGroup. */
-export function TaskBadges({ task }) {
-  const isOpen = isTaskOpen(task);
+/** What is worth knowing about a submitted task at a glance, after any `children`. */
+export function TaskBadges({ task, showsFindings = true, children }) {
+  const badges = isTaskOpen(task) ? [] : listBadges(task, showsFindings);
   return (
-    <>
-      <StatusLabel {...(task.cancelledAt ? CANCELLED_STATUS : TASK_STATUSES[task.status])} />
-      {task.status === 'assigned' && task.freq !== 'none' && (
-        <InfoBadge label={FREQUENCY_LABELS[task.freq]} />
-      )}
-      {task.status === 'assigned' && task.completionMode === 'any' && <InfoBadge label="Shared" />}
-      {!isOpen && task.criticalFailure && <InfoBadge label="Failed: critical item" color="error" />}
-      {task.answersDiffer && (
-        <InfoBadge label="Answers differ" color={task.hasCriticalSnapshot ? 'error' : 'warning'} />
-      )}
-      {task.status === 'submitted' && task.wasReturned && <InfoBadge label="Resubmitted" />}
-      {task.receivedAfterLimit && (
-        <InfoBadge label="Received after the time limit" color="warning" />
-      )}
-      {!isOpen && task.late && <InfoBadge label="Late" color="warning" />}
-      {task.isSubmissionPending && <InfoBadge label="Not sent yet" color="warning" />}
-    </>
+    (children || badges.length > 0) && (
+      <InlineGroup>
+        {children}
+        {badges.map(badge => (
+          <InfoBadge key={badge.label} {...badge} />
+        ))}
+      </InlineGroup>
+    )
   );
 }

@@ -1,15 +1,17 @@
 import { isTaskOpen } from '../../domain/tasks';
+import { getVerdictColor } from '../../domain/verdicts';
 import { formatPercent } from '../../utils/formatNumbers';
-import { AppIcon, AppText } from '../ui';
+import { RowFigure } from './RowFigure';
 
-/** The end of a task's row: its score or, while it has none, a chevron. */
-export function TaskScore({ task }) {
-  if (isTaskOpen(task) || task.scorePct === null) {
-    return <AppIcon name="chevron-right" color="textMuted" size={20} />;
-  }
+/** A submitted task's score, in the colour of its verdict. */
+export function TaskScore({ task, status }) {
+  const hasScore = !isTaskOpen(task) && task.scorePct !== null;
   return (
-    <AppText variant="button" color={task.passed === false ? 'error' : 'text'}>
-      {formatPercent(task.scorePct)}
-    </AppText>
+    <RowFigure
+      value={hasScore && formatPercent(task.scorePct)}
+      valueColor={getVerdictColor(task)}
+      status={status?.label}
+      statusColor={status?.color}
+    />
   );
 }

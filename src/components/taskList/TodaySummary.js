@@ -1,22 +1,47 @@
-import { summariseToday } from '../../domain/homeTabs';
-import { formatTimeUntil } from '../../utils/formatDates';
-import { AppProgressBar, AppText, DetailText, InlineGroup, SurfaceCard } from '../ui';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-export function TodaySummary({ groups, now }) {
-  const { doneCount, totalCount, nextDueAt } = summariseToday(groups, now);
-  if (totalCount === 0) {
-    return null;
-  }
+import { sumWorkedMinutes } from '../../domain/shifts';
+import { selectOpenShift } from '../../store/shifts/shiftSelectors';
+import { createStylesHook, radii, spacing } from '../../theme';
+import { formatMinutes } from '../../utils/formatDurations';
+import { AppText, SummaryCard } from '../ui';
+
+function ShiftChip({ now }) {
+  const styles = useStyles();
+  const shift = useSelector(selectOpenShift);
   return (
-    <SurfaceCard>
-      <InlineGroup isSpread>
-        <AppText variant="bodyMedium">{`${doneCount} of ${totalCount} done today`}</AppText>
-        {nextDueAt && <DetailText>{`Next due ${formatTimeUntil(nextDueAt, now)}`}</DetailText>}
-      </InlineGroup>
-      <AppProgressBar
-        fraction={doneCount / totalCount}
-        color={doneCount === totalCount ? 'success' : 'primary'}
-      />
-    </SurfaceCard>
+    shift && (
+      <View style={styles.chip}>
+        <AppText variant="label" color="onSummary">
+          {shift.breakStartedAt
+            ? 'On a break'
+            : `On shift ${formatMinutes(sumWorkedMinutes([shift], now))}`}
+        </AppText>
+      </View>
+    )
   );
 }
+
+export function TodaySummary({ doneCount, openCount, now }) {
+  const totalCount = doneCount + openCount;
+  return (
+    totalCount > 0 && (
+      <SummaryCard
+        caption="Today"
+        headline={`${doneCount} of ${totalCount} done`}
+        fraction={doneCount / totalCount}
+        action={<ShiftChip now={now} />}
+      />
+    )
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  chip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.summaryFill,
+  },
+}));

@@ -25,8 +25,8 @@ export function TechRequestRow({ request, now }) {
       }
       onPress={() => navigation.navigate('TechRequestDetail', { request })}>
       <InlineGroup>
-        <InfoBadge {...PRIORITIES[request.priority]} />
-        <DetailText>{request.assigneeName ?? 'Not assigned'}</DetailText>
+        {request.priority !== 'normal' && <InfoBadge {...PRIORITIES[request.priority]} />}
+        <DetailText numberOfLines={1}>{request.assigneeName ?? 'Not assigned'}</DetailText>
         {request.isPending && <InfoBadge label="Not sent yet" color="warning" />}
       </InlineGroup>
     </ListRow>

@@ -1,6 +1,7 @@
 import { FORM_TYPES } from '../../domain/formTypes';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
+import { FormTypeTile } from '../taskList/FormTypeTile';
 import { IconTile } from '../ui';
 
 export const EVIDENCE_OPTIONS = [
@@ -13,7 +14,7 @@ export const FORM_TYPE_OPTIONS = Object.entries(FORM_TYPES).map(([value, formTyp
   value,
   label: formType.label,
   subtitle: formType.description,
-  leading: <IconTile icon={formType.icon} />,
+  leading: <IconTile icon={formType.icon} color={formType.color} />,
 }));
 
 export function describeTemplate({ type, items }) {
@@ -25,6 +26,6 @@ export function convertToTemplateOption(template) {
     value: template.id,
     label: template.name,
     subtitle: describeTemplate(template),
-    leading: <IconTile icon={FORM_TYPES[template.type].icon} />,
+    leading: <FormTypeTile type={template.type} />,
   };
 }

@@ -7,6 +7,8 @@ import { AppIcon } from './AppIcon';
 const VARIANTS = {
   primary: { mode: 'contained', background: 'primary', foreground: 'onPrimary' },
   secondary: { mode: 'outlined', background: 'surface', foreground: 'text' },
+  quiet: { mode: 'text', foreground: 'primary' },
+  inverse: { mode: 'contained', background: 'onSummary', foreground: 'summary' },
   destructive: { mode: 'contained', background: 'error', foreground: 'surface' },
 };
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useSidePadding } from '../../hooks/useSidePadding';
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, radii, spacing, useMotionDuration } from '../../theme';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
@@ -27,15 +27,12 @@ export function BottomSheet({ title, layout = 'form', footer, onClose, children 
     inputRange: [0, 1],
     outputRange: [ENTRANCE_DISTANCE, 0],
   });
+  const duration = useMotionDuration(ENTRANCE_DURATION_MS);
   useAndroidBackButton(onClose);
 
   useEffect(() => {
-    Animated.timing(progress, {
-      toValue: 1,
-      duration: ENTRANCE_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
-  }, [progress]);
+    Animated.timing(progress, { toValue: 1, duration, useNativeDriver: true }).start();
+  }, [duration, progress]);
 
   return (
     <KeyboardAvoidingArea

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
-import { createStylesHook, radii, spacing } from '../../theme';
-import { RowDivider } from './RowDivider';
+import { spacing } from '../../theme';
+import { CardRow } from './CardRow';
 import { SectionHeading } from './SectionHeading';
 
 function flattenGroups(groups) {
@@ -38,7 +38,6 @@ export function GroupedList({
   onRefresh,
   onEndReached,
 }) {
-  const styles = useStyles();
   const listRef = useRef(null);
   useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
   const refresh = useAsyncAction(onRefresh);
@@ -53,10 +52,9 @@ export function GroupedList({
     }
     return (
       <View style={isFirst && !group.title && styles.untitledGroup}>
-        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-          {!isFirst && <RowDivider />}
+        <CardRow isFirst={isFirst} isLast={isLast}>
           {renderRow(item, group)}
-        </View>
+        </CardRow>
       </View>
     );
   }
@@ -89,30 +87,10 @@ export function GroupedList({
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   block: { gap: spacing.md },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   headingWithAction: { paddingTop: spacing.xs },
   untitledGroup: { paddingTop: spacing.md },
-  row: {
-    overflow: 'hidden',
-    // Android stops drawing a clipped, rounded view's content if a border width is removed.
-    borderTopWidth: 0,
-    borderBottomWidth: 0,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
+});

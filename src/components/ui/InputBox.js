@@ -63,7 +63,7 @@ const useStyles = createStylesHook(colors => ({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.error },
-  leading: { paddingLeft: spacing.md, marginRight: -spacing.xs },
+  leading: { zIndex: 1, paddingLeft: spacing.md, marginRight: -spacing.xs },
   // No lineHeight: iOS draws a single-line input's text off centre with one.
   input: {
     flex: 1,

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginHorizontal: -spacing.sm,
-    marginTop: -spacing.sm,
-    marginBottom: -spacing.md,
+    marginTop: -6,
+    marginBottom: -10,
   },
 });

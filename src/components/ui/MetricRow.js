@@ -4,24 +4,39 @@ import { createStylesHook, spacing } from '../../theme';
 import { NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 import { AppText } from './AppText';
 import { DetailText } from './DetailText';
+import { InlineGroup } from './InlineGroup';
 
 // How many characters of each text style fit across the narrowest phone.
 const VARIANTS_BY_CAPACITY = [
   { capacity: 19, variant: 'figure' },
   { capacity: 27, variant: 'button' },
-  { capacity: Infinity, variant: 'caption' },
+  { capacity: 36, variant: 'caption' },
 ];
 
 function getValueVariant(metrics) {
   const characterCount =
     metrics.length * Math.max(...metrics.map(({ value }) => String(value ?? '').length));
-  return VARIANTS_BY_CAPACITY.find(({ capacity }) => characterCount <= capacity).variant;
+  return VARIANTS_BY_CAPACITY.find(({ capacity }) => characterCount <= capacity)?.variant;
 }
 
 /** @param {{metrics: {label: string, value?: number | string, color?: string}[]}} props */
 export function MetricRow({ metrics }) {
   const styles = useStyles();
   const variant = getValueVariant(metrics);
+  if (!variant) {
+    return (
+      <View style={styles.column}>
+        {metrics.map(({ label, value }) => (
+          <InlineGroup key={label} isSpread>
+            <DetailText>{label}</DetailText>
+            <AppText variant="button" maxFontSizeMultiplier={1.3}>
+              {value ?? NULL_VALUE_TEXT}
+            </AppText>
+          </InlineGroup>
+        ))}
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       {metrics.map(({ label, value, color }, index) => (
@@ -44,6 +59,7 @@ export function MetricRow({ metrics }) {
 
 const useStyles = createStylesHook(colors => ({
   row: { flexDirection: 'row', paddingVertical: spacing.md },
+  column: { gap: spacing.xs, padding: spacing.md },
   metric: { flex: 1 },
   dividedMetric: { borderLeftWidth: 1, borderColor: colors.border },
 }));

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { normaliseNumberText } from '../../domain/numbers';
 import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, textStyles } from '../../theme';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { LabelledControl } from './LabelledControl';
 
-/** Picks an integer from 0 to `max`. A null `value` shows a dash. */
-export function NumberStepper({ label, value, max, step = 1, error, onChange }) {
+/** Picks an integer from 0 to `max`. A null `value`, which `isClearable` lets the user set, shows a dash. */
+export function NumberStepper({ label, value, max, step = 1, isClearable, error, onChange }) {
   const styles = useStyles();
   // Kept as typed, because dropping the separator of "2.5" would turn it into 25.
   const [typedText, setTypedText] = useState(null);
-  const isTextValid = typedText === null || Number(typedText) === value;
+  const isTextValid = !typedText || Number(typedText) === value;
   const textError = isTextValid
     ? undefined
     : `Use a whole number from 0 to ${max}. This counts as ${value}.`;
@@ -19,6 +20,16 @@ export function NumberStepper({ label, value, max, step = 1, error, onChange }) 
   function changeValue(number, text = null) {
     setTypedText(text);
     onChange(Math.max(0, Math.min(max, number)));
+  }
+
+  function handleText(text) {
+    const asciiText = normaliseNumberText(text);
+    if (isClearable && asciiText === '') {
+      setTypedText('');
+      onChange(null);
+    } else {
+      changeValue(Number.parseInt(asciiText, 10) || 0, asciiText);
+    }
   }
 
   return (
@@ -43,7 +54,7 @@ export function NumberStepper({ label, value, max, step = 1, error, onChange }) 
             returnKeyType="done"
             selectTextOnFocus
             maxFontSizeMultiplier={1.2}
-            onChangeText={text => changeValue(Number.parseInt(text, 10) || 0, text)}
+            onChangeText={handleText}
             onBlur={() => setTypedText(null)}
             style={styles.input}
           />

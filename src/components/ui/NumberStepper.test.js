@@ -28,3 +28,15 @@ test.each([
     screen.getByText(`Use a whole number from 0 to 50. This counts as ${expectedValue}.`),
   ).toBeVisible();
 });
+
+test.each([
+  ['४', 4],
+  ['', null],
+])('the text %j sets a clearable stepper to %j', (text, expectedValue) => {
+  const onChange = jest.fn();
+  render(<NumberStepper label="Points" value={3} max={5} isClearable onChange={onChange} />);
+
+  fireEvent.changeText(screen.getByLabelText('Points'), text);
+
+  expect(onChange).toHaveBeenCalledWith(expectedValue);
+});

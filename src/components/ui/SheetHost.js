@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SheetContext } from '../../hooks/contexts';
+import { hideStaleMessage } from '../../utils/showMessage';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
 /**
@@ -33,6 +34,7 @@ export function SheetHost({ children }) {
     };
     const newSheet = <Component key={key} {...props} onClose={closeSheet} />;
     Keyboard.dismiss();
+    hideStaleMessage();
     setHasOpenedSheet(true);
     // A double tap opens one sheet.
     setSheets(current => (current.at(-1)?.type === Component ? current : [...current, newSheet]));

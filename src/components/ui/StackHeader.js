@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { DetailText } from './DetailText';
 import { IconAction } from './IconAction';
 
-export function StackHeader({ title, subtitle, action }) {
+export function StackHeader({ title, subtitle, subtitleColor = 'textSecondary', action }) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -29,7 +29,11 @@ export function StackHeader({ title, subtitle, action }) {
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <DetailText align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <DetailText
+            color={subtitleColor}
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}>
             {subtitle}
           </DetailText>
         )}

@@ -8,7 +8,7 @@ import { DetailText } from './DetailText';
 import { PressableSurface } from './PressableSurface';
 import { UserAvatar } from './UserAvatar';
 
-export function TabHeader({ title, subtitle }) {
+export function TabHeader({ title, subtitle, action }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   return (
@@ -19,6 +19,7 @@ export function TabHeader({ title, subtitle }) {
         </AppText>
         <DetailText numberOfLines={1}>{subtitle}</DetailText>
       </View>
+      {action}
       <PressableSurface
         aria-label="Profile"
         onPress={() => navigation.navigate('UserProfile')}

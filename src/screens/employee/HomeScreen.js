@@ -14,6 +14,7 @@ import {
 } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { groupHomeTasks } from '../../domain/homeTabs';
+import { getLatestSubmissionTime } from '../../domain/tasks';
 import { useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
@@ -53,11 +54,15 @@ const NO_TASKS = {
 function buildListGroups(tab, groups, now) {
   if (tab === 'today') {
     return [
-      { title: 'Needs your attention', items: groups.returned },
-      { title: 'Due today', items: groups.today },
+      { title: 'Do now', items: groups.doNow },
+      { title: 'After midnight', items: groups.afterMidnight },
     ];
   }
-  return groupByDay(groups[tab], task => (tab === 'done' ? task.submittedAt : task.dueAt), now);
+  return groupByDay(
+    groups[tab],
+    tab === 'done' ? getLatestSubmissionTime : task => task.dueAt,
+    now,
+  );
 }
 
 export function HomeScreen() {
@@ -79,8 +84,9 @@ export function HomeScreen() {
     candidate =>
       candidate === type || tasks.some(task => task.type === candidate && !task.cancelledAt),
   );
+  const todayCount = groups.doNow.length + groups.afterMidnight.length;
   const tabs = [
-    { value: 'today', label: 'Today', count: groups.returned.length + groups.today.length },
+    { value: 'today', label: 'Today', count: todayCount },
     { value: 'overdue', label: 'Overdue', count: groups.overdue.length, countColor: 'error' },
     { value: 'upcoming', label: 'Upcoming', count: groups.upcoming.length },
     { value: 'done', label: 'Done' },
@@ -105,17 +111,26 @@ export function HomeScreen() {
   return (
     <ScreenLayout
       isTab
-      header={<TabHeader title="Tasks" subtitle={formatFullDay(now)} />}
+      header={
+        <TabHeader
+          title="Tasks"
+          subtitle={formatFullDay(now)}
+          action={
+            types.length > 0 && <FormTypeFilter types={types} value={type} onChange={setType} />
+          }
+        />
+      }
       toolbar={<SegmentedTabs label="Tasks" options={tabs} value={tab} onChange={setTab} />}>
       <GroupedList
         key={tab}
         groups={buildListGroups(tab, groups, now)}
-        renderRow={task => <OwnTaskRow task={task} now={now} isTimeOnly={tab !== 'today'} />}
+        renderRow={task => <OwnTaskRow task={task} now={now} />}
         header={
           <>
             <SyncBanner />
-            {types.length > 0 && <FormTypeFilter types={types} value={type} onChange={setType} />}
-            {tab === 'today' && <TodaySummary groups={groups} now={now} />}
+            {tab === 'today' && (
+              <TodaySummary doneCount={groups.doneToday.length} openCount={todayCount} now={now} />
+            )}
           </>
         }
         emptyView={

@@ -8,6 +8,7 @@ test('the type filter hides the other types', async () => {
   scenario.addTask({ type: 'audit', templateName: 'Hygiene' });
   await renderApp(await scenario.signIn());
 
+  await pressControl('button', 'Filter by form type');
   await pressControl('radio', 'Audits');
 
   expect(screen.getByRole('button', { name: /Opening|Hygiene/ })).toHaveTextContent(/Hygiene/);

@@ -8,7 +8,6 @@ import { useTaskMetadata } from '../../components/taskForm/useTaskMetadata';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { useRuntime } from '../../hooks/contexts';
 import { selectTaskTemplate } from '../../store/tasks/taskSelectors';
-import { hideMessage } from '../../utils/showMessage';
 
 export function TaskFillScreen({ navigation, route }) {
   const { taskId } = route.params;
@@ -24,7 +23,6 @@ export function TaskFillScreen({ navigation, route }) {
   useFocusEffect(
     useCallback(() => {
       if (isSubmitted) {
-        hideMessage();
         navigation.replace('Result', { taskId });
       }
     }, [isSubmitted, navigation, taskId]),

@@ -158,3 +158,17 @@ test('a failed save is shown, and Save draft stays on the form', async () => {
 
   expect(screen.getByText(/^Due .* · Not saved$/)).toBeOnTheScreen();
 });
+
+test('an answer plays a haptic tap', async () => {
+  const { device } = await openTask();
+
+  await pressControl('radio', 'Yes');
+
+  expect(device.haptics.playTap).toHaveBeenCalledTimes(1);
+});
+
+test('an overdue form says so', async () => {
+  await openTask({}, { dueAt: '2027-03-10T11:00:00Z' });
+
+  expect(screen.getByText(/^Overdue since/)).toBeOnTheScreen();
+});

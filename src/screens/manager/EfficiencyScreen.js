@@ -7,42 +7,34 @@ import { ChangeBadge } from '../../components/reports/ChangeBadge';
 import { PeriodTabs } from '../../components/reports/PeriodTabs';
 import { RankRow } from '../../components/reports/RankRow';
 import { ReportList } from '../../components/reports/ReportList';
+import { FormTypeFilter } from '../../components/taskList/FormTypeFilter';
 import { convertToTemplateOption } from '../../components/template/templateLabels';
 import {
   AppText,
   DetailText,
   EmptyView,
-  IconAction,
   InlineGroup,
   ListRow,
-  OptionListSheet,
   ScreenLayout,
   SegmentedTabs,
   StackHeader,
   SurfaceCard,
 } from '../../components/ui';
 import { convertToOptions } from '../../config/labels';
-import { FORM_TYPES } from '../../domain/formTypes';
 import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
 import { hasAdminRole } from '../../domain/roles';
-import { useOpenSheet } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
 import { selectTemplates } from '../../store/directory/directorySelectors';
 import { formatDecimal } from '../../utils/formatNumbers';
-import { formatTypeFilter } from '../../utils/formatText';
 
 const TABS = convertToOptions({
   users: 'Employees',
   departments: 'Departments',
   templates: 'Forms',
 });
-const TYPE_OPTIONS = [null, ...Object.keys(FORM_TYPES)].map(value => ({
-  value,
-  label: formatTypeFilter(value),
-}));
 
 /** `entries` is sorted by efficiency. Equal figures share a rank. */
 function rankEntries(entries) {
@@ -59,7 +51,6 @@ function rankEntries(entries) {
 export function EfficiencyScreen({ navigation, route }) {
   const { department, ...initialFilters } = route.params ?? { period: CURRENT_WEEK, type: null };
   const now = useNow();
-  const openSheet = useOpenSheet();
   const scopeName = hasAdminRole(useCurrentUser()) ? 'Organisation' : 'Your team';
   const [period, setPeriod] = useState(initialFilters.period);
   const [type, setType] = useState(initialFilters.type);
@@ -123,28 +114,12 @@ export function EfficiencyScreen({ navigation, route }) {
     </>
   );
 
-  const pickType = () =>
-    openSheet(OptionListSheet, {
-      title: 'Form type',
-      options: TYPE_OPTIONS,
-      value: type,
-      isSearchable: false,
-      onSelect: setType,
-    });
   return (
     <ScreenLayout
       header={
         <StackHeader
           title={department?.name ?? 'Efficiency'}
-          subtitle={formatTypeFilter(type)}
-          action={
-            <IconAction
-              icon="filter-variant"
-              label="Filter by form type"
-              color={type ? 'primary' : undefined}
-              onPress={pickType}
-            />
-          }
+          action={<FormTypeFilter value={type} onChange={setType} />}
         />
       }
       toolbar={<PeriodTabs period={period} onChange={setPeriod} />}>

@@ -4,13 +4,15 @@ import { StaleDataAlert } from '../../components/sync/StaleDataAlert';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   AppButton,
+  IconTile,
   InfoBadge,
   InlineAlert,
   ListRow,
   ListSection,
-  MetricRow,
   ScreenLayout,
   ScrollBody,
+  ShortcutGrid,
+  SummaryCard,
   TabHeader,
 } from '../../components/ui';
 import { hasAdminRole } from '../../domain/roles';
@@ -19,14 +21,22 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
 import { isNetworkError } from '../../services/errors';
 import { selectOrganisation } from '../../store/account/accountSlice';
-import { selectPublishedTemplates } from '../../store/directory/directorySelectors';
-import { formatPeopleCount } from '../../utils/formatNumbers';
+import { formatCount, formatPeopleCount, NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
+
+const SHORTCUTS = [
+  { label: 'Team tasks', icon: 'format-list-checks', screenName: 'TeamTasks' },
+  { label: 'Templates', icon: 'file-document-edit-outline', screenName: 'Templates' },
+  { label: 'Schedules', icon: 'calendar-sync-outline', screenName: 'RecurrenceRules' },
+  { label: 'Efficiency', icon: 'chart-bar', screenName: 'Efficiency' },
+  { label: 'Team shifts', icon: 'clock-outline', screenName: 'TeamShifts' },
+  { label: 'People', icon: 'account-multiple-outline', screenName: 'People' },
+  { label: 'Departments', icon: 'office-building-outline', screenName: 'Departments' },
+];
 
 export function ManageScreen({ navigation }) {
   const user = useCurrentUser();
   const organisation = useSelector(selectOrganisation);
-  const templateCount = useSelector(selectPublishedTemplates).length;
   const query = useServerQuery(endpoints.readTeamDay);
   const {
     doneCount,
@@ -37,12 +47,8 @@ export function ManageScreen({ navigation }) {
     flaggedShiftCount,
     peopleCount,
   } = query.data ?? {};
-  const metrics = [
-    { label: 'Done', value: doneCount },
-    { label: 'Open', value: openCount },
-    { label: 'Overdue', value: overdueCount, color: 'error' },
-    { label: 'On shift', value: onShiftCount },
-  ];
+  const totalCount = doneCount + openCount + overdueCount;
+  const progressText = totalCount > 0 ? `${doneCount} of ${totalCount} done` : 'Nothing due';
   const scopeName = (!hasAdminRole(user) && user.departmentName) || organisation?.name;
   const linkTo = screenName => () => navigation.navigate(screenName);
 
@@ -64,51 +70,43 @@ export function ManageScreen({ navigation }) {
             action={{ label: 'Retry', onPress: query.refetch }}
           />
         )}
-        <ListSection title="Team today">
-          <MetricRow metrics={metrics} />
-        </ListSection>
-        <AppButton label="Assign a task" icon="plus" onPress={linkTo('Assign')} />
-        <ListSection title="Waiting for you">
+        <SummaryCard
+          caption={joinDetails('Today', onShiftCount > 0 && `${onShiftCount} on shift`)}
+          headline={query.data ? progressText : NULL_VALUE_TEXT}
+          fraction={doneCount / totalCount || 0}
+          action={
+            <AppButton label="Assign" variant="inverse" icon="plus" onPress={linkTo('Assign')} />
+          }
+        />
+        <ListSection title="Needs you">
           <ListRow
-            icon="inbox-outline"
             title="Review queue"
+            subtitle={reviewCount === 0 && 'Nothing to review'}
+            leading={<IconTile icon="inbox-outline" />}
             trailing={reviewCount > 0 && <InfoBadge label={reviewCount} color="primary" />}
             onPress={linkTo('ReviewQueue')}
           />
-          <ListRow
-            icon="clock-alert-outline"
-            title="Team shifts"
-            trailing={
-              flaggedShiftCount > 0 && (
-                <InfoBadge label={`${flaggedShiftCount} flagged`} color="warning" />
-              )
-            }
-            onPress={linkTo('TeamShifts')}
-          />
+          {overdueCount > 0 && (
+            <ListRow
+              title={formatCount(overdueCount, 'overdue task')}
+              leading={<IconTile icon="clock-alert-outline" color="error" />}
+              onPress={() => navigation.navigate('TeamTasks', { status: 'overdue' })}
+            />
+          )}
+          {flaggedShiftCount > 0 && (
+            <ListRow
+              title={`${formatCount(flaggedShiftCount, 'shift')} to check`}
+              leading={<IconTile icon="timer-alert-outline" color="warning" />}
+              onPress={linkTo('TeamShifts')}
+            />
+          )}
         </ListSection>
-        <ListSection title="Work">
-          <ListRow icon="format-list-checks" title="Team tasks" onPress={linkTo('TeamTasks')} />
-          <ListRow
-            icon="file-document-edit-outline"
-            title="Templates"
-            value={templateCount || undefined}
-            onPress={linkTo('Templates')}
-          />
-          <ListRow
-            icon="calendar-sync-outline"
-            title="Schedules"
-            onPress={linkTo('RecurrenceRules')}
-          />
-        </ListSection>
-        <ListSection title="Team">
-          <ListRow icon="chart-bar" title="Efficiency" onPress={linkTo('Efficiency')} />
-          <ListRow icon="account-multiple-outline" title="People" onPress={linkTo('People')} />
-          <ListRow
-            icon="office-building-outline"
-            title="Departments"
-            onPress={linkTo('Departments')}
-          />
-        </ListSection>
+        <ShortcutGrid
+          shortcuts={SHORTCUTS.map(shortcut => ({
+            ...shortcut,
+            onPress: linkTo(shortcut.screenName),
+          }))}
+        />
       </ScrollBody>
     </ScreenLayout>
   );

@@ -1,16 +1,15 @@
 import { describeRecurrence } from '../../components/assignment/assignmentText';
 import { ServerList } from '../../components/sync/ServerList';
+import { FormTypeTile } from '../../components/taskList/FormTypeTile';
 import {
   ConfirmSheet,
   EmptyView,
-  IconTile,
   ListRow,
   MenuSheet,
   ScreenLayout,
   StackHeader,
   StatusLabel,
 } from '../../components/ui';
-import { FORM_TYPES } from '../../domain/formTypes';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
@@ -93,7 +92,7 @@ export function RecurrenceRulesScreen({ navigation }) {
           <ListRow
             title={formatTaskTitle(rule)}
             subtitle={describeRule(rule)}
-            leading={<IconTile icon={FORM_TYPES[rule.type].icon} />}
+            leading={<FormTypeTile type={rule.type} />}
             onPress={() => openRuleMenu(rule)}>
             <StatusLabel {...describeStatus(rule, now)} />
           </ListRow>

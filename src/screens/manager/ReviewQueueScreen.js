@@ -1,6 +1,7 @@
 import { ServerList } from '../../components/sync/ServerList';
 import { TeamTaskRow } from '../../components/taskList/TeamTaskRow';
 import { AppButton, ConfirmSheet, EmptyView, ScreenLayout, StackHeader } from '../../components/ui';
+import { hasProblems } from '../../domain/verdicts';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
@@ -20,7 +21,7 @@ export function ReviewQueueScreen({ navigation }) {
     openSheet(ConfirmSheet, {
       title: `Accept ${formatCount(cleanCount, 'submission')}?`,
       message:
-        'This accepts every submission with no failed item, nothing to grade and no photo still uploading. Accepted work cannot be returned.',
+        'This accepts every submission under “No problems” whose photos have all arrived. Accepted work cannot be returned.',
       confirmLabel: 'Accept',
       onConfirm: async () => {
         const { acceptedCount } = await acceptCleanSubmissions({ queueRevision: revision });
@@ -45,10 +46,15 @@ export function ReviewQueueScreen({ navigation }) {
       }>
       <ServerList
         list={list}
+        groups={[
+          { title: 'Needs a closer look', items: list.items.filter(hasProblems) },
+          { title: 'No problems', items: list.items.filter(task => !hasProblems(task)) },
+        ]}
         renderRow={task => (
           <TeamTaskRow
             task={task}
             now={now}
+            showsStatus={false}
             onPress={() => navigation.navigate('Result', { taskId: task.id, isFromQueue: true })}
           />
         )}

@@ -21,10 +21,10 @@ import { toggleElement } from '../../utils/collections';
 import { formatCount } from '../../utils/formatNumbers';
 import { groupByDay } from '../../utils/groupByDay';
 
-export function TeamTasksScreen({ navigation }) {
+export function TeamTasksScreen({ navigation, route }) {
   const now = useNow();
   const openSheet = useOpenSheet();
-  const [filters, setFilters] = useState({ status: 'open', templateId: null });
+  const [filters, setFilters] = useState({ status: 'open', templateId: null, ...route.params });
   // Null unless the user is selecting tasks to cancel.
   const [selection, setSelection] = useState(null);
   const { status, person, templateId } = filters;
@@ -42,7 +42,15 @@ export function TeamTasksScreen({ navigation }) {
             onPress: () => setSelection(toggleElement(selection, task.id)),
           }
         : { onPress: () => navigation.navigate('Result', { taskId: task.id, isManaging: true }) };
-    return <TeamTaskRow task={task} now={now} isTimeOnly={status !== 'done'} {...rowProps} />;
+    return (
+      <TeamTaskRow
+        task={task}
+        now={now}
+        isTimeOnly={status !== 'done'}
+        showsStatus={['open', 'done'].includes(status)}
+        {...rowProps}
+      />
+    );
   }
 
   function changeFilters(changes) {

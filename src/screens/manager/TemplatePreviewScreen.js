@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { SurveyQuestions } from '../../components/survey/SurveyQuestions';
+import { FormItem } from '../../components/taskForm/FormItem';
 import { FormItemList } from '../../components/taskForm/FormItemList';
 import { FormProgress } from '../../components/taskForm/FormProgress';
-import { ItemCard } from '../../components/taskForm/ItemCard';
 import { useTemplateDraft } from '../../components/template/useTemplateDraft';
 import { AppButton, ScreenLayout, SectionHeading, StackHeader } from '../../components/ui';
 import { EMPTY_ANSWER } from '../../domain/answers';
@@ -25,7 +25,7 @@ export function TemplatePreviewScreen({ navigation, route }) {
   function renderItem(item) {
     const answer = answers[item.id] ?? { ...EMPTY_ANSWER, itemId: item.id };
     return (
-      <ItemCard
+      <FormItem
         item={item}
         answer={answer}
         onChange={fields => setAnswers({ ...answers, [item.id]: { ...answer, ...fields } })}

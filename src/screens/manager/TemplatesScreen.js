@@ -4,12 +4,12 @@ import { v4 as generateId } from 'uuid';
 
 import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
 import { OfflineAlert } from '../../components/sync/OfflineAlert';
+import { FormTypeTile } from '../../components/taskList/FormTypeTile';
 import { describeTemplate, FORM_TYPE_OPTIONS } from '../../components/template/templateLabels';
 import {
   AppButton,
   EmptyView,
   GroupedList,
-  IconTile,
   ListRow,
   MenuSheet,
   NoMatchView,
@@ -20,14 +20,12 @@ import {
   StatusLabel,
 } from '../../components/ui';
 import { convertToOptions } from '../../config/labels';
-import { FORM_TYPES } from '../../domain/formTypes';
 import { getDraftContent } from '../../domain/templateDrafts';
 import { useOpenSheet, useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectTemplates } from '../../store/directory/directorySelectors';
 import { selectTemplateDrafts } from '../../store/templates/templateDraftsSlice';
 import { matchesSearch } from '../../utils/collections';
-import { joinDetails } from '../../utils/formatText';
 
 const SEARCH_THRESHOLD_COUNT = 10;
 const TABS = convertToOptions({ published: 'Published', draft: 'Drafts', archived: 'Archived' });
@@ -84,11 +82,8 @@ export function TemplatesScreen({ navigation, route }) {
     return (
       <ListRow
         title={template.name.trim() || 'Untitled'}
-        subtitle={joinDetails(
-          describeTemplate(template),
-          template.version > 0 && `Version\u00A0${template.version}`,
-        )}
-        leading={<IconTile icon={FORM_TYPES[template.type].icon} />}
+        subtitle={describeTemplate(template)}
+        leading={<FormTypeTile type={template.type} />}
         onPress={() => navigation.navigate('TemplateEditor', { templateId: template.id })}>
         {template.hasLocalChanges && <StatusLabel label="Edited on this phone" color="warning" />}
       </ListRow>

@@ -3,17 +3,16 @@ import { useSelector } from 'react-redux';
 import { PendingRecordRow } from '../../components/sync/PendingRecordRow';
 import { StorageAlert } from '../../components/sync/StorageAlert';
 import { SyncNotices } from '../../components/sync/SyncNotices';
+import { FormTypeTile } from '../../components/taskList/FormTypeTile';
 import {
   AppButton,
   EmptyView,
   GroupedList,
-  IconTile,
   InlineAlert,
   ListRow,
   ScreenLayout,
   StackHeader,
 } from '../../components/ui';
-import { FORM_TYPES } from '../../domain/formTypes';
 import { useRuntime } from '../../hooks/contexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNow } from '../../hooks/useNow';
@@ -72,7 +71,7 @@ export function UnsentChangesScreen({ navigation }) {
             <ListRow
               title={row.settings.name || 'Untitled template'}
               subtitle="Open this template to save or publish it"
-              leading={<IconTile icon={FORM_TYPES[row.settings.type].icon} />}
+              leading={<FormTypeTile type={row.settings.type} />}
               onPress={() => navigation.navigate('TemplateEditor', { templateId: row.id })}
             />
           )

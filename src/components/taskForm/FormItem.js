@@ -1,15 +1,18 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { hasText } from '../../domain/answers';
 import { findAnswerError } from '../../domain/answerValidation';
 import { getItemKind } from '../../domain/itemKinds';
 import limits from '../../domain/limits.json';
+import { createStylesHook, spacing } from '../../theme';
 import { formatItemTitle, formatRange } from '../../utils/formatAnswers';
 import { joinDetails } from '../../utils/formatText';
 import { AnswerControl } from '../answers/AnswerControl';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { ConflictList } from '../sync/ConflictList';
-import { DetailText, FieldError, InfoBadge, InputBox, SurfaceCard } from '../ui';
+import { DetailText, FieldError, InfoBadge, InputBox } from '../ui';
+import { AttachmentButtons } from './AttachmentButtons';
 import { ItemActions } from './ItemActions';
 import { ItemHeading } from './ItemHeading';
 
@@ -26,7 +29,7 @@ function getRequiredMessage(item, isPhotoAccessDenied) {
 }
 
 /** One question of a form. `showsErrors` is set after a blocked Submit. */
-export function ItemCard({
+export function FormItem({
   item,
   answer,
   authorName,
@@ -37,6 +40,7 @@ export function ItemCard({
   onBlur,
   onAddPhoto,
 }) {
+  const styles = useStyles();
   // It holds the item's id, because the list recycles this component for other items.
   const [commentingItemId, setCommentingItemId] = useState(null);
   const isCommenting = commentingItemId === item.id;
@@ -44,6 +48,14 @@ export function ItemCard({
   const hasError = showsErrors && errorCode !== null;
   const showsComment = isCommenting || hasText(answer.comment) || errorCode === 'comment_required';
   const range = formatRange(item);
+  const { hasNarrowControl } = getItemKind(item);
+  const commentRef = useRef(null);
+  const buttonProps = { item, onAddComment: startComment, onAddPhoto };
+
+  function startComment() {
+    setCommentingItemId(item.id);
+    commentRef.current?.focus();
+  }
 
   function handleCommentBlur() {
     setCommentingItemId(null);
@@ -51,24 +63,28 @@ export function ItemCard({
   }
 
   return (
-    <SurfaceCard role="group" aria-label={formatItemTitle(item)} hasError={hasError}>
-      <ItemHeading
-        title={formatItemTitle(item)}
-        details={[
-          item.instructions,
-          joinDetails(range && `Allowed: ${range}`, !item.required && 'Optional'),
-        ]}
-        badge={item.critical && <InfoBadge label="Critical" color="error" />}
-      />
-      <AnswerControl
-        item={item}
-        answer={answer}
-
-        hasError={hasError}
-        onChange={onChange}
-        onBlur={onBlur}
-        onAddPhoto={onAddPhoto}
-      />
+    <View
+      role="group"
+      aria-label={formatItemTitle(item)}
+      style={[styles.item, hasError && styles.invalidItem]}>
+      <AttachmentButtons isShown={!hasNarrowControl} {...buttonProps}>
+        <ItemHeading title={formatItemTitle(item)} details={[item.instructions]}>
+          {(range || !item.required) && (
+            <DetailText>{joinDetails(range, !item.required && 'Optional')}</DetailText>
+          )}
+          {item.critical && <InfoBadge label="Critical" color="error" />}
+        </ItemHeading>
+      </AttachmentButtons>
+      <AttachmentButtons isShown={hasNarrowControl} {...buttonProps}>
+        <AnswerControl
+          item={item}
+          answer={answer}
+          hasError={hasError}
+          onChange={onChange}
+          onBlur={onBlur}
+          onAddPhoto={onAddPhoto}
+        />
+      </AttachmentButtons>
       <PhotoGrid
         photoIds={answer.photoIds}
         onRemove={photoId => onChange({ photoIds: answer.photoIds.filter(id => id !== photoId) })}
@@ -76,6 +92,7 @@ export function ItemCard({
       {showsComment && (
         <InputBox
           key={item.id}
+          ref={commentRef}
           label="Comment"
           placeholder="Comment"
           value={answer.comment ?? ''}
@@ -96,14 +113,14 @@ export function ItemCard({
             : EVIDENCE_MESSAGES[errorCode]
         }
       />
-      <ItemActions
-        item={item}
-        answer={answer}
-        onChange={onChange}
-        onAddComment={showsComment ? undefined : () => setCommentingItemId(item.id)}
-        onAddPhoto={onAddPhoto}>
+      <ItemActions item={item} answer={answer} onChange={onChange}>
         {extraActions}
       </ItemActions>
-    </SurfaceCard>
+    </View>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  item: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  invalidItem: { backgroundColor: colors.errorContainer },
+}));

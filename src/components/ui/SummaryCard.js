@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { createStylesHook, radii, spacing } from '../../theme';
+import { AppProgressBar } from './AppProgressBar';
+import { AppText } from './AppText';
+import { DetailText } from './DetailText';
+import { InlineGroup } from './InlineGroup';
+
+/** The coloured card that leads a tab: a headline figure above its progress bar. */
+export function SummaryCard({ caption, headline, fraction, action }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <InlineGroup isSpread>
+        <View accessible style={styles.titles}>
+          <DetailText color="onSummarySecondary">{caption}</DetailText>
+          <AppText variant="headline" color="onSummary" maxFontSizeMultiplier={1.5}>
+            {headline}
+          </AppText>
+        </View>
+        {action}
+      </InlineGroup>
+      <AppProgressBar fraction={fraction} color="onSummary" trackColor="summaryFill" />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.summary,
+  },
+  titles: { flexShrink: 1 },
+}));

@@ -1,0 +1,5 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+export function playTap() {
+  trigger('impactLight');
+}
