@@ -11,11 +11,12 @@ from sqlalchemy.orm import joinedload
 from dev.demo.answers import generate_change
 from dev.demo.context import DemoContext
 from dev.demo.people import PEOPLE
+from tickwell.core.calendar import Period, PeriodUnit
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.merging import AnswerChange
 from tickwell.models.tasks import Task
 from tickwell.recurrence.assignment import create_assignment
-from tickwell.recurrence.generation import generate_due_occurrences
+from tickwell.recurrence.job import reconcile_due_rules
 from tickwell.recurrence.schemas import AssignmentCreate
 from tickwell.reviews.schemas import ReviewCreate
 from tickwell.reviews.service import create_review
@@ -64,12 +65,18 @@ def generate_changes(
     ]
 
 
+def get_login(demo: DemoContext, task: Task) -> str:
+    """Return the task's assignee or, for a shared one, the member whose turn it is."""
+    logins = [login for login, actor in demo.actors.items() if task.is_assigned_to(actor.id)]
+    return logins[(task.occurrence_date.day + task.time_index) % len(logins)]
+
+
 def submit_changes(
     demo: DemoContext, task: Task, changes: list[AnswerChange], at: datetime
 ) -> None:
     submission = {"submission_number": 1, "submitted_at": at}
     demo.push_write(
-        task.assignee.login,
+        get_login(demo, task),
         at,
         type="task",
         record_id=task.id,
@@ -80,14 +87,14 @@ def submit_changes(
 
 def review_task(demo: DemoContext, task: Task, at: datetime, **fields: str) -> None:
     data = ReviewCreate(id=uuid4(), task_id=task.id, task_revision=task.revision, **fields)
-    reviewer = demo.actors[PEOPLE[task.assignee.login].manager_login]
+    reviewer = demo.actors[PEOPLE[get_login(demo, task)].manager_login]
     create_review(demo.session, actor=reviewer, data=data, now=at)
 
 
 def add_responses(demo: DemoContext, task: Task, at: datetime) -> None:
     for name in demo.random.sample(CUSTOMER_NAMES, 2):
         demo.push_write(
-            task.assignee.login,
+            get_login(demo, task),
             at,
             type="task",
             record_id=uuid4(),
@@ -100,7 +107,7 @@ def add_responses(demo: DemoContext, task: Task, at: datetime) -> None:
 
 
 def complete_task(demo: DemoContext, task: Task) -> None:
-    failure_rate = PEOPLE[task.assignee.login].failure_rate
+    failure_rate = PEOPLE[get_login(demo, task)].failure_rate
     sample = demo.random.random()
     is_missed, is_late = sample < failure_rate / 12, sample < failure_rate * 2
     at = task.due_at + timedelta(minutes=demo.random.randint(5, 50)) * (1 if is_late else -1)
@@ -115,13 +122,15 @@ def complete_task(demo: DemoContext, task: Task) -> None:
 
 def simulate_tasks(demo: DemoContext, day: date) -> None:
     org_id = demo.actors["ana"].org_id
-    midnight = demo.build_instant(day, 0)
-    generate_due_occurrences(demo.session, org_id=org_id, now=midnight)
+    period = Period(PeriodUnit.DAY, day, demo.time_zone)
+    reconcile_due_rules(demo.session, org_id=org_id, now=period.start)
     tasks = demo.session.scalars(
         select(Task)
-        .options(joinedload(Task.assignee), joinedload(Task.template))
-        .where(Task.org_id == org_id, Task.occurrence_date == day)
+        .options(joinedload(Task.template))
+        .where(Task.org_id == org_id, period.build_condition(Task.due_at))
         .execution_options(populate_existing=True)
     )
-    for task in sorted(tasks, key=lambda task: (task.template.name, task.assignee.login)):
+    for task in sorted(
+        tasks, key=lambda task: (task.due_at, task.template.name, get_login(demo, task))
+    ):
         complete_task(demo, task)

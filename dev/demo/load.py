@@ -17,7 +17,7 @@ from tickwell.core.database import create_database_engine
 from tickwell.core.settings import ApiSettings
 from tickwell.models.users import User
 
-HISTORY_DAYS = 100
+HISTORY_DAYS = 62
 MIN_BCRYPT_ROUNDS = 4
 
 # Development and test passwords protect nothing, so hashing them need not be slow.
@@ -31,7 +31,7 @@ def load_demo(settings: ApiSettings, now: datetime) -> None:
             return
         print(f"Loading the demo organisation with {HISTORY_DAYS} days of history...", flush=True)
         time_zone = get_localzone()
-        actors = create_people(session, time_zone=time_zone.key)
+        actors = create_people(session, time_zone=time_zone.key, now=now)
         demo = DemoContext(session, actors, time_zone, settings.photo_directory, now)
         start_date = now.astimezone(time_zone).date() - timedelta(days=HISTORY_DAYS)
         create_templates(demo, start_date)

@@ -1,6 +1,7 @@
 """The staff of Harbour Kitchen, a fictional restaurant."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import update
@@ -41,7 +42,7 @@ PEOPLE = {
 }
 
 
-def create_people(session: Session, *, time_zone: str) -> dict[str, Actor]:
+def create_people(session: Session, *, time_zone: str, now: datetime) -> dict[str, Actor]:
     """Create the organisation and its users, and return the users by login."""
     organisation = OrganisationCreate(
         name="Harbour Kitchen",
@@ -68,7 +69,9 @@ def create_people(session: Session, *, time_zone: str) -> dict[str, Actor]:
             department_id=department_id,
             manager_id=actors[person.manager_login].id,
         )
-        create_user(session, actor=admin, data=user, password_hash=admin_user.password_hash)
+        create_user(
+            session, actor=admin, data=user, password_hash=admin_user.password_hash, now=now
+        )
         actors[login] = Actor.from_user(session.get_one(User, user.id))
 
     session.execute(

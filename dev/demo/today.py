@@ -12,12 +12,21 @@ DOOR_SEAL_INDEX = 6
 
 
 def assign_task(
-    demo: DemoContext, name: str, login: str, *, due_in_hours: int, label: str = ""
+    demo: DemoContext, name: str, *logins: str, due_in_hours: int, label: str = ""
 ) -> Task:
     due_at = demo.now.replace(minute=0, second=0, microsecond=0) + timedelta(hours=due_in_hours)
     assigned_at = demo.now - timedelta(hours=3)
-    task_id = assign_template(demo, name, [login], at=assigned_at, due_at=due_at, label=label)
-    return get_task(demo.session, actor=demo.actors[login], task_id=task_id)
+    completion_mode = "any" if len(logins) > 1 else "all"
+    task_id = assign_template(
+        demo,
+        name,
+        list(logins),
+        at=assigned_at,
+        due_at=due_at,
+        label=label,
+        completion_mode=completion_mode,
+    )
+    return get_task(demo.session, actor=demo.actors[logins[0]], task_id=task_id)
 
 
 def create_open_tasks(demo: DemoContext) -> None:
@@ -27,12 +36,11 @@ def create_open_tasks(demo: DemoContext) -> None:
     assign_task(demo, "Guest feedback", "ana", due_in_hours=5)
     assign_task(demo, "Food hygiene audit", "ana", due_in_hours=52)
     assign_task(demo, "Daily cash-up", "ana", due_in_hours=7, label="Takeaway till")
-    assign_task(demo, "Fridge temperatures", "ana", due_in_hours=4, label="Pastry")
 
-    draft = assign_task(demo, "Kitchen opening", "ana", due_in_hours=2, label="Prep room")
+    draft = assign_task(demo, "Kitchen opening", "ana", "priya", due_in_hours=2, label="Prep room")
     changes = generate_changes(demo, draft, failure_rate=0, at=earlier)
     demo.push_write(
-        "ana", earlier, type="task", record_id=draft.id, changes=changes[:DOOR_SEAL_INDEX]
+        "priya", earlier, type="task", record_id=draft.id, changes=changes[:DOOR_SEAL_INDEX]
     )
 
     returned = assign_task(demo, "Delivery intake", "ana", due_in_hours=3)

@@ -42,7 +42,9 @@ function pullChanges(api, { user, params }) {
     serverTime: new Date(Date.now() + api.clockOffsetMs).toISOString(),
     user,
     organisation: { id: user.orgId, name: 'Test Company', timeZone: api.timeZone, active: true },
-    tasks: listChanged(api.tasks).filter(task => task.assigneeId === user.id),
+    tasks: listChanged(api.tasks).filter(task =>
+      [task.assigneeId, ...task.memberIds].includes(user.id),
+    ),
     templateVersions: params.since ? [] : api.templateVersions,
     templates: listForManager(api.templates),
     users: listForManager(api.users),
@@ -134,6 +136,8 @@ function readTeamDay(api) {
   return respond({
     doneCount: api.tasks.filter(task => !isTaskOpen(task)).length,
     openCount: api.tasks.filter(isTaskOpen).length,
+    todayCount: api.tasks.length,
+    missedCount: 0,
     overdueCount: 0,
     reviewCount: listReviewQueue(api).data.totalCount,
     onShiftCount: api.shifts.filter(isShiftOpen).length,
@@ -163,6 +167,7 @@ export const DEFAULT_ROUTES = {
   'GET /users': api => buildPageResponse(api.users.map(user => ({ ...user, canEdit: true }))),
   'PATCH /users/{user_id}': (api, { id, body }) =>
     respond({ ...api.updateRecord(findById(api.users, id), body), canEdit: true }),
+  'GET /users/{user_id}/absences': () => buildPageResponse([]),
   'GET /tasks': api => buildPageResponse(api.tasks.map(task => ({ ...task, canManage: true }))),
   'POST /tasks': api => respond({ items: api.tasks }, 201),
   'GET /tasks/{task_id}': readTask,

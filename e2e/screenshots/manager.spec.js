@@ -49,9 +49,12 @@ test('templates and assignment', async ({ launchPhone }) => {
   await captureScreen(phone, 'templates-assign-people');
   await phone.pressButtons(/^Done/);
   await phone.selectOption('Daily');
-  await phone.selectOption('Department');
-  await phone.pressButtons('Choose a department');
-  await phone.selectOption(/^Kitchen/);
+  await phone.selectOption('Departments');
+  await phone.pressButtons('Choose departments');
+  await phone.getByRole('checkbox', /^Kitchen/).click();
+  await phone.pressButtons(/^Done/);
+  await phone.selectOption('The team, once');
+  await phone.pickDateOrTime('Add a time', '13:00');
   await captureScreen(phone, 'templates-assign');
 });
 

@@ -127,17 +127,22 @@ const ACTIONS = {
 };
 
 /** Returns what the users did, and the server's final `records` by id. */
-export async function runHistory(manager, steps) {
+export async function runHistory(manager, steps, isShared) {
   const employee = await manager.createUser('Eli Employee');
+  const coworker = await manager.createUser('Cal Coworker', { role: 'manager' });
+  const users = [employee, isShared ? coworker : employee];
+  const assignment = isShared
+    ? { assigneeIds: [employee.id, coworker.id], completionMode: 'any' }
+    : {};
   const buildItems = () =>
     ['First', 'Second'].map(text => buildItem(text, { kind: 'text', required: false }));
   const tasks = [
-    await manager.assignTask(employee, { items: buildItems() }),
-    await manager.assignTask(employee, { items: buildItems() }),
+    await manager.assignTask(employee, { items: buildItems() }, assignment),
+    await manager.assignTask(employee, { items: buildItems() }, assignment),
   ];
   const request = await employee.createRecord('/requests', { title: 'Leak' });
   const phones = await Promise.all(
-    [0, 1].map(() => new SimulatedPhone(manager.server.url).signIn(employee)),
+    users.map(user => new SimulatedPhone(manager.server.url).signIn(user)),
   );
   const history = {
     manager,
@@ -169,7 +174,10 @@ export async function runHistory(manager, steps) {
     ...tasks.map(task => manager.readTask(task)),
     manager.sendRequest('GET', `/requests/${request.id}`),
   ]);
-  const { shifts } = await employee.sendRequest('GET', '/sync');
+  const pages = await Promise.all(
+    [employee, coworker].map(user => user.sendRequest('GET', '/sync')),
+  );
+  const shifts = pages.flatMap(page => page.shifts);
   return {
     ...history,
     records: Object.fromEntries([...records, ...shifts].map(record => [record.id, record])),

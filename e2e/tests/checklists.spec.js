@@ -21,7 +21,7 @@ test('acceptance 2: a first template is built, published and offered in Assign',
   await phone.pressButtons('Publish');
   await expect(phone.getButton(/^Closing/)).toBeVisible();
 
-  await phone.pressButtons('Back', 'Assign a task', 'Choose a template');
+  await phone.pressButtons('Back', 'Assign', 'Choose a template');
   await expect(phone.getByRole('radio', 'Closing Checklist · 4 items')).toBeVisible();
 });
 

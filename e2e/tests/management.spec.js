@@ -108,7 +108,7 @@ test('a deadline in the past blocks the assignment with a visible message', asyn
   employee,
   launchPhone,
 }) => {
-  await manager.assignTask(employee, {}, { freq: 'daily' });
+  await manager.assignTask(employee, {}, { freq: 'weekly' });
   const phone = await launchPhone(manager);
   await phone.openManageScreen('Schedules');
   await phone.pressButtons(/^Opening/, 'Edit');

@@ -14,6 +14,7 @@ from tickwell.application import create_app
 from tickwell.core.database import Base
 from tickwell.core.settings import ApiSettings
 from tickwell.migrations import upgrade_database
+from tickwell.recurrence.job import run_recurrence_job
 
 MIN_BCRYPT_ROUNDS = 4
 
@@ -116,3 +117,12 @@ def template(manager):
 @pytest.fixture
 def task(manager, template, employee):
     return assign_task(manager, template, employee)
+
+
+@pytest.fixture
+def run_job_at(engine, clock):
+    def run_job(instant):
+        clock.set_time(instant)
+        run_recurrence_job(engine, clock.get_time())
+
+    return run_job

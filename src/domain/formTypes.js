@@ -13,6 +13,8 @@ const BASE_TYPE = {
   // Customers answer it, as often as the assignee hands it to one.
   collectsResponses: false,
   showsSectionScores: false,
+  // It can be about a department other than its assignee's.
+  hasSubject: false,
   leadsWithAmounts: false,
   // The result counts passed and failed items, and not questions and answers.
   showsVerdictCounts: true,
@@ -35,6 +37,7 @@ export const FORM_TYPES = {
     ...BASE_TYPE,
     label: 'Audit',
     showsSectionScores: true,
+    hasSubject: true,
     pluralLabel: 'Audits',
     icon: 'clipboard-search-outline',
     color: 'audit',
@@ -87,6 +90,7 @@ export const FORM_TYPES = {
     ...BASE_TYPE,
     label: 'Inspection',
     showsSectionScores: true,
+    hasSubject: true,
     pluralLabel: 'Inspections',
     icon: 'shield-search',
     color: 'inspection',

@@ -1,6 +1,7 @@
 import { addHours, endOfDay, isSameDay, max, startOfDay } from 'date-fns';
 
 import { findReturnReview, getLatestSubmissionTime, isTaskOpen } from './tasks';
+import { hasTaskOpened, isTaskMissed } from './taskWindows';
 
 /** @import { Task } from './types' */
 
@@ -14,9 +15,20 @@ function sortByInstant(tasks, getInstant) {
     .map(({ task }) => task);
 }
 
+/** @param {Task} task */
+export function getDoneTime(task) {
+  return getLatestSubmissionTime(task) ?? task.cancelledAt ?? task.dueAt;
+}
+
+function keepFirstOfEachRule(tasks) {
+  const ruleIds = new Set();
+  return tasks.filter(({ recurrenceRuleId: id }) => !id || (!ruleIds.has(id) && ruleIds.add(id)));
+}
+
 /**
  * Groups tasks for the Tasks tab. A task that became overdue today is in both `doNow` and `overdue`.
- * `doneToday` holds the done tasks that were, or would be, under Today.
+ * `done` also holds missed tasks and cancelled drafts. `doneToday` and `missedToday` complete the
+ * day's progress.
  *
  * @param {Task[]} tasks
  */
@@ -30,23 +42,31 @@ export function groupHomeTasks(tasks, now) {
     isSameDay(getLatestSubmissionTime(task), now);
 
   const listed = sortByInstant(
-    tasks.filter(task => !task.cancelledAt && !task.parentTaskId),
+    tasks.filter(task => !task.parentTaskId && (!task.cancelledAt || task.status !== 'assigned')),
     task => task.dueAt,
   );
-  const open = listed.filter(task => isTaskOpen(task) && !findReturnReview(task));
-  const done = listed.filter(task => !isTaskOpen(task));
+  const isFinished = task =>
+    !isTaskOpen(task) || Boolean(task.cancelledAt) || isTaskMissed(task, now);
+  const unfinished = listed.filter(task => !isFinished(task));
+  const open = unfinished.filter(task => !findReturnReview(task));
+  const done = listed.filter(isFinished);
+  const restOfToday = open.filter(isDueBetween(now, dayEnd));
+  const isDueToday = isDueBetween(dayStart, nightEnd);
   return {
     doNow: [
       ...open.filter(isDueBetween(dayStart, now)),
-      ...listed.filter(findReturnReview),
-      ...open.filter(isDueBetween(now, dayEnd)),
+      ...unfinished.filter(findReturnReview),
+      ...restOfToday.filter(task => hasTaskOpened(task, now)),
     ],
+    laterToday: restOfToday.filter(task => !hasTaskOpened(task, now)),
     afterMidnight: open.filter(isDueBetween(dayEnd, nightEnd)),
     overdue: open.filter(isDueBetween(-Infinity, now)).reverse(),
-    upcoming: open.filter(isDueBetween(nightEnd, Infinity)),
-    done: sortByInstant(done, getLatestSubmissionTime).reverse(),
+    upcoming: keepFirstOfEachRule(open.filter(isDueBetween(nightEnd, Infinity))),
+    done: sortByInstant(done, getDoneTime).reverse(),
     doneToday: done.filter(
-      task => isDueBetween(dayStart, nightEnd)(task) || isResubmittedToday(task),
+      task =>
+        !isTaskOpen(task) && !task.cancelledAt && (isDueToday(task) || isResubmittedToday(task)),
     ),
+    missedToday: done.filter(task => isTaskMissed(task, now) && isDueToday(task)),
   };
 }

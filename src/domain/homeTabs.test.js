@@ -31,6 +31,14 @@ test.each([
   ],
   ['being edited after a return', { ...RETURN, status: 'draft' }, MORNING, ['doNow']],
   ['resubmitted today', RESUBMISSION, MORNING, ['done', 'doneToday']],
+  [
+    'not open yet',
+    { dueAt: '2027-03-10T13:00', opensAt: '2027-03-10T11:00' },
+    MORNING,
+    ['laterToday'],
+  ],
+  ['missed', { closesAt: '2027-03-10T07:30' }, MORNING, ['done', 'missedToday']],
+  ['a cancelled draft', { status: 'draft', cancelledAt: '2027-03-09T08:00' }, MORNING, ['done']],
   ['cancelled', { cancelledAt: '2027-03-09T08:00' }, MORNING, []],
 ])('a task that is %s is grouped correctly', (_, fields, now, expectedNames) => {
   expect(listGroupNames(fields, now)).toEqual(expectedNames);
@@ -40,6 +48,16 @@ test('the most recently due task leads Overdue', () => {
   const olderTask = { ...OPEN_TASK, dueAt: '2027-03-01T07:00' };
 
   expect(groupHomeTasks([olderTask, OPEN_TASK], MORNING).overdue).toEqual([OPEN_TASK, olderTask]);
+});
+
+test('Upcoming has only the next task of a rule', () => {
+  const tasks = [12, 11].map(day => ({
+    ...OPEN_TASK,
+    recurrenceRuleId: 'rule',
+    dueAt: `2027-03-${day}T12:00`,
+  }));
+
+  expect(groupHomeTasks(tasks, MORNING).upcoming).toEqual([tasks[1]]);
 });
 
 test('Done is ordered by the latest submission', () => {

@@ -23,11 +23,6 @@ export function findReturnReview(task) {
 }
 
 /** @param {Task} task */
-export function isTaskOverdue(task, now) {
-  return !task.submittedAt && !task.cancelledAt && new Date(task.dueAt) < now;
-}
-
-/** @param {Task} task */
 export function getLatestSubmissionTime(task) {
   return task.submissions.at(-1)?.submittedAt ?? task.submittedAt;
 }
@@ -39,6 +34,18 @@ export function getLatestSubmissionTime(task) {
  */
 export function isScoreCurrent(task) {
   return task.submittedAt !== null && task.status !== 'draft';
+}
+
+/**
+ * Returns who gave the earliest of the task's answers that the server holds.
+ *
+ * @param {Task} task
+ */
+export function findFirstAuthor(task) {
+  const getTime = answer => Math.min(...Object.values(answer.changedAt).map(Date.parse));
+  return task.answers
+    .filter(answer => answer.givenBy)
+    .sort((first, second) => getTime(first) - getTime(second))[0]?.givenBy;
 }
 
 export function getVersionKey(templateId, version) {
@@ -121,6 +128,7 @@ function applySubmission(task, template, submission) {
     submittedAt,
     late: Date.parse(submittedAt) > Date.parse(task.dueAt),
     cancelledAt: null,
+    cancellationCause: null,
     submissions: [...earlierSubmissions, { ...submission, scorePct: score.scorePct }],
     isSubmissionPending: true,
   };

@@ -24,7 +24,12 @@ export function getVerdictColor(task) {
  * @param {Task} task
  */
 export function hasProblems(task) {
-  return getVerdictColor(task) !== 'success' || task.wasReturned || task.receivedAfterLimit;
+  return (
+    getVerdictColor(task) !== 'success' ||
+    task.wasReturned ||
+    task.receivedAfterLimit ||
+    task.outsideWindow
+  );
 }
 
 /**

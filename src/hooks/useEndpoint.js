@@ -26,20 +26,20 @@ export function useEndpoint(endpoint) {
 }
 
 /**
- * Adds the `id` to a create request. A retry with the same body reuses it, and so creates once.
- * Before a retry with another body, the thunk `checkExists(id)` finds out if only the response was
+ * Adds an `id` to each create request. A retry with the same bodies reuses them, and so creates once.
+ * Before a retry with other bodies, the thunk `checkExists(id)` finds out if only the response was
  * lost. Omit it where the server refuses a second record by itself.
  */
 export function useCreateEndpoint(endpoint, checkExists) {
   const dispatch = useDispatch();
   const sendRequest = useEndpoint(endpoint);
   const attemptRef = useRef(null);
-  return async body => {
-    const bodyText = JSON.stringify(body);
-    const previousId = attemptRef.current?.id;
+  return async (...bodies) => {
+    const bodyText = JSON.stringify(bodies);
+    const previousId = attemptRef.current?.ids[0];
     if (attemptRef.current?.bodyText !== bodyText) {
       const isAlreadySaved = previousId && checkExists && (await dispatch(checkExists(previousId)));
-      attemptRef.current = { bodyText, id: generateId() };
+      attemptRef.current = { bodyText, ids: bodies.map(() => generateId()) };
       if (isAlreadySaved) {
         throw new ApiError({
           status: 409,
@@ -48,7 +48,10 @@ export function useCreateEndpoint(endpoint, checkExists) {
         });
       }
     }
-    const result = await sendRequest({ ...body, id: attemptRef.current.id });
+    let result;
+    for (const [index, body] of bodies.entries()) {
+      result = await sendRequest({ ...body, id: attemptRef.current.ids[index] });
+    }
     attemptRef.current = null;
     return result;
   };

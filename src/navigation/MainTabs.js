@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { hasManagerRole } from '../domain/roles';
 import { useTimeZoneReload } from '../hooks/useClockSettings';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useMinuteRefresh } from '../hooks/useMinuteRefresh';
 import { HomeScreen } from '../screens/employee/HomeScreen';
 import { MyResultsScreen } from '../screens/employee/MyResultsScreen';
 import { TimeClockScreen } from '../screens/employee/TimeClockScreen';
@@ -19,6 +20,7 @@ function renderTabBar(props) {
 export function MainTabs() {
   const isManager = hasManagerRole(useCurrentUser());
   useTimeZoneReload();
+  useMinuteRefresh();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen

@@ -43,7 +43,7 @@ async function sendBatch({ store, client }, writes) {
     storePushResults(
       results.map((result, index) => ({
         ...result,
-        type: writes[index].type,
+        write: writes[index],
         newWriteId: generateId(),
       })),
     ),

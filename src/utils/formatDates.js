@@ -1,5 +1,12 @@
 // Dates and times in the phone's locale and time zone. Arguments are Dates or ISO strings.
-import { addDays, differenceInCalendarDays, getQuarter, isSameYear, setISODay } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  format,
+  getQuarter,
+  isSameYear,
+  setISODay,
+} from 'date-fns';
 
 import { getPeriodStart } from '../domain/periods';
 
@@ -82,4 +89,18 @@ export function formatPeriodLabel(period, now) {
 
 export function formatTimestamp(instant) {
   return `${formatCalendarDate(instant)}, ${formatClockTime(instant)}`;
+}
+
+/** Converts "08:30" to a Date, on a day when no clock changes. */
+export function parseTimeOfDay(time) {
+  return new Date(`2000-01-03T${time}`);
+}
+
+export function formatTimeOfDay(time) {
+  return formatClockTime(parseTimeOfDay(time));
+}
+
+/** The API's form of a calendar date. */
+export function formatIsoDate(date) {
+  return format(date, 'yyyy-MM-dd');
 }

@@ -1,3 +1,5 @@
+import { formatCount } from './formatNumbers';
+
 const padNumber = number => String(number).padStart(2, '0');
 
 /** 485 becomes "8:05". */
@@ -14,4 +16,13 @@ export function formatTimer(secondCount, showsHours = secondCount >= 3600) {
 /** With its unit, for rows in which it could be mistaken for a time of day. */
 export function formatWorkedTime(minuteCount) {
   return `${formatMinutes(minuteCount)}\u00A0h`;
+}
+
+/** In the largest unit that divides it: "90 min", "2 hours" or "1 day". */
+export function formatInterval(minuteCount) {
+  if (minuteCount % 60 !== 0) {
+    return `${minuteCount} min`;
+  }
+  const hourCount = minuteCount / 60;
+  return hourCount % 24 === 0 ? formatCount(hourCount / 24, 'day') : formatCount(hourCount, 'hour');
 }

@@ -20,8 +20,20 @@ export function getInitials(name) {
     .toLocaleUpperCase();
 }
 
-export function formatTaskTitle({ templateName, label }) {
-  return joinDetails(templateName, label);
+export function formatTaskLabel({ label, subjectDepartmentName }) {
+  return joinDetails(subjectDepartmentName, label);
+}
+
+/** @param {Task} task */
+export function formatTaskTitle(task) {
+  return joinDetails(task.templateName, formatTaskLabel(task));
+}
+
+/** A shared task has an assignee only once it is submitted. */
+export function formatAssignee({ assigneeName, departmentName, memberIds }) {
+  return (
+    assigneeName ?? (departmentName ? `${departmentName} team` : `Team of ${memberIds.length}`)
+  );
 }
 
 /**

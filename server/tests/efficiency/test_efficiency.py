@@ -53,12 +53,13 @@ def test_type_filter_selects_its_tasks(employee, submit_score):
     assert read_efficiency(employee, type="audit") == "70.0"
 
 
-def test_trend_has_a_point_for_each_day_with_gaps(employee, submit_score):
+def test_trend_is_the_running_figure_up_to_today(employee, submit_score):
     submit_score(50)
+    submit_score(100, due_at="2027-01-10T17:00:00Z")
 
     trend = employee.get_json("/efficiency")["trend"]
 
-    assert [point["efficiency"] for point in trend] == [None, None, None, "70.0", None, None, None]
+    assert [point["efficiency"] for point in trend[2:]] == [None, "70.0", "85.0", None, None]
 
 
 def test_previous_period_is_summarised_separately(employee, submit_score):

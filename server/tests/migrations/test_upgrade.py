@@ -129,6 +129,44 @@ def test_every_form_report_opens(admin, released_rows):
     assert {admin.get(path).status_code for path in paths} == {200}
 
 
+def list_current_tasks(task_pairs, label):
+    return [task for _, task in task_pairs if task["label"] == label and not task["cancelledAt"]]
+
+
+@pytest.mark.parametrize(
+    ("state", "expected_status"),
+    [
+        ("untouched", "assigned"),
+        ("overdue", "assigned"),
+        ("one draft", "draft"),
+        ("two drafts", "draft"),
+        ("submitted", "submitted"),
+        ("submitted twice", "submitted"),
+        ("returned", "returned"),
+        ("accepted", "accepted"),
+    ],
+)
+def test_copies_become_one_task_of_both_members(task_pairs, state, expected_status):
+    [task] = list_current_tasks(task_pairs, f"any: {state}")
+
+    assert (task["status"], len(task["memberIds"])) == (expected_status, 2)
+
+
+def test_cancelled_copies_stay_cancelled(task_pairs):
+    assert list_current_tasks(task_pairs, "any: cancelled") == []
+
+
+def test_copies_of_a_test_stay_personal(task_pairs):
+    tasks = list_current_tasks(task_pairs, "any: weekly test")
+
+    assert [task["completionMode"] for task in tasks] == ["all", "all"]
+
+
+def test_exactly_the_scheduled_tasks_close_after_their_deadline(task_pairs):
+    for row, task in task_pairs:
+        assert ((task["closesAt"] or "") > (task["dueAt"] or "")) == bool(row["recurrence_rule_id"])
+
+
 def test_daily_rule_creates_its_next_task(upgraded_client, admin):
     clock = FakeClock()
     clock.set_time("2027-03-11T00:00:00Z")

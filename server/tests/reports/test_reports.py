@@ -148,6 +148,8 @@ def test_team_day_counts_the_scopes_work(manager, employee, template, task):
     assert manager.get_json("/reports/team-day") == {
         "doneCount": 1,
         "openCount": 1,
+        "todayCount": 2,
+        "missedCount": 0,
         "overdueCount": 1,
         "reviewCount": 1,
         "onShiftCount": 1,

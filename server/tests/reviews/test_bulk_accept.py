@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import generate_id, parse_success
-from tests.support.photos import attach_photo_id, post_photo
+from tests.support.photos import post_photo
 from tests.support.tasks import assign_task, build_item, create_template, read_task, submit_task
 
 
@@ -39,8 +39,9 @@ def test_submission_that_needs_attention_is_skipped(manager, employee, kind, ans
 
 
 def test_submission_is_clean_once_its_photos_are_uploaded(manager, employee, task):
-    post_photo(employee, id=attach_photo_id(employee, task), taskId=task["id"])
-    submit_task(employee, task)
+    photo_id = generate_id()
+    submit_task(employee, task, [{"value": "yes", "photoIds": [photo_id]}, "yes", "yes", "yes"])
+    post_photo(employee, id=photo_id, taskId=task["id"])
 
     assert manager.get_json("/reviews/queue")["cleanCount"] == 1
 

@@ -11,6 +11,7 @@ PUBLIC_ROUTES = {"GET /health", "POST /auth/login", "POST /auth/refresh", "POST 
 
 NEW_ID_FIELDS = {"id": "$new_id"}
 USER = NEW_ID_FIELDS | {"displayName": "A", "login": "$new_id", "temporaryPassword": "$new_id"}
+ABSENCE = NEW_ID_FIELDS | {"startDate": "2027-01-08", "endDate": "2027-01-08"}
 TEMPLATE = {"name": "A", "type": "checklist", "status": "draft", "items": []}
 BASE_REVISION = {"baseRevision": 1}
 ASSIGNMENT_SETTINGS = {"assigneeIds": ["$own_id"], "dueAt": START_TIME}
@@ -49,6 +50,9 @@ ACCESS_ROWS = [
     ("PATCH /users/{own_id}", {"departmentId": "$department_id"}, (403, 403, 404)),
     ("PATCH /users/{own_id}", {"managerId": "$manager_id"}, (403, 403, 404)),
     ("POST /users/{user_id}/password-reset", {"temporaryPassword": "$new_id"}, (403, 404, 404)),
+    ("GET /users/{user_id}/absences", {}, (403, 404, 404)),
+    ("POST /users/{user_id}/absences", ABSENCE, (403, 404, 404)),
+    ("DELETE /users/{user_id}/absences/{absence_id}", {}, (403, 404, 404)),
     ("GET /templates", {}, (403, 200, 200)),
     ("POST /templates", TEMPLATE | {"id": "$template_id"}, (403, 409, 409)),
     ("GET /templates/{template_id}", {}, (403, 200, 404)),
@@ -61,6 +65,7 @@ ACCESS_ROWS = [
     ("POST /tasks", ASSIGNMENT | {"assigneeIds": ["$user_id"]}, (403, 404, 404)),
     ("POST /tasks", ASSIGNMENT | {"templateId": "$template_id"}, (403, 201, 404)),
     ("POST /tasks", ASSIGNMENT | {"departmentId": "$department_id"}, (403, 201, 404)),
+    ("POST /tasks", ASSIGNMENT | {"subjectDepartmentId": "$department_id"}, (403, 201, 404)),
     ("GET /tasks/{task_id}", {}, (404, 404, 404)),
     ("PATCH /tasks/{task_id}", {"dueAt": START_TIME}, (403, 404, 404)),
     ("POST /tasks/cancel", {"taskIds": ["$task_id"], "reason": "A"}, (403, 404, 404)),

@@ -39,3 +39,8 @@ def create_user(creator, **fields):
     body = build_user(**fields)
     parse_success(creator.post("/users", **body))
     return activate_account(creator.client, body["login"], body["temporaryPassword"])
+
+
+def create_absence(manager, user, start_date, end_date=None):
+    body = {"id": generate_id(), "startDate": start_date, "endDate": end_date or start_date}
+    return parse_success(manager.post(f"/users/{user.id}/absences", **body))

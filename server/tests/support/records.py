@@ -1,5 +1,6 @@
 """One record of every kind, all belonging to `employee` and their `manager`."""
 
+from tests.support.accounts import create_absence
 from tests.support.api import generate_id, parse_success
 from tests.support.photos import attach_photo_id, post_photo
 from tests.support.shifts import build_shift_write
@@ -16,6 +17,7 @@ def create_records(manager, employee, department):
     tech_request = parse_success(employee.post("/requests", id=generate_id(), title="Leak"))
     return {
         "user_id": employee.id,
+        "absence_id": create_absence(manager, employee, "2026-12-01")["id"],
         "manager_id": manager.id,
         "department_id": department["id"],
         "template_id": template["id"],

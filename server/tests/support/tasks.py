@@ -55,6 +55,20 @@ def assign_task(assigner, template, assignee, **fields):
     return assign_tasks(assigner, template, assignee, **fields)[0]
 
 
+def assign_shared_task(assigner, template, *members, **fields):
+    response = post_assignment(assigner, template, *members, completionMode="any", **fields)
+    [task] = parse_success(response)["items"]
+    return task | {"items": template["items"]}
+
+
+def list_tasks(user, template, **params):
+    """List the template's tasks by deadline, each with the template's `items`."""
+    tasks = user.get_items("/tasks", templateId=template["id"], limit=250, **params)
+    return sorted(
+        (task | {"items": template["items"]} for task in tasks), key=lambda task: task["dueAt"]
+    )
+
+
 def read_task(user, task):
     return user.get_json(f"/tasks/{task['id']}")
 

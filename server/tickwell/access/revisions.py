@@ -23,13 +23,20 @@ ADVANCE_STATEMENT = (
 
 
 @dataclass(frozen=True)
-class WriteContext:
-    """A transaction that holds its organisation's lock, and on whose behalf it writes."""
+class RevisionContext:
+    """A transaction that holds its organisation's lock."""
 
     session: Session
-    actor: Actor
+    org_id: UUID
     revision: int
     now: datetime
+
+
+@dataclass(frozen=True)
+class WriteContext(RevisionContext):
+    """Such a transaction on behalf of a user."""
+
+    actor: Actor
 
 
 def advance_revision(session: Session, org_id: UUID, sender_id: UUID | None = None) -> int:
@@ -47,9 +54,12 @@ def advance_revision(session: Session, org_id: UUID, sender_id: UUID | None = No
     return revision
 
 
-def begin_write(session: Session, actor: Actor, now: datetime) -> WriteContext:
-    revision = advance_revision(session, actor.org_id, actor.login_session_id)
-    return WriteContext(session, actor, revision, now)
+def begin_write(
+    session: Session, actor: Actor, now: datetime, *, notifies_sender: bool = True
+) -> WriteContext:
+    sender_id = None if notifies_sender else actor.login_session_id
+    revision = advance_revision(session, actor.org_id, sender_id)
+    return WriteContext(session, actor.org_id, revision, now, actor)
 
 
 def delete_synced_record(session: Session, record: SyncedRecord, *, revision: int) -> None:

@@ -25,7 +25,6 @@ from sqlalchemy.orm import Session, aliased
 
 from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.forms.conflicts import Author
-from tickwell.models.tasks import Task
 from tickwell.models.users import Role, User
 
 ACTOR_CACHE_SIZE = 256
@@ -120,10 +119,6 @@ def build_scope_condition(
     )
 
 
-def build_task_scope_condition(actor: Actor) -> ColumnElement[bool]:
-    return build_scope_condition(actor, Task.org_id, Task.assignee_id)
-
-
 def select_manager_ids(org_id: ColumnElement[UUID]) -> Select[UUID]:
     manager = aliased(User)
     return select(manager.id).where(manager.org_id == org_id, manager.is_manager)
@@ -173,9 +168,3 @@ def can_edit_user(actor: Actor, user: User, staff_ids: set[UUID]) -> bool:
 
 def can_edit_authored_record(actor: Actor, author_id: UUID) -> bool:
     return actor.is_admin or (actor.is_manager and author_id == actor.id)
-
-
-def can_manage_task(actor: Actor, assignee_id: UUID, assigned_by_id: UUID) -> bool:
-    """Whether `actor` may cancel a task that is in their scope, or move its deadline."""
-    is_own_task_from_other_assigner = assignee_id == actor.id and assigned_by_id != actor.id
-    return actor.is_admin or (actor.is_manager and not is_own_task_from_other_assigner)

@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     TEMPLATE_STATUS_CONFLICT = auto()
     TASK_ACCEPTED = auto()
     TASK_SUBMITTED = auto()
+    TASK_CANCELLED = auto()
     TASK_NOT_SUBMITTED = auto()
     NOT_RETURNABLE = auto()
     SHIFT_CLOSED = auto()
@@ -53,6 +54,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.TEMPLATE_STATUS_CONFLICT: 409,
     ErrorCode.TASK_ACCEPTED: 409,
     ErrorCode.TASK_SUBMITTED: 409,
+    ErrorCode.TASK_CANCELLED: 409,
     ErrorCode.TASK_NOT_SUBMITTED: 409,
     ErrorCode.NOT_RETURNABLE: 409,
     ErrorCode.SHIFT_CLOSED: 409,

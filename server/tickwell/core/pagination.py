@@ -15,7 +15,7 @@ from tickwell.core import limits
 from tickwell.core.errors import InvalidFieldError
 from tickwell.core.schemas import InputSchema, remove_unstorable_characters
 
-MAX_CURSOR_LENGTH = 1_200
+MAX_CURSOR_LENGTH = 2_400
 
 RecordT = TypeVar("RecordT")
 SortKey = Sequence[SQLColumnExpression[Any]]

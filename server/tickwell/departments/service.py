@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import get_department
-from tickwell.access.revisions import advance_revision, delete_synced_record
+from tickwell.access.revisions import advance_revision, begin_write, delete_synced_record
 from tickwell.access.scope import Actor
 from tickwell.core.errors import (
     ApiError,
@@ -90,9 +90,9 @@ def delete_department(
     session: Session, *, actor: Actor, department_id: UUID, now: datetime
 ) -> None:
     scope.require_admin(actor)
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     department = get_department(session, actor=actor, department_id=department_id)
     if session.scalar(select(exists().where(User.department_id == department_id))):
         raise ApiError(ErrorCode.DEPARTMENT_NOT_EMPTY, f"Department {department_id} has members")
-    detach_department(session, department_id, revision=revision, now=now)
-    delete_synced_record(session, department, revision=revision)
+    detach_department(context, department_id)
+    delete_synced_record(session, department, revision=context.revision)

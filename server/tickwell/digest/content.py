@@ -18,7 +18,7 @@ from tickwell.shifts.queries import (
     build_shift_scope_condition,
     select_shifts,
 )
-from tickwell.tasks.conditions import build_status_condition
+from tickwell.tasks.conditions import build_recently_missed_condition, build_status_condition
 from tickwell.tasks.queries import select_summaries
 from tickwell.tech_requests.queries import select_tech_requests
 
@@ -58,7 +58,10 @@ def build_sections(
 
     def describe_task(task: Task) -> str:
         return join_details(
-            task.template_name, task.label, task.assignee_name, f"due {format_instant(task.due_at)}"
+            task.template_name,
+            task.label,
+            task.assignee_name or task.department_name or "shared",
+            f"due {format_instant(task.due_at)}",
         )
 
     def describe_tech_request(request: TechRequest) -> str:
@@ -90,6 +93,12 @@ def build_sections(
             session,
             "Overdue tasks",
             tasks.where(build_status_condition("overdue", now)),
+            describe_task,
+        ),
+        build_section(
+            session,
+            "Missed in the last 24 hours",
+            tasks.where(build_recently_missed_condition(now)),
             describe_task,
         ),
         build_section(

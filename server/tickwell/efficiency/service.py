@@ -1,100 +1,88 @@
-from collections.abc import Mapping
-from datetime import datetime
-from uuid import UUID
+from collections.abc import Sequence
+from datetime import date, datetime
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, false
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import get_department, get_user, resolve_period
 from tickwell.access.scope import Actor
+from tickwell.access.task_scope import build_task_scope_condition
 from tickwell.core.calendar import PeriodUnit
-from tickwell.efficiency.formula import compute_summaries
-from tickwell.efficiency.schemas import (
-    EfficiencyQuery,
-    EfficiencyRead,
-    EfficiencySummary,
-    RankedEntry,
-    TrendPoint,
+from tickwell.efficiency.formula import (
+    PREVIOUS_PERIOD_INDEX,
+    PeriodTotals,
+    Totals,
+    compute_totals,
+    summarise_totals,
 )
-from tickwell.models.departments import Department
+from tickwell.efficiency.rankings import build_rankings
+from tickwell.efficiency.schemas import EfficiencyQuery, EfficiencyRead, TrendPoint
 from tickwell.models.tasks import Task
 from tickwell.models.users import User
 from tickwell.tasks.conditions import build_counted_condition
 
-EMPTY_SUMMARY = EfficiencySummary()
 
-
-def build_user_filters(
+def build_member_conditions(
     session: Session, *, actor: Actor, query: EfficiencyQuery
-) -> list[ColumnElement[bool]]:
-    filters: list[ColumnElement[bool]] = [User.id.in_(scope.select_scope_ids(actor))]
+) -> tuple[ColumnElement[bool], ColumnElement[bool]]:
+    """Return the condition on users, and that on the tasks that count for a team."""
+    is_user_included: ColumnElement[bool] = User.id.in_(scope.select_scope_ids(actor))
+    includes_teams = actor.is_manager and not query.user_id
+    is_team_included = build_task_scope_condition(actor) if includes_teams else false()
     if query.user_id:
-        filters.append(User.id == get_user(session, actor=actor, user_id=query.user_id).id)
-    if query.department_id == "none":
-        filters.append(User.department_id.is_(None))
-    elif query.department_id:
-        department = get_department(session, actor=actor, department_id=query.department_id)
-        filters.append(User.department_id == department.id)
-    return filters
+        is_user_included &= User.id == get_user(session, actor=actor, user_id=query.user_id).id
+    if query.department_id:
+        department_id = None
+        if query.department_id != "none":
+            department_id = get_department(
+                session, actor=actor, department_id=query.department_id
+            ).id
+        is_user_included &= User.department_id == department_id
+        is_team_included &= Task.department_id == department_id
+    return is_user_included, is_team_included
 
 
-def rank_entries(
-    names: Mapping[UUID | None, str | None], summaries: Mapping[UUID | None, EfficiencySummary]
-) -> list[RankedEntry]:
-    """Order by efficiency, with the entries that have none last."""
-    entries = [
-        RankedEntry(id=entry_id, name=name, **summaries.get(entry_id, EMPTY_SUMMARY).model_dump())
-        for entry_id, name in names.items()
+def build_trend(
+    dates: Sequence[date], interval_count: int, totals: PeriodTotals
+) -> list[TrendPoint]:
+    changes = [totals.by_interval_index.get(index + 1, Totals()) for index in range(interval_count)]
+    return [
+        TrendPoint(
+            date=day,
+            **dict(summarise_totals(changes[: index + 1] if index < interval_count else [])),
+        )
+        for index, day in enumerate(dates)
     ]
-    return sorted(
-        entries,
-        key=lambda entry: (entry.efficiency is None, -(entry.efficiency or 0), entry.name or ""),
-    )
 
 
 def read_efficiency(
     session: Session, *, actor: Actor, query: EfficiencyQuery, now: datetime
 ) -> EfficiencyRead:
     period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
-    is_included = and_(*build_user_filters(session, actor=actor, query=query))
-    users = session.execute(
-        select(
-            User.id, User.display_name, User.active, User.role, User.department_id, Department.name
-        )
-        .outerjoin(Department)
-        .where(is_included)
-    )
+    is_user_included, is_team_included = build_member_conditions(session, actor=actor, query=query)
     condition = build_counted_condition(period.shift_by(-1).start, period.end, now)
     if query.type:
         condition &= Task.type == query.type
-
     dates = period.list_dates()
     if period.unit is PeriodUnit.QUARTER:
         dates = [day for day in dates if day.weekday() == 0 or day == period.first_date]
-    summaries = compute_summaries(
-        session,
-        user_condition=is_included,
-        task_condition=condition,
-        interval_starts=list(map(period.get_midnight, dates)),
-    )
-
-    listed_users = [
-        user
-        for user in users
-        if user.id in summaries.by_user_id or (user.active and not user.role.is_manager)
+    # The current interval takes the work submitted ahead, so that its point equals the summary.
+    interval_starts = [
+        start for start in map(period.get_midnight, dates) if start <= max(now, period.start)
     ]
+    totals = compute_totals(
+        session,
+        user_condition=is_user_included,
+        team_condition=is_team_included,
+        task_condition=condition,
+        interval_starts=interval_starts,
+    )
+    users, departments = build_rankings(session, actor, is_user_included, totals.by_member)
     return EfficiencyRead(
-        summary=summaries.total,
-        previous=summaries.previous_period,
-        trend=[
-            TrendPoint(date=day, **dict(summaries.by_interval_index.get(index, EMPTY_SUMMARY)))
-            for index, day in enumerate(dates, start=1)
-        ],
-        users=rank_entries(
-            {user.id: user.display_name for user in listed_users}, summaries.by_user_id
-        ),
-        departments=rank_entries(
-            {user.department_id: user.name for user in listed_users}, summaries.by_department_id
-        ),
+        summary=summarise_totals(totals.by_member.values()),
+        previous=summarise_totals([totals.by_interval_index.get(PREVIOUS_PERIOD_INDEX, Totals())]),
+        trend=build_trend(dates, len(interval_starts), totals),
+        users=users,
+        departments=departments,
     )

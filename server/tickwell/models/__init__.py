@@ -2,6 +2,7 @@
 
 from tickwell.core.database import Base
 from tickwell.models import (
+    absences,
     departments,
     digest,
     login_sessions,

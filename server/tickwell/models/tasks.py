@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -12,15 +13,16 @@ from sqlalchemy import (
     ForeignKeyConstraint,
     Index,
     Numeric,
-    UniqueConstraint,
     Uuid,
     text,
 )
+from sqlalchemy.dialects import postgresql
 from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from tickwell.core.database import Base, JsonDocument
 from tickwell.forms.answers import Answer
 from tickwell.forms.form_types import FormType
+from tickwell.models.departments import Department
 from tickwell.models.organisations import ExpiringRecord
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.models.reviews import Review
@@ -42,9 +44,19 @@ OPEN_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.DRAFT, TaskStatus.RETURNED)
 
 class CancellationCause(StrEnum):
     MANAGER = auto()
-    COMPLETED_BY_OTHER = auto()
     ASSIGNEE_DEACTIVATED = auto()
     SCHEDULE_CHANGED = auto()
+    # Another task has taken its slot.
+    REPLACED = auto()
+    AWAY = auto()
+    NO_MEMBERS = auto()
+
+
+# A task cancelled for one of these causes keeps its slot, and returns when the cause ends.
+SUSPENSION_CAUSES = (CancellationCause.AWAY, CancellationCause.NO_MEMBERS)
+
+DepartmentId = Annotated[UUID, mapped_column(ForeignKey("departments.id", ondelete="SET NULL"))]
+UserIds = Annotated[list[UUID], mapped_column(postgresql.ARRAY(Uuid), server_default="{}")]
 
 
 class Submission(Base):
@@ -66,7 +78,17 @@ class Task(ExpiringRecord):
             ["template_id", "template_version"],
             ["template_versions.template_id", "template_versions.version"],
         ),
-        UniqueConstraint("assignment_id", "occurrence_date", "assignee_id"),
+        Index(
+            "uq_tasks_slot",
+            *("assignment_id", "occurrence_date", "time_index", "slot_owner_id"),
+            unique=True,
+            postgresql_nulls_not_distinct=True,
+            postgresql_where=text("cancelled_at IS NULL"),
+        ),
+        Index(None, "assignment_id", "occurrence_date"),
+        Index(
+            "ix_tasks_members", text("(member_ids || former_member_ids)"), postgresql_using="gin"
+        ),
         CheckConstraint("score_pct BETWEEN 0 AND 100", name="score_range"),
         CheckConstraint(
             "status IN ('assigned', 'draft') OR submitted_at IS NOT NULL", name="submitted_at_set"
@@ -80,7 +102,7 @@ class Task(ExpiringRecord):
             "ix_tasks_efficiency",
             "assignee_id",
             "due_at",
-            postgresql_include=["type", "status", "submitted_at", "quality_pct"],
+            postgresql_include=["type", "status", "submitted_at", "quality_pct", "completion_mode"],
             postgresql_where=text("cancelled_at IS NULL AND parent_task_id IS NULL"),
         ),
         Index(
@@ -97,17 +119,34 @@ class Task(ExpiringRecord):
     template_id: Mapped[UUID]
     template_version: Mapped[int]
     type: Mapped[FormType]
-    assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # For a shared task, its first submitter.
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    submitter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     assigned_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The copies that several assignees get for one deadline share these two values.
+    department_id: Mapped[DepartmentId | None]
+    subject_department_id: Mapped[DepartmentId | None]
+
+    # Whom a shared task was assigned to, and who that is and was. Empty for a personal task.
+    named_member_ids: Mapped[UserIds]
+    member_department_id: Mapped[DepartmentId | None]
+    member_ids: Mapped[UserIds]
+    former_member_ids: Mapped[UserIds]
+
+    # The slot: the first date of a day, week or month, one of its times, and a user unless shared.
     assignment_id: Mapped[UUID]
     occurrence_date: Mapped[date]
+    time_index: Mapped[int] = mapped_column(server_default="0")
+    slot_owner_id: Mapped[UUID | None]
     recurrence_rule_id: Mapped[UUID | None] = mapped_column(ForeignKey("recurrence_rules.id"))
     freq: Mapped[Frequency]
     completion_mode: Mapped[CompletionMode]
     label: Mapped[str]
     created_at: Mapped[datetime]
     due_at: Mapped[datetime]
+    # The deadline that its rule gave it. It differs from due_at once a manager has moved that.
+    scheduled_at: Mapped[datetime | None]
+    opens_at: Mapped[datetime | None]
+    closes_at: Mapped[datetime | None]
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.ASSIGNED)
 
     started_at: Mapped[datetime | None]
@@ -119,7 +158,8 @@ class Task(ExpiringRecord):
     submitted_at: Mapped[datetime | None]
     received_at: Mapped[datetime | None]
     score_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
-    # The score, if the template counts towards quality.
+    counts_towards_quality: Mapped[bool] = mapped_column(server_default="true")
+    # The score, if it counts.
     quality_pct: Mapped[Decimal | None] = mapped_column(Numeric(4, 1))
     passed: Mapped[bool | None]
     critical_failure: Mapped[bool] = mapped_column(default=False)
@@ -150,7 +190,15 @@ class Task(ExpiringRecord):
     was_returned: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     template: Mapped[TemplateVersion] = relationship(lazy="raise", viewonly=True)
-    assignee: Mapped[User] = relationship(lazy="raise", viewonly=True, foreign_keys=assignee_id)
+    assignee: Mapped[User | None] = relationship(
+        lazy="raise", viewonly=True, foreign_keys=assignee_id
+    )
+    department: Mapped[Department | None] = relationship(
+        lazy="raise", viewonly=True, foreign_keys="Task.department_id"
+    )
+    subject_department: Mapped[Department | None] = relationship(
+        lazy="raise", viewonly=True, foreign_keys="Task.subject_department_id"
+    )
     assigned_by: Mapped[User] = relationship(
         lazy="raise", viewonly=True, foreign_keys=assigned_by_id
     )
@@ -165,12 +213,35 @@ class Task(ExpiringRecord):
         return self.submitted_at > self.due_at if self.submitted_at else None
 
     @property
+    def is_shared(self) -> bool:
+        return self.completion_mode is CompletionMode.ANY
+
+    @property
+    def outside_window(self) -> bool:
+        at = self.submitted_at
+        return at is not None and not (self.opens_at or at) <= at <= (self.closes_at or at)
+
+    def has_opened(self, now: datetime) -> bool:
+        return self.opens_at is None or self.opens_at <= now
+
+    def is_assigned_to(self, user_id: UUID) -> bool:
+        return user_id in self.member_ids if self.is_shared else user_id == self.assignee_id
+
+    @property
     def template_name(self) -> str:
         return self.template.name
 
     @property
-    def assignee_name(self) -> str:
-        return self.assignee.display_name
+    def assignee_name(self) -> str | None:
+        return self.assignee.display_name if self.assignee else None
+
+    @property
+    def department_name(self) -> str | None:
+        return self.department.name if self.department else None
+
+    @property
+    def subject_department_name(self) -> str | None:
+        return self.subject_department.name if self.subject_department else None
 
     @property
     def assigned_by_name(self) -> str:

@@ -8,7 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
-from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.access.scope import Actor
+from tickwell.access.task_scope import (
+    build_involvement_condition,
+    build_task_read_condition,
+)
 from tickwell.core.errors import (
     ApiError,
     ErrorCode,
@@ -27,15 +31,16 @@ from tickwell.tech_requests.queries import build_tech_request_scope_condition, r
 
 
 def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list[UUID]:
+    is_involved = build_involvement_condition(actor.id)
     task = session.execute(
-        select(Task.assignee_id, Task.photo_ids).where(
-            Task.id == task_id, build_task_scope_condition(actor)
+        select(is_involved.label("is_involved"), Task.photo_ids).where(
+            Task.id == task_id, is_involved | build_task_read_condition(actor)
         )
     ).one_or_none()
     if task is None:
         raise NotFoundError("Task", task_id)
-    if task.assignee_id != actor.id:
-        raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignee can add photos to task {task_id}")
+    if not task.is_involved:
+        raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignees can add photos to task {task_id}")
     return list(task.photo_ids)
 
 
@@ -97,7 +102,7 @@ def get_photo(session: Session, *, actor: Actor, photo_id: UUID) -> Photo:
         .where(
             Photo.id == photo_id,
             (Photo.id == any_(Task.photo_ids)) | (Photo.id == any_(TechRequest.photo_ids)),
-            build_task_scope_condition(actor) | build_tech_request_scope_condition(actor),
+            build_task_read_condition(actor) | build_tech_request_scope_condition(actor),
         )
     )
     if photo is None:

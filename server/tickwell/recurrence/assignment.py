@@ -1,22 +1,26 @@
 """The Assign action: one-off tasks, or a recurrence rule with its first tasks."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import func, select, union_all
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import get_template, get_time_zone
-from tickwell.access.revisions import advance_revision
+from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
 from tickwell.core.errors import IdConflictError
 from tickwell.models.recurrence import Frequency, RecurrenceRule
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateStatus
-from tickwell.recurrence.creation import Occurrence, create_tasks, validate_assignees
 from tickwell.recurrence.schemas import AssignmentCreate, AssignmentRead
 from tickwell.recurrence.service import create_rule
+from tickwell.recurrence.slots import Slot, override_window
+from tickwell.recurrence.task_values import TaskBlueprint, insert_tasks
+from tickwell.recurrence.validation import validate_settings
+from tickwell.tasks.cancellation import apply_absences
+from tickwell.tasks.membership import AssigneeResolver
 from tickwell.tasks.queries import select_summaries
 from tickwell.tasks.schemas import TaskSummary
 
@@ -31,40 +35,36 @@ def find_assigner_id(session: Session, assignment_id: UUID) -> UUID | None:
     return assigner_id
 
 
-def insert_assignment(
-    session: Session, *, actor: Actor, data: AssignmentCreate, revision: int, now: datetime
-) -> None:
+def insert_assignment(context: WriteContext, data: AssignmentCreate) -> None:
+    session, actor = context.session, context.actor
     template = get_template(session, actor=actor, template_id=data.template_id)
     template.require_status(TemplateStatus.PUBLISHED)
-    assignee_ids = validate_assignees(session, actor=actor, data=data)
+    validate_settings(context, data, template)
     if data.freq is not Frequency.NONE:
-        create_rule(session, actor=actor, data=data, revision=revision, now=now)
+        create_rule(context, data)
         return
-    occurrence = Occurrence(
-        **data.model_dump(include={"template_id", "completion_mode", "label", "freq"}),
-        due_at=data.get_local_deadline(get_time_zone(session, actor.org_id)),
-        org_id=actor.org_id,
-        assignment_id=data.id,
-        recurrence_rule_id=None,
-        occurrence_date=data.due_at.date(),
-        template_version=template.version,
-        type=template.type,
-        assigned_by_id=actor.id,
-    )
-    create_tasks(session, occurrence, assignee_ids=assignee_ids, revision=revision, now=now)
+    due_at = data.get_local_deadline(get_time_zone(session, actor.org_id))
+    slot = Slot(due_at.date(), 0, data.freq, data.completion_mode, due_at.astimezone(UTC))
+    slot = override_window(slot, data.opens_before_min, data.closes_after_min)
+    blueprint = TaskBlueprint(data, template, actor.id, AssigneeResolver(context))
+    owner_ids = blueprint.list_owner_ids(slot)
+    insert_tasks(session, [blueprint.build_row(context, slot, owner_id) for owner_id in owner_ids])
+    apply_absences(context, Task.assignment_id == data.id)
 
 
 def create_assignment(
     session: Session, *, actor: Actor, data: AssignmentCreate, now: datetime
 ) -> AssignmentRead:
     scope.require_manager(actor)
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     assigner_id = find_assigner_id(session, data.id)
     if assigner_id is None:
-        insert_assignment(session, actor=actor, data=data, revision=revision, now=now)
+        insert_assignment(context, data)
     elif assigner_id != actor.id:
         raise IdConflictError(data.id)
+    is_assigned = Task.assignment_id == data.id
+    first_due_at = session.scalar(select(func.min(Task.due_at)).where(is_assigned))
     tasks = session.scalars(
-        select_summaries(actor).where(Task.assignment_id == data.id).order_by(Task.id)
+        select_summaries(actor).where(is_assigned, Task.due_at == first_due_at).order_by(Task.id)
     )
     return AssignmentRead(items=list(map(TaskSummary.model_validate, tasks)))

@@ -1,53 +1,67 @@
-"""How changes to a template, department or user reach rules, and changes to rules reach tasks."""
+"""How changes to a template, department or user reach rules and tasks."""
 
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy import select, update
 
+from tickwell.access import scope
+from tickwell.access.revisions import RevisionContext
+from tickwell.access.scope import Actor
 from tickwell.models.recurrence import RecurrenceRule
-from tickwell.models.tasks import CancellationCause, Task
-from tickwell.models.users import User
-from tickwell.tasks.cancellation import cancel_untouched_tasks
+from tickwell.models.tasks import Task, TaskStatus
+from tickwell.models.templates import Template, TemplateStatus
+from tickwell.recurrence.reconciliation import reconcile_rules
+from tickwell.tasks.conditions import IS_SHARED
+from tickwell.tasks.membership import AssigneeResolver, refresh_members
 
 
-def pause_template_rules(session: Session, template_id: UUID) -> None:
-    session.execute(
-        update(RecurrenceRule).where(RecurrenceRule.template_id == template_id).values(active=False)
-    )
+def apply_template_change(context: RevisionContext, template: Template) -> None:
+    uses_template = RecurrenceRule.template_id == template.id
+    if template.status is TemplateStatus.ARCHIVED:
+        context.session.execute(update(RecurrenceRule).where(uses_template).values(active=False))
+    reconcile_rules(context, uses_template)
 
 
-def mark_user_rules_due(session: Session, user: User, now: datetime) -> None:
-    """Make the job's next run give `user` the upcoming tasks of the rules that include them."""
-    includes_user = any_(RecurrenceRule.assignee_ids) == user.id
-    if user.department_id:
-        includes_user |= RecurrenceRule.department_id == user.department_id
-    session.execute(update(RecurrenceRule).where(includes_user).values(next_run_at=now))
+def apply_people_change(context: RevisionContext) -> None:
+    """One user's position can change the scope of any assigner, so this covers all assignments."""
+    refresh_members(context)
+    reconcile_rules(context)
 
 
-def cancel_upcoming_tasks(
-    session: Session, rule_id: UUID, *conditions: ColumnElement[bool], revision: int, now: datetime
-) -> None:
-    cancel_untouched_tasks(
-        session,
-        Task.assignment_id == rule_id,
-        *conditions,
-        cause=CancellationCause.SCHEDULE_CHANGED,
-        revision=revision,
-        now=now,
-    )
+def apply_new_member(context: RevisionContext, department_id: UUID) -> None:
+    refresh_members(context, Task.member_department_id == department_id)
+    reconcile_rules(context, RecurrenceRule.department_id == department_id)
 
 
-def detach_department(
-    session: Session, department_id: UUID, *, revision: int, now: datetime
-) -> None:
-    """Remove the department from its rules, and end those that name nobody else."""
-    for rule in session.scalars(
+def detach_department(context: RevisionContext, department_id: UUID) -> None:
+    """Remove an empty department from its rules, and end those that name nobody else."""
+    rules = context.session.scalars(
         select(RecurrenceRule).where(RecurrenceRule.department_id == department_id)
-    ).all():
+    ).all()
+    for rule in rules:
         rule.department_id = None
+    reconcile_rules(context, RecurrenceRule.id.in_(rule.id for rule in rules))
+    for rule in rules:
         if not rule.assignee_ids:
-            rule.active, rule.ended_at = False, rule.ended_at or now
-            cancel_upcoming_tasks(session, rule.id, revision=revision, now=now)
-    session.flush()
+            rule.active, rule.ended_at = False, rule.ended_at or context.now
+
+
+def transfer_assignments(
+    context: RevisionContext, *, owner: Actor, successor_id: UUID, admin_id: UUID
+) -> None:
+    """Pass rules and shared tasks to the successor, or to an admin where that would lose people."""
+    session, resolver = context.session, AssigneeResolver(context)
+    previous_ids = set(session.scalars(scope.select_scope_ids(owner))) - {owner.id}
+    lost_ids = previous_ids - resolver.get_scope_ids(successor_id)
+
+    def choose_owner_id(user_ids: list[UUID], department_id: UUID | None) -> UUID:
+        assignee_ids = resolver.list_assignee_ids(admin_id, user_ids, department_id)
+        return successor_id if lost_ids.isdisjoint(assignee_ids) else admin_id
+
+    for rule in session.scalars(select(RecurrenceRule).filter_by(owner_id=owner.id)).all():
+        rule.owner_id = choose_owner_id(rule.assignee_ids, rule.department_id)
+    is_unfinished = IS_SHARED & (Task.status != TaskStatus.ACCEPTED)
+    for task in session.scalars(
+        select(Task).where(is_unfinished).filter_by(org_id=owner.org_id, assigned_by_id=owner.id)
+    ).all():
+        task.assigned_by_id = choose_owner_id(task.named_member_ids, task.member_department_id)

@@ -1,4 +1,4 @@
-from datetime import datetime, time
+from datetime import date, datetime, time
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -10,6 +10,8 @@ from tickwell.core.schemas import InputSchema, InstantOrLocalTime, Schema, Short
 from tickwell.forms.form_types import FormType
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.tasks.schemas import TaskSummary
+
+WindowMinutes = Annotated[int, Field(ge=0, le=limits.MAX_WINDOW_MINUTES)]
 
 
 class AssignmentSettings(InputSchema):
@@ -24,6 +26,31 @@ class AssignmentSettings(InputSchema):
     )
     completion_mode: CompletionMode = CompletionMode.ALL
     label: ShortText = ""
+    subject_department_id: UUID | None = Field(default=None, description="The one being audited.")
+    due_times: list[time] = Field(
+        default=[],
+        max_length=limits.MAX_DUE_TIME_COUNT,
+        description="A rule's times, in the organisation's zone; dueAt then gives only the date.",
+    )
+    opens_before_min: WindowMinutes | None = Field(default=None, description="Null is the default.")
+    closes_after_min: WindowMinutes | None = Field(default=None, description="Null is the default.")
+
+    @field_validator("due_times")
+    @classmethod
+    def normalise_due_times(cls, due_times: list[time], info: ValidationInfo) -> list[time]:
+        if any(due_time.tzinfo for due_time in due_times):
+            raise ValueError("dueTimes must have no offset")
+        freq = info.data.get("freq")
+        if freq is not Frequency.DAILY and len(due_times) > (0 if freq is Frequency.NONE else 1):
+            raise ValueError("dueTimes needs a freq, and several of them need freq daily")
+        return sorted(set(due_times))
+
+    @field_validator("closes_after_min")
+    @classmethod
+    def require_open_window(cls, minute_count: int | None, info: ValidationInfo) -> int | None:
+        if minute_count == 0 == info.data.get("opens_before_min"):
+            raise ValueError("opensBeforeMin and closesAfterMin cannot both be 0")
+        return minute_count
 
     @field_validator("weekdays")
     @classmethod
@@ -72,7 +99,11 @@ class RecurrenceRuleFields(Schema):
     label: str
     freq: Frequency
     weekdays: list[int]
-    due_time: time = Field(description="Wall-clock time in the organisation's time zone.")
+    subject_department_id: UUID | None
+    start_date: date = Field(description="It gives a monthly rule its day.")
+    due_times: list[time] = Field(description="Wall-clock times in the organisation's time zone.")
+    opens_before_min: int | None
+    closes_after_min: int | None
     active: bool
 
 
@@ -84,6 +115,7 @@ class RecurrenceRuleRead(RecurrenceRuleFields):
         description="Those of assigneeIds who are active and in the scope of the rule's owner."
     )
     next_due_at: datetime = Field(description="For a paused rule, the deadline if resumed now.")
-    next_local_due_at: datetime = Field(
-        description="nextDueAt as the organisation's wall-clock time."
-    )
+    next_date: date = Field(description="Of the next deadline under the latest settings.")
+    due_time: time = Field(description="The first of dueTimes.")
+    owner_name: str
+    can_edit: bool

@@ -1,17 +1,20 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, func, select, true
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import get_department, get_template, resolve_period
-from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.access.scope import Actor
+from tickwell.access.task_scope import (
+    REPORTING_DEPARTMENT_ID,
+    build_task_read_condition,
+)
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.scoring import compute_percentage
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
-from tickwell.models.users import User
 from tickwell.reports.item_reports import build_item_reports
 from tickwell.reports.schemas import FormReport, FormReportQuery
 from tickwell.tasks.conditions import IS_DONE, IS_ON_TIME, build_counted_condition
@@ -23,15 +26,15 @@ def read_form_report(
     template = get_template(session, actor=actor, template_id=template_id)
     period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
     condition = and_(
-        build_task_scope_condition(actor),
+        build_task_read_condition(actor),
+        # Every response to a survey counts, even one to a task that was replaced.
+        true() if FORM_RULES[template.type].collects_responses else Task.cancelled_at.is_(None),
         Task.template_id == template_id,
         period.build_condition(Task.due_at),
     )
     if query.department_id:
         department = get_department(session, actor=actor, department_id=query.department_id)
-        condition &= Task.assignee_id.in_(
-            select(User.id).where(User.department_id == department.id)
-        )
+        condition &= REPORTING_DEPARTMENT_ID.in_([department.id])
 
     is_counted = build_counted_condition(period.start, period.end, now)
     task_count, completed_count, on_time_count, response_count, average_score_pct = session.execute(

@@ -59,7 +59,9 @@ class FormReport(Schema):
 class TeamDay(Schema):
     done_count: int = Field(description="Due today and submitted.")
     open_count: int = Field(description="Due later today.")
-    overdue_count: int = Field(description="Past their deadline, whatever its day.")
+    today_count: int = Field(description="Due today, whatever their status.")
+    overdue_count: int = Field(description="Past their deadline, whatever its day, and not missed.")
+    missed_count: int = Field(description="Closed without a submission in the last 24 hours.")
     review_count: int
     on_shift_count: int
     flagged_shift_count: int

@@ -5,14 +5,19 @@ from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import resolve_period
-from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.access.scope import Actor
+from tickwell.access.task_scope import build_task_scope_condition
 from tickwell.core.calendar import PeriodUnit
 from tickwell.models.tasks import Task
 from tickwell.models.users import User
 from tickwell.reports.schemas import TeamDay
 from tickwell.reviews.queue import build_queue_condition
 from tickwell.shifts import queries as shifts
-from tickwell.tasks.conditions import build_status_condition
+from tickwell.tasks.conditions import (
+    IS_CURRENT,
+    build_recently_missed_condition,
+    build_status_condition,
+)
 
 
 def read_team_day(session: Session, *, actor: Actor, now: datetime) -> TeamDay:
@@ -25,6 +30,8 @@ def read_team_day(session: Session, *, actor: Actor, now: datetime) -> TeamDay:
         "done_count": is_due_today & build_status_condition("done", now),
         "open_count": is_due_today & build_status_condition("open", now),
         "overdue_count": is_team_task & build_status_condition("overdue", now),
+        "today_count": is_due_today & IS_CURRENT,
+        "missed_count": is_team_task & build_recently_missed_condition(now),
         "review_count": build_queue_condition(actor),
         "on_shift_count": is_team_shift & shifts.IS_SHIFT_OPEN,
         "flagged_shift_count": is_team_shift & shifts.build_flagged_condition(now),

@@ -14,7 +14,7 @@ from tickwell.models.photos import Photo
 from tickwell.models.reviews import Decision, Review
 from tickwell.models.tasks import Submission, Task, TaskStatus
 from tickwell.reviews.schemas import BulkAcceptRead, ReviewQueuePage
-from tickwell.tasks.conditions import IS_CURRENT
+from tickwell.tasks.conditions import IS_CURRENT, IS_OUTSIDE_WINDOW
 from tickwell.tasks.queries import SUMMARY_LOAD_OPTIONS
 from tickwell.tasks.schemas import TaskSummary
 
@@ -24,8 +24,8 @@ def build_queue_condition(actor: Actor) -> ColumnElement[bool]:
         Task.org_id == actor.org_id,
         Task.status == TaskStatus.SUBMITTED,
         IS_CURRENT,
-        Task.assignee_id != actor.id,
-        Task.assignee_id.in_(scope.select_staff_ids(actor)),
+        Task.submitter_id != actor.id,
+        Task.submitter_id.in_(scope.select_staff_ids(actor)),
     )
 
 
@@ -37,6 +37,7 @@ HAS_NO_PROBLEM = and_(
     ~Task.answers_differ,
     ~Task.was_returned,
     ~Task.received_after_limit,
+    IS_OUTSIDE_WINDOW.is_not(True),
 )
 
 

@@ -21,6 +21,7 @@ from tickwell.models.snapshots import SnapshotKind
 from tickwell.models.tasks import Task, TaskStatus
 from tickwell.models.users import User
 from tickwell.reviews.schemas import Grade, ReviewCreate
+from tickwell.tasks.membership import refresh_members
 from tickwell.tasks.queries import can_review_task, get_task
 from tickwell.tasks.schemas import ReviewRead
 from tickwell.tasks.snapshots import add_snapshot
@@ -31,7 +32,7 @@ STATUS_BY_DECISION = {Decision.ACCEPT: TaskStatus.ACCEPTED, Decision.RETURN: Tas
 
 def require_reviewable(session: Session, task: Task, *, actor: Actor, data: ReviewCreate) -> None:
     if not can_review_task(session, actor, task):
-        message = f"Only a manager above its assignee can review task {task.id}"
+        message = f"Only a manager above its latest submitter can review task {task.id}"
         raise ApiError(ErrorCode.FORBIDDEN, message)
     if task.status is not TaskStatus.SUBMITTED:
         message = f"Task {task.id} has status {task.status}; expected submitted"
@@ -89,6 +90,8 @@ def record_review(context: WriteContext, task: Task, data: ReviewCreate) -> Revi
     task.status = STATUS_BY_DECISION[data.decision]
     task.answers_differ = task.has_critical_snapshot = False
     task.mark_changed(revision=context.revision, now=now)
+    if task.is_shared and data.decision is Decision.RETURN:
+        refresh_members(context, Task.id == task.id)
     return review
 
 
@@ -96,7 +99,7 @@ def create_review(
     session: Session, *, actor: Actor, data: ReviewCreate, now: datetime
 ) -> ReviewRead:
     scope.require_manager(actor)
-    context = begin_write(session, actor, now)
+    context = begin_write(session, actor, now, notifies_sender=False)
     review = session.get(Review, data.id, options=[joinedload(Review.reviewer)])
     if review is None:
         task = get_task(session, actor=actor, task_id=data.task_id)

@@ -130,7 +130,9 @@ def pull_changes(session: Session, *, actor: Actor, query: PullQuery, now: datet
     if omits_held and changes:
         pushed = list_pushed_revisions(session, actor, cursor.revision)
         changes = [
-            change for change in changes if (change.revision, change.record_id) not in pushed
+            change
+            for change in changes
+            if change.collection is None or (change.revision, change.record_id) not in pushed
         ]
     lists, change_count = fill_page(session, actor, changes, includes_versions=not omits_held)
     if change_count < len(changes):

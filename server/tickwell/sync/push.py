@@ -83,7 +83,7 @@ def push_writes(
 ) -> PushResponse:
     errors = find_schema_errors(writes)
     valid_writes = [write for write in writes if isinstance(write, RecordWrite)]
-    context = begin_write(session, actor, now)
+    context = begin_write(session, actor, now, notifies_sender=False)
     errors |= apply_batch(context, list_new_writes(context, valid_writes))
     records = read_written_records(context, valid_writes)
 

@@ -1,9 +1,11 @@
 """SQL conditions on tasks that lists, efficiency, reports and the digest share."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_
+from sqlalchemy.orm import aliased
 
+from tickwell.models.recurrence import CompletionMode
 from tickwell.models.tasks import OPEN_STATUSES, Task, TaskStatus
 from tickwell.tasks.schemas import StatusFilter
 
@@ -15,6 +17,40 @@ IS_DONE = Task.status.in_(
     bindparam(None, (TaskStatus.ACCEPTED, TaskStatus.SUBMITTED), literal_execute=True)
 )
 IS_ON_TIME = and_(IS_DONE, Task.submitted_at <= Task.due_at)
+
+
+IS_UNSUBMITTED = and_(IS_TASK_OPEN, Task.submitted_at.is_(None))
+IS_OUTSIDE_WINDOW = or_(Task.submitted_at < Task.opens_at, Task.submitted_at > Task.closes_at)
+IS_SHARED = Task.completion_mode == CompletionMode.ANY
+# A shared task that is late or unsubmitted counts for its department, and for no person.
+COUNTS_FOR_TEAM = and_(IS_SHARED, (Task.submitted_at <= Task.due_at).is_not(True))
+
+
+def build_missed_condition(now: datetime) -> ColumnElement[bool]:
+    return and_(IS_UNSUBMITTED, Task.closes_at <= now)
+
+
+def build_recently_missed_condition(now: datetime) -> ColumnElement[bool]:
+    return and_(build_missed_condition(now), Task.closes_at > now - timedelta(days=1))
+
+
+def build_fillable_condition(now: datetime) -> ColumnElement[bool]:
+    """Match the open tasks that are not missed."""
+    is_closed = and_(Task.submitted_at.is_(None), Task.closes_at <= now)
+    return and_(IS_TASK_OPEN, is_closed.is_not(True))
+
+
+def build_next_only_condition(start: datetime) -> ColumnElement[bool]:
+    """From `start` on, match only the first task that a rule has for each person or team."""
+    earlier = aliased(Task)
+    return ~exists().where(
+        earlier.assignment_id == Task.assignment_id,
+        earlier.occurrence_date >= start.date() - timedelta(days=31),
+        earlier.slot_owner_id.is_not_distinct_from(Task.slot_owner_id),
+        earlier.cancelled_at.is_(None),
+        earlier.due_at >= start,
+        earlier.due_at < Task.due_at,
+    )
 
 
 def build_counted_condition(start: datetime, end: datetime, now: datetime) -> ColumnElement[bool]:
@@ -33,7 +69,9 @@ def build_status_condition(status: StatusFilter | None, now: datetime) -> Column
         case "open":
             return and_(IS_TASK_OPEN, Task.due_at >= now)
         case "overdue":
-            return and_(IS_TASK_OPEN, Task.due_at < now)
+            return and_(build_fillable_condition(now), Task.due_at < now)
+        case "missed":
+            return build_missed_condition(now)
         case "done":
             return and_(IS_CURRENT, IS_DONE)
         case _:

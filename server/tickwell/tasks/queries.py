@@ -1,14 +1,22 @@
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
 from datetime import datetime
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session, defer, joinedload, selectinload
 
 from tickwell.access import scope
 from tickwell.access.lookups import resolve_period
-from tickwell.access.scope import Actor, build_task_scope_condition
+from tickwell.access.scope import Actor
+from tickwell.access.task_scope import (
+    build_assignment_condition,
+    build_involvement_condition,
+    build_task_read_condition,
+    build_task_scope_condition,
+    can_manage_task,
+)
+from tickwell.core.calendar import PeriodUnit
 from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
@@ -19,18 +27,29 @@ from tickwell.models.reviews import Review
 from tickwell.models.tasks import Task
 from tickwell.models.templates import Template, TemplateVersion
 from tickwell.models.users import User
-from tickwell.tasks.conditions import IS_TASK_OPEN, build_counted_condition, build_status_condition
+from tickwell.tasks.conditions import (
+    COUNTS_FOR_TEAM,
+    IS_TASK_OPEN,
+    build_counted_condition,
+    build_next_only_condition,
+    build_status_condition,
+)
 from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
 from tickwell.tasks.snapshots import read_snapshots
 from tickwell.tech_requests.queries import list_task_tech_requests
 
+NAME_LOAD_OPTIONS = (
+    joinedload(Task.assignee).load_only(User.display_name),
+    joinedload(Task.department),
+    joinedload(Task.subject_department),
+)
 SUMMARY_LOAD_OPTIONS = (
+    *NAME_LOAD_OPTIONS,
     defer(Task.answers, raiseload=True),
-    joinedload(Task.assignee, innerjoin=True).load_only(User.display_name),
     joinedload(Task.template, innerjoin=True).load_only(TemplateVersion.name, TemplateVersion.type),
 )
 FULL_LOAD_OPTIONS = (
-    joinedload(Task.assignee, innerjoin=True),
+    *NAME_LOAD_OPTIONS,
     joinedload(Task.assigned_by, innerjoin=True),
     selectinload(Task.template),
     joinedload(Task.submissions),
@@ -44,18 +63,24 @@ def select_summaries(actor: Actor) -> Select[Task]:
 
 
 @lru_cache(maxsize=scope.ACTOR_CACHE_SIZE)
-def select_full_tasks(actor: Actor) -> Select[Task]:
+def select_full_tasks(actor: Actor, *, includes_former: bool) -> Select[Task]:
+    is_allowed = build_task_read_condition(actor)
+    if includes_former:
+        is_allowed |= build_involvement_condition(actor.id)
     return (
         select(Task)
         .options(*FULL_LOAD_OPTIONS)
-        .where(Task.id.in_(bindparam("task_ids")), build_task_scope_condition(actor))
+        .where(Task.id.in_(bindparam("task_ids")), is_allowed)
         .execution_options(populate_existing=True)
     )
 
 
-def load_tasks(session: Session, *, actor: Actor, task_ids: Collection[UUID]) -> dict[UUID, Task]:
-    """Load those of `task_ids` that are in the actor's scope, with what TaskRead needs."""
-    tasks = session.scalars(select_full_tasks(actor), {"task_ids": list(task_ids)})
+def load_tasks(
+    session: Session, *, actor: Actor, task_ids: Collection[UUID], includes_former: bool = False
+) -> dict[UUID, Task]:
+    """Load those of `task_ids` that the actor reads or, optionally, was a member of."""
+    statement = select_full_tasks(actor, includes_former=includes_former)
+    tasks = session.scalars(statement, {"task_ids": list(task_ids)})
     return {task.id: task for task in tasks.unique()}
 
 
@@ -71,7 +96,15 @@ def serialise_version(version: TemplateVersion, *, can_see_key: bool) -> Templat
 
 
 def can_review_task(session: Session, actor: Actor, task: Task) -> bool:
-    return task.parent_task_id is None and scope.can_review(session, actor, task.assignee_id)
+    user_id = task.submitter_id or task.assignee_id
+    if user_id is None or task.parent_task_id or task.cancelled_at:
+        return False
+    return scope.can_review(session, actor, user_id)
+
+
+def is_task_in_scope(session: Session, actor: Actor, task: Task) -> bool:
+    statement = select(Task.id).where(Task.id == task.id, build_task_scope_condition(actor))
+    return session.scalar(statement) is not None
 
 
 def require_no_open_attempt(session: Session, *, actor: Actor, task: Task) -> None:
@@ -101,23 +134,44 @@ def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
         requests=list_task_tech_requests(session, actor=actor, task_id=task_id),
         snapshots=read_snapshots(session, task),
         can_review=can_review_task(session, actor, task),
-        can_manage=scope.can_manage_task(actor, task.assignee_id, task.assigned_by_id),
+        can_manage=can_manage_task(actor, task) and is_task_in_scope(session, actor, task),
         pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),
     )
+
+
+def iterate_filters(
+    session: Session, actor: Actor, query: TaskQuery, now: datetime
+) -> Iterator[ColumnElement[bool]]:
+    yield build_status_condition(query.status, now)
+    for name in ("assignment_id", "template_id", "type", "passed"):
+        if (value := getattr(query, name)) is not None:
+            yield getattr(Task, name) == value
+    if query.department_id:
+        yield Task.department_id == (None if query.department_id == "none" else query.department_id)
+    if query.team_only:
+        yield COUNTS_FOR_TEAM
+    if query.assignee_id and query.period:
+        yield (Task.assignee_id == query.assignee_id) & ~COUNTS_FOR_TEAM
+    elif query.assignee_id:
+        is_member = Task.assignee_id.is_(None) & build_assignment_condition(query.assignee_id)
+        yield (Task.assignee_id == query.assignee_id) | is_member
+    if query.period:
+        period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+        yield build_counted_condition(period.start, period.end, now)
+    if query.due_date or query.next_only:
+        day = resolve_period(session, actor.org_id, PeriodUnit.DAY, day=query.due_date, now=now)
+        yield (
+            day.build_condition(Task.due_at)
+            if query.due_date
+            else build_next_only_condition(day.end)
+        )
 
 
 def list_tasks(
     session: Session, *, actor: Actor, query: TaskQuery, now: datetime
 ) -> Page[TaskListItem]:
     """List tasks by deadline: earliest first for the filter "open", otherwise latest first."""
-    statement = select_summaries(actor).where(build_status_condition(query.status, now))
-    column_filters = query.model_dump(
-        include={"assignment_id", "assignee_id", "template_id", "type", "passed"}, exclude_none=True
-    )
-    statement = statement.filter_by(**column_filters)
-    if query.period:
-        period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
-        statement = statement.where(build_counted_condition(period.start, period.end, now))
+    statement = select_summaries(actor).where(*iterate_filters(session, actor, query, now))
     tasks, next_cursor = fetch_page(
         session,
         statement,
@@ -126,6 +180,6 @@ def list_tasks(
         descending=query.status != "open",
     )
     items = list(map(TaskListItem.model_validate, tasks))
-    for item in items:
-        item.can_manage = scope.can_manage_task(actor, item.assignee_id, item.assigned_by_id)
+    for item, task in zip(items, tasks, strict=True):
+        item.can_manage = can_manage_task(actor, task)
     return Page(items=items, next_cursor=next_cursor)

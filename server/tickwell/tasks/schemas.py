@@ -18,7 +18,7 @@ from tickwell.models.snapshots import SnapshotKind
 from tickwell.models.tasks import CancellationCause, TaskStatus
 from tickwell.tech_requests.schemas import TechRequestRead
 
-StatusFilter = TaskStatus | Literal["open", "overdue", "done", "cancelled"]
+StatusFilter = TaskStatus | Literal["open", "overdue", "missed", "done", "cancelled"]
 
 
 class TaskUpdate(InputSchema):
@@ -37,11 +37,17 @@ class CancellationRead(Schema):
 class TaskQuery(PageQuery):
     status: StatusFilter | None = Field(
         default=None,
-        description="A task status, or: open (not yet due), overdue, done, cancelled.",
+        description="A task status, or: open (not yet due), overdue, missed, done, cancelled.",
     )
     assignment_id: UUID | None = Field(default=None, description="The id given to POST /tasks.")
-    assignee_id: UUID | None = None
+    assignee_id: UUID | None = Field(
+        default=None, description="Or a member of an unsubmitted task."
+    )
+    department_id: UUID | Literal["none"] | None = None
     template_id: UUID | None = None
+    due_date: CalendarDate | None = None
+    next_only: bool = Field(default=False, description="Beyond today, only each rule's next tasks.")
+    team_only: bool = Field(default=False, description="Only late and unsubmitted shared tasks.")
     type: FormType | None = None
     passed: bool | None = None
     period: PeriodUnit | None = Field(
@@ -75,13 +81,23 @@ class TaskSummary(Schema):
     template_name: str
     type: FormType
     label: str
-    assignee_id: UUID
-    assignee_name: str
+    assignee_id: UUID | None = Field(description="For a shared task, its first submitter.")
+    assignee_name: str | None
+    member_ids: list[UUID] = Field(description="Empty unless the task is shared.")
+    former_member_ids: list[UUID]
+    department_id: UUID | None
+    department_name: str | None
+    subject_department_id: UUID | None
+    subject_department_name: str | None
     assigned_by_id: UUID
     recurrence_rule_id: UUID | None
     freq: Frequency
     completion_mode: CompletionMode
     due_at: datetime
+    opens_at: datetime | None
+    closes_at: datetime | None = Field(description="From then on, an unsubmitted task is missed.")
+    outside_window: bool = Field(description="It was first submitted while it was not open.")
+    counts_towards_quality: bool
     status: TaskStatus
     submitted_at: datetime | None
     received_at: datetime | None

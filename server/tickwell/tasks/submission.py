@@ -22,17 +22,17 @@ from tickwell.forms.merging import (
     restore_answer,
 )
 from tickwell.forms.scoring import ItemScore, pair_answers
-from tickwell.models.recurrence import CompletionMode
 from tickwell.models.snapshots import Snapshot, SnapshotKind
-from tickwell.models.tasks import CancellationCause, Submission, Task, TaskStatus
+from tickwell.models.tasks import Submission, Task, TaskStatus
 from tickwell.models.users import User
-from tickwell.tasks.cancellation import cancel_open_tasks
+from tickwell.tasks.cancellation import restore_submitted_task
 from tickwell.tasks.examinations import (
     complete_answers,
     drop_invalid_changes,
     enforce_time_limit,
     is_past_grace_period,
 )
+from tickwell.tasks.membership import AssigneeResolver, update_members
 from tickwell.tasks.snapshots import (
     add_snapshot,
     flag_differences,
@@ -43,9 +43,13 @@ from tickwell.tasks.snapshots import (
 from tickwell.tasks.writes import TaskWrite, clamp_reported_time
 
 
-def require_writable(task: Task, actor: Actor) -> None:
-    if task.assignee_id != actor.id:
-        raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignee can fill in task {task.id}")
+def require_involvement(task: Task, actor: Actor) -> None:
+    """A former member's phone may have queued its write before they left."""
+    if not task.is_assigned_to(actor.id) and actor.id not in task.former_member_ids:
+        raise ApiError(ErrorCode.FORBIDDEN, f"Only its assignees can fill in task {task.id}")
+
+
+def require_writable(task: Task) -> None:
     if task.status is TaskStatus.ACCEPTED:
         raise ApiError(ErrorCode.TASK_ACCEPTED, f"Task {task.id} is accepted and cannot change")
     if task.status is TaskStatus.SUBMITTED and FORM_RULES[task.type].is_examination:
@@ -80,7 +84,7 @@ def update_score(task: Task) -> None:
         for answer in task.answers
     ]
     task.score_pct = score.score_pct
-    task.quality_pct = score.score_pct if task.template.counts_towards_quality else None
+    task.quality_pct = score.score_pct if task.counts_towards_quality else None
     task.passed = score.passed
     task.critical_failure = score.critical_failure
     task.failed_count = score.failed_count
@@ -131,15 +135,29 @@ def restore_latest_submission(session: Session, task: Task, snapshots: Sequence[
     task.answers = [restore_answer(current, seen, author) for (_, current), (_, seen) in pairs]
 
 
-def add_submission(task: Task, submitted_at: datetime, now: datetime) -> Submission:
+def record_first_submission(context: WriteContext, task: Task, submitted_at: datetime) -> None:
+    task.submitted_at, task.received_at = submitted_at, context.now
+    task.assignee_id = context.actor.id
+    is_own_subject = task.subject_department_id in (None, context.actor.department_id)
+    task.counts_towards_quality = task.template.counts_towards_quality and is_own_subject
+
+
+def add_submission(context: WriteContext, task: Task, submitted_at: datetime) -> Submission:
+    if task.cancelled_at:
+        restore_submitted_task(context, task)
+        if task.is_shared and not task.cancelled_at:
+            update_members(context, task, AssigneeResolver(context))
+    if task.submitted_at is None or submitted_at < task.submitted_at:
+        record_first_submission(context, task, submitted_at)
+    if all(entry.submitted_at <= submitted_at for entry in task.submissions):
+        task.submitter_id = context.actor.id
     submission = Submission(
-        submission_number=len(task.submissions) + 1, submitted_at=submitted_at, received_at=now
+        submission_number=len(task.submissions) + 1,
+        submitted_at=submitted_at,
+        received_at=context.now,
     )
     task.submissions.append(submission)
-    if task.submitted_at is None or submitted_at < task.submitted_at:
-        task.submitted_at, task.received_at = submitted_at, now
     task.status = TaskStatus.SUBMITTED
-    task.cancelled_at = task.cancellation_cause = task.cancellation_reason = None
     return submission
 
 
@@ -161,7 +179,7 @@ def submit_task(
 
     snapshots = load_unreviewed_snapshots(context.session, task)
     submitted_at = clamp_reported_time(task, reported_at, context.now)
-    submission = add_submission(task, submitted_at, context.now)
+    submission = add_submission(context, task, submitted_at)
     snapshot = add_snapshot(
         context,
         task,
@@ -181,19 +199,6 @@ def submit_task(
     )
 
 
-def cancel_other_copies(context: WriteContext, task: Task) -> None:
-    cancel_open_tasks(
-        context.session,
-        Task.assignment_id == task.assignment_id,
-        Task.occurrence_date == task.occurrence_date,
-        Task.org_id == task.org_id,
-        Task.submitted_at.is_(None),
-        cause=CancellationCause.COMPLETED_BY_OTHER,
-        revision=context.revision,
-        now=context.now,
-    )
-
-
 def merge_write(
     context: WriteContext, task: Task, write: TaskWrite, changes: ChangesByItemId
 ) -> None:
@@ -206,7 +211,7 @@ def merge_write(
 
 
 def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> None:
-    require_writable(task, context.actor)
+    require_writable(task)
     if FORM_RULES[task.type].is_examination:
         write = enforce_time_limit(task, drop_invalid_changes(task, write), context.now)
         task.started_at = write.started_at
@@ -225,8 +230,6 @@ def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> Non
             reported_at=write.submission.submitted_at,
             seen_answers=seen_answers,
         )
-        if task.completion_mode is CompletionMode.ANY:
-            cancel_other_copies(context, task)
     else:
         merge_write(context, task, write, changes)
         task.status = TaskStatus.DRAFT

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from tickwell.access.revisions import WriteContext
+from tickwell.access.scope import Actor
 from tickwell.core.errors import IdConflictError, InvalidFieldError
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.models.recurrence import CompletionMode, Frequency
@@ -21,16 +22,20 @@ INHERITED_ATTRIBUTES = (
     "label",
     "created_at",
     "occurrence_date",
-    "assignee_id",
+    "department_id",
+    "subject_department_id",
     "assigned_by_id",
 )
 
 
-def build_survey_response(parent: Task, *, response_id: UUID, submitted_at: datetime) -> Task:
+def build_survey_response(
+    parent: Task, actor: Actor, *, response_id: UUID, submitted_at: datetime
+) -> Task:
     """A response is due when it is given, so it is never late and falls in that day's reports."""
     return Task(
         **{name: getattr(parent, name) for name in INHERITED_ATTRIBUTES},
         id=response_id,
+        assignee_id=actor.id,
         assignment_id=uuid4(),
         parent_task_id=parent.parent_task_id or parent.id,
         freq=Frequency.NONE,
@@ -56,8 +61,12 @@ def resolve_target(context: WriteContext, task: Task, write: TaskWrite) -> Task:
     if write.parent_task_id:
         if context.session.scalar(select(Task.id).where(Task.id == write.record_id)):
             raise IdConflictError(write.record_id)
-        return build_survey_response(task, response_id=write.record_id, submitted_at=submitted_at)
+        return build_survey_response(
+            task, context.actor, response_id=write.record_id, submitted_at=submitted_at
+        )
     if task.status in OPEN_STATUSES:
         return task
     # Two phones each took a "first" response. Merging them would overwrite one customer's.
-    return build_survey_response(task, response_id=uuid4(), submitted_at=submitted_at)
+    return build_survey_response(
+        task, context.actor, response_id=uuid4(), submitted_at=submitted_at
+    )

@@ -4,36 +4,39 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, select, tuple_, union
+from sqlalchemy import ColumnElement, CompoundSelect, Uuid, func, select, tuple_, union
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
+from tickwell.access.task_scope import build_assignment_condition, build_involvement_condition
 from tickwell.access.visibility import Visibility
 from tickwell.core.errors import NotFoundError
 from tickwell.forms.content import TemplateVersionRead
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
-from tickwell.tasks.conditions import IS_TASK_OPEN
+from tickwell.tasks.conditions import build_fillable_condition
 from tickwell.tasks.queries import load_tasks, serialise_version
 from tickwell.tasks.schemas import TaskRead
-from tickwell.tasks.submission import apply_task_write
+from tickwell.tasks.submission import apply_task_write, require_involvement
 from tickwell.tasks.survey_responses import resolve_target
 from tickwell.tasks.writes import TaskWrite
 
 
 def build_visibility(actor: Actor, cutoff: datetime) -> Visibility:
-    is_own = Task.assignee_id == actor.id
+    is_recent = build_fillable_condition(cutoff) | (Task.updated_at >= cutoff)
     return Visibility(
-        is_held=is_own & (IS_TASK_OPEN | (Task.updated_at >= cutoff)), was_held=is_own
+        is_held=build_assignment_condition(actor.id) & is_recent,
+        was_held=(Task.org_id == actor.org_id) & build_involvement_condition(actor.id),
     )
 
 
 def select_audience_ids(
     org_id: ColumnElement[UUID], is_changed: ColumnElement[bool]
 ) -> CompoundSelect[UUID]:
-    assignee_ids = select(Task.assignee_id).where(is_changed)
+    user_ids = func.array_append(Task.member_ids + Task.former_member_ids, Task.assignee_id)
+    assignee_ids = select(func.unnest(user_ids, type_=Uuid)).where(is_changed)
     is_listed_change = Task.draft_revision.is_distinct_from(Task.revision)
     observer_ids = scope.select_observer_ids(org_id, assignee_ids.where(is_listed_change))
     return union(assignee_ids, observer_ids)
@@ -41,7 +44,7 @@ def select_audience_ids(
 
 def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> list[TaskRead]:
     tasks = load_tasks(session, actor=actor, task_ids=task_ids).values()
-    return [TaskRead.model_validate(task) for task in tasks if task.assignee_id == actor.id]
+    return [TaskRead.model_validate(task) for task in tasks if task.is_assigned_to(actor.id)]
 
 
 def read_first_versions(
@@ -68,10 +71,13 @@ def read_first_versions(
 def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:
     """Load the tasks of all writes at once, so that the number of queries is fixed."""
     task_ids = [write.parent_task_id or write.record_id for write in writes]
-    tasks = load_tasks(context.session, actor=context.actor, task_ids=task_ids)
+    tasks = load_tasks(
+        context.session, actor=context.actor, task_ids=task_ids, includes_former=True
+    )
     for task_id, write in zip(task_ids, writes, strict=True):
         if task_id not in tasks:
             raise NotFoundError("Task", task_id)
+        require_involvement(tasks[task_id], context.actor)
         task = resolve_target(context, tasks[task_id], write)
         apply_task_write(context, task, write)
         context.session.add(task)

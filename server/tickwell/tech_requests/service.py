@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tickwell.access import scope
 from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
+from tickwell.access.task_scope import build_task_read_condition
 from tickwell.core.changes import resolve_changes, resolve_photo_changes
 from tickwell.core.database import assign_attributes
 from tickwell.core.errors import (
@@ -40,7 +40,7 @@ def validate_edits(context: WriteContext, request: TechRequest, edits: dict[str,
             message = f"The caller cannot set {name} of request {request.id} to {value}"
             raise ApiError(ErrorCode.FORBIDDEN, message)
     if task_id := edits.get("task_id"):
-        is_readable = (Task.id == task_id) & scope.build_task_scope_condition(actor)
+        is_readable = (Task.id == task_id) & build_task_read_condition(actor)
         if session.scalar(select(Task.id).where(is_readable)) is None:
             raise NotFoundError("Task", task_id)
     if assignee_id := edits.get("assignee_id"):

@@ -7,7 +7,12 @@ from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import get_template
-from tickwell.access.revisions import advance_revision, delete_synced_record
+from tickwell.access.revisions import (
+    WriteContext,
+    advance_revision,
+    begin_write,
+    delete_synced_record,
+)
 from tickwell.access.scope import Actor
 from tickwell.core.database import assign_attributes
 from tickwell.core.errors import (
@@ -23,7 +28,7 @@ from tickwell.forms.content import TemplateContent, protect_key
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_validation import validate_items
 from tickwell.models.templates import Template, TemplateStatus, TemplateVersion
-from tickwell.recurrence.cascades import pause_template_rules
+from tickwell.recurrence.cascades import apply_template_change
 from tickwell.templates.schemas import (
     TemplateCreate,
     TemplateQuery,
@@ -63,16 +68,15 @@ def get_content(source: Template | TemplateContent) -> dict[str, Any]:
     return {name: getattr(source, name) for name in TemplateContent.model_fields}
 
 
-def save_content(
-    session: Session, template: Template, *, data: TemplateSave, revision: int, now: datetime
-) -> None:
+def save_content(context: WriteContext, template: Template, data: TemplateSave) -> None:
     """Store `data` in `template` and, if its status is published, as the next version."""
+    session, now = context.session, context.now
     is_publishing = data.status is TemplateStatus.PUBLISHED
     validate_items(data.items, FORM_RULES[data.type], is_publishing=is_publishing)
     content = get_content(data)
     assign_attributes(template, content)
     template.status = data.status
-    template.revision = revision
+    template.revision = context.revision
     template.updated_at = now
     session.add(template)
     if is_publishing:
@@ -89,11 +93,11 @@ def create_template(
     session: Session, *, actor: Actor, data: TemplateCreate, now: datetime
 ) -> TemplateRead:
     scope.require_manager(actor)
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     template = session.get(Template, data.id)
     if template is None:
         template = Template(id=data.id, org_id=actor.org_id, author_id=actor.id, version=0)
-        save_content(session, template, data=data, revision=revision, now=now)
+        save_content(context, template, data)
     elif template.author_id != actor.id:
         raise IdConflictError(data.id)
     return serialise_template(template, actor)
@@ -103,7 +107,7 @@ def update_template(
     session: Session, *, actor: Actor, template_id: UUID, data: TemplateUpdate, now: datetime
 ) -> TemplateRead:
     """Save or publish new content. Repeating the request publishes no further version."""
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     template = get_editable_template(session, actor=actor, template_id=template_id)
     if data.status is template.status and get_content(data) == get_content(template):
         return serialise_template(template, actor)
@@ -112,20 +116,21 @@ def update_template(
     template.require_status(TemplateStatus.DRAFT, data.status)
     if template.version > 0 and data.type is not template.type:
         raise InvalidFieldError("type", "type_fixed", "type cannot change once published")
-    save_content(session, template, data=data, revision=revision, now=now)
+    save_content(context, template, data)
+    apply_template_change(context, template)
     return serialise_template(template, actor)
 
 
 def set_template_archived(
     session: Session, *, actor: Actor, template_id: UUID, archived: bool, now: datetime
 ) -> TemplateRead:
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     template = get_editable_template(session, actor=actor, template_id=template_id)
     template.require_status(TemplateStatus.PUBLISHED, TemplateStatus.ARCHIVED)
     template.status = TemplateStatus.ARCHIVED if archived else TemplateStatus.PUBLISHED
     if archived:
-        pause_template_rules(session, template_id)
-    template.revision = revision
+        apply_template_change(context, template)
+    template.revision = context.revision
     template.updated_at = now
     return serialise_template(template, actor)
 

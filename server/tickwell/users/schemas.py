@@ -1,10 +1,13 @@
 import unicodedata
+from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field
+from pydantic import AfterValidator, EmailStr, Field, ValidationInfo, field_validator
+from pydantic_core import PydanticCustomError
 
 from tickwell.access.passwords import NewPassword
+from tickwell.core.calendar import CalendarDate
 from tickwell.core.pagination import PageQuery
 from tickwell.core.schemas import InputSchema, Name, Schema, ShortText
 from tickwell.models.users import Role
@@ -84,3 +87,22 @@ class CurrentUserRead(UserProfile):
 class UserRead(UserProfile):
     login: str | None = Field(description="Null unless the caller can edit the user.")
     can_edit: bool
+
+
+class AbsenceCreate(InputSchema):
+    id: UUID
+    start_date: CalendarDate
+    end_date: CalendarDate = Field(description="The last day away.")
+
+    @field_validator("end_date")
+    @classmethod
+    def require_order(cls, end_date: date, info: ValidationInfo) -> date:
+        if end_date < info.data.get("start_date", end_date):
+            raise PydanticCustomError("end_before_start", "endDate must not be before startDate")
+        return end_date
+
+
+class AbsenceRead(Schema):
+    id: UUID
+    start_date: date
+    end_date: date

@@ -9,28 +9,27 @@ from tickwell.access import scope, throttling
 from tickwell.access.login_sessions import revoke_login_sessions
 from tickwell.access.lookups import get_department, get_user
 from tickwell.access.passwords import hash_password
-from tickwell.access.revisions import advance_revision
+from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
 from tickwell.core.database import assign_attributes
 from tickwell.core.errors import ApiError, ErrorCode, IdConflictError, InvalidFieldError
-from tickwell.models.tasks import CancellationCause, Task
+from tickwell.models.tasks import Task
 from tickwell.models.tech_requests import TechRequest
 from tickwell.models.users import User
-from tickwell.recurrence.cascades import mark_user_rules_due
-from tickwell.recurrence.service import transfer_rules
-from tickwell.tasks.cancellation import cancel_untouched_tasks, restore_deactivated_tasks
+from tickwell.recurrence.cascades import apply_new_member, apply_people_change, transfer_assignments
+from tickwell.tasks.cancellation import apply_absences, apply_user_activation
 from tickwell.tasks.conditions import IS_TASK_OPEN
 from tickwell.users import hierarchy
 from tickwell.users.queries import read_current_user, read_user
 from tickwell.users.schemas import CurrentUserRead, ProfileUpdate, UserCreate, UserRead, UserUpdate
 
 
-def begin_user_change(session: Session, actor: Actor) -> int:
+def begin_user_change(session: Session, actor: Actor, now: datetime) -> WriteContext:
     """Advance the revision, and refuse an actor who was demoted while waiting for its lock."""
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     if session.scalar(select(User.role).where(User.id == actor.id, User.active)) is not actor.role:
         raise ApiError(ErrorCode.FORBIDDEN, f"The caller no longer has the role {actor.role}")
-    return revision
+    return context
 
 
 def resend_embedded_name(session: Session, user_id: UUID, revision: int) -> None:
@@ -93,30 +92,41 @@ async def hash_temporary_password(actor: Actor, password: str) -> str:
 
 
 def create_user(
-    session: Session, *, actor: Actor, data: UserCreate, password_hash: str
+    session: Session, *, actor: Actor, data: UserCreate, password_hash: str, now: datetime
 ) -> UserRead:
     scope.require_manager(actor)
-    revision = begin_user_change(session, actor)
+    context = begin_user_change(session, actor, now)
     if session.get(User, data.id) is None:
         validate_position(session, actor=actor, user_id=data.id, data=data)
         user = User(
             **data.model_dump(exclude={"temporary_password", "manager_id"}),
             org_id=actor.org_id,
-            revision=revision,
+            revision=context.revision,
             manager_id=resolve_manager_id(actor, data.manager_id),
             password_hash=password_hash,
         )
         insert_user(session, user)
+        if user.department_id:
+            apply_new_member(context, user.department_id)
     elif not scope.is_staff_member(session, actor, data.id):
         raise IdConflictError(data.id)
     return read_user(session, actor=actor, user_id=data.id)
+
+
+def apply_activation(context: WriteContext, user: User) -> None:
+    if user.active:
+        throttling.clear_attempts(context.session, login=user.login)
+    else:
+        revoke_login_sessions(context.session, user_id=user.id, now=context.now)
+    apply_user_activation(context, user)
+    apply_absences(context, Task.assignee_id == user.id)
 
 
 def update_user(
     session: Session, *, actor: Actor, user_id: UUID, data: UserUpdate, now: datetime
 ) -> UserRead:
     scope.require_manager(actor)
-    revision = begin_user_change(session, actor)
+    context = begin_user_change(session, actor, now)
     user = get_editable_user(session, actor=actor, user_id=user_id)
     validate_position(session, actor=actor, user_id=user_id, data=data)
     previous_state = Actor.from_user(user)
@@ -129,31 +139,29 @@ def update_user(
         user.department_id = data.department_id
     if "manager_id" in data.model_fields_set:
         user.manager_id = resolve_manager_id(actor, data.manager_id)
-    user.revision = revision
+    user.revision = context.revision
     flush_login(session, user.login)
 
     admin_id = hierarchy.get_remaining_admin_id(session, actor)
     if not hierarchy.can_have_staff(user):
         hierarchy.transfer_staff(
-            session, actor=actor, manager=user, successor_id=data.successor_id, revision=revision
-        )
-        successor = Actor.from_user(session.get_one(User, data.successor_id or admin_id))
-        transfer_rules(session, owner=previous_state, successor=successor, admin_id=admin_id)
-    if data.display_name:
-        resend_embedded_name(session, user_id, revision)
-    if data.active:
-        throttling.clear_attempts(session, login=user.login)
-        restore_deactivated_tasks(session, user_id, revision=revision, now=now)
-        mark_user_rules_due(session, user, now)
-    if data.active is False:
-        revoke_login_sessions(session, user_id=user_id, now=now)
-        cancel_untouched_tasks(
             session,
-            Task.assignee_id == user_id,
-            cause=CancellationCause.ASSIGNEE_DEACTIVATED,
-            revision=revision,
-            now=now,
+            actor=actor,
+            manager=user,
+            successor_id=data.successor_id,
+            revision=context.revision,
         )
+    if previous_state.is_manager and not hierarchy.can_have_staff(user):
+        successor_id = data.successor_id or admin_id
+        transfer_assignments(
+            context, owner=previous_state, successor_id=successor_id, admin_id=admin_id
+        )
+    if data.display_name:
+        resend_embedded_name(session, user_id, context.revision)
+    if data.active is not None:
+        apply_activation(context, user)
+    if data.model_fields_set - {"display_name", "login"}:
+        apply_people_change(context)
     return read_user(session, actor=actor, user_id=user_id)
 
 
@@ -161,19 +169,21 @@ def reset_password(
     session: Session, *, actor: Actor, user_id: UUID, password_hash: str, now: datetime
 ) -> None:
     scope.require_manager(actor)
-    revision = begin_user_change(session, actor)
+    context = begin_user_change(session, actor, now)
     user = get_editable_user(session, actor=actor, user_id=user_id)
     user.password_hash = password_hash
     user.password_change_required = True
-    user.revision = revision
+    user.revision = context.revision
     throttling.clear_attempts(session, login=user.login)
     revoke_login_sessions(session, user_id=user_id, now=now)
 
 
-def update_profile(session: Session, *, actor: Actor, data: ProfileUpdate) -> CurrentUserRead:
+def update_profile(
+    session: Session, *, actor: Actor, data: ProfileUpdate, now: datetime
+) -> CurrentUserRead:
     scope.require_manager(actor)
-    revision = begin_user_change(session, actor)
+    context = begin_user_change(session, actor, now)
     user = session.get_one(User, actor.id)
     user.email = data.email
-    user.revision = revision
+    user.revision = context.revision
     return read_current_user(session, actor.id)

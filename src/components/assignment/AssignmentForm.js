@@ -1,69 +1,71 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
-import { convertToOptions, FREQUENCY_LABELS } from '../../config/labels';
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
-import { useAdapters } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { selectOrganisation } from '../../store/account/accountSlice';
-import { selectTemplate } from '../../store/directory/directorySelectors';
+import { selectDepartmentOptions, selectTemplate } from '../../store/directory/directorySelectors';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { OfflineAlert } from '../sync/OfflineAlert';
-import { FormField, FormInput, FormLayout, InlineAlert, SegmentedInput } from '../ui';
+import { FormField, FormInput, FormLayout, InlineAlert, ListSection, PickerRow } from '../ui';
 import { describeAssignment } from './assignmentText';
-import { convertToRequest, countAssignees } from './assignmentValues';
+import { convertToRequests, countAssignees } from './assignmentValues';
 import { AudienceField } from './AudienceField';
-import { DeadlineField } from './DeadlineField';
+import { CompletionModeField } from './CompletionModeField';
 import { TemplateField } from './TemplateField';
-import { WeekdayPicker } from './WeekdayPicker';
+import { TimingFields } from './TimingFields';
 
-const COMPLETION_MODES = convertToOptions({ all: 'Everyone', any: 'Any one of them' });
-const FREQUENCIES = convertToOptions(FREQUENCY_LABELS);
-const WEEKDAY_RULES = { validate: weekdays => weekdays.length > 0 || 'Choose at least one day.' };
+const EDIT_NOTE = 'Changes apply to tasks not yet due. Started work is kept.';
 
-/** A new assignment or, with `isRule`, an existing schedule. `onSubmit` gets the request body. */
+function getSubmitLabel({ isRule, freq, assigneeCount }) {
+  if (freq !== 'none') {
+    return isRule ? 'Save schedule' : 'Create schedule';
+  }
+  return assigneeCount > 0 ? `Assign to ${formatPeopleCount(assigneeCount)}` : 'Assign';
+}
+
+/** A new assignment or, with `isRule`, an existing schedule. It calls `onSubmit(requests, assigneeCount)`. */
 export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
   const now = useNow();
-  const organisationZone = useSelector(selectOrganisation)?.timeZone;
-  const isInOtherZone = useAdapters().locale.getTimeZone() !== organisationZone;
   const departments = useServerList(endpoints.listDepartments, { limit: limits.MAX_PAGE_SIZE });
+  const departmentOptions = useSelector(selectDepartmentOptions);
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
   const values = useWatch({ control });
-  const template = useSelector(state => selectTemplate(state, values.templateId));
+  const formType = FORM_TYPES[useSelector(state => selectTemplate(state, values.templateId))?.type];
   const assigneeCount = countAssignees(values.audience, departments.items);
-  const isRecurring = values.freq !== 'none';
-
+  const isForPeople = values.audience.mode === 'people';
+  const canShare =
+    !formType?.isExamination &&
+    (assigneeCount > (isForPeople ? 1 : 0) || initialValues.completionMode === 'any');
   const audienceRules = {
     validate: audience =>
       countAssignees(audience, departments.items) > 0 || 'Choose at least one person.',
   };
-  const assignLabel =
-    assigneeCount > 0 ? `Assign to ${formatPeopleCount(assigneeCount)}` : 'Assign';
-  const newDeadlineLabel = isRecurring ? 'First deadline' : 'Deadline';
-  const summary = describeAssignment(convertToRequest(values), {
-    assigneeCount,
-    assigneeName:
-      values.audience.mode === 'people' ? values.audience.people[0]?.displayName : undefined,
-    formLabel: FORM_TYPES[template?.type]?.label ?? 'task',
-    now,
-  });
+  const summary =
+    assigneeCount > 0 &&
+    (!canShare || values.completionMode) &&
+    describeAssignment(convertToRequests(values, canShare), {
+      assigneeCount,
+      assigneeName: isForPeople ? values.audience.people[0].displayName : undefined,
+      now,
+    });
 
   return (
     <FormLayout
       title={title}
       form={form}
       summary={
-        assigneeCount > 0 && (
-          <InlineAlert color="primary" icon="calendar-sync-outline" message={summary} />
-        )
+        summary && <InlineAlert color="primary" icon="calendar-sync-outline" message={summary} />
       }
-      submitLabel={isRule ? 'Save schedule' : assignLabel}
-      onSubmit={submittedValues => onSubmit(convertToRequest(submittedValues))}>
+      submitLabel={getSubmitLabel({ isRule, freq: values.freq, assigneeCount })}
+      onSubmit={submittedValues =>
+        onSubmit(convertToRequests(submittedValues, canShare), assigneeCount)
+      }>
       <OfflineAlert message="You are offline. Assigning needs a connection." />
+      {isRule && <InlineAlert color="neutral" icon="information-outline" message={EDIT_NOTE} />}
       <FormField
         component={TemplateField}
         control={control}
@@ -76,38 +78,30 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
         control={control}
         name="audience"
         rules={audienceRules}
-        departments={departments.data && departments.items}
-        isRecurring={isRecurring}
+        departments={departments}
+        isSingleDepartment={isRule}
       />
-      {(assigneeCount > 1 || values.completionMode === 'any') && (
+      {canShare && (
         <FormField
-          component={SegmentedInput}
+          component={CompletionModeField}
           control={control}
           name="completionMode"
-          label="Who must do it"
-          options={COMPLETION_MODES}
+          rules={{ required: 'Choose who must do it.' }}
+          assigneeCount={assigneeCount}
         />
       )}
-      <DeadlineField
-        control={control}
-        title="When"
-        otherTimeZone={isRecurring && isInOtherZone ? organisationZone : undefined}
-        dateLabel={isRule ? 'Next deadline' : newDeadlineLabel}
-      />
-      <FormField
-        component={SegmentedInput}
-        control={control}
-        name="freq"
-        label="Repeat"
-        options={isRule ? FREQUENCIES.slice(1) : FREQUENCIES}
-      />
-      {values.freq === 'daily' && (
-        <FormField
-          component={WeekdayPicker}
-          control={control}
-          name="weekdays"
-          rules={WEEKDAY_RULES}
-        />
+      <TimingFields control={control} values={values} isRule={isRule} />
+      {formType?.hasSubject && departmentOptions.length > 0 && (
+        <ListSection>
+          <FormField
+            component={PickerRow}
+            control={control}
+            name="subjectDepartmentId"
+            icon="office-building-outline"
+            title={`${formType.label} of`}
+            options={[{ value: null, label: 'Their own department' }, ...departmentOptions]}
+          />
+        </ListSection>
       )}
       <FormInput
         control={control}

@@ -1,10 +1,20 @@
 import { convertToOptions } from '../../config/labels';
 import { useOpenSheet } from '../../hooks/contexts';
-import { formatPeopleCount } from '../../utils/formatNumbers';
+import { formatCount, formatPeopleCount } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
-import { IconTile, ListRow, ListSection, OptionListSheet, PaddedRow, SegmentedTabs } from '../ui';
+import {
+  CheckboxListSheet,
+  IconTile,
+  ListRow,
+  ListSection,
+  OptionListSheet,
+  PaddedRow,
+  SegmentedTabs,
+} from '../ui';
+import { countAssignees } from './assignmentValues';
 
-const MODES = convertToOptions({ people: 'People', department: 'Department' });
+const MODES = convertToOptions({ people: 'People', departments: 'Departments' });
 const MAX_LISTED_NAME_COUNT = 4;
 
 function describePeople(people) {
@@ -18,18 +28,67 @@ function describePeople(people) {
   };
 }
 
-/** `value` is {mode, people, departmentId}. `departments` is undefined until they have loaded. */
-export function AudienceField({ value, error, departments, isRecurring, onChange }) {
+/** `list` is the result of useServerList for the departments. */
+function DepartmentsRow({ list, departmentIds, isSingle, onChange }) {
   const openSheet = useOpenSheet();
-  const options = (departments ?? []).map(({ id, name, assignableCount }) => ({
-    value: id,
-    label: name,
-    subtitle: formatPeopleCount(assignableCount),
-  }));
-  const selectedOption = options.find(option => option.value === value.departmentId);
-  const unavailableTitle = departments
-    ? 'There are no departments yet'
-    : 'Departments have not loaded';
+  const leading = <IconTile icon="account-multiple-outline" />;
+  const options = list.items
+    .filter(({ assignableCount }) => assignableCount > 0)
+    .map(({ id, name, assignableCount }) => ({
+      value: id,
+      label: name,
+      subtitle: formatPeopleCount(assignableCount),
+    }));
+  const names = options
+    .filter(({ value }) => departmentIds.includes(value))
+    .map(({ label }) => label);
+  const title = isSingle ? 'Choose a department' : 'Choose departments';
+
+  function pickDepartments() {
+    if (isSingle) {
+      openSheet(OptionListSheet, {
+        title,
+        options,
+        value: departmentIds[0],
+        onSelect: id => onChange([id]),
+      });
+    } else {
+      openSheet(CheckboxListSheet, { title, options, initialValues: departmentIds, onChange });
+    }
+  }
+
+  if (!list.data) {
+    return (
+      <ListRow
+        title={list.error ? 'Could not load the departments' : 'Loading…'}
+        subtitle={list.error && 'Tap to try again'}
+        leading={leading}
+        onPress={list.refetch}
+      />
+    );
+  }
+  if (options.length === 0) {
+    return <ListRow title="None of your people is in a department" leading={leading} />;
+  }
+  return (
+    <ListRow
+      title={names.join(', ') || title}
+      subtitle={
+        names.length > 0 &&
+        joinDetails(
+          formatCount(names.length, 'department'),
+          formatPeopleCount(countAssignees({ departmentIds }, list.items)),
+        )
+      }
+      leading={leading}
+      onPress={pickDepartments}
+    />
+  );
+}
+
+/** `value` is {mode, people, departmentIds}. */
+export function AudienceField({ value, error, departments, isSingleDepartment, onChange }) {
+  const openSheet = useOpenSheet();
 
   function pickPeople() {
     openSheet(PeoplePickerSheet, {
@@ -38,17 +97,8 @@ export function AudienceField({ value, error, departments, isRecurring, onChange
     });
   }
 
-  function pickDepartment() {
-    openSheet(OptionListSheet, {
-      title: 'Choose a department',
-      options,
-      value: value.departmentId,
-      onSelect: departmentId => onChange({ ...value, departmentId }),
-    });
-  }
-
   return (
-    <ListSection title="Who" error={error}>
+    <ListSection error={error}>
       <PaddedRow>
         <SegmentedTabs
           label="Assign to"
@@ -61,20 +111,15 @@ export function AudienceField({ value, error, departments, isRecurring, onChange
       {value.mode === 'people' ? (
         <ListRow
           {...describePeople(value.people)}
-          leading={<IconTile icon="account-outline" isRound />}
+          leading={<IconTile icon="account-outline" />}
           onPress={pickPeople}
         />
       ) : (
-        <ListRow
-          title={
-            selectedOption?.label ?? (options.length > 0 ? 'Choose a department' : unavailableTitle)
-          }
-          subtitle={
-            selectedOption &&
-            selectedOption.subtitle + (isRecurring ? ', and anyone who joins' : '')
-          }
-          leading={<IconTile icon="account-multiple-outline" isRound />}
-          onPress={options.length > 0 ? pickDepartment : undefined}
+        <DepartmentsRow
+          list={departments}
+          departmentIds={value.departmentIds}
+          isSingle={isSingleDepartment}
+          onChange={departmentIds => onChange({ ...value, departmentIds })}
         />
       )}
     </ListSection>

@@ -32,7 +32,7 @@ export function TemplateField({ value, error, isFixed, onChange }) {
   }
 
   return (
-    <ListSection title="Template" error={error}>
+    <ListSection error={error}>
       <ListRow
         title={label}
         subtitle={subtitle}

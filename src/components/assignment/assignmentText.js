@@ -4,41 +4,57 @@ import {
   formatClockTime,
   formatIsoWeekday,
   formatRelativeDay,
+  formatTimeOfDay,
   formatWeekday,
 } from '../../utils/formatDates';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 
 const SHORTEST_MONTH_DAYS = 28;
 
-export function describeRecurrence({ freq, weekdays, dueAt }) {
+/** `anchorDate` gives a weekly rule its weekday, and a monthly one its day. */
+export function describeRecurrence({ freq, weekdays, dueTimes }, anchorDate) {
+  const times =
+    dueTimes.length === 1 ? `at ${formatTimeOfDay(dueTimes[0])}` : `${dueTimes.length} times`;
   if (freq === 'daily') {
-    return weekdays.length > 0 ? `every ${weekdays.map(formatIsoWeekday).join(', ')}` : 'every day';
+    const days =
+      weekdays.length > 0 ? `every ${weekdays.map(formatIsoWeekday).join(', ')}` : 'every day';
+    return dueTimes.length === 1 ? `${days} ${times}` : `${times} ${days}`;
   }
   if (freq === 'weekly') {
-    return `every ${formatWeekday(dueAt)}`;
+    return `every ${formatWeekday(anchorDate)} ${times}`;
   }
-  const day = getDate(dueAt);
-  return `on day ${day} of every month${day > SHORTEST_MONTH_DAYS ? ' (or its last day)' : ''}`;
+  const day = getDate(anchorDate);
+  return `on day ${day} of every month${day > SHORTEST_MONTH_DAYS ? ' (or its last day)' : ''} ${times}`;
 }
 
-function findFirstDeadline(dueAt, weekdays) {
-  const isIncluded = weekdays.length === 0 || weekdays.includes(getISODay(dueAt));
-  return isIncluded ? dueAt : findFirstDeadline(addDays(dueAt, 1), weekdays);
+function findFirstDate(date, weekdays) {
+  const isIncluded = weekdays.length === 0 || weekdays.includes(getISODay(date));
+  return isIncluded ? date : findFirstDate(addDays(date, 1), weekdays);
 }
 
-/** The sentence that says what an assignment request will do. */
-export function describeAssignment(request, { assigneeCount, assigneeName, formLabel, now }) {
-  const isShared = request.completionMode === 'any' && assigneeCount > 1;
-  const subject =
-    assigneeCount === 1
-      ? `${assigneeName ?? 'One person'} gets`
-      : `${formatPeopleCount(assigneeCount)} ${isShared ? 'share' : 'each get'}`;
-  const day = formatRelativeDay(findFirstDeadline(request.dueAt, request.weekdays), now);
-  const time = formatClockTime(request.dueAt);
-  const timing =
-    request.freq === 'none'
-      ? `, due ${day} at ${time}`
-      : ` ${describeRecurrence(request)}, due at ${time}, starting ${day}`;
-  const sharing = isShared ? ' The first to submit completes it for everyone.' : '';
-  return `${subject} this ${formLabel.toLowerCase()}${timing}.${sharing}`;
+function describeRecipients(requests, { assigneeCount, assigneeName }) {
+  if (assigneeCount === 1) {
+    return `${assigneeName ?? 'One person'} gets`;
+  }
+  if (requests[0].completionMode === 'all') {
+    return `${formatPeopleCount(assigneeCount)} each get`;
+  }
+  return requests.length > 1
+    ? `Each of ${requests.length} departments gets`
+    : `${formatPeopleCount(assigneeCount)} share`;
+}
+
+/** The sentence that says what the requests of convertToRequests will do. */
+export function describeAssignment(requests, { now, ...assignees }) {
+  const [request] = requests;
+  const { freq, dueAt, dueTimes, completionMode } = request;
+  const subject = `${describeRecipients(requests, assignees)} this`;
+  if (freq === 'none') {
+    return `${subject}, due ${formatRelativeDay(dueAt, now)} at ${formatClockTime(dueAt)}.`;
+  }
+  const taskCount =
+    (completionMode === 'any' ? requests.length : assignees.assigneeCount) * dueTimes.length;
+  const total = freq === 'daily' && taskCount > 1 ? `: ${taskCount} tasks a day in all` : '';
+  const firstDay = formatRelativeDay(findFirstDate(dueAt, request.weekdays), now);
+  return `${subject} ${describeRecurrence(request, dueAt)}, from ${firstDay}${total}.`;
 }

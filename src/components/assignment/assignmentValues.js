@@ -13,48 +13,64 @@ function getDefaultDeadline(now) {
 export function createInitialValues({ templateId = null, people = [], label = '' }, now) {
   return {
     templateId,
-    audience: { mode: 'people', people, departmentId: null },
-    completionMode: 'all',
+    audience: { mode: 'people', people, departmentIds: [] },
+    completionMode: null,
     label,
-    dueAt: getDefaultDeadline(now),
+    subjectDepartmentId: null,
     freq: 'none',
+    // A daily rule takes only its date from dueAt.
+    dueAt: getDefaultDeadline(now),
+    dueTimes: ['17:00'],
     weekdays: ALL_WEEKDAYS,
+    opensBeforeMin: null,
+    closesAfterMin: null,
   };
 }
 
 export function convertRuleToValues(rule) {
-  const { templateId, departmentId, completionMode, label, freq } = rule;
+  const { templateId, departmentId, completionMode, label, subjectDepartmentId, freq } = rule;
   return {
     templateId,
     audience: {
-      mode: departmentId ? 'department' : 'people',
+      mode: departmentId ? 'departments' : 'people',
       people: rule.assignees,
-      departmentId,
+      departmentIds: departmentId ? [departmentId] : [],
     },
     completionMode,
     label,
-    dueAt: parseISO(rule.nextLocalDueAt),
+    subjectDepartmentId,
     freq,
+    dueAt: parseISO(`${rule.nextDate}T${rule.dueTime}`),
+    dueTimes: rule.dueTimes.map(time => time.slice(0, 5)),
     weekdays: rule.weekdays.length > 0 ? rule.weekdays : ALL_WEEKDAYS,
+    opensBeforeMin: rule.opensBeforeMin,
+    closesAfterMin: rule.closesAfterMin,
   };
 }
 
-export function convertToRequest({ audience, dueAt, weekdays, ...values }) {
-  const isLimitedToWeekdays = values.freq === 'daily' && weekdays.length < ALL_WEEKDAYS.length;
-  return {
+/** Returns one request for the chosen people, or one for each chosen department. */
+export function convertToRequests({ audience, dueAt, dueTimes, weekdays, ...values }, canShare) {
+  const isDaily = values.freq === 'daily';
+  // A rule's days and times are the organisation's. Without an offset, the server reads them so.
+  const ruleTiming = {
+    dueAt: format(dueAt, "yyyy-MM-dd'T'HH:mm:ss"),
+    dueTimes: isDaily ? dueTimes : [format(dueAt, 'HH:mm')],
+    weekdays: isDaily && weekdays.length < ALL_WEEKDAYS.length ? weekdays : [],
+  };
+  const request = {
     ...values,
-    ...(audience.mode === 'people'
-      ? { assigneeIds: audience.people.map(({ id }) => id) }
-      : { departmentId: audience.departmentId }),
-    // A rule's days and time are the organisation's. Without an offset, the server reads them so.
-    dueAt: values.freq === 'none' ? dueAt.toISOString() : format(dueAt, "yyyy-MM-dd'T'HH:mm:ss"),
-    weekdays: isLimitedToWeekdays ? weekdays : [],
+    ...(values.freq === 'none' ? { dueAt: dueAt.toISOString() } : ruleTiming),
+    completionMode: canShare ? values.completionMode : 'all',
   };
+  return audience.mode === 'people'
+    ? [{ ...request, assigneeIds: audience.people.map(({ id }) => id) }]
+    : audience.departmentIds.map(departmentId => ({ ...request, departmentId }));
 }
 
-export function countAssignees({ mode, people, departmentId }, departments) {
-  if (mode === 'people') {
-    return people.length;
-  }
-  return departments.find(({ id }) => id === departmentId)?.assignableCount ?? 0;
+export function countAssignees({ mode, people, departmentIds }, departments) {
+  return mode === 'people'
+    ? people.length
+    : departments
+        .filter(({ id }) => departmentIds.includes(id))
+        .reduce((sum, { assignableCount }) => sum + assignableCount, 0);
 }

@@ -29,15 +29,15 @@ export function TrendChart({ trend, unit }) {
   const [width, setWidth] = useState(0);
   const { formatLabel, labelInterval, dotRadius } = AXES[unit];
   const values = trend.map(({ efficiency }) => (efficiency === null ? null : Number(efficiency)));
-  const { points, runs, gridLines } = computeTrendLayout(values, width);
+  const { points, gridLines } = computeTrendLayout(values, width);
+  const line = points.filter(({ y }) => y !== null);
   const labelProps = { fill: colors.textMuted, fontFamily: fontFamilies.regular, fontSize: 11 };
 
-  if (runs.length === 0) {
+  if (line.length === 0) {
     return (
       <DetailText>{`The trend appears once a task in this ${unit} is submitted or due.`}</DetailText>
     );
   }
-  const line = runs.flat();
   const baseline = [line.at(-1), line[0]].map(({ x }) => ({ x, y: PLOT.bottom }));
   const lineProps = { fill: 'none', stroke: colors.primary, strokeLinejoin: 'round' };
   return (
@@ -60,10 +60,7 @@ export function TrendChart({ trend, unit }) {
           fill={colors.primary}
           fillOpacity={0.12}
         />
-        <Polyline points={joinPoints(line)} {...lineProps} strokeDasharray="3 3" />
-        {runs.map(run => (
-          <Polyline key={run[0].x} points={joinPoints(run)} {...lineProps} strokeWidth={2.5} />
-        ))}
+        <Polyline points={joinPoints(line)} {...lineProps} strokeWidth={2.5} />
         {points.map(({ x, y }, index) => (
           <G key={trend[index].date}>
             {y !== null && (

@@ -6,19 +6,6 @@ const SCALE_STEP = 20;
 const MAX_SCALE_FLOOR = 60;
 const EDGE_INSET = 10;
 
-/** Splits points into runs without a gap, which are drawn solid; the line across a gap is dashed. */
-function splitAtGaps(points) {
-  const runs = [[]];
-  for (const point of points) {
-    if (point.y === null) {
-      runs.push([]);
-    } else {
-      runs.at(-1).push(point);
-    }
-  }
-  return runs.filter(run => run.length > 0);
-}
-
 /** @param {(number | null)[]} values one per interval, from 0 to 100 */
 export function computeTrendLayout(values, width) {
   const lowestValue = Math.min(MAX_SCALE_FLOOR, ...values.filter(value => value !== null));
@@ -31,7 +18,6 @@ export function computeTrendLayout(values, width) {
   }));
   return {
     points,
-    runs: splitAtGaps(points),
     gridLines: [floor, (floor + 100) / 2, 100].map(value => ({ value, y: getY(value) })),
   };
 }

@@ -8,8 +8,8 @@ import { startExamination } from '../../store/tasks/examinationThunks';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatTaskTitle } from '../../utils/formatText';
 import { OfflineAlert } from '../sync/OfflineAlert';
-import { CancellationAlert } from '../taskForm/CancellationAlert';
 import { FormIntroduction } from '../taskForm/FormIntroduction';
+import { TaskLockAlert } from '../taskForm/TaskLockAlert';
 import {
   AppButton,
   InlineAlert,
@@ -21,7 +21,7 @@ import {
   StackHeader,
 } from '../ui';
 
-export function ExaminationStartView({ task, template }) {
+export function ExaminationStartView({ task, template, lock }) {
   const now = useNow();
   const dispatch = useDispatch();
   const { items, timeLimitMin } = template;
@@ -38,14 +38,16 @@ export function ExaminationStartView({ task, template }) {
     <ScreenLayout
       header={<StackHeader title="Test" />}
       footer={
-        <AppButton
-          label={task.startedAt ? takeOverLabel : 'Start test'}
-          onPress={() => dispatch(startExamination(task.id))}
-        />
+        !lock && (
+          <AppButton
+            label={task.startedAt ? takeOverLabel : 'Start test'}
+            onPress={() => dispatch(startExamination(task.id))}
+          />
+        )
       }>
       <ScrollBody>
-        <CancellationAlert task={task} />
-        {task.startedAt && (
+        <TaskLockAlert task={task} lock={lock} />
+        {task.startedAt && !lock && (
           <InlineAlert
             color="warning"
             icon="cellphone"

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useOpenSheet } from '../../hooks/contexts';
-import { selectDepartments } from '../../store/directory/directorySelectors';
+import { selectDepartmentOptions } from '../../store/directory/directorySelectors';
 import { AppIcon, PickerRow } from '../ui';
 import { DepartmentNameSheet } from './DepartmentNameSheet';
 
@@ -13,10 +13,7 @@ const CREATE_OPTION = {
 
 export function DepartmentRow({ onChange, ...rowProps }) {
   const openSheet = useOpenSheet();
-  const options = useSelector(selectDepartments).map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+  const options = useSelector(selectDepartmentOptions);
 
   function selectOption(value) {
     if (value === CREATE_OPTION.value) {

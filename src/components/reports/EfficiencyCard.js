@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { formatDecimal } from '../../utils/formatNumbers';
 import { PercentBar } from '../charts/PercentBar';
 import { ScoreRing } from '../charts/ScoreRing';
-import { AppIcon, InlineGroup, PressableSurface, SurfaceCard } from '../ui';
+import { AppIcon, DetailText, InlineGroup, PressableSurface, SurfaceCard } from '../ui';
 import { ChangeBadge } from './ChangeBadge';
 import { EfficiencySheet } from './EfficiencySheet';
 
@@ -28,6 +28,9 @@ export function EfficiencyCard({ efficiency, period, onShowTasks }) {
           <PercentBar label="Average quality" percent={summary.averageScorePct} />
           <PercentBar label="On time" percent={summary.onTimePct} />
           <InlineGroup>
+            {summary.taskCount > 0 && (
+              <DetailText>{`${summary.doneCount} of ${summary.taskCount} done`}</DetailText>
+            )}
             <ChangeBadge efficiency={efficiency} period={period} />
           </InlineGroup>
         </View>

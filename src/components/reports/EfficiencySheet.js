@@ -49,7 +49,8 @@ export function EfficiencySheet({ summary, onShowTasks, onClose }) {
         </ListSection>
       )}
       <DetailText>
-        A task counts once it is submitted or its deadline has passed. Cancelled tasks do not count.
+        A task counts once it is submitted or its deadline has passed. A shared task counts only for
+        the person who first submits it on time. Cancelled tasks do not count.
       </DetailText>
     </BottomSheet>
   );

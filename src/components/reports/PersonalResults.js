@@ -65,7 +65,7 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
           <EfficiencyCard efficiency={efficiency} period={period} onShowTasks={showTasks} />
           <SurfaceCard>
             <AppText variant="bodyMedium" role="heading">
-              Trend
+              {`The ${period.unit} so far`}
             </AppText>
             <TrendChart trend={efficiency.trend} unit={period.unit} />
           </SurfaceCard>

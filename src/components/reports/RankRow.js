@@ -1,24 +1,38 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { formatCount, formatDecimal, formatPercent } from '../../utils/formatNumbers';
+import { formatDecimal, formatPeopleCount, formatPercent } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
-import { AppProgressBar, AppText, DetailText, IconTile, ListRow, UserAvatar } from '../ui';
+import {
+  AppProgressBar,
+  AppText,
+  DetailText,
+  IconTile,
+  InfoBadge,
+  InlineGroup,
+  ListRow,
+  UserAvatar,
+} from '../ui';
 
 const LOW_EFFICIENCY = 70;
 
-export function RankRow({
-  entry: { rank, name, efficiency, taskCount, onTimePct },
-  isPerson,
-  onPress,
-}) {
+/** For a department of which the user sees only some people. */
+export function describeCoverage({ peopleCount, visiblePeopleCount }) {
+  return (
+    visiblePeopleCount < peopleCount && `${visiblePeopleCount} of ${formatPeopleCount(peopleCount)}`
+  );
+}
+
+export function RankRow({ entry, isPerson, onPress }) {
+  const { rank, name, efficiency, taskCount, doneCount, onTimePct } = entry;
+  const note = entry.active === false ? 'Inactive' : describeCoverage(entry);
   return (
     <ListRow
       title={name}
       subtitle={
         taskCount > 0
           ? joinDetails(
-              formatCount(taskCount, 'task'),
+              `${doneCount} of ${taskCount} done`,
               `${formatPercent(onTimePct)}\u00A0on\u00A0time`,
             )
           : 'No tasks due'
@@ -45,8 +59,13 @@ export function RankRow({
         </View>
       }
       hasChevron={false}
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      {note && (
+        <InlineGroup>
+          <InfoBadge label={note} />
+        </InlineGroup>
+      )}
+    </ListRow>
   );
 }
 

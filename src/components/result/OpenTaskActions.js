@@ -17,13 +17,11 @@ export function OpenTaskActions({ task }) {
           openSheet(CancelTasksSheet, { taskIds: [task.id], onCancelled: navigation.goBack })
         }
       />
-      {!task.submittedAt && (
-        <AppButton
-          label="Move deadline"
-          variant="secondary"
-          onPress={() => openSheet(MoveDeadlineSheet, { task })}
-        />
-      )}
+      <AppButton
+        label="Move deadline"
+        variant="secondary"
+        onPress={() => openSheet(MoveDeadlineSheet, { task })}
+      />
     </EqualColumns>
   );
 }

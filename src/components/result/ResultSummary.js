@@ -7,7 +7,7 @@ import { getEntryOutcome, getVerdictColor } from '../../domain/verdicts';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
-import { capitaliseText, joinDetails } from '../../utils/formatText';
+import { capitaliseText, formatAssignee, joinDetails } from '../../utils/formatText';
 import { ScoreRing } from '../charts/ScoreRing';
 import { StackedBar } from '../charts/StackedBar';
 import { FormProgress } from '../taskForm/FormProgress';
@@ -80,7 +80,7 @@ export function ResultSummary({ task, template, entries, now }) {
           <View>
             <DetailText>
               {joinDetails(
-                task.assigneeName,
+                formatAssignee(task),
                 task.submittedAt && capitaliseText(formatTime(task.submittedAt)),
               )}
             </DetailText>

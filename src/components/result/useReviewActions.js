@@ -34,6 +34,8 @@ export function useReviewActions(task, grades) {
   const [isDecided, setIsDecided] = useState(false);
   const { isFromQueue } = useRoute().params;
 
+  const recipientName = task.completionMode === 'any' ? 'the team' : task.assigneeName;
+
   async function findNextTask() {
     try {
       const { items } = await dispatch(callEndpoint(endpoints.listReviewQueue, { limit: 2 }));
@@ -60,7 +62,7 @@ export function useReviewActions(task, grades) {
     showMessage(
       decision === 'accept'
         ? `Accepted ${task.assigneeName}’s work`
-        : `Returned to ${task.assigneeName}`,
+        : `Returned to ${recipientName}`,
     );
     if (nextTask) {
       navigation.setParams({ taskId: nextTask.id });
@@ -71,7 +73,7 @@ export function useReviewActions(task, grades) {
 
   function promptForReturn() {
     openSheet(TextPromptSheet, {
-      title: `Return to ${task.assigneeName}`,
+      title: `Return to ${recipientName}`,
       message: 'They will see your comment, correct the form and submit it again.',
       input: { ...COMMENT_INPUT, rules: createRequiredRule('Say what needs to change.') },
       confirmLabel: 'Return',

@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
-import { isTaskOverdue } from '../../domain/tasks';
+import { isTaskOverdue } from '../../domain/taskWindows';
 import { useNow } from '../../hooks/useNow';
 import { selectHasStorageError } from '../../store/sync/syncSlice';
 import { selectTask } from '../../store/tasks/taskSelectors';
 import { formatInstant } from '../../utils/formatDates';
-import { joinDetails } from '../../utils/formatText';
+import { formatTaskLabel, joinDetails } from '../../utils/formatText';
 import { StackHeader } from '../ui';
 
 export function TaskFormHeader({ task, action }) {
@@ -17,7 +17,7 @@ export function TaskFormHeader({ task, action }) {
   return (
     <StackHeader
       title={task.templateName}
-      subtitle={joinDetails(task.label, deadline, isDraft && saveStatus)}
+      subtitle={joinDetails(formatTaskLabel(task), deadline, isDraft && saveStatus)}
       subtitleColor={isOverdue ? 'error' : undefined}
       action={action}
     />

@@ -3,11 +3,17 @@ import { isSameDay } from 'date-fns';
 import { useSelector } from 'react-redux';
 
 import { FORM_TYPES } from '../../domain/formTypes';
-import { findReturnReview, getLatestSubmissionTime, isTaskOpen } from '../../domain/tasks';
+import {
+  findFirstAuthor,
+  findReturnReview,
+  getLatestSubmissionTime,
+  isTaskOpen,
+} from '../../domain/tasks';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectResponseCount, selectTaskTemplate } from '../../store/tasks/taskSelectors';
 import { formatClockTime, formatDayAndTime, formatRelativeDay } from '../../utils/formatDates';
 import { formatCount } from '../../utils/formatNumbers';
-import { capitaliseText, joinDetails } from '../../utils/formatText';
+import { capitaliseText, formatTaskLabel, joinDetails } from '../../utils/formatText';
 import { DetailText, ListRow } from '../ui';
 import { DraftProgress } from './DraftProgress';
 import { FormTypeTile } from './FormTypeTile';
@@ -30,6 +36,18 @@ function selectNote(state, task) {
     FORM_TYPES[task.type].collectsResponses &&
     formatCount(selectResponseCount(state, task.id), 'response')
   );
+}
+
+function describeSharing(task, user) {
+  const nameUser = ({ id, name }) => (id === user.id ? 'you' : name);
+  if (task.completionMode !== 'any' || findReturnReview(task)) {
+    return null;
+  }
+  if (task.assigneeId) {
+    return `Done by ${nameUser({ id: task.assigneeId, name: task.assigneeName })}`;
+  }
+  const author = findFirstAuthor(task);
+  return author && isTaskOpen(task) ? `Started by ${nameUser(author)}` : 'Shared';
 }
 
 /** The list's heading names the day, except for a returned task. */
@@ -55,6 +73,7 @@ function formatPastDeadline(task, now) {
 export function OwnTaskRow({ task, now }) {
   const navigation = useNavigation();
   const note = useSelector(state => selectNote(state, task));
+  const user = useCurrentUser();
   const isOpen = isTaskOpen(task);
   const Figure = isOpen ? TaskDeadline : TaskScore;
   return (
@@ -67,7 +86,8 @@ export function OwnTaskRow({ task, now }) {
       <DetailText numberOfLines={2}>
         {joinDetails(
           FORM_TYPES[task.type].label,
-          task.label,
+          formatTaskLabel(task),
+          describeSharing(task, user),
           !isOpen && formatPastDeadline(task, now),
           note,
         )}

@@ -22,6 +22,7 @@ function listBadges(task, showsFindings) {
       task.ungradedCount > 0 && { label: `${task.ungradedCount} to grade`, color: 'primary' },
     awaitsReview && task.wasReturned && { label: 'Resubmitted' },
     task.receivedAfterLimit && { label: 'Received after the time limit', color: 'warning' },
+    task.outsideWindow && { label: 'Outside its window', color: 'warning' },
     task.late && { label: 'Late', color: 'warning' },
   ].filter(Boolean);
 }

@@ -1,8 +1,13 @@
+import { parseISO } from 'date-fns';
 import { useSelector } from 'react-redux';
 
 import { convertToOptions } from '../../config/labels';
 import { useOpenSheet } from '../../hooks/contexts';
-import { selectTemplates } from '../../store/directory/directorySelectors';
+import { useDatePicker } from '../../hooks/useDatePicker';
+import { useNow } from '../../hooks/useNow';
+import { selectDepartmentOptions, selectTemplates } from '../../store/directory/directorySelectors';
+import { formatIsoDate, formatRelativeDay } from '../../utils/formatDates';
+import { capitaliseText } from '../../utils/formatText';
 import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { convertToTemplateOption } from '../template/templateLabels';
 import { ChipRow, OptionChip, PickerChip, SegmentedTabs } from '../ui';
@@ -10,13 +15,37 @@ import { ChipRow, OptionChip, PickerChip, SegmentedTabs } from '../ui';
 const STATUSES = convertToOptions({
   open: 'Open',
   overdue: 'Overdue',
+  missed: 'Missed',
   done: 'Done',
   cancelled: 'Cancelled',
 });
 
-/** `filters` is {status, person, templateId}; `onChange` receives the ones that changed. */
-export function TeamTaskFilters({ filters: { status, person, templateId }, onChange }) {
+/** `value` is an ISO date, or null for any. */
+function DateChip({ value, onChange }) {
+  const now = useNow();
+  const openDatePicker = useDatePicker();
+  const date = value ? parseISO(value) : now;
+  return (
+    <OptionChip
+      role="button"
+      label={value ? capitaliseText(formatRelativeDay(date, now)) : 'Any date'}
+      isSelected={Boolean(value)}
+      opensPicker={!value}
+      onPress={() =>
+        openDatePicker({ mode: 'date', value: date, onChange: day => onChange(formatIsoDate(day)) })
+      }
+      onRemove={value ? () => onChange(null) : undefined}
+    />
+  );
+}
+
+/** `onChange` receives those of `filters` that changed. */
+export function TeamTaskFilters({
+  filters: { status, person, departmentId, dueDate, templateId },
+  onChange,
+}) {
   const openSheet = useOpenSheet();
+  const departmentOptions = useSelector(selectDepartmentOptions);
   const templates = useSelector(selectTemplates).filter(template => template.version > 0);
 
   function pickPerson() {
@@ -36,6 +65,16 @@ export function TeamTaskFilters({ filters: { status, person, templateId }, onCha
         onChange={value => onChange({ status: value })}
       />
       <ChipRow>
+        {departmentOptions.length > 0 && (
+          <PickerChip
+            title="Department"
+            allLabel="All departments"
+            options={departmentOptions}
+            value={departmentId}
+            onChange={value => onChange({ departmentId: value })}
+          />
+        )}
+        <DateChip value={dueDate} onChange={value => onChange({ dueDate: value })} />
         <OptionChip
           label={person?.displayName ?? 'Everyone'}
           isSelected={Boolean(person)}

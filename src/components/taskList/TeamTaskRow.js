@@ -1,4 +1,9 @@
-import { formatTaskTime, formatTaskTitle, joinDetails } from '../../utils/formatText';
+import {
+  formatAssignee,
+  formatTaskTime,
+  formatTaskTitle,
+  joinDetails,
+} from '../../utils/formatText';
 import { ListRow, SelectableRow } from '../ui';
 import { FormTypeTile } from './FormTypeTile';
 import { TaskBadges } from './TaskBadges';
@@ -6,21 +11,29 @@ import { TaskScore } from './TaskScore';
 import { describeTaskStatus } from './taskStatus';
 
 /** A task in a manager's list. With a boolean `isSelected` the row is a checkbox. */
-export function TeamTaskRow({ task, now, isTimeOnly, showsStatus = true, isSelected, onPress }) {
+export function TeamTaskRow({
+  task,
+  now,
+  isTimeOnly,
+  showsStatus = true,
+  isSelected,
+  onPress,
+  children,
+}) {
   const isSelectable = isSelected !== undefined;
   const RowComponent = isSelectable ? SelectableRow : ListRow;
   return (
     <RowComponent
       {...(isSelectable && { role: 'checkbox', isSelected })}
       title={formatTaskTitle(task)}
-      subtitle={joinDetails(task.assigneeName, formatTaskTime(task, now, isTimeOnly))}
+      subtitle={joinDetails(formatAssignee(task), formatTaskTime(task, now, isTimeOnly))}
       leading={<FormTypeTile type={task.type} />}
       trailing={
         <TaskScore task={task} status={showsStatus ? describeTaskStatus(task, now) : undefined} />
       }
       hasChevron={false}
       onPress={onPress}>
-      <TaskBadges task={task} />
+      <TaskBadges task={task}>{children}</TaskBadges>
     </RowComponent>
   );
 }

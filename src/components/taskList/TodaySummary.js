@@ -23,8 +23,8 @@ function ShiftChip({ now }) {
   );
 }
 
-export function TodaySummary({ doneCount, openCount, now }) {
-  const totalCount = doneCount + openCount;
+export function TodaySummary({ doneCount, otherCount, now }) {
+  const totalCount = doneCount + otherCount;
   return (
     totalCount > 0 && (
       <SummaryCard

@@ -1,7 +1,9 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes, isSameDay } from 'date-fns';
 
 import { TASK_STATUSES } from '../../config/labels';
-import { isTaskOpen, isTaskOverdue } from '../../domain/tasks';
+import { isTaskOpen } from '../../domain/tasks';
+import { hasTaskOpened, isTaskMissed, isTaskOverdue } from '../../domain/taskWindows';
+import { formatClockTime, formatDayAndMonth } from '../../utils/formatDates';
 
 /** @import { Task } from '../../domain/types' */
 
@@ -14,13 +16,23 @@ const DUE_SOON_MINUTES = 60;
  */
 export function describeTaskStatus(task, now) {
   if (task.cancelledAt) {
-    return { label: 'Cancelled', color: 'neutral' };
+    return { label: task.cancellationCause === 'away' ? 'Away' : 'Cancelled', color: 'neutral' };
   }
   if (task.isSubmissionPending) {
     return { label: 'Not sent yet', color: 'warning' };
   }
   if (task.submittedAt) {
     return TASK_STATUSES[isTaskOpen(task) ? 'returned' : task.status];
+  }
+  if (isTaskMissed(task, now)) {
+    return { label: 'Missed', color: 'warning' };
+  }
+  if (!hasTaskOpened(task, now)) {
+    const opensOnKnownDay = isSameDay(task.opensAt, now) || isSameDay(task.opensAt, task.dueAt);
+    return {
+      label: `Opens ${(opensOnKnownDay ? formatClockTime : formatDayAndMonth)(task.opensAt)}`,
+      color: 'neutral',
+    };
   }
   if (isTaskOverdue(task, now)) {
     return { label: 'Overdue', color: 'error' };

@@ -23,7 +23,10 @@ export function TemplateFooter({ editor: { template, draft, hasLocalChanges }, o
     const { version } = await dispatch(saveTemplate(draft, status));
     showMessage(status === 'draft' ? 'Draft saved' : `Version ${version} published`);
     if (navigation.isFocused()) {
-      navigation.popTo('Templates', { status });
+      navigation.popTo('Templates', {
+        status,
+        newTemplateId: version === 1 ? draft.id : undefined,
+      });
     }
   }
 

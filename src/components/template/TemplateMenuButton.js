@@ -42,7 +42,7 @@ export function TemplateMenuButton({ editor: { template, draft, isOwned, hasLoca
     confirmAndLeave({
       title: 'Archive this template?',
       message:
-        'It can no longer be assigned, and its schedules are paused. Tasks that are already assigned can still be filled in.',
+        'It can no longer be assigned, and its schedules are paused. Tasks that have already opened can still be filled in.',
       confirmLabel: 'Archive',
       thunk: setTemplateArchived(draft.id, true),
       successMessage: 'Template archived',

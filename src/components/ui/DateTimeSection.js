@@ -1,6 +1,6 @@
 import { useDatePicker } from '../../hooks/useDatePicker';
-import { useNow } from '../../hooks/useNow';
-import { formatClockTime, formatDay } from '../../utils/formatDates';
+import { formatClockTime } from '../../utils/formatDates';
+import { DateRow } from './DateRow';
 import { ListRow } from './ListRow';
 import { ListSection } from './ListSection';
 
@@ -13,16 +13,10 @@ export function DateTimeSection({
   error,
   onChange,
 }) {
-  const now = useNow();
   const openDatePicker = useDatePicker();
   return (
     <ListSection title={title} detail={detail} error={error}>
-      <ListRow
-        icon="calendar-outline"
-        title={dateLabel}
-        value={formatDay(value, now)}
-        onPress={() => openDatePicker({ mode: 'date', value, minimumDate, onChange })}
-      />
+      <DateRow title={dateLabel} value={value} minimumDate={minimumDate} onChange={onChange} />
       <ListRow
         icon="clock-outline"
         title="Time"

@@ -6,7 +6,7 @@ import { NoMatchView } from './NoMatchView';
 import { SearchListSheet } from './SearchListSheet';
 import { SelectableRow } from './SelectableRow';
 
-const SEARCH_THRESHOLD_COUNT = 7;
+const SEARCH_THRESHOLD_COUNT = 9;
 
 /** @param {{options: {value, label: string, subtitle?: string, leading?: object}[]}} props */
 export function OptionListSheet({

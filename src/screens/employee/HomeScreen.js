@@ -13,8 +13,7 @@ import {
   TabHeader,
 } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
-import { groupHomeTasks } from '../../domain/homeTabs';
-import { getLatestSubmissionTime } from '../../domain/tasks';
+import { getDoneTime, groupHomeTasks } from '../../domain/homeTabs';
 import { useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
@@ -55,14 +54,11 @@ function buildListGroups(tab, groups, now) {
   if (tab === 'today') {
     return [
       { title: 'Do now', items: groups.doNow },
+      { title: 'Later today', items: groups.laterToday },
       { title: 'After midnight', items: groups.afterMidnight },
     ];
   }
-  return groupByDay(
-    groups[tab],
-    tab === 'done' ? getLatestSubmissionTime : task => task.dueAt,
-    now,
-  );
+  return groupByDay(groups[tab], tab === 'done' ? getDoneTime : task => task.dueAt, now);
 }
 
 export function HomeScreen() {
@@ -84,7 +80,7 @@ export function HomeScreen() {
     candidate =>
       candidate === type || tasks.some(task => task.type === candidate && !task.cancelledAt),
   );
-  const todayCount = groups.doNow.length + groups.afterMidnight.length;
+  const todayCount = groups.doNow.length + groups.laterToday.length + groups.afterMidnight.length;
   const tabs = [
     { value: 'today', label: 'Today', count: todayCount },
     { value: 'overdue', label: 'Overdue', count: groups.overdue.length, countColor: 'error' },
@@ -129,7 +125,11 @@ export function HomeScreen() {
           <>
             <SyncBanner />
             {tab === 'today' && (
-              <TodaySummary doneCount={groups.doneToday.length} openCount={todayCount} now={now} />
+              <TodaySummary
+                doneCount={groups.doneToday.length}
+                otherCount={todayCount + groups.missedToday.length}
+                now={now}
+              />
             )}
           </>
         }

@@ -3,7 +3,9 @@ import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { FORM_FLOWS } from '../../components/formFlows';
+import { LockedTaskView } from '../../components/taskForm/LockedTaskView';
 import { MissingTaskView } from '../../components/taskForm/MissingTaskView';
+import { useTaskLock } from '../../components/taskForm/useTaskLock';
 import { useTaskMetadata } from '../../components/taskForm/useTaskMetadata';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { useRuntime } from '../../hooks/contexts';
@@ -13,6 +15,7 @@ export function TaskFillScreen({ navigation, route }) {
   const { taskId } = route.params;
   const task = useTaskMetadata(taskId);
   const template = useSelector(state => selectTaskTemplate(state, taskId));
+  const lock = useTaskLock(taskId);
   const formType = FORM_TYPES[task?.type];
   const isSubmitted = task?.isOpen === false && !formType.collectsResponses;
 
@@ -31,6 +34,10 @@ export function TaskFillScreen({ navigation, route }) {
   if (!task) {
     return <MissingTaskView />;
   }
-  const { Fill } = FORM_FLOWS[formType.flow];
-  return <Fill task={task} template={template} />;
+  const { Fill, Locked = LockedTaskView } = FORM_FLOWS[formType.flow];
+  return lock ? (
+    <Locked task={task} template={template} lock={lock} />
+  ) : (
+    <Fill task={task} template={template} />
+  );
 }

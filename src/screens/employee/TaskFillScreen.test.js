@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildItem } from '../../../dev/testing/records';
+import { buildItem, NOW } from '../../../dev/testing/records';
 import {
   advanceTime,
   openTask,
@@ -171,4 +171,35 @@ test('an overdue form says so', async () => {
   await openTask({}, { dueAt: '2027-03-10T11:00:00Z' });
 
   expect(screen.getByText(/^Overdue since/)).toBeOnTheScreen();
+});
+
+test('a task cannot be answered until it opens', async () => {
+  await openTask({}, { opensAt: '2027-03-10T12:01:00Z' });
+  expect(screen.queryByRole('radio', { name: 'Yes' })).not.toBeOnTheScreen();
+
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('radio', { name: 'Yes' })).toBeOnTheScreen();
+});
+
+test('a draft can still be submitted after its window', async () => {
+  await openTask({}, { dueAt: NOW, closesAt: '2027-03-10T12:01:00Z' });
+  await pressControl('radio', 'Yes');
+
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+});
+
+test('a draft that a manager cancels can no longer be submitted', async () => {
+  const { api, task } = await openTask();
+  api.updateRecord(task, {
+    cancelledAt: NOW,
+    cancellationCause: 'manager',
+    cancellationReason: 'Closed',
+  });
+
+  await pressControl('radio', 'Yes');
+
+  expect(screen.queryByRole('button', { name: 'Submit' })).not.toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { useCreateEndpoint } from '../../hooks/useEndpoint';
 import { useNow } from '../../hooks/useNow';
 import * as endpoints from '../../services/endpoints';
 import { checkAssignmentExists } from '../../store/api/existenceThunks';
-import { formatPeopleCount } from '../../utils/formatNumbers';
+import { formatCount, formatPeopleCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 
 /** Optional params prefill the form: templateId, people and label. */
@@ -12,9 +12,13 @@ export function AssignScreen({ route }) {
   const now = useNow();
   const createAssignment = useCreateEndpoint(endpoints.createAssignment, checkAssignmentExists);
 
-  async function assignTasks(request) {
-    const { items } = await createAssignment(request);
-    showMessage(`Assigned to ${formatPeopleCount(items.length)}`);
+  async function assignTasks(requests, assigneeCount) {
+    await createAssignment(...requests);
+    showMessage(
+      requests[0].freq === 'none'
+        ? `Assigned to ${formatPeopleCount(assigneeCount)}`
+        : `${formatCount(requests.length, 'schedule')} created`,
+    );
   }
 
   return (

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { TrendChart } from '../../components/charts/TrendChart';
 import { ChangeBadge } from '../../components/reports/ChangeBadge';
 import { PeriodTabs } from '../../components/reports/PeriodTabs';
-import { RankRow } from '../../components/reports/RankRow';
+import { describeCoverage, RankRow } from '../../components/reports/RankRow';
 import { ReportList } from '../../components/reports/ReportList';
 import { FormTypeFilter } from '../../components/taskList/FormTypeFilter';
 import { convertToTemplateOption } from '../../components/template/templateLabels';
@@ -29,6 +29,7 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
 import { selectTemplates } from '../../store/directory/directorySelectors';
 import { formatDecimal } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 
 const TABS = convertToOptions({
   users: 'Employees',
@@ -37,15 +38,22 @@ const TABS = convertToOptions({
 });
 
 /** `entries` is sorted by efficiency. Equal figures share a rank. */
-function rankEntries(entries) {
+function rankEntries(entries, describeEntry) {
   const figures = entries.map(entry => entry.efficiency);
   return entries.map(entry => ({
     ...entry,
     rank: figures.indexOf(entry.efficiency) + 1,
-    id: entry.id ?? 'none',
-    name: entry.name ?? 'No department',
+    ...describeEntry(entry),
   }));
 }
+
+const ENTRY_DESCRIBERS = {
+  users: ({ id, name, departmentId, departmentName }) =>
+    id
+      ? { isPerson: true }
+      : { id: departmentId ?? 'none', name: joinDetails(name, departmentName) },
+  departments: ({ id, name }) => ({ id: id ?? 'none', name: name ?? 'No department' }),
+};
 
 /** With the params department, period and type, it shows the employees of one department. */
 export function EfficiencyScreen({ navigation, route }) {
@@ -63,17 +71,22 @@ export function EfficiencyScreen({ navigation, route }) {
   const templates = useSelector(selectTemplates).filter(
     template => template.version > 0 && (type === null || template.type === type),
   );
-  const entries = query.data?.[tab] && rankEntries(query.data[tab]);
+  const entries = query.data?.[tab] && rankEntries(query.data[tab], ENTRY_DESCRIBERS[tab]);
+
+  function openMember({ id, name, isPerson }) {
+    if (isPerson) {
+      navigation.navigate('PersonResults', { userId: id, name, period, type });
+    } else {
+      navigation.navigate('CountedTasks', {
+        filters: { ...convertToPeriodParams(period, now), type, departmentId: id, teamOnly: true },
+        subtitle: 'Shared tasks that were late or not done',
+      });
+    }
+  }
 
   const rowRenderers = {
     users: entry => (
-      <RankRow
-        entry={entry}
-        isPerson
-        onPress={() =>
-          navigation.navigate('PersonResults', { userId: entry.id, name: entry.name, period, type })
-        }
-      />
+      <RankRow entry={entry} isPerson={entry.isPerson} onPress={() => openMember(entry)} />
     ),
     departments: entry => (
       <RankRow
@@ -101,8 +114,13 @@ export function EfficiencyScreen({ navigation, route }) {
       <SurfaceCard>
         <InlineGroup isSpread>
           <View accessible>
-            <DetailText>{department ? 'Department' : scopeName}</DetailText>
+            <DetailText>
+              {department ? joinDetails('Department', describeCoverage(department)) : scopeName}
+            </DetailText>
             <AppText variant="total">{formatDecimal(efficiency.summary.efficiency)}</AppText>
+            {efficiency.summary.taskCount > 0 && (
+              <DetailText>{`${efficiency.summary.doneCount} of ${efficiency.summary.taskCount} done`}</DetailText>
+            )}
           </View>
           <ChangeBadge efficiency={efficiency} period={period} />
         </InlineGroup>

@@ -18,7 +18,7 @@ import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { selectDepartments, selectTemplate } from '../../store/directory/directorySelectors';
+import { selectDepartmentOptions, selectTemplate } from '../../store/directory/directorySelectors';
 import { formatCount } from '../../utils/formatNumbers';
 
 function renderSummary(report) {
@@ -40,10 +40,7 @@ export function FormReportScreen({ route }) {
   const { templateId } = route.params;
   const now = useNow();
   const template = useSelector(state => selectTemplate(state, templateId));
-  const departmentOptions = useSelector(selectDepartments).map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+  const departmentOptions = useSelector(selectDepartmentOptions);
   const [period, setPeriod] = useState(route.params.period ?? CURRENT_WEEK);
   const [departmentId, setDepartmentId] = useState(null);
   const query = useServerQuery(endpoints.readFormReport, {

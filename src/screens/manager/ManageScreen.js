@@ -40,15 +40,15 @@ export function ManageScreen({ navigation }) {
   const query = useServerQuery(endpoints.readTeamDay);
   const {
     doneCount,
-    openCount,
+    todayCount,
+    missedCount,
     overdueCount,
     onShiftCount,
     reviewCount,
     flaggedShiftCount,
     peopleCount,
   } = query.data ?? {};
-  const totalCount = doneCount + openCount + overdueCount;
-  const progressText = totalCount > 0 ? `${doneCount} of ${totalCount} done` : 'Nothing due';
+  const progressText = todayCount > 0 ? `${doneCount} of ${todayCount} done` : 'Nothing due';
   const scopeName = (!hasAdminRole(user) && user.departmentName) || organisation?.name;
   const linkTo = screenName => () => navigation.navigate(screenName);
 
@@ -73,7 +73,7 @@ export function ManageScreen({ navigation }) {
         <SummaryCard
           caption={joinDetails('Today', onShiftCount > 0 && `${onShiftCount} on shift`)}
           headline={query.data ? progressText : NULL_VALUE_TEXT}
-          fraction={doneCount / totalCount || 0}
+          fraction={doneCount / todayCount || 0}
           action={
             <AppButton label="Assign" variant="inverse" icon="plus" onPress={linkTo('Assign')} />
           }
@@ -91,6 +91,14 @@ export function ManageScreen({ navigation }) {
               title={formatCount(overdueCount, 'overdue task')}
               leading={<IconTile icon="clock-alert-outline" color="error" />}
               onPress={() => navigation.navigate('TeamTasks', { status: 'overdue' })}
+            />
+          )}
+          {missedCount > 0 && (
+            <ListRow
+              title={formatCount(missedCount, 'missed task')}
+              subtitle="In the last 24 hours"
+              leading={<IconTile icon="clock-remove-outline" color="warning" />}
+              onPress={() => navigation.navigate('TeamTasks', { status: 'missed' })}
             />
           )}
           {flaggedShiftCount > 0 && (

@@ -10,7 +10,7 @@ export function PersonResultsScreen({ route }) {
   const [period, setPeriod] = useState(route.params.period);
   return (
     <ScreenLayout
-      header={<StackHeader title={name} subtitle={formatTypeFilter(type)} />}
+      header={<StackHeader title={name} subtitle={type && formatTypeFilter(type)} />}
       toolbar={<PeriodTabs period={period} onChange={setPeriod} />}>
       <PersonalResults userId={userId} type={type} period={period} onPeriodChange={setPeriod} />
     </ScreenLayout>

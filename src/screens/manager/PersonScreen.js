@@ -1,5 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 
+import { AbsenceSection } from '../../components/people/AbsenceSection';
 import { ActivationSheet } from '../../components/people/ActivationSheet';
 import { PasswordResetSheet } from '../../components/people/PasswordResetSheet';
 import { PersonFields } from '../../components/people/PersonFields';
@@ -47,6 +48,7 @@ export function PersonScreen({ navigation, route }) {
       )}
       <PersonFields control={form.control} userId={user.id} />
       {!hasManagerRole({ role: newRole }) && <SuccessorField control={form.control} user={user} />}
+      {user.active && <AbsenceSection user={user} />}
       {!isSelf && (
         <ListSection title="Access">
           <ListRow

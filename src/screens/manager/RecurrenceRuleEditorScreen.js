@@ -8,8 +8,12 @@ export function RecurrenceRuleEditorScreen({ route }) {
   const { rule } = route.params;
   const updateRule = useEndpoint(endpoints.updateRule);
 
-  async function saveRule({ templateId, ...settings }) {
-    await updateRule({ ...settings, ruleId: rule.id });
+  async function saveRule([{ templateId, assigneeIds = [], ...settings }]) {
+    // The form shows neither inactive assignees, nor those named beside a department.
+    const shownIds = rule.departmentId ? [] : rule.assignees.map(({ id }) => id);
+    const keepsMode = Boolean(settings.departmentId) === Boolean(rule.departmentId);
+    const hiddenIds = keepsMode ? rule.assigneeIds.filter(id => !shownIds.includes(id)) : [];
+    await updateRule({ ...settings, assigneeIds: [...assigneeIds, ...hiddenIds], ruleId: rule.id });
     showMessage('Schedule saved');
   }
 

@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns';
+
 import { describeRecurrence } from '../../components/assignment/assignmentText';
 import { ServerList } from '../../components/sync/ServerList';
 import { FormTypeTile } from '../../components/taskList/FormTypeTile';
@@ -28,7 +30,9 @@ function describeRule(rule) {
     assignees.length === 1 ? assignees[0].displayName : formatPeopleCount(assignees.length);
   return joinDetails(
     rule.departmentName ?? people,
-    capitaliseText(describeRecurrence({ ...rule, dueAt: rule.nextLocalDueAt })),
+    capitaliseText(describeRecurrence(rule, parseISO(rule.startDate))),
+    rule.completionMode === 'any' && 'Shared',
+    !rule.canEdit && `Set by ${rule.ownerName}`,
   );
 }
 
@@ -93,7 +97,7 @@ export function RecurrenceRulesScreen({ navigation }) {
             title={formatTaskTitle(rule)}
             subtitle={describeRule(rule)}
             leading={<FormTypeTile type={rule.type} />}
-            onPress={() => openRuleMenu(rule)}>
+            onPress={rule.canEdit ? () => openRuleMenu(rule) : undefined}>
             <StatusLabel {...describeStatus(rule, now)} />
           </ListRow>
         )}

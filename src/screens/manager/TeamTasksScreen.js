@@ -24,11 +24,22 @@ import { groupByDay } from '../../utils/groupByDay';
 export function TeamTasksScreen({ navigation, route }) {
   const now = useNow();
   const openSheet = useOpenSheet();
-  const [filters, setFilters] = useState({ status: 'open', templateId: null, ...route.params });
+  const [filters, setFilters] = useState({
+    status: 'open',
+    departmentId: null,
+    dueDate: null,
+    templateId: null,
+    ...route.params,
+  });
   // Null unless the user is selecting tasks to cancel.
   const [selection, setSelection] = useState(null);
-  const { status, person, templateId } = filters;
-  const list = useServerList(endpoints.listTasks, { status, assigneeId: person?.id, templateId });
+  const { status, person, ...queryFilters } = filters;
+  const list = useServerList(endpoints.listTasks, {
+    ...queryFilters,
+    status,
+    assigneeId: person?.id,
+    nextOnly: status === 'open',
+  });
   const selectableIds = list.items
     .filter(task => task.canManage && isTaskOpen(task) && !task.cancelledAt)
     .map(task => task.id);
@@ -47,7 +58,7 @@ export function TeamTasksScreen({ navigation, route }) {
         task={task}
         now={now}
         isTimeOnly={status !== 'done'}
-        showsStatus={['open', 'done'].includes(status)}
+        showsStatus={!['overdue', 'missed'].includes(status)}
         {...rowProps}
       />
     );
@@ -103,8 +114,8 @@ export function TeamTasksScreen({ navigation, route }) {
             icon="format-list-checks"
             title={`No ${status} tasks`}
             message={
-              person || templateId
-                ? 'Try another person or template.'
+              person || Object.values(queryFilters).some(Boolean)
+                ? 'Try other filters.'
                 : 'Tasks that you assign to your team appear here, by status.'
             }
           />

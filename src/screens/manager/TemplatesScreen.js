@@ -10,6 +10,7 @@ import {
   AppButton,
   EmptyView,
   GroupedList,
+  InlineAlert,
   ListRow,
   MenuSheet,
   NoMatchView,
@@ -70,6 +71,13 @@ export function TemplatesScreen({ navigation, route }) {
   const templates = useFocusedSelector(selectTemplateRows);
   const [search, setSearch] = useState('');
 
+  const newTemplate = templates.find(({ id }) => id === route.params?.newTemplateId);
+
+  function assignNewTemplate() {
+    navigation.setParams({ newTemplateId: undefined });
+    navigation.navigate('Assign', { templateId: newTemplate.id });
+  }
+
   function chooseType() {
     const actions = FORM_TYPE_OPTIONS.map(({ value: type, ...option }) => ({
       ...option,
@@ -124,7 +132,17 @@ export function TemplatesScreen({ navigation, route }) {
         ]}
         renderRow={renderTemplate}
         header={
-          <OfflineAlert message="You are offline. You can edit templates, and publish them later." />
+          <>
+            <OfflineAlert message="You are offline. You can edit templates, and publish them later." />
+            {newTemplate?.status === 'published' && (
+              <InlineAlert
+                color="success"
+                icon="check-circle-outline"
+                message={`“${newTemplate.name}” is ready for your team.`}
+                action={{ label: 'Assign now', onPress: assignNewTemplate }}
+              />
+            )}
+          </>
         }
         emptyView={
           <FirstSyncFallback>

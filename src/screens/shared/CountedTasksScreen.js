@@ -1,6 +1,6 @@
 import { ServerList } from '../../components/sync/ServerList';
 import { TeamTaskRow } from '../../components/taskList/TeamTaskRow';
-import { EmptyView, ScreenLayout, StackHeader } from '../../components/ui';
+import { EmptyView, InfoBadge, ScreenLayout, StackHeader } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
@@ -17,8 +17,11 @@ export function CountedTasksScreen({ navigation, route }) {
           <TeamTaskRow
             task={task}
             now={now}
-            onPress={() => navigation.navigate('Result', { taskId: task.id })}
-          />
+            onPress={() => navigation.navigate('Result', { taskId: task.id })}>
+            {task.scorePct !== null && !task.countsTowardsQuality && (
+              <InfoBadge label="Score does not count" />
+            )}
+          </TeamTaskRow>
         )}
         emptyView={
           <EmptyView

@@ -24,6 +24,10 @@ export const selectDepartments = createSelector([state => state.records.departme
   sortByText(Object.values(departments), department => department.name),
 );
 
+export const selectDepartmentOptions = createSelector([selectDepartments], departments =>
+  departments.map(({ id, name }) => ({ value: id, label: name })),
+);
+
 /** @returns {Record<string, User>} */
 export function selectUsersById(state) {
   return state.records.users;

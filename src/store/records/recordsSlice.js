@@ -41,9 +41,15 @@ export const recordsSlice = createSlice({
         }
       })
       .addCase(storePushResults, (state, { payload: results }) => {
-        for (const { type, record } of results) {
+        for (const { write, record, error } of results) {
+          const records = state[RECORD_TYPES[write.type].collection];
           if (record) {
-            state[RECORD_TYPES[type].collection][record.id] = record;
+            records[record.id] = record;
+          } else if (!error) {
+            // The user can no longer read the record, but still uploads the write's photos.
+            records[write.recordId]?.photoIds?.push(
+              ...write.body.changes.flatMap(change => change.photoIds ?? []),
+            );
           }
         }
       }),

@@ -13,11 +13,11 @@ export function listRecordIds(state) {
 }
 
 export function listExpiredIds(state) {
-  const cutoff = subDays(getCorrectedTime(state), limits.SYNCED_HISTORY_DAYS).toISOString();
+  const cutoff = subDays(getCorrectedTime(state), limits.SYNCED_HISTORY_DAYS);
   return Object.values(RECORD_TYPES)
     .flatMap(({ collection, isClosed }) =>
       Object.values(state.records[collection]).filter(
-        record => record.updatedAt < cutoff && isClosed(record),
+        record => Date.parse(record.updatedAt) < cutoff && isClosed(record, cutoff),
       ),
     )
     .map(record => record.id);

@@ -16,6 +16,9 @@ function convertTask(task) {
     })),
     photoIds: task.answers.flatMap(answer => answer.photoIds),
     snapshotCount: 0,
+    // Each copy of an "any" task is personal until the next pull.
+    completionMode: 'all',
+    cancellationCause: task.cancellationCause?.replace('completed_by_other', 'replaced') ?? null,
   };
 }
 
