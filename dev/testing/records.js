@@ -50,6 +50,7 @@ export function buildTemplateVersion({ items = [buildItem()], ...fields } = {}) 
     passThreshold: null,
     timeLimitMin: null,
     countsTowardsQuality: true,
+    onDemand: 'off',
     items: items.map((item, order) => ({ ...item, order })),
     ...fields,
   };
@@ -89,6 +90,8 @@ export function buildTask(user, template, fields) {
     parentTaskId: null,
     anonymous: false,
     respondentName: null,
+    origin: 'assigned',
+    createdAt: NOW,
     memberIds: [],
     formerMemberIds: [],
     departmentId: null,

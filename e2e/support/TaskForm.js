@@ -50,6 +50,19 @@ class TaskForm {
       .waitFor();
   }
 
+  async drawSignature(text) {
+    const { mouse } = this.phone.page;
+    const pad = (await this.findItem(text)).getByRole('img');
+    await pad.hover();
+    const { x, y } = await pad.boundingBox();
+    await mouse.move(x + 30, y + 60);
+    await mouse.down();
+    for (let step = 1; step < 40; step += 1) {
+      await mouse.move(x + 30 + step * 5 + 14 * Math.sin(step), y + 55 + 26 * Math.cos(step * 0.9));
+    }
+    await mouse.up();
+  }
+
   submit() {
     return this.phone.pressButtons('Submit');
   }

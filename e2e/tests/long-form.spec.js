@@ -24,15 +24,15 @@ async function pasteTemplate(phone) {
 }
 
 async function scheduleDaily(phone) {
-  await phone.pressButtons(/^Food inspection/, 'Assign this template');
-  await phone.selectOption('Department');
-  await phone.pressButtons('Choose a department');
-  await phone.selectOption(/^Kitchen/);
+  await phone.pressButtons('Assign now');
+  await phone.selectOption('Departments');
+  await phone.pressButtons('Choose departments');
+  await phone.getByRole('checkbox', /^Kitchen/).click();
+  await phone.pressButtons(/^Done/);
+  await phone.selectOption('Each person');
   await phone.selectOption('Daily');
-  await expect(
-    phone.getText('One person gets this checklist every day, due at 17:00, starting today.'),
-  ).toBeVisible();
-  await phone.pressButtons('Assign to 1 person');
+  await expect(phone.getText('One person gets this every day at 17:00, from today.')).toBeVisible();
+  await phone.pressButtons('Create schedule');
 }
 
 test('a pasted 57-item form goes from its daily schedule to accepted', async ({
@@ -56,13 +56,7 @@ test('a pasted 57-item form goes from its daily schedule to accepted', async ({
   );
   await form.submit();
 
-  await managerPhone.pressButtons(
-    'Back',
-    'Back',
-    /^Review queue/,
-    /^Food inspection.*92\.5%$/,
-    'Return',
-  );
+  await managerPhone.pressButtons('Back', /^Review queue/, /^Food inspection.*92\.5%$/, 'Return');
   await managerPhone.fillInputs({ Comment: 'Fix the first finding' });
   await managerPhone.pressButtons('Return');
   await phone.pressButtons('Edit answers');

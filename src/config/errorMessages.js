@@ -65,6 +65,9 @@ export const TEMPLATE_MESSAGES = {
   no_items: 'Add at least one item before you publish.',
   no_points: 'A test needs at least one question with points.',
   no_answer_key: 'Needs a correct answer',
+  duplicate_options: 'Two of its options are the same',
+  invalid_condition: 'Choose when to ask this',
+  invalid_terms: 'Choose earlier numbers to add up',
   kind_not_allowed: 'Needs another kind of answer',
 };
 

@@ -1,6 +1,7 @@
-import { getInvalidText, hasText, hasValidValue, isNotApplicable, pairAnswers } from './answers';
+import { getInvalidText, hasText, hasValidValue, isNotApplicable } from './answers';
 import { getItemKind } from './itemKinds';
-import { scoreItem } from './scoring';
+import { scoreItem } from './itemScoring';
+import { pairVisibleAnswers } from './visibility';
 
 /** @import { Answer, TemplateItem } from './types' */
 
@@ -25,6 +26,9 @@ export function findAnswerError(item, answer, { isPhotoAccessDenied }) {
     return null;
   }
   if (!hasValidValue(item, answer)) {
+    if (getItemKind(item).isCalculated) {
+      return null;
+    }
     if (!getItemKind(item).isAnsweredByPhotos && getInvalidText(answer) !== '') {
       return 'invalid_value';
     }
@@ -39,7 +43,7 @@ export function findAnswerError(item, answer, { isPhotoAccessDenied }) {
  * @param {Answer[]} answers
  */
 export function findInvalidItemIds(items, answers, options) {
-  return pairAnswers(items, answers)
+  return pairVisibleAnswers(items, answers)
     .filter(({ item, answer }) => findAnswerError(item, answer, options))
     .map(({ item }) => item.id);
 }

@@ -73,13 +73,3 @@ export function pairAnswers(items, answers) {
   const answersByItemId = indexAnswers(answers);
   return items.map(item => ({ item, answer: answersByItemId.get(item.id) ?? EMPTY_ANSWER }));
 }
-
-/**
- * @param {TemplateItem[]} items
- * @param {Answer[]} answers
- */
-export function getAnsweredItems(items, answers) {
-  return pairAnswers(items, answers)
-    .filter(({ item, answer }) => isAnswered(item, answer))
-    .map(({ item }) => item);
-}

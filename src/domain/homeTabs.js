@@ -42,8 +42,13 @@ export function groupHomeTasks(tasks, now) {
     isSameDay(getLatestSubmissionTime(task), now);
 
   const listed = sortByInstant(
-    tasks.filter(task => !task.parentTaskId && (!task.cancelledAt || task.status !== 'assigned')),
-    task => task.dueAt,
+    tasks.filter(
+      task =>
+        !task.parentTaskId &&
+        task.cancellationCause !== 'author' &&
+        (!task.cancelledAt || task.status !== 'assigned'),
+    ),
+    task => task.dueAt ?? task.createdAt,
   );
   const isFinished = task =>
     !isTaskOpen(task) || Boolean(task.cancelledAt) || isTaskMissed(task, now);
@@ -58,6 +63,7 @@ export function groupHomeTasks(tasks, now) {
       ...unfinished.filter(findReturnReview),
       ...restOfToday.filter(task => hasTaskOpened(task, now)),
     ],
+    started: open.filter(task => !task.dueAt && task.status === 'draft'),
     laterToday: restOfToday.filter(task => !hasTaskOpened(task, now)),
     afterMidnight: open.filter(isDueBetween(dayEnd, nightEnd)),
     overdue: open.filter(isDueBetween(-Infinity, now)).reverse(),

@@ -12,6 +12,22 @@ const MAX_FAILING_RATING = 2;
 const YES_NO_VALUES = ['yes', 'no'];
 const INSTANT_PATTERN = /^\d{4}(-\d{2}){2}T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,6})?Z$/;
 
+const POINT_SOURCE = '-?\\d{1,4}(?:\\.\\d{1,2})?[ ,]-?\\d{1,4}(?:\\.\\d{1,2})?';
+const SIGNATURE_PATTERN = new RegExp(`^M ?${POINT_SOURCE}(?: ?[ML] ?${POINT_SOURCE})+$`);
+
+/** The value of a multichoice answer: ascending option indexes, as in "0,2". */
+export function formatIndexes(indexes) {
+  return [...new Set(indexes)].sort((first, second) => first - second).join();
+}
+
+export function parseIndexes(value) {
+  return value ? value.split(',').map(Number) : [];
+}
+
+function listOptionValues(item) {
+  return item.options.map((_, index) => String(index));
+}
+
 function convertToOutcome(isCorrect) {
   return { fraction: new Big(isCorrect ? 1 : 0), failed: !isCorrect };
 }
@@ -35,6 +51,14 @@ const BASE_KIND = {
   needsKeyToScore: false,
   // The optional fields of an item that it uses.
   itemFields: [],
+  // The values that a follow-up's condition can name.
+  listValues: () => [],
+  canHavePoints: true,
+  // A calculation can use it as a term.
+  isNumeric: false,
+  // Its value is the sum of its terms, and nobody answers it.
+  isCalculated: false,
+  allowsSeveralOptions: false,
   isAnsweredByPhotos: false,
   // Its control offers N/A beside the other answers.
   hasNotApplicableOption: false,
@@ -55,6 +79,7 @@ const DECIMAL_KIND = {
   itemFields: ['min', 'max', 'unit'],
   hasNarrowControl: true,
   isTyped: true,
+  isNumeric: true,
 };
 
 export const ITEM_KINDS = {
@@ -65,8 +90,10 @@ export const ITEM_KINDS = {
     valueType: 'yesNo',
     isValidValue: (item, value) => YES_NO_VALUES.includes(value),
     scoreValue: (item, value) => convertToOutcome(value === YES_NO_VALUES[item.correctOption ?? 0]),
-    hasKey: () => true,
-    itemFields: ['correctOption'],
+    hasKey: item => !item.neutral,
+    needsKeyToScore: true,
+    listValues: () => YES_NO_VALUES,
+    itemFields: ['correctOption', 'neutral'],
     hasNotApplicableOption: true,
     hasNarrowControl: true,
   },
@@ -81,6 +108,7 @@ export const ITEM_KINDS = {
       failed: Number(value) <= MAX_FAILING_RATING,
     }),
     hasKey: () => true,
+    listValues: () => ['1', '2', '3', '4', '5'],
   },
   number: {
     ...DECIMAL_KIND,
@@ -110,12 +138,29 @@ export const ITEM_KINDS = {
     label: 'Choice',
     icon: 'radiobox-marked',
     valueType: 'option',
-    isValidValue: (item, value) => item.options.some((_, index) => String(index) === value),
+    isValidValue: (item, value) => listOptionValues(item).includes(value),
+    listValues: listOptionValues,
     scoreValue: (item, value) => convertToOutcome(Number(value) === item.correctOption),
     hasKey: item => item.correctOption !== null,
     needsKeyToScore: true,
     itemFields: ['options', 'correctOption'],
     hasLongValue: true,
+  },
+  multichoice: {
+    ...BASE_KIND,
+    label: 'Several',
+    icon: 'checkbox-multiple-marked-outline',
+    valueType: 'option',
+    isValidValue: (item, value) =>
+      value !== '' &&
+      value === formatIndexes(parseIndexes(value).filter(index => index in item.options)),
+    listValues: listOptionValues,
+    scoreValue: (item, value) => convertToOutcome(value === formatIndexes(item.correctOptions)),
+    hasKey: item => item.correctOptions?.length > 0,
+    needsKeyToScore: true,
+    itemFields: ['options', 'correctOptions'],
+    hasLongValue: true,
+    allowsSeveralOptions: true,
   },
   photo: {
     ...BASE_KIND,
@@ -133,6 +178,24 @@ export const ITEM_KINDS = {
     valueType: 'instant',
     isValidValue: (item, value) => INSTANT_PATTERN.test(value) && isValid(parseISO(value)),
     isGraded: true,
+  },
+  signature: {
+    ...BASE_KIND,
+    label: 'Signature',
+    icon: 'draw',
+    valueType: 'signature',
+    isValidValue: (item, value) => SIGNATURE_PATTERN.test(value),
+    isGraded: true,
+    canHavePoints: false,
+  },
+  calculation: {
+    ...DECIMAL_KIND,
+    label: 'Sum',
+    icon: 'calculator-variant-outline',
+    valueType: 'sum',
+    isValidValue: (item, value) => /^-?\d+(\.\d+)?$/.test(value),
+    itemFields: [...DECIMAL_KIND.itemFields, 'terms'],
+    isCalculated: true,
   },
 };
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { getItemKind, usesItemField } from './itemKinds';
+import { getItemKind, ITEM_KINDS, usesItemField } from './itemKinds';
 
 /** @import { TemplateItem } from './types' */
 
@@ -11,6 +11,10 @@ export const BLANK_ITEM = Object.freeze({
   required: false,
   options: [],
   correctOption: null,
+  correctOptions: null,
+  neutral: false,
+  terms: [],
+  visibleIf: null,
   min: null,
   max: null,
   section: '',
@@ -21,7 +25,9 @@ export const BLANK_ITEM = Object.freeze({
   evidenceOnFail: 'none',
 });
 
-const KIND_SPECIFIC_FIELDS = ['options', 'correctOption', 'min', 'max', 'unit'];
+const KIND_SPECIFIC_FIELDS = [
+  ...new Set(Object.values(ITEM_KINDS).flatMap(kind => kind.itemFields)),
+];
 
 export function isEmptyRange(min, max) {
   return min !== null && max !== null && new Big(min).gt(max);
@@ -42,7 +48,12 @@ export function canFailOnAnswer(item) {
  * @param {TemplateItem} item
  */
 export function offersNotApplicable(item) {
-  return item.allowNotApplicable && !item.keyHidden;
+  return item.allowNotApplicable && !item.keyHidden && !getItemKind(item).isCalculated;
+}
+
+/** @param {TemplateItem} item */
+export function canHavePoints(item) {
+  return getItemKind(item).canHavePoints && !(item.neutral && usesItemField(item, 'neutral'));
 }
 
 /**
@@ -55,6 +66,7 @@ export function clearUnusedFields(item) {
   return {
     ...item,
     ...Object.fromEntries(unusedFields.map(name => [name, BLANK_ITEM[name]])),
+    ...(!canHavePoints(item) && { points: 0, critical: false }),
     evidenceOnFail: canFailOnAnswer(item) ? item.evidenceOnFail : 'none',
   };
 }
@@ -64,9 +76,13 @@ export function clearUnusedFields(item) {
  *
  * @param {TemplateItem} item
  */
-export function clearForbiddenSettings(item, { allowsEvidence, allowsNotApplicable }) {
+export function clearForbiddenSettings(
+  item,
+  { allowsEvidence, allowsNotApplicable, isExamination },
+) {
   return {
     ...item,
+    visibleIf: isExamination ? null : item.visibleIf,
     evidenceOnFail: allowsEvidence ? item.evidenceOnFail : 'none',
     allowNotApplicable: allowsNotApplicable && item.allowNotApplicable,
   };
@@ -78,5 +94,12 @@ export function clearForbiddenSettings(item, { allowsEvidence, allowsNotApplicab
  * @param {TemplateItem} item
  */
 export function hideAnswerKey(item) {
-  return { ...item, correctOption: null, min: null, max: null, keyHidden: true };
+  return {
+    ...item,
+    correctOption: null,
+    correctOptions: null,
+    min: null,
+    max: null,
+    keyHidden: true,
+  };
 }

@@ -1,8 +1,9 @@
 // The server applies the same rules. Both test suites run the files in server/tests/cases/.
 import Big from 'big.js';
 
-import { getAnsweredItems, hasValidValue, isNotApplicable, pairAnswers } from './answers';
-import { getItemKind } from './itemKinds';
+import { hasValidValue, isAnswered } from './answers';
+import { isGradable, scoreItem } from './itemScoring';
+import { pairVisibleAnswers } from './visibility';
 
 /** @import { Answer, TemplateItem } from './types' */
 
@@ -13,52 +14,17 @@ export function getPassThreshold({ passThreshold }) {
 }
 
 /**
- * @param {TemplateItem} item
- * @param {Answer} answer
- */
-export function isGradable(item, answer) {
-  return getItemKind(item).isGraded && item.points > 0 && !isNotApplicable(item, answer);
-}
-
-/**
- * @param {TemplateItem} item
- * @param {Answer} answer
- * @returns {{earned: Big | null, failed: boolean}} null excludes the item from both sums
- */
-export function scoreItem(item, answer) {
-  if (isGradable(item, answer) && answer.grade !== null) {
-    return { earned: new Big(answer.grade), failed: answer.grade === 0 };
-  }
-  if (item.keyHidden) {
-    // Only the server can score it, and it does so on submission.
-    return {
-      earned: answer.earned === null ? null : new Big(answer.earned),
-      failed: answer.failed,
-    };
-  }
-  const { isGraded, needsKeyToScore, hasKey, scoreValue } = getItemKind(item);
-  if (isGraded || (needsKeyToScore && !hasKey(item)) || isNotApplicable(item, answer)) {
-    return { earned: null, failed: false };
-  }
-  if (!hasValidValue(item, answer)) {
-    return { earned: new Big(0), failed: false };
-  }
-  const { fraction, failed } = scoreValue(item, answer.value);
-  return { earned: fraction.times(item.points), failed };
-}
-
-/**
  * In an examination, a missing answer fails like a wrong one, so skipping gains nothing.
  *
  * @param {TemplateItem[]} items
  * @param {Answer[]} answers
- * @returns {{item, answer, earned, failed}[]} one entry per item
+ * @returns {{item, answer, number, earned, failed}[]} one entry per visible item
  */
 export function scoreItems(items, answers, { isExamination = false } = {}) {
-  return pairAnswers(items, answers).map(({ item, answer }) => {
+  return pairVisibleAnswers(items, answers).map(({ item, answer, number }) => {
     const { earned, failed } = scoreItem(item, answer);
     const isSkipped = earned !== null && earned.eq(0) && !hasValidValue(item, answer);
-    return { item, answer, earned, failed: failed || (isExamination && isSkipped) };
+    return { item, answer, number, earned, failed: failed || (isExamination && isSkipped) };
   });
 }
 
@@ -103,9 +69,11 @@ export function scoreForm(items, answers, passThreshold, { isExamination = false
  * @param {Answer[]} answers
  */
 export function computeProgress(items, answers) {
-  const answeredItems = getAnsweredItems(items, answers);
+  const entries = scoreItems(items, answers);
+  const answeredEntries = entries.filter(({ item, answer }) => isAnswered(item, answer));
   return {
-    answeredCount: answeredItems.length,
-    runningScorePct: computeScorePct(scoreItems(answeredItems, answers)),
+    itemCount: entries.length,
+    answeredCount: answeredEntries.length,
+    runningScorePct: computeScorePct(answeredEntries),
   };
 }

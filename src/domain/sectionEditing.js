@@ -1,3 +1,6 @@
+import { copyItems, indexById, updateReferences } from './references';
+import { flattenSections } from './sections';
+
 /** @import { TemplateItem } from './types' */
 
 // Pure edits of a draft's `sections`, an array of {name, items} with unique names.
@@ -12,9 +15,25 @@ function locateItem(sections, itemId) {
   return { sectionIndex, itemIndex, section: sections[sectionIndex] };
 }
 
-function moveElement(elements, index, offset) {
+function removeDanglingReferences(sections) {
+  const items = indexById(flattenSections(sections));
+  return updateItems(sections, sectionItems =>
+    sectionItems.map(item => updateReferences(item, items, items)),
+  );
+}
+
+/** The item at `index` and the follow-ups that directly follow it, at any depth. */
+function getBlock(items, index) {
+  const block = [items[index]];
+  while (block.some(({ id }) => id === items[index + block.length]?.visibleIf?.itemId)) {
+    block.push(items[index + block.length]);
+  }
+  return block;
+}
+
+function moveElements(elements, index, offset, count = 1) {
   const result = [...elements];
-  result.splice(index + offset, 0, ...result.splice(index, 1));
+  result.splice(index + offset, 0, ...result.splice(index, count));
   return result;
 }
 
@@ -32,23 +51,22 @@ export function renameSection(sections, name, newName) {
 
 export function moveSection(sections, name, offset) {
   const index = sections.findIndex(section => section.name === name);
-  return moveElement(sections, index, offset);
+  return moveElements(sections, index, offset);
 }
 
 export function duplicateSection(sections, name, newName, generateId) {
   return sections.flatMap(section =>
     section.name === name
-      ? [
-          section,
-          { name: newName, items: section.items.map(item => ({ ...item, id: generateId() })) },
-        ]
+      ? [section, { name: newName, items: copyItems(section.items, generateId) }]
       : [section],
   );
 }
 
 export function deleteSection(sections, name) {
   const remainingSections = sections.filter(section => section.name !== name);
-  return remainingSections.length > 0 ? remainingSections : [{ name: '', items: [] }];
+  return remainingSections.length > 0
+    ? removeDanglingReferences(remainingSections)
+    : [{ name: '', items: [] }];
 }
 
 /** Moves an item, and those below it in its section, into a new section that follows. */
@@ -74,46 +92,90 @@ export function appendItems(sections, newItems) {
 }
 
 /** @param {TemplateItem} newItem */
-export function replaceItem(sections, newItem) {
-  return updateItems(sections, items =>
-    items.map(item => (item.id === newItem.id ? newItem : item)),
+/**
+ * `renamedOptions` holds the new text of each of the item's previous options.
+ *
+ * @param {TemplateItem} newItem
+ */
+export function replaceItem(sections, newItem, renamedOptions) {
+  const previousItems = indexById(flattenSections(sections));
+  const items = new Map(previousItems).set(newItem.id, newItem);
+  previousItems.set(newItem.id, { ...previousItems.get(newItem.id), options: renamedOptions });
+  return updateItems(sections, sectionItems =>
+    sectionItems.map(item =>
+      item.id === newItem.id ? newItem : updateReferences(item, previousItems, items),
+    ),
   );
 }
 
-export function duplicateItem(sections, itemId, newId) {
+/** Inserts `newItems` after the item and its follow-ups. */
+export function insertItems(sections, itemId, newItems) {
+  const { section, itemIndex } = locateItem(sections, itemId);
+  const lastItem = getBlock(section.items, itemIndex).at(-1);
   return updateItems(sections, items =>
-    items.flatMap(item => (item.id === itemId ? [item, { ...item, id: newId }] : [item])),
+    items.flatMap(item => (item === lastItem ? [item, ...newItems] : [item])),
   );
+}
+
+export function duplicateItem(sections, itemId, generateId) {
+  const { section, itemIndex } = locateItem(sections, itemId);
+  return insertItems(sections, itemId, copyItems(getBlock(section.items, itemIndex), generateId));
 }
 
 export function deleteItem(sections, itemId) {
-  return updateItems(sections, items => items.filter(item => item.id !== itemId));
+  return removeDanglingReferences(
+    updateItems(sections, items => items.filter(item => item.id !== itemId)),
+  );
+}
+
+/** Gives the condition to those of the section's items that follow up no other one in it. */
+export function setSectionCondition(sections, name, visibleIf) {
+  return updateItems(sections, (items, section) => {
+    const hasOwnSource = item => items.some(({ id }) => id === item.visibleIf?.itemId);
+    return items.map(item =>
+      section.name === name && !hasOwnSource(item) ? { ...item, visibleIf } : item,
+    );
+  });
 }
 
 export function moveItemToSection(sections, itemId, sectionName, { atStart = false } = {}) {
   const { section, itemIndex } = locateItem(sections, itemId);
-  const item = section.items[itemIndex];
-  return updateItems(deleteItem(sections, itemId), (items, { name }) => {
+  const block = getBlock(section.items, itemIndex);
+  return updateItems(sections, (items, { name }) => {
+    const otherItems = items.filter(item => !block.includes(item));
     if (name !== sectionName) {
-      return items;
+      return otherItems;
     }
-    return atStart ? [item, ...items] : [...items, item];
+    return atStart ? [...block, ...otherItems] : [...otherItems, ...block];
   });
+}
+
+/** The block that the one at `index` passes when it moves by `offset`; empty at the section's end. */
+function findNeighbours(items, index, offset) {
+  const blocks = items.map((_, start) => getBlock(items, start));
+  if (offset > 0) {
+    return blocks[index + blocks[index].length] ?? [];
+  }
+  return blocks.find(block => block.at(-1) === items[index - 1]) ?? items.slice(0, index).slice(-1);
 }
 
 export function canMoveItem(sections, itemId, offset) {
   const { section, sectionIndex, itemIndex } = locateItem(sections, itemId);
-  return Boolean(section.items[itemIndex + offset] ?? sections[sectionIndex + offset]);
+  return (
+    findNeighbours(section.items, itemIndex, offset).length > 0 || sectionIndex + offset in sections
+  );
 }
 
-/** Moves an item up (-1) or down (1), into the adjacent section at the end of its own. */
+/** Moves an item, with its follow-ups, up (-1) or down (1). It can cross into the adjacent section. */
 export function moveItem(sections, itemId, offset) {
   const { section, sectionIndex, itemIndex } = locateItem(sections, itemId);
-  if (!section.items[itemIndex + offset]) {
+  const distance = findNeighbours(section.items, itemIndex, offset).length;
+  if (distance === 0) {
     const { name } = sections[sectionIndex + offset];
     return moveItemToSection(sections, itemId, name, { atStart: offset > 0 });
   }
+  const { length } = getBlock(section.items, itemIndex);
   return updateItems(sections, items =>
-    items === section.items ? moveElement(items, itemIndex, offset) : items,
+    items === section.items ? moveElements(items, itemIndex, offset * distance, length) : items,
   );
 }

@@ -28,7 +28,7 @@ test.each([
     moveItem(SECTIONS, 'c', -1),
     'Hall:abc Yard:',
   ],
-  ['a duplicate follows its original', duplicateItem(SECTIONS, 'a', 'x'), 'Hall:axb Yard:c'],
+  ['a duplicate follows its original', duplicateItem(SECTIONS, 'a', () => 'x'), 'Hall:axb Yard:c'],
   ['a section splits at an item', splitSection(SECTIONS, 'b', 'Bar'), 'Hall:a Bar:b Yard:c'],
   ['a section moves with its items', moveSection(SECTIONS, 'Yard', -1), 'Yard:c Hall:ab'],
   [

@@ -3,7 +3,9 @@ import { buildAnswer, buildItem, buildUser } from '../../dev/testing/records';
 import openapi from '../../server/openapi.json';
 import mergingCases from '../../server/tests/cases/merging.json';
 import publishingCases from '../../server/tests/cases/publishing.json';
+import referenceCases from '../../server/tests/cases/references.json';
 import permissionCases from '../../server/tests/cases/tech_request_permissions.json';
+import visibilityCases from '../../server/tests/cases/visibility.json';
 import { hasEqualFields } from './changes';
 import { FORM_TYPES } from './formTypes';
 import { ITEM_KINDS } from './itemKinds';
@@ -11,7 +13,8 @@ import { clearForbiddenSettings } from './items';
 import { applyAnswerChanges } from './tasks';
 import { canEditTechRequest, listNextStatuses } from './techRequests';
 import { ITEM_FIELD_NAMES } from './templateDrafts';
-import { findItemError } from './templateValidation';
+import { findItemError, findItemErrors } from './templateValidation';
+import { pairVisibleAnswers } from './visibility';
 
 test.each([
   ['ItemKind', ITEM_KINDS],
@@ -55,4 +58,19 @@ describe.each(permissionCases)('a request: $name', ({ role, relations, status, .
   test('editing', () => {
     expect(canEditTechRequest(user, request)).toBe(expected.canEdit);
   });
+});
+
+test.each(visibilityCases)('visibility: $name', ({ entries, expectedLastValue }) => {
+  const items = entries.map(entry => buildItem(entry.item));
+  const answers = items.map((item, index) => buildAnswer(item, entries[index].answer));
+
+  const lastPair = pairVisibleAnswers(items, answers).find(({ item }) => item === items.at(-1));
+
+  expect(lastPair ? lastPair.answer.value : 'hidden').toBe(expectedLastValue);
+});
+
+test.each(referenceCases)('references: $name', ({ items, expected }) => {
+  expect([...findItemErrors(items.map(buildItem), FORM_TYPES.checklist).values()]).toEqual(
+    expected,
+  );
 });

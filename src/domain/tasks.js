@@ -48,6 +48,15 @@ export function findFirstAuthor(task) {
     .sort((first, second) => getTime(first) - getTime(second))[0]?.givenBy;
 }
 
+/**
+ * A submission's score can still change while it has answers to grade.
+ *
+ * @param {Task} task
+ */
+export function isScoreProvisional(task) {
+  return task.status === 'submitted' && task.ungradedCount > 0;
+}
+
 export function getVersionKey(templateId, version) {
   return `${templateId}:${version}`;
 }
@@ -126,7 +135,7 @@ function applySubmission(task, template, submission) {
     ...score,
     status: 'submitted',
     submittedAt,
-    late: Date.parse(submittedAt) > Date.parse(task.dueAt),
+    late: task.dueAt && Date.parse(submittedAt) > Date.parse(task.dueAt),
     cancelledAt: null,
     cancellationCause: null,
     submissions: [...earlierSubmissions, { ...submission, scorePct: score.scorePct }],
@@ -148,6 +157,9 @@ export function applyTaskWrite(task, template, write) {
     startedAt = null,
     anonymous = task.anonymous,
     respondentName,
+    label = task.label,
+    subjectDepartmentId = task.subjectDepartmentId,
+    cancelled,
   } = write.body;
   const isSubmitting =
     write.state !== 'failed' &&
@@ -162,7 +174,10 @@ export function applyTaskWrite(task, template, write) {
     startedAt: task.startedAt ?? startedAt,
     anonymous,
     respondentName: respondentName || task.respondentName,
+    label,
+    subjectDepartmentId,
     answers: applyAnswerChanges(task.answers, changes),
+    ...(cancelled && { cancelledAt: write.queuedAt, cancellationCause: 'author' }),
   };
   return isSubmitting ? applySubmission(draft, template, submission) : draft;
 }
@@ -184,23 +199,4 @@ export function applyGrades(task, template, grades) {
   }));
   const score = scoreForm(template.items, answers, template.passThreshold, FORM_TYPES[task.type]);
   return { ...task, ...score, answers, hasUnsavedGrades: true };
-}
-
-/**
- * The empty task that the server creates for a further response to the survey `parent`.
- *
- * @param {Task} parent
- */
-export function buildSurveyResponse(parent, id) {
-  return {
-    ...parent,
-    id,
-    parentTaskId: parent.id,
-    status: 'assigned',
-    submittedAt: null,
-    respondentName: null,
-    answers: [],
-    submissions: [],
-    reviews: [],
-  };
 }

@@ -14,6 +14,7 @@ const DEFAULT_SETTINGS = {
   passThreshold: null,
   timeLimitMin: null,
   countsTowardsQuality: true,
+  onDemand: 'off',
 };
 
 export const SETTING_NAMES = Object.keys(DEFAULT_SETTINGS);
@@ -46,7 +47,7 @@ export function createDraft(template) {
 export function getDraftContent(draft) {
   const formType = FORM_TYPES[draft.settings.type];
   const items = flattenSections(draft.sections).map(item => clearForbiddenSettings(item, formType));
-  return { ...draft.settings, items };
+  return { ...draft.settings, ...(formType.isExamination && { onDemand: 'off' }), items };
 }
 
 export function countDraftItems(draft) {

@@ -1,12 +1,9 @@
 // Three-way merge of a local draft with a template that someone else has changed since.
 import { hasEqualFields } from './changes';
+import { indexById, updateReferences } from './references';
 import { createSections, getDraftContent, ITEM_FIELD_NAMES, SETTING_NAMES } from './templateDrafts';
 
 /** @import { Template } from './types' */
-
-function indexById(items) {
-  return new Map(items.map(item => [item.id, item]));
-}
 
 /** Takes each field from the side that changed it, and from `local` if both did. */
 function mergeFields({ base, local, remote }, fieldNames) {
@@ -52,6 +49,15 @@ function mergeOrder(baseIds, localIds, remoteIds) {
   return mergedIds;
 }
 
+/** Reads each merged item's condition against the sources of the side that it came from. */
+function updateMergedReferences(items, remoteItems, localItems) {
+  const itemsById = indexById(items);
+  return items.map(item => {
+    const isRemote = remoteItems.get(item.id)?.visibleIf === item.visibleIf;
+    return updateReferences(item, isRemote ? remoteItems : localItems, itemsById);
+  });
+}
+
 /**
  * Returns a draft based on `remote` that holds both sides' edits and lists their `conflicts`.
  *
@@ -69,7 +75,7 @@ export function rebaseDraft(draft, remote, generateId) {
     id: draft.id,
     base: remote,
     settings: { ...settings.fields, ...(remote.version > 0 && { type: remote.type }) },
-    sections: createSections(itemVariants.flat()),
+    sections: createSections(updateMergedReferences(itemVariants.flat(), indexes[2], indexes[1])),
     conflicts: {
       settingNames: settings.conflictingNames,
       itemTexts: itemVariants.filter(variants => variants.length > 1).map(([item]) => item.text),

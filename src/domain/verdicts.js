@@ -1,5 +1,6 @@
 import { hasValidValue, isNotApplicable } from './answers';
 import { canFailOnAnswer } from './items';
+import { isScoreProvisional } from './tasks';
 
 /** @import { Task } from './types' */
 
@@ -15,7 +16,7 @@ export function getVerdictColor(task) {
   if (task.failedCount > 0 || task.answersDiffer) {
     return 'warning';
   }
-  return task.ungradedCount > 0 ? 'primary' : 'success';
+  return isScoreProvisional(task) ? 'primary' : 'success';
 }
 
 /**

@@ -1,5 +1,5 @@
-import { getInvalidText, hasValidValue, isNotApplicable } from '../domain/answers';
-import { getItemKind, MAX_RATING } from '../domain/itemKinds';
+import { EMPTY_ANSWER, getInvalidText, hasValidValue, isNotApplicable } from '../domain/answers';
+import { getItemKind, MAX_RATING, parseIndexes } from '../domain/itemKinds';
 import { formatTimestamp } from './formatDates';
 import { formatCount, formatDecimal } from './formatNumbers';
 
@@ -14,7 +14,12 @@ const VALUE_FORMATTERS = {
   rating: (item, { value }) => `${value} of ${MAX_RATING}`,
   decimal: (item, { value }) => formatQuantity(value, item.unit),
   text: (item, { value }) => value.trim(),
-  option: (item, { value }) => item.options[value],
+  sum: (item, { value }) => formatQuantity(value, item.unit),
+  option: (item, { value }) =>
+    parseIndexes(value)
+      .map(index => item.options[index])
+      .join(', '),
+  signature: () => 'Signed',
   photos: (item, { photoIds }) => formatCount(photoIds.length, 'photo'),
   instant: (item, { value }) => formatTimestamp(value),
 };
@@ -45,10 +50,17 @@ export function formatRange({ min, max, unit }) {
 }
 
 /** @param {TemplateItem} item */
-export function formatItemTitle(item) {
-  return `${item.order + 1}. ${item.text}`;
+export function formatItemTitle(item, number) {
+  return number ? `${number}. ${item.text}` : item.text;
 }
 
 export function formatSectionName(name) {
   return name || 'Items';
+}
+
+/** As in "is No" or "fails", for use after the name of the condition's `source` item. */
+export function formatCondition({ values, failed }, source) {
+  return failed
+    ? 'fails'
+    : `is ${values.map(value => formatAnswer(source, { ...EMPTY_ANSWER, value })).join(' or ')}`;
 }

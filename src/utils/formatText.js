@@ -43,9 +43,10 @@ export function formatAssignee({ assigneeName, departmentName, memberIds }) {
  */
 export function formatTaskTime(task, now, isTimeOnly) {
   const formatValue = isTimeOnly ? formatClockTime : formatInstant;
-  return isTaskOpen(task)
-    ? `Due ${formatValue(task.dueAt, now)}`
-    : capitaliseText(formatValue(task.submittedAt, now));
+  if (!isTaskOpen(task)) {
+    return capitaliseText(formatValue(task.submittedAt, now));
+  }
+  return `${task.dueAt ? 'Due' : 'Started'} ${formatValue(task.dueAt ?? task.createdAt, now)}`;
 }
 
 export function formatTypeFilter(type) {

@@ -65,7 +65,8 @@ def list_tasks(user, template, **params):
     """List the template's tasks by deadline, each with the template's `items`."""
     tasks = user.get_items("/tasks", templateId=template["id"], limit=250, **params)
     return sorted(
-        (task | {"items": template["items"]} for task in tasks), key=lambda task: task["dueAt"]
+        (task | {"items": template["items"]} for task in tasks),
+        key=lambda task: task["dueAt"] or task["createdAt"],
     )
 
 

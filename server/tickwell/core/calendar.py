@@ -79,5 +79,7 @@ class Period:
         day_count = (self.shift_by(1).first_date - self.first_date).days
         return [self.first_date + dt.timedelta(days=index) for index in range(day_count)]
 
-    def build_condition(self, column: SQLColumnExpression[dt.datetime]) -> ColumnElement[bool]:
+    def build_condition(
+        self, column: SQLColumnExpression[dt.datetime | None]
+    ) -> ColumnElement[bool]:
         return and_(column >= self.start, column < self.end)

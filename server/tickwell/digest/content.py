@@ -61,7 +61,7 @@ def build_sections(
             task.template_name,
             task.label,
             task.assignee_name or task.department_name or "shared",
-            f"due {format_instant(task.due_at)}",
+            f"due {format_instant(task.due_at)}" if task.due_at else "",
         )
 
     def describe_tech_request(request: TechRequest) -> str:

@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from tickwell.core.errors import ApiError, ErrorCode, FieldError
 from tickwell.forms.answers import Answer, has_text, is_not_applicable
 from tickwell.forms.item_kinds import KIND_RULES, has_valid_value
+from tickwell.forms.item_scoring import score_item
 from tickwell.forms.items import Evidence, TemplateItem
-from tickwell.forms.scoring import pair_answers, score_item
+from tickwell.forms.visibility import pair_visible_answers
 
 MESSAGE_BY_CODE = {
     "required": "The item is required and has no answer",
@@ -22,6 +23,8 @@ def find_answer_error(item: TemplateItem, answer: Answer) -> str | None:
     if is_not_applicable(item, answer):
         return None
     if not has_valid_value(item, answer):
+        if rules.is_calculated:
+            return None
         if rules.is_valid_value and has_text(answer.unparsed_text or answer.value):
             return "invalid_value"
         return "required" if item.required else None
@@ -40,7 +43,7 @@ def list_answer_errors(
 ) -> list[FieldError]:
     return [
         FieldError(path=f"answers.{item.id}", code=code, message=MESSAGE_BY_CODE[code])
-        for item, answer in pair_answers(items, answers)
+        for item, answer in pair_visible_answers(items, answers)
         if (code := find_answer_error(item, answer))
     ]
 

@@ -1,6 +1,6 @@
 """The answer to one item."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from pydantic import Field
@@ -50,3 +50,11 @@ def is_not_applicable(item: TemplateItem, answer: Answer) -> bool:
 
 def list_photo_ids(answers: Iterable[Answer]) -> list[UUID]:
     return [photo_id for answer in answers for photo_id in answer.photo_ids]
+
+
+def pair_answers(
+    items: Sequence[TemplateItem], answers: Sequence[Answer]
+) -> list[tuple[TemplateItem, Answer]]:
+    """Pair each item with its answer, or with an empty one."""
+    answers_by_item_id = {answer.item_id: answer for answer in answers}
+    return [(item, answers_by_item_id.get(item.id) or Answer(item_id=item.id)) for item in items]

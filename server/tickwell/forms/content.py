@@ -1,5 +1,6 @@
 """The content of a template or one of its versions."""
 
+from enum import StrEnum, auto
 from typing import TypeVar
 from uuid import UUID
 
@@ -11,6 +12,14 @@ from tickwell.forms.form_types import FORM_RULES, FormType
 from tickwell.forms.items import TemplateItem
 
 
+class OnDemand(StrEnum):
+    """Who may start the form without an assignment."""
+
+    OFF = auto()
+    MANAGERS = auto()
+    EVERYONE = auto()
+
+
 class TemplateContent(Schema):
     name: Name
     type: FormType
@@ -19,6 +28,7 @@ class TemplateContent(Schema):
         default=None, ge=1, le=limits.MAX_TIME_LIMIT_MINUTES, description="Applies to tests."
     )
     counts_towards_quality: bool = True
+    on_demand: OnDemand = OnDemand.OFF
     items: list[TemplateItem] = Field(max_length=limits.MAX_ITEM_COUNT)
 
 
@@ -27,7 +37,13 @@ class TemplateVersionRead(TemplateContent):
     version: int
 
 
-HIDDEN_KEY = {"correct_option": None, "min": None, "max": None, "key_hidden": True}
+HIDDEN_KEY = {
+    "correct_option": None,
+    "correct_options": None,
+    "min": None,
+    "max": None,
+    "key_hidden": True,
+}
 
 ContentT = TypeVar("ContentT", bound=TemplateContent)
 

@@ -34,12 +34,12 @@ FORM_RULES = dict.fromkeys(FormType, FormRules()) | {
         is_returnable=False,
         allows_evidence=False,
         allows_not_applicable=False,
-        excluded_kinds=(ItemKind.SCORE5,),
+        excluded_kinds=(ItemKind.SCORE5, ItemKind.CALCULATION),
     ),
     FormType.SURVEY: FormRules(
         collects_responses=True,
         is_returnable=False,
         allows_evidence=False,
-        excluded_kinds=(ItemKind.PHOTO,),
+        excluded_kinds=(ItemKind.PHOTO, ItemKind.CALCULATION),
     ),
 }

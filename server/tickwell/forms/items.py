@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 from enum import StrEnum, auto
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
 from pydantic import Field, StringConstraints
@@ -23,6 +23,7 @@ ItemText = Annotated[
 Unit = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=limits.MAX_UNIT_LENGTH), Storable
 ]
+OptionIndex = Annotated[int, Field(ge=0, lt=limits.MAX_OPTION_COUNT)]
 Points = Annotated[int, Field(ge=0, le=limits.MAX_POINTS)]
 
 
@@ -35,12 +36,28 @@ class ItemKind(StrEnum):
     CHOICE = auto()
     PHOTO = auto()
     DATETIME = auto()
+    MULTICHOICE = auto()
+    SIGNATURE = auto()
+    CALCULATION = auto()
 
 
 class Evidence(StrEnum):
     NONE = auto()
     COMMENT = auto()
     PHOTO = auto()
+
+
+class Condition(InputSchema):
+    """Holds if an earlier item has any of `values` or, with `failed`, if its answer fails."""
+
+    item_id: UUID
+    values: list[ShortText] = Field(default=[], max_length=limits.MAX_OPTION_COUNT)
+    failed: bool = False
+
+
+class Term(InputSchema):
+    item_id: UUID
+    sign: Literal[1, -1]
 
 
 class TemplateItem(InputSchema):
@@ -51,12 +68,16 @@ class TemplateItem(InputSchema):
     points: Points = 0
     required: bool = False
     options: list[ShortText] = Field(default=[], max_length=limits.MAX_OPTION_COUNT)
-    correct_option: int | None = Field(
+    correct_option: OptionIndex | None = Field(
         default=None,
-        ge=0,
-        lt=limits.MAX_OPTION_COUNT,
         description="An index into options. For yesno, 0 or null is Yes and 1 is No.",
     )
+    correct_options: list[OptionIndex] | None = Field(
+        default=None, max_length=limits.MAX_OPTION_COUNT, description="A multichoice's correct set."
+    )
+    neutral: bool = Field(default=False, description="A yesno without points that never fails.")
+    terms: list[Term] = Field(default=[], max_length=limits.MAX_OPTION_COUNT)
+    visible_if: Condition | None = None
     min: DecimalText | None = None
     max: DecimalText | None = None
     section: ShortText = ""
@@ -66,7 +87,7 @@ class TemplateItem(InputSchema):
     critical: bool = False
     evidence_on_fail: Evidence = Evidence.NONE
     key_hidden: bool = Field(
-        default=False, description="The server has withheld correctOption, min and max."
+        default=False, description="The server has withheld the correct answers and the range."
     )
 
     def is_in_range(self, value: Decimal) -> bool:

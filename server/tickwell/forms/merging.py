@@ -2,8 +2,12 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import StringConstraints
+
+from tickwell.core import limits
 from tickwell.core.changes import (
     FieldTimestamps,
     PhotoChange,
@@ -11,20 +15,23 @@ from tickwell.core.changes import (
     resolve_photo_changes,
 )
 from tickwell.core.errors import InvalidFieldError
-from tickwell.core.schemas import LongText
-from tickwell.forms.answers import Answer, has_text
+from tickwell.core.schemas import LongText, Storable
+from tickwell.forms.answers import Answer, has_text, pair_answers
 from tickwell.forms.conflicts import Author, Conflict, add_conflict, is_same_session
+from tickwell.forms.item_kinds import KIND_RULES
 from tickwell.forms.items import TemplateItem
-from tickwell.forms.scoring import pair_answers
 
 VALUE_FIELDS = ("value", "unparsed_text", "not_applicable")
+
+
+AnswerValue = Annotated[str, StringConstraints(max_length=limits.MAX_SIGNATURE_LENGTH), Storable]
 
 
 class AnswerChange(PhotoChange):
     metadata_fields = PhotoChange.metadata_fields | {"item_id"}
 
     item_id: UUID
-    value: LongText | None = None
+    value: AnswerValue | None = None
     unparsed_text: LongText | None = None
     not_applicable: bool = False
     comment: LongText | None = None
@@ -47,6 +54,9 @@ def group_changes(
         if change.not_applicable and not item.allow_not_applicable:
             message = f"Item {item.id} does not allow notApplicable"
             raise InvalidFieldError(f"answers.{item.id}", "invalid_value", message)
+        if len(change.value or "") > (max_length := KIND_RULES[item.kind].max_value_length):
+            message = f"value of item {item.id} exceeds {max_length} characters"
+            raise InvalidFieldError(f"changes.{index}.value", "string_too_long", message)
         changes_by_item_id.setdefault(item.id, []).append(change)
     return changes_by_item_id
 

@@ -42,7 +42,15 @@ class TaskStatus(StrEnum):
 OPEN_STATUSES = (TaskStatus.ASSIGNED, TaskStatus.DRAFT, TaskStatus.RETURNED)
 
 
+class Origin(StrEnum):
+    ASSIGNED = auto()
+    ON_DEMAND = auto()
+    RESPONSE = auto()
+
+
 class CancellationCause(StrEnum):
+    # The author has deleted their draft of a form started on demand.
+    AUTHOR = auto()
     MANAGER = auto()
     ASSIGNEE_DEACTIVATED = auto()
     SCHEDULE_CHANGED = auto()
@@ -97,6 +105,8 @@ class Task(ExpiringRecord):
         Index(None, "org_id", "revision"),
         Index(None, "org_id", "due_at", "id"),
         Index(None, "template_id", "due_at"),
+        Index(None, "template_id", "submitted_at"),
+        Index("ix_tasks_listed", "org_id", text("coalesce(due_at, created_at)"), "id"),
         # Lets efficiency read the index alone, and not rows that hold answers.
         Index(
             "ix_tasks_efficiency",
@@ -142,7 +152,9 @@ class Task(ExpiringRecord):
     completion_mode: Mapped[CompletionMode]
     label: Mapped[str]
     created_at: Mapped[datetime]
-    due_at: Mapped[datetime]
+    origin: Mapped[Origin] = mapped_column(server_default=Origin.ASSIGNED.value)
+    # Null unless it was assigned.
+    due_at: Mapped[datetime | None]
     # The deadline that its rule gave it. It differs from due_at once a manager has moved that.
     scheduled_at: Mapped[datetime | None]
     opens_at: Mapped[datetime | None]
@@ -210,7 +222,7 @@ class Task(ExpiringRecord):
 
     @property
     def late(self) -> bool | None:
-        return self.submitted_at > self.due_at if self.submitted_at else None
+        return self.submitted_at > self.due_at if self.submitted_at and self.due_at else None
 
     @property
     def is_shared(self) -> bool:

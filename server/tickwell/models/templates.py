@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwell.core.database import Base, JsonDocument
 from tickwell.core.errors import ApiError, ErrorCode
+from tickwell.forms.content import OnDemand
 from tickwell.forms.form_types import FormType
 from tickwell.forms.items import TemplateItem
 from tickwell.models.organisations import SyncedRecord
@@ -27,6 +28,7 @@ class TemplateContentColumns:
     pass_threshold: Mapped[int | None]
     time_limit_min: Mapped[int | None]
     counts_towards_quality: Mapped[bool]
+    on_demand: Mapped[OnDemand] = mapped_column(server_default=OnDemand.OFF.value)
     items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))
 
 

@@ -13,8 +13,9 @@ from tickwell.access.task_scope import (
 )
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.scoring import compute_percentage
-from tickwell.models.tasks import Task
+from tickwell.models.tasks import Task, TaskStatus
 from tickwell.models.templates import TemplateVersion
+from tickwell.reports.conditions import build_recorded_condition
 from tickwell.reports.item_reports import build_item_reports
 from tickwell.reports.schemas import FormReport, FormReportQuery
 from tickwell.tasks.conditions import IS_DONE, IS_ON_TIME, build_counted_condition
@@ -30,21 +31,22 @@ def read_form_report(
         # Every response to a survey counts, even one to a task that was replaced.
         true() if FORM_RULES[template.type].collects_responses else Task.cancelled_at.is_(None),
         Task.template_id == template_id,
-        period.build_condition(Task.due_at),
     )
     if query.department_id:
         department = get_department(session, actor=actor, department_id=query.department_id)
         condition &= REPORTING_DEPARTMENT_ID.in_([department.id])
 
     is_counted = build_counted_condition(period.start, period.end, now)
+    is_recorded = build_recorded_condition(period) & IS_DONE
+    is_provisional = (Task.status == TaskStatus.SUBMITTED) & (Task.ungraded_count > 0)
     task_count, completed_count, on_time_count, response_count, average_score_pct = session.execute(
         select(
             func.count().filter(is_counted),
             func.count().filter(is_counted, IS_DONE),
             func.count().filter(is_counted, IS_ON_TIME),
-            func.count().filter(IS_DONE),
-            func.round(func.avg(Task.score_pct).filter(IS_DONE), 1),
-        ).where(condition)
+            func.count().filter(is_recorded),
+            func.round(func.avg(Task.score_pct).filter(is_recorded, ~is_provisional), 1),
+        ).where(condition, is_counted | is_recorded)
     ).one()
     versions = session.scalars(
         select(TemplateVersion)
@@ -63,6 +65,6 @@ def read_form_report(
         on_time_pct=compute_percentage(on_time_count, task_count),
         average_score_pct=average_score_pct,
         items=build_item_reports(
-            session, condition & IS_DONE, versions=versions, includes_values=includes_values
+            session, condition & is_recorded, versions=versions, includes_values=includes_values
         ),
     )

@@ -57,10 +57,9 @@ def tally_answers(
         tally = tallies[get_report_key(item)]
         tally.answer_count += group.answer_count
         tally.failed_count += group.answer_count if group.failed else 0
-        if group.value is not None:
-            uses_options = KIND_RULES[item.kind].uses_options
-            value = item.options[int(group.value)] if uses_options else group.value
-            tally.value_counts[value] += group.answer_count
+        for value in group.value.split(",") if group.value else []:
+            label = item.options[int(value)] if KIND_RULES[item.kind].uses_options else value
+            tally.value_counts[label] += group.answer_count
     return tallies
 
 

@@ -14,8 +14,9 @@ from tickwell.core.errors import (
     StaleRevisionError,
 )
 from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.item_scoring import is_gradable
 from tickwell.forms.merging import copy_content
-from tickwell.forms.scoring import is_gradable, pair_answers
+from tickwell.forms.visibility import pair_visible_answers
 from tickwell.models.reviews import Decision, Review
 from tickwell.models.snapshots import SnapshotKind
 from tickwell.models.tasks import Task, TaskStatus
@@ -48,13 +49,13 @@ def require_reviewable(session: Session, task: Task, *, actor: Actor, data: Revi
 def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
     gradable_pairs = {
         item.id: (item, answer)
-        for item, answer in pair_answers(task.template.items, task.answers)
+        for item, answer in pair_visible_answers(task.template.items, task.answers)
         if is_gradable(item, answer)
     }
     answers = {answer.item_id: answer for answer in task.answers}
     for index, grade in enumerate(grades):
         if grade.item_id not in gradable_pairs:
-            message = f"Item {grade.item_id} is not a text, photo or datetime item with points"
+            message = f"Item {grade.item_id} has no text, photo or datetime answer with points"
             raise InvalidFieldError(f"grades.{index}.itemId", "not_gradable", message)
         item, answer = gradable_pairs[grade.item_id]
         if grade.earned > item.points:

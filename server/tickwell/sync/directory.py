@@ -1,4 +1,4 @@
-"""The templates, users and departments. Every manager holds all of them, and no employee any."""
+"""The templates, users and departments. Every manager holds all of them."""
 
 from collections.abc import Collection
 from datetime import datetime
@@ -11,9 +11,10 @@ from tickwell.access import scope
 from tickwell.access.scope import Actor
 from tickwell.access.visibility import Visibility
 from tickwell.departments.schemas import DepartmentRead
+from tickwell.forms.content import OnDemand
 from tickwell.models.departments import Department
 from tickwell.models.organisations import SyncedRecord
-from tickwell.models.templates import Template
+from tickwell.models.templates import Template, TemplateStatus, TemplateVersion
 from tickwell.models.users import User
 from tickwell.templates.schemas import TemplateRead
 from tickwell.templates.service import serialise_template
@@ -23,6 +24,32 @@ from tickwell.users.schemas import DirectoryEntry
 def build_visibility(model: type[SyncedRecord], actor: Actor, cutoff: datetime) -> Visibility:
     is_held = model.org_id == actor.org_id if actor.is_manager else false()
     return Visibility(is_held=is_held, was_held=is_held)
+
+
+WAS_OPEN_TO_EVERYONE = exists().where(
+    TemplateVersion.template_id == Template.id, TemplateVersion.on_demand == OnDemand.EVERYONE
+)
+
+
+def build_template_visibility(actor: Actor, cutoff: datetime) -> Visibility:
+    """An employee holds the templates that they can start on demand."""
+    if actor.is_manager:
+        return build_visibility(Template, actor, cutoff)
+    return Visibility(
+        is_held=(Template.on_demand == OnDemand.EVERYONE)
+        & (Template.status == TemplateStatus.PUBLISHED),
+        was_held=(Template.org_id == actor.org_id) & WAS_OPEN_TO_EVERYONE,
+    )
+
+
+def select_template_audience_ids(
+    org_id: ColumnElement[UUID], is_changed: ColumnElement[bool]
+) -> CompoundSelect[UUID]:
+    reaches_everyone = exists().where(is_changed, WAS_OPEN_TO_EVERYONE)
+    return union(
+        select_audience_ids(org_id, is_changed),
+        select(User.id).where(User.org_id == org_id, reaches_everyone),
+    )
 
 
 def select_audience_ids(

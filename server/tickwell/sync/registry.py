@@ -94,9 +94,9 @@ RECORD_TYPES = (
         collection="templates",
         model=Template,
         read_schema=TemplateRead,
-        build_visibility=partial(directory.build_visibility, Template),
+        build_visibility=directory.build_template_visibility,
         read_records=directory.read_templates,
-        select_audience_ids=directory.select_audience_ids,
+        select_audience_ids=directory.select_template_audience_ids,
     ),
     RecordType(
         collection="users",

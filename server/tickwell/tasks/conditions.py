@@ -2,11 +2,11 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, or_
+from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_
 from sqlalchemy.orm import aliased
 
 from tickwell.models.recurrence import CompletionMode
-from tickwell.models.tasks import OPEN_STATUSES, Task, TaskStatus
+from tickwell.models.tasks import OPEN_STATUSES, CancellationCause, Task, TaskStatus
 from tickwell.tasks.schemas import StatusFilter
 
 # Work that someone was given: neither cancelled nor an additional survey response.
@@ -21,6 +21,7 @@ IS_ON_TIME = and_(IS_DONE, Task.submitted_at <= Task.due_at)
 
 IS_UNSUBMITTED = and_(IS_TASK_OPEN, Task.submitted_at.is_(None))
 IS_OUTSIDE_WINDOW = or_(Task.submitted_at < Task.opens_at, Task.submitted_at > Task.closes_at)
+LISTED_AT = func.coalesce(Task.due_at, Task.created_at)
 IS_SHARED = Task.completion_mode == CompletionMode.ANY
 # A shared task that is late or unsubmitted counts for its department, and for no person.
 COUNTS_FOR_TEAM = and_(IS_SHARED, (Task.submitted_at <= Task.due_at).is_not(True))
@@ -65,9 +66,9 @@ def build_status_condition(status: StatusFilter | None, now: datetime) -> Column
         case None:
             return IS_CURRENT
         case "cancelled":
-            return Task.cancelled_at.is_not(None)
+            return Task.cancellation_cause != CancellationCause.AUTHOR
         case "open":
-            return and_(IS_TASK_OPEN, Task.due_at >= now)
+            return and_(IS_TASK_OPEN, (Task.due_at >= now) | Task.due_at.is_(None))
         case "overdue":
             return and_(build_fillable_condition(now), Task.due_at < now)
         case "missed":

@@ -3,10 +3,8 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from tickwell.forms.answers import Answer
-from tickwell.forms.item_kinds import has_valid_value
+from tickwell.forms.answers import Answer, pair_answers
 from tickwell.forms.items import TemplateItem
-from tickwell.forms.scoring import is_gradable, pair_answers
 from tickwell.models.tasks import Task
 from tickwell.tasks.writes import TaskWrite, clamp_reported_time
 
@@ -53,13 +51,9 @@ def enforce_time_limit(task: Task, write: TaskWrite, now: datetime) -> TaskWrite
     return write
 
 
-def complete_answer(item: TemplateItem, answer: Answer) -> Answer:
-    """N/A is no answer. A missing answer earns 0, so it needs no reviewer's grade."""
-    answer = answer.model_copy(update={"not_applicable": False})
-    if is_gradable(item, answer) and not has_valid_value(item, answer):
-        answer.grade = 0
-    return answer
-
-
 def complete_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> list[Answer]:
-    return [complete_answer(item, answer) for item, answer in pair_answers(items, answers)]
+    """N/A is no answer. A missing answer is stored too, so that it can be marked as failed."""
+    return [
+        answer.model_copy(update={"not_applicable": False})
+        for _, answer in pair_answers(items, answers)
+    ]

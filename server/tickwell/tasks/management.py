@@ -10,7 +10,7 @@ from tickwell.access import scope
 from tickwell.access.revisions import begin_write
 from tickwell.access.scope import Actor
 from tickwell.access.task_scope import can_manage_task
-from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.core.errors import ApiError, ErrorCode, InvalidFieldError, NotFoundError
 from tickwell.models.tasks import OPEN_STATUSES, CancellationCause, Task
 from tickwell.tasks.cancellation import (
     apply_absences,
@@ -55,6 +55,8 @@ def move_deadline(
         raise ApiError(ErrorCode.TASK_SUBMITTED, f"Task {task_id} has been submitted")
     if task.cancelled_at:
         raise ApiError(ErrorCode.TASK_CANCELLED, f"Task {task_id} has been cancelled")
+    if task.due_at is None:
+        raise InvalidFieldError("dueAt", "no_deadline", f"Task {task_id} was started on demand")
     if task.submitted_at is None:
         shift_window(task, due_at - task.due_at, now)
     change_task(context, task, {"due_at": due_at})

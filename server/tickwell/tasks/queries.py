@@ -30,6 +30,7 @@ from tickwell.models.users import User
 from tickwell.tasks.conditions import (
     COUNTS_FOR_TEAM,
     IS_TASK_OPEN,
+    LISTED_AT,
     build_counted_condition,
     build_next_only_condition,
     build_status_condition,
@@ -176,7 +177,7 @@ def list_tasks(
         session,
         statement,
         query=query,
-        sort_key=(Task.due_at, Task.id),
+        sort_key=(LISTED_AT, Task.id),
         descending=query.status != "open",
     )
     items = list(map(TaskListItem.model_validate, tasks))

@@ -15,7 +15,7 @@ from tickwell.forms.form_types import FormType
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.models.reviews import Decision
 from tickwell.models.snapshots import SnapshotKind
-from tickwell.models.tasks import CancellationCause, TaskStatus
+from tickwell.models.tasks import CancellationCause, Origin, TaskStatus
 from tickwell.tech_requests.schemas import TechRequestRead
 
 StatusFilter = TaskStatus | Literal["open", "overdue", "missed", "done", "cancelled"]
@@ -93,7 +93,9 @@ class TaskSummary(Schema):
     recurrence_rule_id: UUID | None
     freq: Frequency
     completion_mode: CompletionMode
-    due_at: datetime
+    origin: Origin
+    created_at: datetime
+    due_at: datetime | None = Field(description="Null unless origin is assigned.")
     opens_at: datetime | None
     closes_at: datetime | None = Field(description="From then on, an unsubmitted task is missed.")
     outside_window: bool = Field(description="It was first submitted while it was not open.")

@@ -7,9 +7,10 @@ from uuid import UUID
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell.access.revisions import WriteContext
-from tickwell.forms.answers import Answer, list_photo_ids
+from tickwell.forms.answers import Answer, list_photo_ids, pair_answers
 from tickwell.forms.form_types import FORM_RULES
-from tickwell.forms.scoring import FormScore, pair_answers, score_form
+from tickwell.forms.scoring import FormScore, score_form
+from tickwell.forms.visibility import list_visible_items
 from tickwell.models.snapshots import Snapshot, SnapshotKind
 from tickwell.models.tasks import Task
 from tickwell.tasks.schemas import SnapshotRead
@@ -69,7 +70,15 @@ def list_differing_item_ids(task: Task, snapshot: Snapshot) -> list[UUID]:
     pairs = zip(
         pair_answers(items, task.answers), pair_answers(items, snapshot.answers), strict=True
     )
-    return [item.id for (item, current), (_, seen) in pairs if current.content != seen.content]
+    item_ids = [item.id for (item, current), (_, seen) in pairs if current.content != seen.content]
+    if not item_ids or snapshot.kind is SnapshotKind.LATE_DRAFT:
+        return item_ids
+    visible_ids = {
+        item.id
+        for answers in (task.answers, snapshot.answers)
+        for item in list_visible_items(items, answers)
+    }
+    return [item_id for item_id in item_ids if item_id in visible_ids]
 
 
 def score_answers(task: Task, answers: Sequence[Answer]) -> FormScore:

@@ -10,9 +10,10 @@ from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
 from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.forms.answer_validation import list_answer_errors, validate_answers
-from tickwell.forms.answers import Answer, is_not_applicable
+from tickwell.forms.answers import Answer, is_not_applicable, pair_answers
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_kinds import has_valid_value
+from tickwell.forms.item_scoring import ItemScore
 from tickwell.forms.items import TemplateItem
 from tickwell.forms.merging import (
     ChangesByItemId,
@@ -21,7 +22,7 @@ from tickwell.forms.merging import (
     overlay_changes,
     restore_answer,
 )
-from tickwell.forms.scoring import ItemScore, pair_answers
+from tickwell.forms.visibility import add_calculations
 from tickwell.models.snapshots import Snapshot, SnapshotKind
 from tickwell.models.tasks import Submission, Task, TaskStatus
 from tickwell.models.users import User
@@ -65,8 +66,10 @@ def is_late_write(task: Task, write: TaskWrite) -> bool:
     return write.submission.submission_number <= reviewed_number
 
 
-def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Answer:
-    """Store the outcome with the answer, for reports and for clients that lack the answer key."""
+def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore | None) -> Answer:
+    """Store the outcome, for reports and for clients that lack the key. A hidden item has none."""
+    if score is None:
+        return answer.model_copy(update={"earned": None, "answered": False, "failed": False})
     return answer.model_copy(
         update={
             "earned": None if score.earned is None else str(score.earned),
@@ -77,14 +80,17 @@ def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore) -> Ans
 
 
 def update_score(task: Task) -> None:
+    task.answers = add_calculations(task.template.items, task.answers)
     score = score_answers(task, task.answers)
     items_by_id = {item.id: item for item in task.template.items}
     task.answers = [
-        annotate_answer(items_by_id[answer.item_id], answer, score.item_scores[answer.item_id])
+        annotate_answer(items_by_id[answer.item_id], answer, score.item_scores.get(answer.item_id))
         for answer in task.answers
     ]
     task.score_pct = score.score_pct
-    task.quality_pct = score.score_pct if task.counts_towards_quality else None
+    # An examination has no verdict, and no quality, until it is graded.
+    is_counted = task.counts_towards_quality and score.passed is not None
+    task.quality_pct = score.score_pct if is_counted else None
     task.passed = score.passed
     task.critical_failure = score.critical_failure
     task.failed_count = score.failed_count
@@ -184,11 +190,12 @@ def submit_task(
         context,
         task,
         SnapshotKind.SUBMISSION,
-        answers=seen_answers,
+        answers=add_calculations(items, seen_answers),
         submitted_at=submitted_at,
         write_id=write_id,
     )
     snapshots.append(snapshot)
+    task.answers = add_calculations(items, task.answers)
     flag_differences(task, snapshots)
     if task.answers_differ and not is_examination and list_answer_errors(items, task.answers):
         restore_latest_submission(context.session, task, snapshots)

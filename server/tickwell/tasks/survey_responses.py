@@ -6,47 +6,26 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from tickwell.access.revisions import WriteContext
-from tickwell.access.scope import Actor
 from tickwell.core.errors import IdConflictError, InvalidFieldError
 from tickwell.forms.form_types import FORM_RULES
-from tickwell.models.recurrence import CompletionMode, Frequency
-from tickwell.models.tasks import OPEN_STATUSES, Task, TaskStatus
+from tickwell.models.tasks import OPEN_STATUSES, Origin, Task
+from tickwell.tasks.on_demand import build_unassigned_task
 from tickwell.tasks.writes import TaskWrite, clamp_reported_time
 
-INHERITED_ATTRIBUTES = (
-    "org_id",
-    "template_id",
-    "template_version",
-    "template",
-    "type",
-    "label",
-    "created_at",
-    "occurrence_date",
-    "department_id",
-    "subject_department_id",
-    "assigned_by_id",
-)
+INHERITED_ATTRIBUTES = ("label", "department_id", "subject_department_id", "assigned_by_id")
 
 
 def build_survey_response(
-    parent: Task, actor: Actor, *, response_id: UUID, submitted_at: datetime
+    context: WriteContext, parent: Task, *, response_id: UUID, submitted_at: datetime
 ) -> Task:
-    """A response is due when it is given, so it is never late and falls in that day's reports."""
-    return Task(
-        **{name: getattr(parent, name) for name in INHERITED_ATTRIBUTES},
+    return build_unassigned_task(
+        context,
+        parent.template,
         id=response_id,
-        assignee_id=actor.id,
-        assignment_id=uuid4(),
+        origin=Origin.RESPONSE,
+        created_at=submitted_at,
         parent_task_id=parent.parent_task_id or parent.id,
-        freq=Frequency.NONE,
-        completion_mode=CompletionMode.ALL,
-        status=TaskStatus.ASSIGNED,
-        due_at=submitted_at,
-        answers=[],
-        snapshot_count=0,
-        snapshot_photo_ids=[],
-        submissions=[],
-        reviews=[],
+        **{name: getattr(parent, name) for name in INHERITED_ATTRIBUTES},
     )
 
 
@@ -62,11 +41,9 @@ def resolve_target(context: WriteContext, task: Task, write: TaskWrite) -> Task:
         if context.session.scalar(select(Task.id).where(Task.id == write.record_id)):
             raise IdConflictError(write.record_id)
         return build_survey_response(
-            task, context.actor, response_id=write.record_id, submitted_at=submitted_at
+            context, task, response_id=write.record_id, submitted_at=submitted_at
         )
     if task.status in OPEN_STATUSES:
         return task
     # Two phones each took a "first" response. Merging them would overwrite one customer's.
-    return build_survey_response(
-        task, context.actor, response_id=uuid4(), submitted_at=submitted_at
-    )
+    return build_survey_response(context, task, response_id=uuid4(), submitted_at=submitted_at)

@@ -17,6 +17,7 @@ from tickwell.forms.content import TemplateVersionRead
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
 from tickwell.tasks.conditions import build_fillable_condition
+from tickwell.tasks.on_demand import apply_author_settings, start_task
 from tickwell.tasks.queries import load_tasks, serialise_version
 from tickwell.tasks.schemas import TaskRead
 from tickwell.tasks.submission import apply_task_write, require_involvement
@@ -76,8 +77,11 @@ def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:
     )
     for task_id, write in zip(task_ids, writes, strict=True):
         if task_id not in tasks:
-            raise NotFoundError("Task", task_id)
+            if write.parent_task_id:
+                raise NotFoundError("Task", task_id)
+            tasks[task_id] = start_task(context, write)
         require_involvement(tasks[task_id], context.actor)
         task = resolve_target(context, tasks[task_id], write)
+        apply_author_settings(context, task, write)
         apply_task_write(context, task, write)
         context.session.add(task)

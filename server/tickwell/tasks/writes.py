@@ -12,6 +12,7 @@ from tickwell.core.schemas import Instant, Schema, ShortText
 from tickwell.forms.merging import AnswerChange
 from tickwell.models.tasks import Task
 
+MAX_VERSION = 2**31 - 1
 ANSWER_FIELD_COUNT = len(AnswerChange.model_fields.keys() - AnswerChange.metadata_fields)
 MAX_ANSWER_CHANGE_COUNT = limits.MAX_ITEM_COUNT * (ANSWER_FIELD_COUNT + limits.MAX_PHOTO_COUNT)
 
@@ -35,6 +36,13 @@ class TaskWrite(RecordWrite):
     parent_task_id: UUID | None = Field(
         default=None, description="Adds a response, with the id recordId, to this survey task."
     )
+    template_id: UUID | None = Field(
+        default=None, description="With templateVersion, starts a form if recordId is new."
+    )
+    template_version: int = Field(default=1, ge=1, le=MAX_VERSION)
+    label: ShortText = Field(default="", description="Only for a form started on demand.")
+    subject_department_id: UUID | None = None
+    cancelled: bool = Field(default=False, description="Deletes the draft of such a form.")
     anonymous: bool = True
     respondent_name: ShortText | None = None
 

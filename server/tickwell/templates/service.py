@@ -24,7 +24,7 @@ from tickwell.core.errors import (
 )
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
-from tickwell.forms.content import TemplateContent, protect_key
+from tickwell.forms.content import OnDemand, TemplateContent, protect_key
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_validation import validate_items
 from tickwell.models.templates import Template, TemplateStatus, TemplateVersion
@@ -73,6 +73,8 @@ def save_content(context: WriteContext, template: Template, data: TemplateSave) 
     session, now = context.session, context.now
     is_publishing = data.status is TemplateStatus.PUBLISHED
     validate_items(data.items, FORM_RULES[data.type], is_publishing=is_publishing)
+    if data.on_demand is not OnDemand.OFF and FORM_RULES[data.type].is_examination:
+        raise InvalidFieldError("onDemand", "test_on_demand", "onDemand must be off for a test")
     content = get_content(data)
     assign_attributes(template, content)
     template.status = data.status

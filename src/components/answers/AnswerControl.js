@@ -1,7 +1,7 @@
 import { getInvalidText, hasValidValue } from '../../domain/answers';
 import { getItemKind } from '../../domain/itemKinds';
 import { canFailOnAnswer, offersNotApplicable } from '../../domain/items';
-import { scoreItem } from '../../domain/scoring';
+import { scoreItem } from '../../domain/itemScoring';
 import { pickChangedFields } from '../../utils/collections';
 import { AnswerButton } from './AnswerButton';
 import { ChoiceControl } from './ChoiceControl';
@@ -9,6 +9,8 @@ import { DateTimeControl } from './DateTimeControl';
 import { NumberControl } from './NumberControl';
 import { PhotoControl } from './PhotoControl';
 import { RatingControl } from './RatingControl';
+import { SignatureControl } from './SignatureControl';
+import { SumControl } from './SumControl';
 import { TextControl } from './TextControl';
 import { YesNoControl } from './YesNoControl';
 
@@ -20,6 +22,8 @@ const CONTROLS = {
   option: ChoiceControl,
   photos: PhotoControl,
   instant: DateTimeControl,
+  signature: SignatureControl,
+  sum: SumControl,
 };
 
 function getAnswerColor(item, answer) {
@@ -60,6 +64,7 @@ export function AnswerControl({ item, answer, showsVerdict = true, onChange, ...
     <Control
       key={item.id}
       item={item}
+      answer={answer}
       value={notApplicable ? null : answer.value}
       invalidText={getInvalidText(answer)}
       color={showsVerdict ? getAnswerColor(item, answer) : 'primary'}

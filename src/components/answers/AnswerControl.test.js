@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../dev/testing/records';
 import { openTask, pressControl, typeText } from '../../../dev/testing/renderApp';
@@ -14,12 +14,30 @@ async function removePhoto() {
   await pressControl('button', 'Remove');
 }
 
+function drawStroke() {
+  const fireTouch = (name, position) =>
+    act(() => {
+      const nativeEvent = {
+        pageX: position,
+        pageY: position,
+        locationX: position,
+        locationY: position,
+      };
+      screen.getByRole('img', { name: /^Question/ }).props[name]({ nativeEvent });
+    });
+  fireTouch('onResponderGrant', 10);
+  fireTouch('onResponderMove', 40);
+  fireTouch('onResponderRelease', 40);
+}
+
 const clearValue = () => pressControl('button', 'Clear');
 
 describe.each([
   ['yesno', () => pressControl('radio', 'Yes'), clearValue, 'Yes'],
   ['score5', () => pressControl('radio', '4, Good'), clearValue, '4 of 5'],
   ['choice', () => pressControl('radio', 'Blue'), clearValue, 'Blue'],
+  ['multichoice', () => pressControl('checkbox', 'Blue'), clearValue, 'Blue'],
+  ['signature', drawStroke, clearValue, 'Signed'],
   ['number', () => typeText('Question', '3,5'), clearValue, /^3.5$/],
   ['money', () => typeText('Question', '12,5'), clearValue, /^12.50$/],
   ['text', () => typeText('Question', 'Spotless'), clearValue, 'Spotless'],

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatIndexes, getItemKind, parseIndexes } from '../../domain/itemKinds';
 import { spacing } from '../../theme';
+import { toggleElement } from '../../utils/collections';
 import { AppIcon, AppText, OptionButton } from '../ui';
 
 const SELECTED_ICONS = {
@@ -10,20 +12,34 @@ const SELECTED_ICONS = {
 };
 
 export function ChoiceControl({ item, value, color, onChange }) {
+  const { allowsSeveralOptions } = getItemKind(item);
+  const selectedIndexes = parseIndexes(value);
+  const [selectedIcon, blankIcon] = allowsSeveralOptions
+    ? ['checkbox-marked', 'checkbox-blank-outline']
+    : [SELECTED_ICONS[color], 'radiobox-blank'];
+  const selectOption = index =>
+    onChange(
+      formatIndexes(allowsSeveralOptions ? toggleElement(selectedIndexes, index) : [index]) || null,
+    );
+
   return (
-    <View role="radiogroup" aria-label={item.text} style={styles.options}>
+    <View
+      role={allowsSeveralOptions ? 'group' : 'radiogroup'}
+      aria-label={item.text}
+      style={styles.options}>
       {item.options.map((option, index) => {
-        const isSelected = value === String(index);
+        const isSelected = selectedIndexes.includes(index);
         return (
           <OptionButton
             key={index}
+            role={allowsSeveralOptions ? 'checkbox' : 'radio'}
             label={option}
             isSelected={isSelected}
             color={color}
-            onPress={() => onChange(String(index))}
+            onPress={() => selectOption(index)}
             style={styles.option}>
             <AppIcon
-              name={isSelected ? SELECTED_ICONS[color] : 'radiobox-blank'}
+              name={isSelected ? selectedIcon : blankIcon}
               color={isSelected ? color : 'textMuted'}
             />
             <AppText style={styles.label}>{option}</AppText>

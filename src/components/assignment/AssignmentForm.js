@@ -9,11 +9,12 @@ import * as endpoints from '../../services/endpoints';
 import { selectDepartmentOptions, selectTemplate } from '../../store/directory/directorySelectors';
 import { formatPeopleCount } from '../../utils/formatNumbers';
 import { OfflineAlert } from '../sync/OfflineAlert';
-import { FormField, FormInput, FormLayout, InlineAlert, ListSection, PickerRow } from '../ui';
+import { FormField, FormInput, FormLayout, InlineAlert, ListSection } from '../ui';
 import { describeAssignment } from './assignmentText';
 import { convertToRequests, countAssignees } from './assignmentValues';
 import { AudienceField } from './AudienceField';
 import { CompletionModeField } from './CompletionModeField';
+import { SubjectRow } from './SubjectRow';
 import { TemplateField } from './TemplateField';
 import { TimingFields } from './TimingFields';
 
@@ -94,12 +95,10 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
       {formType?.hasSubject && departmentOptions.length > 0 && (
         <ListSection>
           <FormField
-            component={PickerRow}
+            component={SubjectRow}
             control={control}
             name="subjectDepartmentId"
-            icon="office-building-outline"
-            title={`${formType.label} of`}
-            options={[{ value: null, label: 'Their own department' }, ...departmentOptions]}
+            formType={formType}
           />
         </ListSection>
       )}

@@ -1,7 +1,6 @@
 import { useDispatch, useStore } from 'react-redux';
 
-import { getAnsweredItems } from '../../domain/answers';
-import { getPassThreshold } from '../../domain/scoring';
+import { computeProgress, getPassThreshold } from '../../domain/scoring';
 import { useOpenSheet } from '../../hooks/contexts';
 import { finishExamination } from '../../store/tasks/examinationThunks';
 import { selectTask } from '../../store/tasks/taskSelectors';
@@ -23,7 +22,8 @@ export function ExaminationForm({ task, template }) {
 
   function confirmFinish() {
     const missingCount =
-      items.length - getAnsweredItems(items, selectTask(store.getState(), task.id).answers).length;
+      items.length -
+      computeProgress(items, selectTask(store.getState(), task.id).answers).answeredCount;
     const warning =
       missingCount > 0
         ? `${formatCount(missingCount, 'question has', 'questions have')} no valid answer and will earn nothing. `

@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasText, hasValidValue } from '../../domain/answers';
 import { getItemKind } from '../../domain/itemKinds';
-import { isGradable } from '../../domain/scoring';
+import { isGradable } from '../../domain/itemScoring';
 import { getEntryOutcome } from '../../domain/verdicts';
 import { spacing } from '../../theme';
 import { formatAnswer, formatItemTitle, formatRange } from '../../utils/formatAnswers';
 import { formatCount, formatDecimal } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
+import { SignatureImage } from '../answers/SignatureImage';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { ConflictList } from '../sync/ConflictList';
 import { ItemHeading } from '../taskForm/ItemHeading';
@@ -62,13 +63,16 @@ export function AnswerRow({ entry, showsSection, submitterId, children }) {
     <View style={styles.row}>
       {!showsSection && <AppIcon {...OUTCOME_ICONS[outcome]} size={20} />}
       <View style={styles.content}>
-        <ItemHeading title={formatItemTitle(item)} details={[details]}>
+        <ItemHeading title={formatItemTitle(item, entry.number)} details={[details]}>
           {!isParagraph && value}
         </ItemHeading>
         {isParagraph && (
           <AppText color={failed ? 'error' : 'textSecondary'} selectable>
             {text}
           </AppText>
+        )}
+        {getItemKind(item).valueType === 'signature' && outcome === 'recorded' && (
+          <SignatureImage answer={answer} />
         )}
         {hasText(answer.comment) && <AppText selectable>{`“${answer.comment.trim()}”`}</AppText>}
         <PhotoGrid photoIds={answer.photoIds} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { hasText, pairAnswers } from '../../domain/answers';
-import { scoreItem } from '../../domain/scoring';
+import { scoreItem } from '../../domain/itemScoring';
 import { spacing } from '../../theme';
 import { formatAnswer, formatItemTitle } from '../../utils/formatAnswers';
 import { formatClockTime } from '../../utils/formatDates';

@@ -17,11 +17,13 @@ export function OpenTaskActions({ task }) {
           openSheet(CancelTasksSheet, { taskIds: [task.id], onCancelled: navigation.goBack })
         }
       />
-      <AppButton
-        label="Move deadline"
-        variant="secondary"
-        onPress={() => openSheet(MoveDeadlineSheet, { task })}
-      />
+      {task.dueAt && (
+        <AppButton
+          label="Move deadline"
+          variant="secondary"
+          onPress={() => openSheet(MoveDeadlineSheet, { task })}
+        />
+      )}
     </EqualColumns>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { pairAnswers } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { getPassThreshold, scoreItems } from '../../domain/scoring';
 import { isScoreCurrent } from '../../domain/tasks';
@@ -25,6 +26,8 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
   const [expandedNames, setExpandedNames] = useState([]);
   const formType = FORM_TYPES[task.type];
   const entries = scoreItems(template.items, task.answers, formType);
+  // An earlier submission can have answers to items that are now hidden.
+  const allPairs = pairAnswers(template.items, task.answers);
   const { Outcome } = FORM_FLOWS[formType.flow];
   const pendingPhotoCount = task.pendingPhotoIds?.length ?? 0;
 
@@ -68,12 +71,18 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
     unchanged: () => (
       <ListRow icon="alert-outline" title="Nothing was changed" titleColor="warning" />
     ),
-    history: row => <HistoryRow row={row} entries={entries} now={now} />,
+    history: row => <HistoryRow row={row} entries={allPairs} now={now} />,
   };
 
   return (
     <GroupedList
-      groups={buildReportGroups({ task, entries, expandedNames, isGrading: Boolean(onGrade) })}
+      groups={buildReportGroups({
+        task,
+        entries,
+        allPairs,
+        expandedNames,
+        isGrading: Boolean(onGrade),
+      })}
       renderRow={row => rowRenderers[row.type](row)}
       header={
         <>

@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import { FORM_TYPES } from '../../domain/formTypes';
-import { isScoreCurrent } from '../../domain/tasks';
+import { isScoreCurrent, isScoreProvisional } from '../../domain/tasks';
 import { getEntryOutcome, getVerdictColor } from '../../domain/verdicts';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatDates';
@@ -67,7 +67,7 @@ export function ResultSummary({ task, template, entries, now }) {
           <ScoreRing
             percent={task.scorePct}
             text={formatPercent(task.scorePct)}
-            label="Score"
+            label={isScoreProvisional(task) ? 'Provisional' : 'Score'}
             color={verdictColor === 'warning' ? 'amber' : verdictColor}
           />
         ) : (
@@ -87,7 +87,9 @@ export function ResultSummary({ task, template, entries, now }) {
             {isReceiptDelayed(task) && (
               <DetailText>{`Received ${formatTime(task.receivedAt)}`}</DetailText>
             )}
-            {task.late !== false && <DetailText>{`Due ${formatTime(task.dueAt)}`}</DetailText>}
+            {task.dueAt && task.late !== false && (
+              <DetailText>{`Due ${formatTime(task.dueAt)}`}</DetailText>
+            )}
           </View>
           <TaskBadges task={task} showsFindings={false}>
             <StatusLabel {...describeTaskStatus(task, now)} />

@@ -1,4 +1,5 @@
 // The report's groups about earlier versions of the answers. Snapshots exist only online.
+import { isScoreProvisional } from '../../domain/tasks';
 
 const LATE_TITLES = {
   late_draft: 'Draft received after the submission',
@@ -47,14 +48,18 @@ function getSubmissionTitle({ submissionNumber }, reviews) {
 }
 
 /** Each row is {title, at} with a review, or with any of a score and a snapshot. */
-export function buildHistoryRows({ submissions, reviews, snapshots = [] }) {
+export function buildHistoryRows(task) {
+  const { submissions, reviews, snapshots = [] } = task;
   const rows = submissions.flatMap(submission => {
     const hasSameNumber = entry => entry.submissionNumber === submission.submissionNumber;
     return [
       {
         title: getSubmissionTitle(submission, reviews),
         at: submission.submittedAt,
-        scorePct: submission.scorePct,
+        scorePct:
+          isScoreProvisional(task) && submission === submissions.at(-1)
+            ? null
+            : submission.scorePct,
         snapshot: snapshots.find(hasSameNumber),
       },
       ...reviews.filter(hasSameNumber).map(review => ({ review, at: review.at })),

@@ -2,7 +2,8 @@
 import { hasText, isAnswered } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { getItemKind } from '../../domain/itemKinds';
-import { computeScorePct, isGradable } from '../../domain/scoring';
+import { isGradable } from '../../domain/itemScoring';
+import { computeScorePct } from '../../domain/scoring';
 import { groupBySection } from '../../domain/sections';
 import { isScoreCurrent } from '../../domain/tasks';
 import { capitaliseText } from '../../utils/formatText';
@@ -34,7 +35,11 @@ function buildSectionRows(sections, expandedNames) {
 export function listLeadingAmounts(task, entries) {
   return FORM_TYPES[task.type].leadsWithAmounts
     ? entries
-        .filter(({ item, answer }) => getItemKind(item).isMoney && isAnswered(item, answer))
+        .filter(
+          ({ item, answer }) =>
+            (getItemKind(item).isMoney || getItemKind(item).isCalculated) &&
+            isAnswered(item, answer),
+        )
         .slice(0, MAX_LEADING_AMOUNT_COUNT)
     : [];
 }
@@ -43,7 +48,7 @@ function hasEvidence({ answer }) {
   return hasText(answer.comment) || answer.photoIds.length + answer.conflicts.length > 0;
 }
 
-export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
+export function buildReportGroups({ task, entries, allPairs, expandedNames, isGrading }) {
   const formType = FORM_TYPES[task.type];
   const gradableEntries = isGrading
     ? entries.filter(({ item, answer }) => isGradable(item, answer))
@@ -60,7 +65,7 @@ export function buildReportGroups({ task, entries, expandedNames, isGrading }) {
     formType.showsSectionScores && isScoreCurrent(task) ? 'Section scores' : 'All answers';
 
   return [
-    ...buildDifferenceGroups(task, entries),
+    ...buildDifferenceGroups(task, allPairs),
     {
       title: `${capitaliseText(formType.findingNoun)}s`,
       items: buildAnswerRows(failedEntries, { isFinding: true }),

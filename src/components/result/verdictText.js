@@ -1,6 +1,6 @@
 import { FORM_TYPES } from '../../domain/formTypes';
 import { computeScorePct, getPassThreshold } from '../../domain/scoring';
-import { isScoreCurrent } from '../../domain/tasks';
+import { isScoreCurrent, isScoreProvisional } from '../../domain/tasks';
 import { getEntryOutcome } from '../../domain/verdicts';
 import { formatCount } from '../../utils/formatNumbers';
 
@@ -51,6 +51,12 @@ export function describeVerdict(task, template, entries) {
   }
   if (task.criticalFailure) {
     return { title: 'Failed: critical item' };
+  }
+  if (isScoreProvisional(task)) {
+    return {
+      title: 'Waiting to be graded',
+      explanation: `The score leaves out ${formatCount(task.ungradedCount, 'answer')} that a manager has yet to grade.`,
+    };
   }
   if (task.passed === false) {
     return {

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { showMessage } from '../../utils/showMessage';
+import { DrawingContext } from '../answers/SignatureControl';
 import { StorageAlert } from '../sync/StorageAlert';
 import {
   AppProgressBar,
@@ -16,6 +18,7 @@ const EXIT_HOLD_MS = 1_500;
 
 /** A page of customer mode. Holding its close button is the only way out. */
 export function CustomerLayout({ pageNumber, pageCount, footer, onExit, children }) {
+  const [isDrawing, setIsDrawing] = useState(false);
   const header = (
     <View style={styles.header}>
       {pageCount > 0 && (
@@ -36,9 +39,9 @@ export function CustomerLayout({ pageNumber, pageCount, footer, onExit, children
   return (
     <>
       <ScreenLayout isPlain header={header} footer={footer}>
-        <ScrollBody key={pageNumber} contentStyle={styles.content}>
+        <ScrollBody key={pageNumber} scrollEnabled={!isDrawing} contentStyle={styles.content}>
           <StorageAlert />
-          {children}
+          <DrawingContext value={setIsDrawing}>{children}</DrawingContext>
         </ScrollBody>
       </ScreenLayout>
       <DoubleTapGuard key={pageNumber} />

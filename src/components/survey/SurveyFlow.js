@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { listVisibleItems } from '../../domain/visibility';
 import { submitSurveyResponse } from '../../store/tasks/taskThunks';
 import { FormIntroduction } from '../taskForm/FormIntroduction';
 import { AppButton } from '../ui';
@@ -64,7 +65,7 @@ export function SurveyFlow({ task, template }) {
   return (
     <SurveyHandOver
       task={task}
-      itemCount={template.items.length}
+      itemCount={listVisibleItems(template.items, []).length}
       respondent={respondent}
       isLocked={isLocked}
       onChange={setRespondent}

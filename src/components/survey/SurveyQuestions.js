@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { EMPTY_ANSWER } from '../../domain/answers';
 import { findAnswerError } from '../../domain/answerValidation';
+import { listVisibleItems } from '../../domain/visibility';
 import { selectOrganisation } from '../../store/account/accountSlice';
 import { AnswerControl } from '../answers/AnswerControl';
 import { ItemActions } from '../taskForm/ItemActions';
@@ -11,11 +12,17 @@ import { AppButton, AppText, DetailText, EqualColumns, InlineAlert } from '../ui
 import { CustomerLayout } from './CustomerLayout';
 
 /** One question a page. `onFinish` receives the changed answer fields by item id. */
-export function SurveyQuestions({ items, isAnonymous, onFinish, onExit }) {
+export function SurveyQuestions({ items: allItems, isAnonymous, onFinish, onExit }) {
   const organisation = useSelector(selectOrganisation);
   const [index, setIndex] = useState(0);
   const [fieldsByItemId, setFieldsByItemId] = useState({});
   const [blockedIndex, setBlockedIndex] = useState(null);
+  const answers = Object.entries(fieldsByItemId).map(([itemId, fields]) => ({
+    ...EMPTY_ANSWER,
+    itemId,
+    ...fields,
+  }));
+  const items = listVisibleItems(allItems, answers);
   const item = items[index];
   const answer = { ...EMPTY_ANSWER, ...fieldsByItemId[item.id] };
   const errorCode = findAnswerError(item, answer, {});

@@ -1,6 +1,7 @@
 import { InlineAlert } from '../ui';
 
 const CAUSE_MESSAGES = {
+  author: 'Its author deleted the draft.',
   replaced: 'Another task has taken its place.',
   away: 'It is due during an absence.',
   no_members: 'Nobody is in its team. It returns when someone joins.',

@@ -32,6 +32,7 @@ function getRequiredMessage(item, isPhotoAccessDenied) {
 export function FormItem({
   item,
   answer,
+  number,
   authorName,
   showsErrors,
   isPhotoAccessDenied,
@@ -65,10 +66,10 @@ export function FormItem({
   return (
     <View
       role="group"
-      aria-label={formatItemTitle(item)}
-      style={[styles.item, hasError && styles.invalidItem]}>
+      aria-label={formatItemTitle(item, number)}
+      style={[styles.item, item.visibleIf && styles.followUp, hasError && styles.invalidItem]}>
       <AttachmentButtons isShown={!hasNarrowControl} {...buttonProps}>
-        <ItemHeading title={formatItemTitle(item)} details={[item.instructions]}>
+        <ItemHeading title={formatItemTitle(item, number)} details={[item.instructions]}>
           {(range || !item.required) && (
             <DetailText>{joinDetails(range, !item.required && 'Optional')}</DetailText>
           )}
@@ -94,7 +95,7 @@ export function FormItem({
           key={item.id}
           ref={commentRef}
           label="Comment"
-          placeholder="Comment"
+          placeholder={errorCode === 'comment_required' ? 'What did you do about it?' : 'Comment'}
           value={answer.comment ?? ''}
           maxLength={limits.MAX_LONG_TEXT_LENGTH}
           multiline
@@ -122,5 +123,6 @@ export function FormItem({
 
 const useStyles = createStylesHook(colors => ({
   item: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  followUp: { paddingLeft: spacing.lg - 3, borderLeftWidth: 3, borderLeftColor: colors.primary },
   invalidItem: { backgroundColor: colors.errorContainer },
 }));

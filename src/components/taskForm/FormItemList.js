@@ -1,12 +1,13 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { groupBySection } from '../../domain/sections';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { spacing } from '../../theme';
 import { ReadingFocusContext, useReadingFocus } from '../answers/readingFocus';
+import { DrawingContext } from '../answers/SignatureControl';
 import { CardRow } from '../ui';
 
 function buildRows(items) {
@@ -32,6 +33,9 @@ export function FormItemList({ ref, items, header, renderHeading, renderItem }) 
   useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
   const rows = useMemo(() => buildRows(items), [items]);
   const { itemId } = useRoute().params;
+  const navigation = useNavigation();
+  const [isDrawing, setIsDrawing] = useState(false);
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isDrawing }), [isDrawing, navigation]);
 
   const scrollToKey = useCallback(
     key => {
@@ -61,24 +65,27 @@ export function FormItemList({ ref, items, header, renderHeading, renderItem }) 
 
   return (
     <ReadingFocusContext value={readingFocus}>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        initialScrollIndex={itemId && rows.findIndex(row => row.key === itemId)}
-        renderItem={renderRow}
-        keyExtractor={row => row.key}
-        getItemType={row => row.item?.kind ?? 'heading'}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            <View />
-          </View>
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={styles.content}
-      />
+      <DrawingContext value={setIsDrawing}>
+        <FlashList
+          scrollEnabled={!isDrawing}
+          ref={listRef}
+          data={rows}
+          initialScrollIndex={itemId && rows.findIndex(row => row.key === itemId)}
+          renderItem={renderRow}
+          keyExtractor={row => row.key}
+          getItemType={row => row.item?.kind ?? 'heading'}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {header}
+              <View />
+            </View>
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
+          contentContainerStyle={styles.content}
+        />
+      </DrawingContext>
     </ReadingFocusContext>
   );
 }

@@ -5,18 +5,18 @@ import { formatPercent } from '../../utils/formatNumbers';
 import { AppProgressBar, AppText, DetailText, InlineGroup } from '../ui';
 
 export function FormProgress({ items, answers }) {
-  const { answeredCount, runningScorePct } = computeProgress(items, answers);
+  const { answeredCount, itemCount, runningScorePct } = computeProgress(items, answers);
   return (
     <View style={styles.progress}>
       <InlineGroup isSpread>
-        <DetailText>{`${answeredCount} of ${items.length} answered`}</DetailText>
+        <DetailText>{`${answeredCount} of ${itemCount} answered`}</DetailText>
         {runningScorePct !== null && (
           <DetailText>
             Score so far <AppText variant="label">{formatPercent(runningScorePct)}</AppText>
           </DetailText>
         )}
       </InlineGroup>
-      <AppProgressBar fraction={answeredCount / items.length} />
+      <AppProgressBar fraction={answeredCount / itemCount} />
     </View>
   );
 }

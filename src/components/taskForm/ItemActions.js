@@ -8,7 +8,11 @@ export function ItemActions({ item, answer, notApplicableLabel = 'N/A', onChange
     offersNotApplicable(item) && !getItemKind(item).hasNotApplicableOption;
   const hasAnswer = answer.value !== null || answer.unparsedText !== null || answer.notApplicable;
   const isClearable =
-    hasAnswer && (!item.required || (hasNotApplicableLink && answer.notApplicable));
+    hasAnswer &&
+    !getItemKind(item).isCalculated &&
+    (!item.required ||
+      getItemKind(item).valueType === 'signature' ||
+      (hasNotApplicableLink && answer.notApplicable));
   return (
     <LinkRow>
       {hasNotApplicableLink && !answer.notApplicable && (

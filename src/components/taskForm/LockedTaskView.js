@@ -13,10 +13,12 @@ import { TaskLockAlert } from './TaskLockAlert';
 /** A task's questions, with any answers so far, while it cannot be answered. */
 export function LockedTaskView({ task, template, lock }) {
   const answers = useSelector(state => selectTask(state, task.id)?.answers);
-  const groups = groupBySection(template.items).map(({ name, items }) => ({
-    title: name,
-    items: scoreItems(items, answers ?? []).map(entry => ({ ...entry, id: entry.item.id })),
+  const entries = scoreItems(template.items, answers ?? []).map(entry => ({
+    ...entry,
+    id: entry.item.id,
+    section: entry.item.section,
   }));
+  const groups = groupBySection(entries).map(({ name, items }) => ({ title: name, items }));
 
   function renderEntry(entry) {
     const { item, answer } = entry;
@@ -24,7 +26,7 @@ export function LockedTaskView({ task, template, lock }) {
       <AnswerRow entry={entry} submitterId={task.assigneeId} />
     ) : (
       <ListRow
-        title={formatItemTitle(item)}
+        title={formatItemTitle(item, entry.number)}
         subtitle={joinDetails(item.instructions, formatRange(item))}
       />
     );

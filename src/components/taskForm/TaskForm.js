@@ -1,12 +1,15 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { groupBySection } from '../../domain/sections';
 import { useOpenSheet } from '../../hooks/contexts';
+import { selectVisibleItems } from '../../store/tasks/taskSelectors';
 import { formatCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 import { IconAction, ScreenLayout } from '../ui';
 import { FormItemList } from './FormItemList';
+import { OnDemandSettings } from './OnDemandSettings';
 import { SectionJumpSheet } from './SectionJumpSheet';
 import { TaskAlerts } from './TaskAlerts';
 import { TaskFormFooter } from './TaskFormFooter';
@@ -20,7 +23,7 @@ export function TaskForm({ task, template }) {
   const openSheet = useOpenSheet();
   const listRef = useRef(null);
   const [showsErrors, setShowsErrors] = useState(false);
-  const { items } = template;
+  const items = useSelector(state => selectVisibleItems(state, task.id), shallowEqual);
   const sections = groupBySection(items);
 
   function openSectionList() {
@@ -57,12 +60,17 @@ export function TaskForm({ task, template }) {
           }
         />
       }
-      toolbar={<TaskProgress taskId={task.id} items={items} />}
+      toolbar={<TaskProgress taskId={task.id} items={template.items} />}
       footer={<TaskFormFooter task={task} onBlocked={showInvalidItems} />}>
       <FormItemList
         ref={listRef}
         items={items}
-        header={<TaskAlerts task={task} items={items} />}
+        header={
+          <>
+            <TaskAlerts task={task} items={template.items} />
+            {task.origin === 'on_demand' && !task.submittedAt && <OnDemandSettings task={task} />}
+          </>
+        }
         renderHeading={section => <TaskSectionHeading taskId={task.id} section={section} />}
         renderItem={item => <TaskItem taskId={task.id} item={item} showsErrors={showsErrors} />}
       />

@@ -13,7 +13,8 @@ export function TaskFormHeader({ task, action }) {
   const isDraft = useSelector(state => selectTask(state, task.id)?.status === 'draft');
   const saveStatus = useSelector(selectHasStorageError) ? 'Not saved' : 'Saved';
   const isOverdue = isTaskOverdue(task, now);
-  const deadline = `${isOverdue ? 'Overdue since' : 'Due'} ${formatInstant(task.dueAt, now)}`;
+  const deadline =
+    task.dueAt && `${isOverdue ? 'Overdue since' : 'Due'} ${formatInstant(task.dueAt, now)}`;
   return (
     <StackHeader
       title={task.templateName}

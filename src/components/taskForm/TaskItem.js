@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ANSWER_FIELD_NAMES } from '../../domain/answers';
+import { ANSWER_FIELD_NAMES, EMPTY_ANSWER } from '../../domain/answers';
 import { hasEqualFields } from '../../domain/changes';
 import { getItemKind } from '../../domain/itemKinds';
-import { scoreItem } from '../../domain/scoring';
+import { scoreItem } from '../../domain/itemScoring';
 import { useAdapters, useRuntime } from '../../hooks/contexts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectIsPhotoAccessDenied } from '../../store/device/deviceSlice';
 import { attachAnswerPhotos } from '../../store/photos/photoThunks';
-import { selectAnswer } from '../../store/tasks/taskSelectors';
+import { selectVisiblePairs } from '../../store/tasks/taskSelectors';
 import { changeAnswer } from '../../store/tasks/taskThunks';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { TechRequestLink } from '../techRequests/TechRequestLink';
@@ -37,7 +37,9 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
   const { saveState } = useRuntime();
   const { haptics } = useAdapters();
   const openPhotoPicker = usePhotoPicker();
-  const answer = useSelector(state => selectAnswer(state, taskId, item.id), isSameAnswer);
+  const selectPair = state => selectVisiblePairs(state, taskId).get(item.id);
+  const answer = useSelector(state => selectPair(state)?.answer ?? EMPTY_ANSWER, isSameAnswer);
+  const number = useSelector(state => selectPair(state)?.number);
   const user = useCurrentUser();
   const isPhotoAccessDenied = useSelector(selectIsPhotoAccessDenied);
 
@@ -61,6 +63,7 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
     <FormItem
       item={item}
       answer={answer}
+      number={number}
       authorName={answer.givenBy?.id === user.id ? undefined : answer.givenBy?.name}
       isPhotoAccessDenied={isPhotoAccessDenied}
       onChange={handleChange}

@@ -1,10 +1,12 @@
 import { useSelector } from 'react-redux';
 
-import { isAnswered } from '../../domain/answers';
-import { selectAnswer } from '../../store/tasks/taskSelectors';
+import { EMPTY_ANSWER, isAnswered } from '../../domain/answers';
+import { selectVisiblePairs } from '../../store/tasks/taskSelectors';
 
 export function useAnsweredCount(taskId, items) {
-  return useSelector(
-    state => items.filter(item => isAnswered(item, selectAnswer(state, taskId, item.id))).length,
-  );
+  return useSelector(state => {
+    const pairs = selectVisiblePairs(state, taskId);
+    return items.filter(item => isAnswered(item, pairs.get(item.id)?.answer ?? EMPTY_ANSWER))
+      .length;
+  });
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getAnsweredItems } from '../../domain/answers';
+import { computeProgress } from '../../domain/scoring';
 import { selectTaskTemplate } from '../../store/tasks/taskSelectors';
 import { AppProgressBar, DetailText, InlineGroup } from '../ui';
 
@@ -10,11 +10,11 @@ export function DraftProgress({ task }) {
   if (!items) {
     return null;
   }
-  const answeredCount = getAnsweredItems(items, task.answers).length;
+  const { answeredCount, itemCount } = computeProgress(items, task.answers);
   return (
     <InlineGroup>
-      <AppProgressBar fraction={answeredCount / items.length} style={styles.track} />
-      <DetailText>{`${answeredCount} of ${items.length}`}</DetailText>
+      <AppProgressBar fraction={answeredCount / itemCount} style={styles.track} />
+      <DetailText>{`${answeredCount} of ${itemCount}`}</DetailText>
     </InlineGroup>
   );
 }

@@ -50,14 +50,13 @@ function describeSharing(task, user) {
   return author && isTaskOpen(task) ? `Started by ${nameUser(author)}` : 'Shared';
 }
 
-/** The list's heading names the day, except for a returned task. */
+/** The list's heading names the day, except for a returned task or one without a deadline. */
 function TaskDeadline({ task, status, now }) {
-  const showsDay = task.submittedAt && !isSameDay(task.dueAt, now);
+  const time = task.dueAt ?? task.createdAt;
+  const showsDay = (task.submittedAt || !task.dueAt) && !isSameDay(time, now);
   return (
     <RowFigure
-      value={
-        showsDay ? capitaliseText(formatRelativeDay(task.dueAt, now)) : formatClockTime(task.dueAt)
-      }
+      value={showsDay ? capitaliseText(formatRelativeDay(time, now)) : formatClockTime(time)}
       valueColor={status.color === 'neutral' ? 'text' : status.color}
       status={status.label}
       statusColor={status.color}
@@ -88,7 +87,7 @@ export function OwnTaskRow({ task, now }) {
           FORM_TYPES[task.type].label,
           formatTaskLabel(task),
           describeSharing(task, user),
-          !isOpen && formatPastDeadline(task, now),
+          !isOpen && task.dueAt && formatPastDeadline(task, now),
           note,
         )}
       </DetailText>

@@ -23,8 +23,10 @@ function ShiftChip({ now }) {
   );
 }
 
-export function TodaySummary({ doneCount, otherCount, now }) {
-  const totalCount = doneCount + otherCount;
+export function TodaySummary({ doneTasks, otherTasks, now }) {
+  const countAssigned = tasks => tasks.filter(task => task.dueAt).length;
+  const doneCount = countAssigned(doneTasks);
+  const totalCount = doneCount + countAssigned(otherTasks);
   return (
     totalCount > 0 && (
       <SummaryCard

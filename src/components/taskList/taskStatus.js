@@ -38,7 +38,7 @@ export function describeTaskStatus(task, now) {
     return { label: 'Overdue', color: 'error' };
   }
   const minuteCount = differenceInMinutes(task.dueAt, now, { roundingMethod: 'ceil' });
-  return minuteCount < DUE_SOON_MINUTES
+  return task.dueAt && minuteCount < DUE_SOON_MINUTES
     ? { label: `In ${minuteCount} min`, color: 'warning' }
     : TASK_STATUSES[task.status];
 }

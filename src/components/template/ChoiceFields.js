@@ -1,15 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
 import { hasText } from '../../domain/answers';
+import { getItemKind } from '../../domain/itemKinds';
 import limits from '../../domain/limits.json';
+import { hasDuplicateOptions } from '../../domain/templateValidation';
 import { FormField, IconAction, InlineGroup, InputBox, LabelledControl, LinkButton } from '../ui';
 import { BLANK_CHOICE } from './itemFormValues';
 
 const MIN_CHOICE_COUNT = 2;
 
-function validateChoices(choices) {
-  if (choices.filter(({ text }) => hasText(text)).length < MIN_CHOICE_COUNT) {
+function validateChoices(choices, values) {
+  const options = choices.map(({ text }) => text).filter(hasText);
+  if (options.length < MIN_CHOICE_COUNT) {
     return 'Enter at least two options.';
+  }
+  if (hasDuplicateOptions(options)) {
+    return 'Two options are the same.';
+  }
+  if (
+    !getItemKind(values).allowsSeveralOptions &&
+    choices.filter(({ isCorrect }) => isCorrect).length > 1
+  ) {
+    return 'Tick only one option.';
   }
   return (
     choices.every(({ text, isCorrect }) => hasText(text) || !isCorrect) ||
@@ -17,7 +29,7 @@ function validateChoices(choices) {
   );
 }
 
-function ChoiceList({ value: choices, hint, error, onChange }) {
+function ChoiceList({ value: choices, allowsSeveral, hint, error, onChange }) {
   const changeText = (index, text) =>
     onChange(
       choices.map((choice, otherIndex) => (otherIndex === index ? { ...choice, text } : choice)),
@@ -26,7 +38,7 @@ function ChoiceList({ value: choices, hint, error, onChange }) {
     onChange(
       choices.map((choice, otherIndex) => ({
         ...choice,
-        isCorrect: otherIndex === index && !choice.isCorrect,
+        isCorrect: otherIndex === index ? !choice.isCorrect : allowsSeveral && choice.isCorrect,
       })),
     );
   const removeChoice = index => onChange(choices.filter((_, otherIndex) => otherIndex !== index));
@@ -77,13 +89,14 @@ function ChoiceList({ value: choices, hint, error, onChange }) {
   );
 }
 
-export function ChoiceFields({ control, needsKey }) {
+export function ChoiceFields({ control, needsKey, allowsSeveral }) {
   return (
     <FormField
       component={ChoiceList}
       control={control}
       name="choices"
-      hint={`Tick the correct option.${needsKey ? '' : ' With none ticked, the item is not scored.'}`}
+      allowsSeveral={allowsSeveral}
+      hint={`Tick ${allowsSeveral ? 'every' : 'the'} correct option.${needsKey ? '' : ' With none ticked, the item is not scored.'}`}
       rules={{ validate: validateChoices }}
     />
   );

@@ -1,10 +1,9 @@
 import { TEMPLATE_MESSAGES } from '../../config/errorMessages';
 import { getItemKind } from '../../domain/itemKinds';
-import { findItemError } from '../../domain/templateValidation';
-import { formatRange } from '../../utils/formatAnswers';
+import { formatCondition, formatRange } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
-import { AppIcon, FieldError, IconAction, ListRow } from '../ui';
+import { AppIcon, DetailText, FieldError, IconAction, ListRow } from '../ui';
 
 const EVIDENCE_LABELS = { comment: 'Comment if it fails', photo: 'Photo if it fails' };
 
@@ -12,6 +11,7 @@ const EVIDENCE_LABELS = { comment: 'Comment if it fails', photo: 'Photo if it fa
 const KEY_DESCRIBERS = {
   yesNo: item => (item.correctOption === 1 ? 'Passes on No' : ''),
   decimal: formatRange,
+  sum: formatRange,
 };
 
 function describeItem(item) {
@@ -25,7 +25,7 @@ function describeItem(item) {
   );
 }
 
-export function ItemRow({ item, formType, isEditable, onEdit, onOpenMenu }) {
+export function ItemRow({ item, source, errorCode, isEditable, onEdit, onOpenMenu }) {
   return (
     <ListRow
       title={item.text}
@@ -41,7 +41,10 @@ export function ItemRow({ item, formType, isEditable, onEdit, onOpenMenu }) {
         )
       }
       onPress={isEditable ? onEdit : undefined}>
-      <FieldError message={TEMPLATE_MESSAGES[findItemError(item, formType)]} />
+      {source && !errorCode && (
+        <DetailText color="primary">{`Asked if “${source.text}” ${formatCondition(item.visibleIf, source)}`}</DetailText>
+      )}
+      <FieldError message={TEMPLATE_MESSAGES[errorCode]} />
     </ListRow>
   );
 }

@@ -1,25 +1,30 @@
 import { View } from 'react-native';
 
+import { getItemKind } from '../../domain/itemKinds';
+import { canFailOnAnswer, canHavePoints } from '../../domain/items';
 import limits from '../../domain/limits.json';
 import { FormField, NumberStepper, SegmentedInput, SwitchRow } from '../ui';
 import { EVIDENCE_OPTIONS } from './templateLabels';
 
 /** The settings that the item sheet shares with "Paste a list". `children` are further switches. */
-export function ItemRuleFields({ control, formType, canFail, children }) {
+export function ItemRuleFields({ control, formType, item, children }) {
+  const { isCalculated } = getItemKind(item);
   return (
     <>
-      <FormField
-        component={NumberStepper}
-        control={control}
-        name="points"
-        label="Points"
-        max={limits.MAX_POINTS}
-      />
+      {canHavePoints(item) && (
+        <FormField
+          component={NumberStepper}
+          control={control}
+          name="points"
+          label="Points"
+          max={limits.MAX_POINTS}
+        />
+      )}
       <View>
-        {!formType.isExamination && (
+        {!formType.isExamination && !isCalculated && (
           <FormField component={SwitchRow} control={control} name="required" label="Required" />
         )}
-        {formType.allowsNotApplicable && (
+        {formType.allowsNotApplicable && !isCalculated && (
           <FormField
             component={SwitchRow}
             control={control}
@@ -29,7 +34,7 @@ export function ItemRuleFields({ control, formType, canFail, children }) {
         )}
         {children}
       </View>
-      {formType.allowsEvidence && canFail && (
+      {formType.allowsEvidence && canFailOnAnswer(item) && (
         <FormField
           component={SegmentedInput}
           control={control}

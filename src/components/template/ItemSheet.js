@@ -1,17 +1,23 @@
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ITEM_KINDS } from '../../domain/itemKinds';
-import { canFailOnAnswer } from '../../domain/items';
+import { canHavePoints } from '../../domain/items';
 import limits from '../../domain/limits.json';
 import { createRequiredRule } from '../../utils/formRules';
 import { FormField, FormInput, FormSheet, SwitchRow } from '../ui';
-import { convertToFormValues, convertToItem } from './itemFormValues';
+import { ConditionField } from './ConditionField';
+import {
+  convertToFormValues,
+  convertToItem,
+  getDefaultEvidence,
+  listRenamedOptions,
+} from './itemFormValues';
 import { ItemRuleFields } from './ItemRuleFields';
 import { KindFields } from './KindFields';
 import { KindPicker } from './KindPicker';
 
-export function ItemSheet({ item, formType, onSave, onClose }) {
-  const form = useForm({ defaultValues: convertToFormValues(item) });
+export function ItemSheet({ item, formType, earlierItems, onSave, onClose }) {
+  const form = useForm({ defaultValues: convertToFormValues(item, formType) });
   const { control } = form;
   const editedItem = convertToItem(useWatch({ control }));
   const { kind } = editedItem;
@@ -20,6 +26,9 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
   /** A new item also takes the kind's defaults, except in the fields that the user has changed. */
   function changeKind(newKind) {
     form.setValue('kind', newKind, { shouldDirty: true });
+    if (isNew && !form.getFieldState('evidenceOnFail').isDirty) {
+      form.setValue('evidenceOnFail', getDefaultEvidence({ kind: newKind }, formType));
+    }
     const getDefaults = itemKind =>
       ITEM_KINDS[itemKind].isGraded ? formType.freeFormDefaults : formType.itemDefaults;
     for (const name of Object.keys(formType.freeFormDefaults)) {
@@ -34,7 +43,7 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
       title={isNew ? 'New item' : 'Edit item'}
       form={form}
       confirmLabel="Save item"
-      onSubmit={values => onSave(convertToItem(values))}
+      onSubmit={values => onSave(convertToItem(values), listRenamedOptions(item, values))}
       onClose={onClose}>
       <FormInput
         control={control}
@@ -48,14 +57,22 @@ export function ItemSheet({ item, formType, onSave, onClose }) {
         returnKeyType="done"
       />
       <KindPicker value={kind} excludedKinds={formType.excludedKinds} onChange={changeKind} />
-      <KindFields control={control} itemKind={ITEM_KINDS[kind]} formType={formType} />
-      <ItemRuleFields control={control} formType={formType} canFail={canFailOnAnswer(editedItem)}>
-        <FormField
-          component={SwitchRow}
-          control={control}
-          name="critical"
-          label="Critical: failing it fails the form"
-        />
+      <KindFields
+        control={control}
+        itemKind={ITEM_KINDS[kind]}
+        formType={formType}
+        earlierItems={earlierItems}
+      />
+      {!formType.isExamination && <ConditionField control={control} earlierItems={earlierItems} />}
+      <ItemRuleFields control={control} formType={formType} item={editedItem}>
+        {canHavePoints(editedItem) && (
+          <FormField
+            component={SwitchRow}
+            control={control}
+            name="critical"
+            label="Critical: failing it fails the form"
+          />
+        )}
       </ItemRuleFields>
       <FormInput
         control={control}

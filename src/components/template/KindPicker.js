@@ -34,7 +34,11 @@ export function KindPicker({ value, excludedKinds, onChange }) {
   return (
     <View role="radiogroup" aria-label="Kind of answer" style={styles.grid}>
       {kindRows.map(kinds => (
-        <EqualColumns key={kinds[0]}>{kinds.map(renderKind)}</EqualColumns>
+        <EqualColumns key={kinds[0]}>
+          {Array.from({ length: COLUMN_COUNT }, (_, index) =>
+            kinds[index] ? renderKind(kinds[index]) : <View key={index} />,
+          )}
+        </EqualColumns>
       ))}
     </View>
   );

@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { FORM_TYPES } from '../../domain/formTypes';
+import { indexById } from '../../domain/references';
+import { getDraftContent } from '../../domain/templateDrafts';
+import { findItemErrors } from '../../domain/templateValidation';
 import { spacing } from '../../theme';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
@@ -18,6 +21,10 @@ export function TemplateItemList({ editor, header }) {
   const { addItem, editItem, openItemMenu } = useItemActions(editor);
   const { openSectionMenu, promptForNewSection } = useSectionActions(editor);
   const { draft, isEditable } = editor;
+
+  const { items } = getDraftContent(draft);
+  const itemsById = indexById(items);
+  const errorCodes = findItemErrors(items, FORM_TYPES[draft.settings.type]);
 
   const groups = draft.sections.map(section => {
     const title = formatSectionName(section.name);
@@ -42,7 +49,8 @@ export function TemplateItemList({ editor, header }) {
       return (
         <ItemRow
           item={item}
-          formType={FORM_TYPES[draft.settings.type]}
+          source={itemsById.get(itemsById.get(item.id)?.visibleIf?.itemId)}
+          errorCode={errorCodes.get(item.id)}
           isEditable={isEditable}
           onEdit={() => editItem(item)}
           onOpenMenu={() => openItemMenu(item)}

@@ -13,6 +13,12 @@ import {
 } from '../ui';
 import { FORM_TYPE_OPTIONS } from './templateLabels';
 
+const ON_DEMAND_OPTIONS = [
+  { value: 'off', label: 'Nobody', subtitle: 'It is filled in only when it is assigned' },
+  { value: 'managers', label: 'Managers', subtitle: 'They find it under “Start a form”' },
+  { value: 'everyone', label: 'Everyone', subtitle: 'For accidents, deliveries and other events' },
+];
+
 export function TemplateSettings({ editor, nameError }) {
   const { template, draft, isEditable, updateSettings } = editor;
   const { name, type, timeLimitMin, countsTowardsQuality } = draft.settings;
@@ -53,6 +59,14 @@ export function TemplateSettings({ editor, nameError }) {
             options={FORM_TYPE_OPTIONS}
             value={type}
             onChange={createHandler('type')}
+          />
+        )}
+        {!isExamination && (
+          <PickerRow
+            title="Start at any time"
+            options={ON_DEMAND_OPTIONS}
+            value={draft.settings.onDemand}
+            onChange={createHandler('onDemand')}
           />
         )}
         {isExamination && (

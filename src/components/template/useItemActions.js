@@ -2,16 +2,20 @@ import { v4 as generateId } from 'uuid';
 
 import { FORM_TYPES } from '../../domain/formTypes';
 import { BLANK_ITEM } from '../../domain/items';
+import { buildDefaultCondition, canHaveFollowUp, listSourceIds } from '../../domain/references';
 import {
   appendItems,
   canMoveItem,
   deleteItem,
   duplicateItem,
+  insertItems,
   moveItem,
   moveItemToSection,
   replaceItem,
   splitSection,
 } from '../../domain/sectionEditing';
+import { flattenSections } from '../../domain/sections';
+import { countDraftItems } from '../../domain/templateDrafts';
 import { useOpenSheet } from '../../hooks/contexts';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { ConfirmSheet, MenuSheet, OptionListSheet } from '../ui';
@@ -24,19 +28,47 @@ export function useItemActions({ draft, editSections }) {
   const { sections } = draft;
   const formType = FORM_TYPES[draft.settings.type];
 
-  function addItem(section) {
-    const item = { ...BLANK_ITEM, ...formType.itemDefaults, id: generateId(), section };
+  /** `edit(sections, item, renamedOptions)` puts the item in its position. */
+  function openItemSheet(item, edit) {
+    const items = flattenSections(edit(sections, item, item.options));
+    const earlierItems = items.slice(
+      0,
+      items.findIndex(({ id }) => id === item.id),
+    );
+    openSheet(ItemSheet, {
+      item,
+      formType,
+      earlierItems,
+      onSave: (...args) => editSections(edit, ...args),
+    });
+  }
+
+  function createItem(fields, edit) {
     if (checkItemLimit(draft, 1)) {
-      openSheet(ItemSheet, {
-        item,
-        formType,
-        onSave: newItem => editSections(appendItems, [newItem]),
-      });
+      openItemSheet({ ...BLANK_ITEM, ...formType.itemDefaults, id: generateId(), ...fields }, edit);
     }
   }
 
-  function editItem(item) {
-    openSheet(ItemSheet, { item, formType, onSave: newItem => editSections(replaceItem, newItem) });
+  const addItem = section =>
+    createItem({ section }, (current, item) => appendItems(current, [item]));
+  const editItem = item => openItemSheet(item, replaceItem);
+
+  function addFollowUp(source) {
+    const fields = {
+      ...formType.freeFormDefaults,
+      kind: 'text',
+      visibleIf: buildDefaultCondition(source),
+    };
+    createItem(fields, (current, item) => insertItems(current, source.id, [item]));
+  }
+
+  function duplicateWithFollowUps(item) {
+    const addedCount =
+      countDraftItems({ sections: duplicateItem(sections, item.id, generateId) }) -
+      countDraftItems(draft);
+    if (checkItemLimit(draft, addedCount)) {
+      editSections(duplicateItem, item.id, generateId);
+    }
   }
 
   function pickSection(item) {
@@ -49,9 +81,15 @@ export function useItemActions({ draft, editSections }) {
   }
 
   function confirmDeletion(item) {
+    const isSource = flattenSections(sections).some(other =>
+      listSourceIds(other).includes(item.id),
+    );
+    const consequence = isSource
+      ? ' Its follow-ups will then always be asked, and sums will leave it out.'
+      : '';
     openSheet(ConfirmSheet, {
       title: 'Delete this item?',
-      message: `“${item.text}” will be removed. Tasks that are already assigned keep it.`,
+      message: `“${item.text}” will be removed.${consequence} Tasks that are already assigned keep it.`,
       confirmLabel: 'Delete',
       isDestructive: true,
       onConfirm: () => editSections(deleteItem, item.id),
@@ -68,12 +106,13 @@ export function useItemActions({ draft, editSections }) {
     openSheet(MenuSheet, {
       title: item.text,
       actions: [
-        {
-          label: 'Duplicate',
-          icon: 'content-copy',
-          onPress: () =>
-            checkItemLimit(draft, 1) && editSections(duplicateItem, item.id, generateId()),
-        },
+        canHaveFollowUp(item) &&
+          !formType.isExamination && {
+            label: 'Add a follow-up question',
+            icon: 'subdirectory-arrow-right',
+            onPress: () => addFollowUp(item),
+          },
+        { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicateWithFollowUps(item) },
         buildMoveAction('Move up', 'arrow-up', -1),
         buildMoveAction('Move down', 'arrow-down', 1),
         sections.length > 1 && {

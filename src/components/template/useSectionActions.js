@@ -1,20 +1,25 @@
 import { v4 as generateId } from 'uuid';
 
 import { hasText } from '../../domain/answers';
+import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
+import { canHaveFollowUp } from '../../domain/references';
 import {
   addSection,
   deleteSection,
   duplicateSection,
   moveSection,
   renameSection,
+  setSectionCondition,
 } from '../../domain/sectionEditing';
+import { flattenSections } from '../../domain/sections';
 import { countDraftItems } from '../../domain/templateDrafts';
 import { useOpenSheet } from '../../hooks/contexts';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { formatCount } from '../../utils/formatNumbers';
 import { showMessage } from '../../utils/showMessage';
 import { ConfirmSheet, MenuSheet, TextPromptSheet } from '../ui';
+import { SectionConditionSheet } from './SectionConditionSheet';
 
 /** Returns whether `addedCount` more items stay within the limit, and shows an error if not. */
 export function checkItemLimit(draft, addedCount) {
@@ -71,10 +76,27 @@ export function useSectionActions({ draft, editSections }) {
         title: 'Name the copy',
         onSubmit: newName => editSections(duplicateSection, name, newName, generateId),
       });
+    const earlierItems = flattenSections(sections.slice(0, sections.indexOf(section)));
+    const canBeConditional =
+      items.length > 0 &&
+      earlierItems.some(canHaveFollowUp) &&
+      !FORM_TYPES[draft.settings.type].isExamination;
+    const promptForCondition = () =>
+      openSheet(SectionConditionSheet, {
+        section,
+        earlierItems,
+        onSave: condition => editSections(setSectionCondition, name, condition),
+      });
+
     openSheet(MenuSheet, {
       title: formatSectionName(name),
       actions: [
         { label: 'Rename', icon: 'pencil-outline', onPress: promptForRename },
+        canBeConditional && {
+          label: 'Ask this section only if…',
+          icon: 'subdirectory-arrow-right',
+          onPress: promptForCondition,
+        },
         {
           label: 'Duplicate',
           icon: 'content-copy',

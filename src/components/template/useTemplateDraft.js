@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { hasEqualFields } from '../../domain/changes';
+import { countForwardReferences } from '../../domain/references';
+import { flattenSections } from '../../domain/sections';
 import { canEditTemplate, createBlankDraft, createDraft } from '../../domain/templateDrafts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectTemplate } from '../../store/directory/directorySelectors';
@@ -10,6 +12,7 @@ import {
   selectTemplateDrafts,
   storeTemplateDraft,
 } from '../../store/templates/templateDraftsSlice';
+import { showMessage } from '../../utils/showMessage';
 
 /** The editor's view of a template. The first edit stores a local copy, which works offline. */
 export function useTemplateDraft({ templateId, type = 'checklist' }) {
@@ -30,6 +33,19 @@ export function useTemplateDraft({ templateId, type = 'checklist' }) {
     dispatch(isUndone ? discardTemplateDraft(draft.id) : storeTemplateDraft(newDraft));
   }
 
+  /** Applies one of the functions in domain/sectionEditing.js. */
+  function editSections(edit, ...args) {
+    const sections = edit(draft.sections, ...args);
+    if (
+      countForwardReferences(flattenSections(sections)) >
+      countForwardReferences(flattenSections(draft.sections))
+    ) {
+      showMessage('A follow-up or a sum must stay below the items that it uses.', 'error');
+    } else {
+      updateDraft({ sections });
+    }
+  }
+
   return {
     template,
     draft,
@@ -37,7 +53,6 @@ export function useTemplateDraft({ templateId, type = 'checklist' }) {
     isEditable: isOwned && template?.status !== 'archived',
     hasLocalChanges: Boolean(storedDraft),
     updateSettings: settings => updateDraft({ settings: { ...draft.settings, ...settings } }),
-    /** Applies one of the functions in domain/sectionEditing.js. */
-    editSections: (edit, ...args) => updateDraft({ sections: edit(draft.sections, ...args) }),
+    editSections,
   };
 }

@@ -5,9 +5,9 @@ import { ListRow } from './ListRow';
 export function MenuSheet({ title, actions, onClose }) {
   return (
     <BottomSheet title={title} layout="rows" onClose={onClose}>
-      {actions.filter(Boolean).map(({ label, isDestructive, onPress, ...rowProps }) => (
+      {actions.filter(Boolean).map(({ label, isDestructive, onPress, ...rowProps }, index) => (
         <ListRow
-          key={label}
+          key={index}
           title={label}
           titleColor={isDestructive ? 'error' : undefined}
           hasChevron={false}

@@ -17,6 +17,8 @@ export { EmptyView } from './EmptyView';
 export { EqualColumns } from './EqualColumns';
 export { ErrorAlert } from './ErrorAlert';
 export { FieldError } from './FieldError';
+export { FloatingButton } from './FloatingButton';
+export { FloatingButtonClearance } from './FloatingButtonClearance';
 export { FormField } from './FormField';
 export { FormInput } from './FormInput';
 export { FormLayout } from './FormLayout';

@@ -1,12 +1,15 @@
 import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { FormTypeFilter } from '../../components/taskList/FormTypeFilter';
 import { OwnTaskRow } from '../../components/taskList/OwnTaskRow';
+import { StartFormButton } from '../../components/taskList/StartFormButton';
 import { TodaySummary } from '../../components/taskList/TodaySummary';
 import {
   EmptyView,
+  FloatingButtonClearance,
   GroupedList,
   ScreenLayout,
   SegmentedTabs,
@@ -17,6 +20,7 @@ import { getDoneTime, groupHomeTasks } from '../../domain/homeTabs';
 import { useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
+import { selectStartableTemplates } from '../../store/directory/directorySelectors';
 import { selectTasks } from '../../store/tasks/taskSelectors';
 import { formatFullDay } from '../../utils/formatDates';
 import { formatCount } from '../../utils/formatNumbers';
@@ -54,6 +58,7 @@ function buildListGroups(tab, groups, now) {
   if (tab === 'today') {
     return [
       { title: 'Do now', items: groups.doNow },
+      { title: 'Started by you', items: groups.started },
       { title: 'Later today', items: groups.laterToday },
       { title: 'After midnight', items: groups.afterMidnight },
     ];
@@ -65,6 +70,7 @@ export function HomeScreen() {
   const now = useNow();
   const { requestSync } = useRuntime();
   const tasks = useFocusedSelector(selectTasks);
+  const startableTemplates = useSelector(selectStartableTemplates);
   const [tab, setTab] = useState('today');
   const [type, setType] = useState(null);
 
@@ -80,9 +86,9 @@ export function HomeScreen() {
     candidate =>
       candidate === type || tasks.some(task => task.type === candidate && !task.cancelledAt),
   );
-  const todayCount = groups.doNow.length + groups.laterToday.length + groups.afterMidnight.length;
+  const todayTasks = buildListGroups('today', groups, now).flatMap(group => group.items);
   const tabs = [
-    { value: 'today', label: 'Today', count: todayCount },
+    { value: 'today', label: 'Today', count: todayTasks.length },
     { value: 'overdue', label: 'Overdue', count: groups.overdue.length, countColor: 'error' },
     { value: 'upcoming', label: 'Upcoming', count: groups.upcoming.length },
     { value: 'done', label: 'Done' },
@@ -126,8 +132,8 @@ export function HomeScreen() {
             <SyncBanner />
             {tab === 'today' && (
               <TodaySummary
-                doneCount={groups.doneToday.length}
-                otherCount={todayCount + groups.missedToday.length}
+                doneTasks={groups.doneToday}
+                otherTasks={[...todayTasks, ...groups.missedToday]}
                 now={now}
               />
             )}
@@ -138,8 +144,10 @@ export function HomeScreen() {
             <EmptyView {...(type ? noMatch : emptyTab)} />
           </FirstSyncFallback>
         }
+        footer={startableTemplates.length > 0 && <FloatingButtonClearance />}
         onRefresh={requestSync}
       />
+      {startableTemplates.length > 0 && <StartFormButton templates={startableTemplates} />}
     </ScreenLayout>
   );
 }

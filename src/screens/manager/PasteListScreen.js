@@ -81,9 +81,7 @@ export function PasteListScreen({ route }) {
   function openSettings() {
     openSheet(BottomSheet, {
       title: 'For every item',
-      children: (
-        <ItemRuleFields control={form.control} formType={formType} canFail={hasPassingAnswer} />
-      ),
+      children: <ItemRuleFields control={form.control} formType={formType} item={itemDefaults} />,
     });
   }
 

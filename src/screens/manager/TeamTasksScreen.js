@@ -107,7 +107,7 @@ export function TeamTasksScreen({ navigation, route }) {
       <ServerList
         key={status}
         list={list}
-        groups={groupByDay(list.items, task => task.dueAt, now)}
+        groups={groupByDay(list.items, task => task.dueAt ?? task.createdAt, now)}
         renderRow={renderTask}
         emptyView={
           <EmptyView

@@ -6,10 +6,10 @@ import { FormItemList } from '../../components/taskForm/FormItemList';
 import { FormProgress } from '../../components/taskForm/FormProgress';
 import { useTemplateDraft } from '../../components/template/useTemplateDraft';
 import { AppButton, ScreenLayout, SectionHeading, StackHeader } from '../../components/ui';
-import { EMPTY_ANSWER } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { hideAnswerKey } from '../../domain/items';
 import { getDraftContent } from '../../domain/templateDrafts';
+import { pairVisibleAnswers } from '../../domain/visibility';
 import { formatSectionName } from '../../utils/formatAnswers';
 import { showMessage } from '../../utils/showMessage';
 
@@ -22,13 +22,18 @@ export function TemplatePreviewScreen({ navigation, route }) {
   );
   const [answers, setAnswers] = useState({});
 
+  const pairs = pairVisibleAnswers(items, Object.values(answers));
+
   function renderItem(item) {
-    const answer = answers[item.id] ?? { ...EMPTY_ANSWER, itemId: item.id };
+    const { answer, number } = pairs.find(pair => pair.item === item);
     return (
       <FormItem
         item={item}
         answer={answer}
-        onChange={fields => setAnswers({ ...answers, [item.id]: { ...answer, ...fields } })}
+        number={number}
+        onChange={fields =>
+          setAnswers({ ...answers, [item.id]: { ...answer, ...fields, itemId: item.id } })
+        }
         onAddPhoto={() => showMessage('In a real task, this opens the camera or the gallery.')}
       />
     );
@@ -52,7 +57,7 @@ export function TemplatePreviewScreen({ navigation, route }) {
       toolbar={<FormProgress items={items} answers={Object.values(answers)} />}
       footer={<AppButton label="Close preview" variant="secondary" onPress={navigation.goBack} />}>
       <FormItemList
-        items={items}
+        items={pairs.map(({ item }) => item)}
         renderHeading={section => <SectionHeading title={formatSectionName(section.name)} />}
         renderItem={renderItem}
       />

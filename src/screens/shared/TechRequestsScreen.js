@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { TechRequestRow } from '../../components/techRequests/TechRequestRow';
 import {
-  AppButton,
   EmptyView,
+  FloatingButton,
+  FloatingButtonClearance,
   GroupedList,
   ScreenLayout,
   SegmentedTabs,
@@ -18,7 +18,6 @@ import { sortTechRequests } from '../../domain/techRequests';
 import { useRuntime } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import { selectTechRequests } from '../../store/techRequests/techRequestSelectors';
-import { CONTROL_HEIGHT, spacing } from '../../theme';
 
 const EMPTY_TABS = {
   new: {
@@ -61,7 +60,7 @@ export function TechRequestsScreen({ navigation }) {
         groups={[{ items: sortTechRequests(filterByStatus(status)) }]}
         renderRow={request => <TechRequestRow request={request} now={now} />}
         header={<SyncBanner />}
-        footer={<View style={styles.buttonClearance} />}
+        footer={<FloatingButtonClearance />}
         emptyView={
           <FirstSyncFallback>
             <EmptyView icon="wrench-outline" {...EMPTY_TABS[status]} />
@@ -69,18 +68,10 @@ export function TechRequestsScreen({ navigation }) {
         }
         onRefresh={requestSync}
       />
-      <View style={styles.floatingButton}>
-        <AppButton
-          label="New request"
-          icon="plus"
-          onPress={() => navigation.navigate('TechRequestEditor')}
-        />
-      </View>
+      <FloatingButton
+        label="New request"
+        onPress={() => navigation.navigate('TechRequestEditor')}
+      />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  buttonClearance: { height: CONTROL_HEIGHT },
-  floatingButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
-});

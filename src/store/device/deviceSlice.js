@@ -3,7 +3,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: { camera: {}, notices: {}, runningExaminations: {}, techRequestDrafts: {} },
+  initialState: {
+    camera: {},
+    form: {},
+    notices: {},
+    runningExaminations: {},
+    techRequestDrafts: {},
+  },
   reducers: {
     /** Payload: "denied", "unavailable" or null. */
     setCameraError(state, { payload: error }) {
@@ -12,6 +18,10 @@ export const deviceSlice = createSlice({
     /** Payload: the navigation route that waits for a photo, or null. */
     setPickerRoute(state, { payload: route }) {
       state.camera.pickerRoute = route;
+    },
+    /** Payload: {recordId, queuedAt, body} of a form started on demand, before its first answer. */
+    setBlankForm(state, { payload: blankForm }) {
+      state.form.blank = blankForm;
     },
     /** Payload: {id, kind}, with the task's templateName and label for the kind "lateWrite". */
     addNotice(state, { payload: notice }) {
@@ -36,6 +46,7 @@ export const deviceSlice = createSlice({
   selectors: {
     selectCameraError: state => state.camera.error,
     selectIsPhotoAccessDenied: state => Boolean(state.camera.error),
+    selectBlankForm: state => state.form.blank,
     selectNotices: state => state.notices,
     selectPickerRoute: state => state.camera.pickerRoute,
     selectTechRequestDrafts: state => state.techRequestDrafts,
@@ -48,12 +59,14 @@ export const {
   discardTechRequestDraft,
   dismissNotice,
   removeRunningExamination,
+  setBlankForm,
   setCameraError,
   setPickerRoute,
   storeRunningExamination,
   storeTechRequestDraft,
 } = deviceSlice.actions;
 export const {
+  selectBlankForm,
   selectCameraError,
   selectIsPhotoAccessDenied,
   selectNotices,

@@ -1,7 +1,9 @@
 // The synced records that only managers hold.
 import { createSelector } from '@reduxjs/toolkit';
 
+import { hasManagerRole } from '../../domain/roles';
 import { sortByText } from '../../utils/collections';
+import { selectCurrentUser } from '../account/accountSlice';
 
 /** @import { Department, Template, User } from '../../domain/types' */
 
@@ -12,6 +14,15 @@ export const selectTemplates = createSelector([state => state.records.templates]
 
 export const selectPublishedTemplates = createSelector([selectTemplates], templates =>
   templates.filter(template => template.status === 'published'),
+);
+
+export const selectStartableTemplates = createSelector(
+  [selectPublishedTemplates, selectCurrentUser],
+  (templates, user) =>
+    templates.filter(
+      ({ onDemand }) =>
+        onDemand === 'everyone' || (onDemand === 'managers' && hasManagerRole(user)),
+    ),
 );
 
 /** @returns {Template | undefined} */

@@ -19,8 +19,8 @@ export const recordsSlice = createSlice({
   name: 'records',
   initialState: Object.fromEntries(RECORD_COLLECTIONS.map(collection => [collection, {}])),
   reducers: {
-    storeRecord(state, { payload: { collection, record } }) {
-      state[collection][record.id] = record;
+    storeRecord(state, { payload: { collection, record, key = record.id } }) {
+      state[collection][key] = record;
     },
     removeRecords(state, { payload: keys }) {
       for (const collection of RECORD_COLLECTIONS) {

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns';
 import limits from '../../domain/limits.json';
 import { RECORD_TYPES } from '../../domain/recordTypes';
 import { getVersionKey } from '../../domain/tasks';
+import { selectBlankForm } from '../device/deviceSlice';
 import { selectPendingRecords } from '../queue/queueSelectors';
 import { getCorrectedTime } from '../sync/syncSlice';
 import { PULLED_COLLECTIONS, removeRecords } from './recordsSlice';
@@ -23,9 +24,13 @@ export function listExpiredIds(state) {
     .map(record => record.id);
 }
 
-function listUnusedVersionKeys({ tasks, templateVersions }) {
+function listUnusedVersionKeys(state) {
+  const { tasks, templateVersions } = state.records;
+  const writes = [...Object.values(state.queue.writes), selectBlankForm(state)].filter(Boolean);
   const usedKeys = new Set(
-    Object.values(tasks).map(task => getVersionKey(task.templateId, task.templateVersion)),
+    [...Object.values(tasks), ...writes.map(write => write.body)].map(
+      ({ templateId, templateVersion }) => getVersionKey(templateId, templateVersion),
+    ),
   );
   return Object.keys(templateVersions).filter(key => !usedKeys.has(key));
 }
@@ -39,7 +44,7 @@ export function evictRecords(recordIds) {
     const removableIds = recordIds.filter(id => !hasQueuedWork(id));
     if (removableIds.length > 0) {
       dispatch(removeRecords(removableIds));
-      dispatch(removeRecords(listUnusedVersionKeys(getState().records)));
+      dispatch(removeRecords(listUnusedVersionKeys(getState())));
     }
     return recordIds.filter(hasQueuedWork);
   };

@@ -5,6 +5,28 @@ const NEW_KEY_PREFIXES = {
   'device/requestDrafts/': 'device/techRequestDrafts/',
 };
 
+function convertItem(item) {
+  return { ...item, correctOptions: null, neutral: false, terms: [], visibleIf: null };
+}
+
+const NEW_SETTINGS = { onDemand: 'off' };
+
+function convertTemplate(template) {
+  return template && { ...template, ...NEW_SETTINGS, items: template.items.map(convertItem) };
+}
+
+function convertTemplateDraft(draft) {
+  return {
+    ...draft,
+    base: convertTemplate(draft.base),
+    settings: { ...draft.settings, ...NEW_SETTINGS },
+    sections: draft.sections.map(section => ({
+      ...section,
+      items: section.items.map(convertItem),
+    })),
+  };
+}
+
 function convertTask(task) {
   return {
     ...task,
@@ -56,6 +78,9 @@ function convertWrite(write, entries) {
 const CONVERTERS_BY_KEY_PREFIX = {
   checkpoint: checkpoint => ({ ...checkpoint, cursor: '' }),
   'records/tasks/': convertTask,
+  'records/templates/': convertTemplate,
+  'records/templateVersions/': convertTemplate,
+  'templateDrafts/byId/': convertTemplateDraft,
   'records/requests/': request => ({ ...request, conflicts: [] }),
   'queue/writes/': convertWrite,
   'device/runningTests/': () => ({ elapsedMs: 0 }),

@@ -14,7 +14,7 @@ const REQUIRED_FIELDS = {
   'records/departments/': ['id', 'name'],
   'queue/writes/': ['writeId', 'type', 'recordId', 'body'],
   'queue/photos/': ['id', 'type', 'recordId'],
-  'templateDrafts/': ['id'],
+  'templateDrafts/': ['id', 'settings', 'sections'],
 };
 
 function isIntact([key, value]) {

@@ -11,6 +11,7 @@ export const PERSISTED_COLLECTIONS = [
   ['queue', 'writes'],
   ['templateDrafts', 'byId'],
   ['device', 'camera'],
+  ['device', 'form'],
   ['device', 'runningExaminations'],
   ['device', 'techRequestDrafts'],
 ];

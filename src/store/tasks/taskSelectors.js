@@ -2,7 +2,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_ANSWER, indexAnswers } from '../../domain/answers';
-import { applyTaskWrite, buildSurveyResponse, getVersionKey } from '../../domain/tasks';
+import { buildOnDemandTask, buildSurveyResponse } from '../../domain/newTasks';
+import { applyTaskWrite, getVersionKey } from '../../domain/tasks';
+import { listVisibleItems, pairVisibleAnswers } from '../../domain/visibility';
+import { selectCurrentUser } from '../account/accountSlice';
+import { selectBlankForm } from '../device/deviceSlice';
 import { selectPendingRecords } from '../queue/queueSelectors';
 
 /** @import { Answer, Task, TemplateVersion } from '../../domain/types' */
@@ -12,12 +16,29 @@ function findVersion(versions, task) {
 }
 
 const selectEditedTasks = createSelector(
-  [state => state.records.tasks, state => state.records.templateVersions, selectPendingRecords],
-  (tasks, versions, pendingRecords) => {
+  [
+    state => state.records.tasks,
+    state => state.records.templateVersions,
+    selectPendingRecords,
+    selectBlankForm,
+    selectCurrentUser,
+  ],
+  (tasks, versions, pendingRecords, blankForm, user) => {
     const editedTasks = {};
+    function buildNewTask({ recordId, queuedAt, body }) {
+      const parent = tasks[body.parentTaskId] ?? editedTasks[body.parentTaskId];
+      const version = findVersion(versions, body);
+      return parent
+        ? buildSurveyResponse(parent, recordId)
+        : version &&
+            buildOnDemandTask({ ...body, id: recordId, createdAt: queuedAt }, version, user);
+    }
+
+    if (blankForm && !tasks[blankForm.recordId]) {
+      editedTasks[blankForm.recordId] = buildNewTask(blankForm);
+    }
     for (const { recordId, writes } of pendingRecords.values()) {
-      const parent = tasks[writes[0]?.body.parentTaskId];
-      const record = tasks[recordId] ?? (parent && buildSurveyResponse(parent, recordId));
+      const record = tasks[recordId] ?? (writes[0] && buildNewTask(writes[0]));
       const template = findVersion(versions, record);
       if (template) {
         editedTasks[recordId] = writes.reduce(
@@ -57,6 +78,22 @@ const selectAnswersByItemId = createSelector(
 export function selectAnswer(state, taskId, itemId) {
   return selectAnswersByItemId(state, taskId).get(itemId) ?? EMPTY_ANSWER;
 }
+
+const FORM_INPUT_SELECTORS = [
+  (state, taskId) => selectTaskTemplate(state, taskId)?.items,
+  (state, taskId) => selectTask(state, taskId)?.answers,
+];
+
+/** Maps the id of each visible item to its {item, answer, number}. */
+export const selectVisiblePairs = createSelector(
+  FORM_INPUT_SELECTORS,
+  (items = [], answers = []) =>
+    new Map(pairVisibleAnswers(items, answers).map(pair => [pair.item.id, pair])),
+);
+
+export const selectVisibleItems = createSelector(FORM_INPUT_SELECTORS, (items = [], answers = []) =>
+  listVisibleItems(items, answers),
+);
 
 /** Counts a submitted survey task's own response and the further ones. */
 export function selectResponseCount(state, taskId) {

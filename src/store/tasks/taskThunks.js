@@ -5,7 +5,8 @@ import { buildChanges } from '../../domain/changes';
 import { buildSubmissionBody, hasLostAnswers, isTaskOpen, repeatAnswers } from '../../domain/tasks';
 import { selectIsPhotoAccessDenied } from '../device/deviceSlice';
 import { selectFailedWrite } from '../queue/queueSelectors';
-import { queueEdit, updatePhotoQueue } from '../queue/queueThunks';
+import { updatePhotoQueue } from '../queue/queueThunks';
+import { queueTaskEdit } from './onDemandThunks';
 import { selectAnswer, selectTask, selectTaskTemplate } from './taskSelectors';
 
 /** @import { Task } from '../../domain/types' */
@@ -18,7 +19,7 @@ export function changeAnswer(taskId, itemId, fields) {
     }
     const answer = selectAnswer(getState(), taskId, itemId);
     dispatch(
-      queueEdit('task', taskId, now => ({
+      queueTaskEdit(taskId, now => ({
         changes: buildChanges(answer, fields, now).map(change => ({ itemId, ...change })),
       })),
     );
@@ -45,7 +46,7 @@ export function submitTask(taskId) {
       },
     );
     if (invalidItemIds.length === 0 && isTaskOpen(task)) {
-      dispatch(queueEdit('task', taskId, now => buildSubmissionBody(task, now)));
+      dispatch(queueTaskEdit(taskId, now => buildSubmissionBody(task, now)));
     }
     return invalidItemIds;
   };
@@ -57,7 +58,7 @@ export function submitSurveyResponse(taskId, fieldsByItemId, respondent) {
     const isFirst =
       isTaskOpen(selectTask(getState(), taskId)) && !selectFailedWrite(getState(), taskId);
     dispatch(
-      queueEdit('task', isFirst ? taskId : generateId(), now => ({
+      queueTaskEdit(isFirst ? taskId : generateId(), now => ({
         ...respondent,
         parentTaskId: isFirst ? null : taskId,
         changes: Object.entries(fieldsByItemId).map(([itemId, fields]) => ({
@@ -83,7 +84,7 @@ export function requeueLostAnswers(tasks) {
       if (previousTask && hasLostAnswers(previousTask, task)) {
         const { answers, startedAt } = selectTask(getState(), task.id) ?? previousTask;
         dispatch(
-          queueEdit('task', task.id, now => ({ changes: repeatAnswers(answers, now), startedAt })),
+          queueTaskEdit(task.id, now => ({ changes: repeatAnswers(answers, now), startedAt })),
         );
       }
     }

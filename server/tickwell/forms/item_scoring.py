@@ -1,0 +1,38 @@
+from dataclasses import dataclass
+from decimal import Decimal
+
+from tickwell.forms.answers import Answer, is_not_applicable
+from tickwell.forms.item_kinds import KIND_RULES, has_valid_value
+from tickwell.forms.items import TemplateItem
+
+
+@dataclass(frozen=True)
+class ItemScore:
+    # None excludes the item from both the earned and the possible points.
+    earned: Decimal | None
+    failed: bool = False
+
+
+def is_gradable(item: TemplateItem, answer: Answer) -> bool:
+    if not KIND_RULES[item.kind].is_graded or item.points == 0 or is_not_applicable(item, answer):
+        return False
+    return answer.grade is not None or has_valid_value(item, answer)
+
+
+def score_item(item: TemplateItem, answer: Answer) -> ItemScore:
+    if answer.grade is not None and is_gradable(item, answer):
+        return ItemScore(Decimal(answer.grade), failed=answer.grade == 0)
+    rules = KIND_RULES[item.kind]
+    is_unscored = (
+        item.points == 0
+        if rules.is_graded
+        else rules.needs_key_to_score and not rules.has_key(item)
+    )
+    if is_unscored or is_not_applicable(item, answer):
+        return ItemScore(None)
+    if not has_valid_value(item, answer):
+        return ItemScore(Decimal(0))
+    if rules.score_value is None or answer.value is None:
+        return ItemScore(None)
+    outcome = rules.score_value(item, answer.value)
+    return ItemScore(item.points * outcome.fraction, failed=outcome.failed)
