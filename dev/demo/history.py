@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from dev.demo.answers import generate_change
+from dev.demo.answers import balance_terms, generate_change
 from dev.demo.context import DemoContext
 from dev.demo.people import PEOPLE
 from tickwell.core.calendar import Period, PeriodUnit
@@ -28,6 +28,11 @@ CUSTOMER_NAMES = (None, None, None, "Mrs Albright", "Kenji")
 REVIEW_DELAY = timedelta(hours=20)
 
 
+def read_example(key: str) -> dict[str, object]:
+    path = Path(__file__).parents[2] / "src" / "config" / "examples" / f"{key}.json"
+    return json.loads(path.read_text(encoding="utf-8"))
+
+
 def assign_template(
     demo: DemoContext, name: str, logins: list[str], *, at: datetime, **settings: object
 ) -> UUID:
@@ -45,7 +50,8 @@ def assign_template(
 def create_templates(demo: DemoContext, start_date: date) -> None:
     at = demo.build_instant(start_date, 0)
     for entry in TEMPLATES:
-        content = {name: entry[name] for name in entry.keys() - {"author", "schedules"}}
+        content = read_example(entry["example"]) if "example" in entry else {}
+        content |= {name: entry[name] for name in entry.keys() - {"example", "author", "schedules"}}
         data = TemplateCreate.model_validate({"id": uuid4(), "status": "published"} | content)
         create_template(demo.session, actor=demo.actors[entry["author"]], data=data, now=at)
         demo.template_ids[data.name] = data.id
@@ -59,10 +65,15 @@ def create_templates(demo: DemoContext, start_date: date) -> None:
 def generate_changes(
     demo: DemoContext, task: Task, *, failure_rate: float, at: datetime
 ) -> list[AnswerChange]:
-    return [
-        generate_change(item, failure_rate=failure_rate, at=at, random=demo.random)
-        for item in task.template.items
-    ]
+    items = task.template.items
+    changes = {
+        item.id: generate_change(item, failure_rate=failure_rate, at=at, random=demo.random)
+        for item in items
+    }
+    for item in items:
+        if item.terms:
+            balance_terms(item, changes)
+    return list(changes.values())
 
 
 def get_login(demo: DemoContext, task: Task) -> str:

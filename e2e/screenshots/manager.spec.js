@@ -27,7 +27,7 @@ test('templates and assignment', async ({ launchPhone }) => {
   await captureScreen(phone, 'templates');
   await phone.pressButtons('New template');
   await captureScreen(phone, 'templates-type');
-  await phone.pressButtons(/^Checklist/, 'Publish');
+  await phone.pressButtons('Start from blank', /^Checklist/, 'Publish');
   await captureScreen(phone, 'templates-editor-new');
   await phone.pressButtons('Paste a list');
   await phone.fillInputs({ 'Your list': 'Storage:\n1. Shelves are clean\n2. Any signs of pests?' });

@@ -141,7 +141,7 @@ class Phone {
 
   async signIn(user) {
     await this.submitSignIn(user);
-    await expect(this.getByRole('heading', 'Tasks')).toBeVisible();
+    await this.selectTab('Tasks');
     await expect(
       this.getButton('Filter by form type').or(this.getText('No tasks assigned')),
     ).toBeVisible();

@@ -6,7 +6,12 @@ const { TaskForm } = require('../support/TaskForm');
 async function buildAndOpenForm({ manager, employee, launchPhone }, typeLabel, completeItem) {
   const managerPhone = await launchPhone(manager);
   await managerPhone.openManageScreen('Templates');
-  await managerPhone.pressButtons('New template', new RegExp(`^${typeLabel}`), 'Add section');
+  await managerPhone.pressButtons(
+    'New template',
+    'Start from blank',
+    new RegExp(`^${typeLabel}`),
+    'Add section',
+  );
   await managerPhone.fillInputs({ 'Section name': 'Storage' });
   await managerPhone.pressButtons('Save', 'Add item');
   await managerPhone.fillInputs({ Question: 'Question' });
@@ -157,6 +162,8 @@ test('a production log goes from the editor to a flagged reading', async ({
     enterRange,
   );
   await form.typeAnswer('Question', '7');
+  await form.submit();
+  await phone.fillInputs({ Comment: 'Door was ajar' });
 
   await form.submit();
 

@@ -5,7 +5,7 @@ const QUESTIONS = Array.from({ length: 57 }, (_, index) => `Check ${index + 1}`)
 
 async function pasteTemplate(phone) {
   await phone.openManageScreen('Templates');
-  await phone.pressButtons('New template', /^Checklist/);
+  await phone.pressButtons('New template', 'Start from blank', /^Checklist/);
   await phone.fillInputs({ Name: 'Food inspection' });
   await phone.pressButtons('Paste a list');
   await phone.fillInputs({

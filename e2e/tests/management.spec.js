@@ -116,7 +116,9 @@ test('a deadline in the past blocks the assignment with a visible message', asyn
 
   await phone.pressButtons('Save schedule');
 
-  await expect(phone.page.getByRole('status')).toContainText('This time has already passed.');
+  await expect(phone.page.getByRole('status').last()).toContainText(
+    'This time has already passed.',
+  );
 });
 
 test('leaving a review with unsaved grades asks first', async ({

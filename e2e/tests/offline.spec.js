@@ -60,7 +60,7 @@ test('an offline edit of an accepted task stays readable until it is discarded',
 
   await expect(phone.getText('1 change could not be sent')).toBeVisible();
   await phone.pressButtons('View', /^Opening/);
-  await expect(phone.getByRole('dialog', 'Opening')).toContainText('1. Floor is dryNo');
+  await expect(phone.getByRole('dialog', 'Opening')).toContainText('Floor is dryNo');
   await phone.pressButtons('Close', 'Discard', 'Discard');
   await expect(phone.getText('Everything is sent')).toBeVisible();
 });

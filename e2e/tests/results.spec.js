@@ -29,7 +29,7 @@ test('acceptance 9: one task on time at 90% and one late at 70% give an efficien
   await phone.selectTab('My results');
 
   await expect(
-    phone.getButton('68.0 Efficiency Average quality 80.0% On time 50.0%'),
+    phone.getButton('68.0 Efficiency Average quality 80.0% On time 50.0% 2 of 2 done'),
   ).toBeVisible();
 });
 

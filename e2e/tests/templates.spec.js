@@ -84,9 +84,59 @@ test('another author’s template is edited as a copy', async ({ admin, manager,
 test('a new date item in a log has no points to grade', async ({ manager, launchPhone }) => {
   const phone = await launchPhone(manager);
   await phone.openManageScreen('Templates');
-  await phone.pressButtons('New template', /^Log/, 'Add item');
+  await phone.pressButtons('New template', 'Start from blank', /^Log/, 'Add item');
 
   await phone.selectOption('Date');
 
   await expect(phone.getInput('Points')).toHaveValue('0');
+});
+
+test('an item corrected after a lost publish response is there once', async ({
+  manager,
+  launchPhone,
+}) => {
+  const template = await manager.createTemplate();
+  const phone = await launchPhone(manager);
+  await openEditor(phone);
+  await renameItem(phone, 'Floor is dry', 'Floor is moped');
+  await phone.dropNextResponse(`/templates/${template.id}`);
+  await phone.pressButtons(/^Publish/);
+  await phone.getText(/^No connection/).waitFor();
+
+  await renameItem(phone, 'Floor is moped', 'Floor is mopped');
+  await phone.pressButtons(/^Publish/);
+
+  await expect
+    .poll(() => readItemTexts(manager, template))
+    .toEqual(['Floor is mopped', 'Bins are empty', 'Lights work', 'Exits are clear']);
+});
+
+test('Save and add another keeps the range and the unit', async ({ manager, launchPhone }) => {
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Templates');
+  await phone.pressButtons('New template', 'Start from blank', /^Log/, 'Add item');
+  await phone.fillInputs({ Question: 'Fridge 1', Minimum: '1', Maximum: '5', Unit: '°C' });
+
+  await phone.pressButtons('Save and add another');
+  await phone.getText('New item · 1 added').waitFor();
+  await phone.fillInputs({ Question: 'Fridge 2' });
+  await phone.pressButtons('Save item');
+
+  await expect(phone.getButton(/^Fridge \d 1 to 5 °C.*Comment if it fails/)).toHaveCount(2);
+});
+
+test('a pasted table without a header asks for its question column', async ({
+  manager,
+  launchPhone,
+}) => {
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Templates');
+  await phone.pressButtons('New template', 'Paste a list', /^Checklist/);
+  await phone.fillInputs({ 'Your list': 'Gate is shut\tFALSE' });
+
+  await phone.pressButtons(/^Questions/);
+  await phone.selectOption(/^Column 1/);
+  await phone.pressButtons('Add 1 item');
+
+  await expect(phone.getButton('Actions for Gate is shut')).toBeVisible();
 });

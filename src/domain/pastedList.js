@@ -1,118 +1,67 @@
-// Turns text pasted from a document or a spreadsheet into {section, text} entries.
-import Papa from 'papaparse';
+// Turns text from a document or a spreadsheet into lines with roles, and those into entries.
+import { normaliseText } from './paste/cleaning';
+import { classifyLines, splitLines } from './paste/lines';
+import { convertTableToLines, detectColumns, findTable } from './paste/tables';
 
-// U+E000 to U+F8FF covers the Symbol and Wingdings bullets that Word puts on the clipboard.
-const BULLET = /[•◦▪▫■□●○·‣⁃➢➤►☐☑☒✓✔✅❑\uE000-\uF8FF]\uFE0F?|\[[ xX]?\]|[-*–—](?!\d)|[o+](?=\s|$)/;
-const NUMBERING =
-  /\(?\d{1,3}(?:\.\d{1,3})*(?:\)|\.(?!\d))|\(?(?:[a-zA-Z]|[ivxIVX]{2,4})\)|(?:[a-z]|[ivxIVX]{2,4})\.(?=\s|$)/;
-// "1.2 Doors" and "A. Doors" are numbered; "2.5 kg bags" and "E. coli" are not.
-const OUTLINE_NUMBERING = /(?:\d{1,2}(?:\.\d{1,2})+|[A-Z]\.|\d{1,3} ?[-–:])(?=\s+[A-Z][a-z]|$)/;
-const MARKER_PATTERN = new RegExp(
-  `^(?:(?:${BULLET.source}|${NUMBERING.source}|${OUTLINE_NUMBERING.source})\\s*)+`,
-);
-const ROW_NUMBER_PATTERN = /^[\d.]+$/;
-// Markdown's bold markers, and its lines without content: code fences and rules.
-const MARKDOWN_PATTERN = /\*\*|^```.*$|^[ |:]*-{3}[- |:]*$/gm;
-const HEADING_PATTERN = /^#+\s+(.+)$|^(.+):$/;
-const SECTION_HEADER_PATTERN = /^(section|category|area|group)s?$/i;
-const QUESTION_HEADER_PATTERN = /^(question|item|check|task|text)s?$/i;
+/**
+ * With `endsAtOutdent`, a section covers only the lines that are indented below it.
+ *
+ * @typedef {{text: string, role: 'item' | 'section' | 'join' | 'skip', indent?: number, endsAtOutdent?: boolean, choice?: {options: string[], correctIndexes: number[]}}} PastedLine
+ */
 
-function cleanCell(cell) {
-  const text = cell
-    .replace(/[\0\u200B]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(MARKER_PATTERN, '');
-  return ROW_NUMBER_PATTERN.test(text) ? '' : text;
+/** A key stays with its line when other lines of the text are edited. */
+function addKeys(lines) {
+  const counts = new Map();
+  return lines.map(line => {
+    counts.set(line.text, (counts.get(line.text) ?? 0) + 1);
+    return { ...line, key: `${counts.get(line.text)}:${line.text}` };
+  });
 }
 
-function parseRows(text, delimiter) {
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
-  // Quotes that are not valid spreadsheet quoting are part of the text.
-  const rows = errors.length === 0 ? data : text.split('\n').map(line => line.split(delimiter));
-  return rows.map(cells => cells.map(cleanCell)).filter(cells => cells.some(Boolean));
-}
-
-function isTableWithHeader([header = [], ...rows]) {
-  return (
-    header.some(cell => SECTION_HEADER_PATTERN.test(cell)) &&
-    header.some(cell => QUESTION_HEADER_PATTERN.test(cell)) &&
-    rows.every(cells => cells.length <= header.length)
-  );
-}
-
-function splitRows(pastedText) {
-  const text = pastedText.replace(/\r\n?|[\v\u2028\u2029]/g, '\n').replace(MARKDOWN_PATTERN, '');
-  // Sentences contain these delimiters too, so they separate columns only below a header.
-  const table = [',', ';', '|']
-    .map(delimiter => parseRows(text, delimiter))
-    .find(isTableWithHeader);
-  return table ?? parseRows(text, '\t');
-}
-
-/** Reduces the rows below a header to their section and question cells. */
-function selectColumns(rows) {
-  const headerIndex = Math.max(
-    0,
-    rows.findIndex(cells => cells.filter(Boolean).length > 1),
-  );
-  const header = rows[headerIndex] ?? [];
-  const sectionIndex = header.findIndex(cell => SECTION_HEADER_PATTERN.test(cell));
-  const questionIndex = header.findIndex(cell => QUESTION_HEADER_PATTERN.test(cell));
-  if (questionIndex === -1) {
-    return null;
+/** Returns [key of its first line, entry] for each item. */
+function collectEntries(lines, defaultSection) {
+  const entries = [];
+  let sections = [];
+  for (const line of lines.filter(({ role }) => role !== 'skip')) {
+    if (line.role === 'join' && entries.length > 0) {
+      entries.at(-1)[1].text += ` ${line.text}`;
+      continue;
+    }
+    sections = sections.filter(section => !section.endsAtOutdent || section.indent < line.indent);
+    if (line.role === 'section') {
+      sections.push(line);
+    } else {
+      const section = sections.at(-1)?.text.replace(/\s*:$/, '') ?? defaultSection;
+      entries.push([line.key, { section, text: line.text, ...line.choice }]);
+    }
   }
-  return rows
-    .slice(headerIndex + 1)
-    .filter(cells => cells[questionIndex] !== header[questionIndex])
-    .map(cells => ({ section: cells[sectionIndex], text: cells[questionIndex] }));
-}
-
-function interpretRow(cells, isTwoColumnTable) {
-  const [firstText, secondText] = cells.filter(Boolean);
-  if (secondText) {
-    return { section: firstText, text: secondText };
-  }
-  const heading = HEADING_PATTERN.exec(firstText);
-  if (heading) {
-    return { section: (heading[1] ?? heading[2]).trim(), promptText: heading[2] && firstText };
-  }
-  const isSectionCell = isTwoColumnTable && cells.length > 1 && cells[0] !== '';
-  return isSectionCell ? { section: firstText } : { text: firstText };
-}
-
-function interpretRows(rows) {
-  const isTwoColumnTable = rows.every(cells => cells.length > 1) && rows.some(cells => cells[1]);
-  const entries = rows.map(cells => interpretRow(cells, isTwoColumnTable));
-  // "Fridge temperature:" with no item below it is a prompt, not a heading.
-  return entries.map((entry, index) =>
-    entry.promptText && !entries[index + 1]?.text ? { text: entry.promptText } : entry,
-  );
+  return entries;
 }
 
 /**
- * A line that ends with ":" or starts with "#" names the section of the lines below it. In a
- * spreadsheet, an empty section cell continues the section above.
+ * `columns` and `roles` are the user's corrections: a table's columns, and roles by line key.
  *
- * @returns {{entries: {section: string, text: string}[], error?: 'ambiguous_columns'}}
+ * @returns {{entries: {section, text, options?, correctIndexes?}[], entryKeys: string[], lines: PastedLine[], table?, columns?, error?: 'ambiguous_columns'}}
  */
-export function parsePastedList(pastedText, defaultSection = '') {
-  const rows = splitRows(pastedText);
-  const columnCount = rows.reduce(
-    (count, cells) => Math.max(count, cells.filter(Boolean).length),
-    0,
+export function parsePastedList(
+  pastedText,
+  defaultSection = '',
+  { columns: chosenColumns, roles = {} } = {},
+) {
+  const text = normaliseText(pastedText);
+  const textLines = splitLines(text);
+  // A tab after a bullet or a number, or before the text, separates no columns.
+  const table = findTable(
+    text,
+    textLines.some(({ body }) => body.includes('\t')) ? ['\t'] : ['|', ';', ','],
   );
-  const selectedRows = selectColumns(rows);
-  if (!selectedRows && columnCount > 2) {
-    return { entries: [], error: 'ambiguous_columns' };
+  const columns = table && (chosenColumns ?? detectColumns(table));
+  if (table && !columns) {
+    return { entries: [], entryKeys: [], lines: [], table, error: 'ambiguous_columns' };
   }
-  const entries = [];
-  let section = defaultSection;
-  for (const row of selectedRows ?? interpretRows(rows)) {
-    section = row.section || section;
-    if (row.text) {
-      entries.push({ section, text: row.text });
-    }
-  }
-  return { entries };
+  const lines = addKeys(table ? convertTableToLines(table, columns) : classifyLines(textLines)).map(
+    line => ({ ...line, role: roles[line.key] ?? line.role }),
+  );
+  const entries = new Map(collectEntries(lines, defaultSection));
+  return { entries: [...entries.values()], entryKeys: [...entries.keys()], lines, table, columns };
 }

@@ -75,7 +75,14 @@ export function rebaseDraft(draft, remote, generateId) {
     id: draft.id,
     base: remote,
     settings: { ...settings.fields, ...(remote.version > 0 && { type: remote.type }) },
-    sections: createSections(updateMergedReferences(itemVariants.flat(), indexes[2], indexes[1])),
+    sections: createSections(
+      updateMergedReferences(itemVariants.flat(), indexes[2], indexes[1]),
+    ).concat(
+      draft.sections.filter(
+        ({ name, items }) =>
+          name && items.length === 0 && !remote.items.some(item => item.section === name),
+      ),
+    ),
     conflicts: {
       settingNames: settings.conflictingNames,
       itemTexts: itemVariants.filter(variants => variants.length > 1).map(([item]) => item.text),

@@ -18,11 +18,15 @@ function renderTabBar(props) {
 }
 
 export function MainTabs() {
-  const isManager = hasManagerRole(useCurrentUser());
+  const user = useCurrentUser();
+  const isManager = hasManagerRole(user);
   useTimeZoneReload();
   useMinuteRefresh();
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      initialRouteName={user.setup ? 'Manage' : 'Home'}
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}>
       <Tabs.Screen
         name="Home"
         component={HomeScreen}

@@ -15,6 +15,7 @@ import { DepartmentsScreen } from '../screens/manager/DepartmentsScreen';
 import { EfficiencyScreen } from '../screens/manager/EfficiencyScreen';
 import { FormReportScreen } from '../screens/manager/FormReportScreen';
 import { NewPersonScreen } from '../screens/manager/NewPersonScreen';
+import { NewTemplateScreen } from '../screens/manager/NewTemplateScreen';
 import { PasteListScreen } from '../screens/manager/PasteListScreen';
 import { PeopleScreen } from '../screens/manager/PeopleScreen';
 import { PersonResultsScreen } from '../screens/manager/PersonResultsScreen';
@@ -59,6 +60,7 @@ const MANAGER_SCREENS = {
   ReviewQueue: ReviewQueueScreen,
   TeamTasks: TeamTasksScreen,
   Templates: TemplatesScreen,
+  NewTemplate: NewTemplateScreen,
   TemplateEditor: TemplateEditorScreen,
   TemplatePreview: TemplatePreviewScreen,
   PasteList: PasteListScreen,

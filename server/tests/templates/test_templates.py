@@ -1,3 +1,6 @@
+import json
+from pathlib import Path
+
 import pytest
 
 from tests.support.api import assert_fields, get_ids, parse_error, parse_field_errors
@@ -134,3 +137,19 @@ def test_only_a_draft_can_be_deleted(manager, template, draft):
     manager.delete(f"/templates/{template['id']}")
 
     assert get_ids(manager.get_items("/templates")) == [template["id"]]
+
+
+def test_draft_keeps_a_new_empty_section(manager):
+    draft = create_template(manager, status="draft")
+
+    assert put_template(manager, draft, sectionNames=["", "Yard"]).json()["sectionNames"] == [
+        "",
+        "Yard",
+    ]
+
+
+@pytest.mark.parametrize(
+    "path", sorted(Path(__file__).parents[3].glob("src/config/examples/*.json"))
+)
+def test_example_can_be_published(manager, path):
+    assert create_template(manager, **json.loads(path.read_text(encoding="utf-8")))["version"] == 1

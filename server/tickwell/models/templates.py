@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ARRAY, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwell.core.database import Base, JsonDocument
@@ -41,6 +41,7 @@ class Template(TemplateContentColumns, SyncedRecord):
     # The latest published version; 0 until the first one.
     version: Mapped[int]
     updated_at: Mapped[datetime]
+    section_names: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
 
     def require_status(self, *expected_statuses: TemplateStatus) -> None:
         if self.status not in expected_statuses:

@@ -4,8 +4,9 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
+from tickwell.core import limits
 from tickwell.core.pagination import PageQuery
-from tickwell.core.schemas import InputSchema
+from tickwell.core.schemas import InputSchema, ShortText
 from tickwell.forms.content import TemplateContent
 from tickwell.forms.items import TemplateItem
 from tickwell.models.templates import TemplateStatus
@@ -13,6 +14,11 @@ from tickwell.models.templates import TemplateStatus
 
 class TemplateSave(TemplateContent, InputSchema):
     status: Literal[TemplateStatus.DRAFT, TemplateStatus.PUBLISHED]
+    section_names: list[ShortText] = Field(
+        default=[],
+        max_length=limits.MAX_ITEM_COUNT,
+        description="A draft's sections in order, empty ones included.",
+    )
 
     @field_validator("items")
     @classmethod
@@ -39,6 +45,7 @@ class TemplateRead(TemplateContent):
     id: UUID
     author_id: UUID
     status: TemplateStatus
+    section_names: list[str]
     version: int
     updated_at: datetime
     revision: int

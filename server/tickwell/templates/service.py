@@ -78,6 +78,7 @@ def save_content(context: WriteContext, template: Template, data: TemplateSave) 
     content = get_content(data)
     assign_attributes(template, content)
     template.status = data.status
+    template.section_names = data.section_names
     template.revision = context.revision
     template.updated_at = now
     session.add(template)
@@ -111,7 +112,7 @@ def update_template(
     """Save or publish new content. Repeating the request publishes no further version."""
     context = begin_write(session, actor, now)
     template = get_editable_template(session, actor=actor, template_id=template_id)
-    if data.status is template.status and get_content(data) == get_content(template):
+    if all(getattr(data, name) == getattr(template, name) for name in TemplateSave.model_fields):
         return serialise_template(template, actor)
     if data.base_revision != template.revision:
         raise StaleRevisionError("baseRevision", data.base_revision, template.revision)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
@@ -8,10 +8,21 @@ from tickwell.access.lookups import get_user, select_users
 from tickwell.access.scope import Actor
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
+from tickwell.models.tasks import Task
+from tickwell.models.templates import Template
 from tickwell.models.users import NAME_SORT_KEY, User
-from tickwell.users.schemas import CurrentUserRead, UserProfile, UserQuery, UserRead
+from tickwell.users.schemas import CurrentUserRead, SetupProgress, UserProfile, UserQuery, UserRead
 
 CURRENT_USER_QUERY = select_users().where(User.id == bindparam("user_id"))
+SETUP_QUERY = select(
+    exists()
+    .where(User.org_id == bindparam("org_id"), User.id != bindparam("user_id"))
+    .label("has_people"),
+    exists()
+    .where(Template.org_id == bindparam("org_id"), Template.version > 0)
+    .label("has_template"),
+    exists().where(Task.org_id == bindparam("org_id")).label("has_assignment"),
+)
 
 
 def serialise_user(user: User, *, actor: Actor, staff_ids: set[UUID]) -> UserRead:
@@ -26,9 +37,16 @@ def read_user(session: Session, *, actor: Actor, user_id: UUID) -> UserRead:
     return serialise_user(user, actor=actor, staff_ids=scope.get_staff_ids(session, actor))
 
 
+def read_setup_progress(session: Session, admin: User) -> SetupProgress | None:
+    row = session.execute(SETUP_QUERY, {"org_id": admin.org_id, "user_id": admin.id}).one()
+    return None if all(row) else SetupProgress.model_validate(row)
+
+
 def read_current_user(session: Session, user_id: UUID) -> CurrentUserRead:
     user = session.scalars(CURRENT_USER_QUERY, {"user_id": user_id}).one()
-    return CurrentUserRead.model_validate(user)
+    current_user = CurrentUserRead.model_validate(user)
+    current_user.setup = read_setup_progress(session, user) if user.is_admin else None
+    return current_user
 
 
 def list_users(session: Session, *, actor: Actor, query: UserQuery) -> Page[UserRead]:

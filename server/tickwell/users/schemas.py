@@ -78,7 +78,16 @@ class UserProfile(DirectoryEntry):
     password_change_required: bool
 
 
+class SetupProgress(Schema):
+    has_people: bool
+    has_template: bool
+    has_assignment: bool
+
+
 class CurrentUserRead(UserProfile):
+    setup: SetupProgress | None = Field(
+        default=None, description="For an admin, until the organisation has all three."
+    )
     org_id: UUID
     login: str
     email: str | None

@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { v4 as generateId } from 'uuid';
 
 import { ITEM_KINDS } from '../../domain/itemKinds';
 import { canHavePoints } from '../../domain/items';
 import limits from '../../domain/limits.json';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { joinDetails } from '../../utils/formatText';
 import { createRequiredRule } from '../../utils/formRules';
-import { FormField, FormInput, FormSheet, SwitchRow } from '../ui';
+import { FormField, FormInput, FormSheet, LinkButton, SwitchRow } from '../ui';
 import { ConditionField } from './ConditionField';
 import {
   convertToFormValues,
@@ -16,7 +20,7 @@ import { ItemRuleFields } from './ItemRuleFields';
 import { KindFields } from './KindFields';
 import { KindPicker } from './KindPicker';
 
-export function ItemSheet({ item, formType, earlierItems, onSave, onClose }) {
+export function ItemSheet({ item, formType, earlierItems, remainingCapacity, onSave, onClose }) {
   const form = useForm({ defaultValues: convertToFormValues(item, formType) });
   const { control } = form;
   const editedItem = convertToItem(useWatch({ control }));
@@ -38,12 +42,27 @@ export function ItemSheet({ item, formType, earlierItems, onSave, onClose }) {
     }
   }
 
+  const saveItem = values => onSave(convertToItem(values), listRenamedOptions(item, values));
+  const [addedCount, setAddedCount] = useState(0);
+  const repetition = useFormSubmit(form, values => {
+    saveItem(values);
+    setAddedCount(addedCount + 1);
+    form.reset({ ...values, id: generateId(), text: '', instructions: '' });
+  });
+
   return (
     <FormSheet
-      title={isNew ? 'New item' : 'Edit item'}
+      key={addedCount}
+      extraAction={
+        isNew &&
+        addedCount + 1 < remainingCapacity && (
+          <LinkButton icon="plus" label="Save and add another" onPress={repetition.run} />
+        )
+      }
+      title={isNew ? joinDetails('New item', addedCount > 0 && `${addedCount} added`) : 'Edit item'}
       form={form}
       confirmLabel="Save item"
-      onSubmit={values => onSave(convertToItem(values), listRenamedOptions(item, values))}
+      onSubmit={saveItem}
       onClose={onClose}>
       <FormInput
         control={control}

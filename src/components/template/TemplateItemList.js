@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { FORM_TYPES } from '../../domain/formTypes';
@@ -18,6 +18,7 @@ const ADD_ROW = { id: 'add' };
 /** `editor` is the result of useTemplateDraft. */
 export function TemplateItemList({ editor, header }) {
   const navigation = useNavigation();
+  const { params } = useRoute();
   const { addItem, editItem, openItemMenu } = useItemActions(editor);
   const { openSectionMenu, promptForNewSection } = useSectionActions(editor);
   const { draft, isEditable } = editor;
@@ -57,7 +58,7 @@ export function TemplateItemList({ editor, header }) {
         />
       );
     }
-    const pasteParams = { templateId: draft.id, type: draft.settings.type, section: section.name };
+    const pasteParams = { ...params, section: section.name };
     return (
       <InlineGroup isSpread style={styles.addRow}>
         <LinkButton icon="plus" label="Add item" onPress={() => addItem(section.name)} />

@@ -2,6 +2,7 @@ import { v4 as generateId } from 'uuid';
 
 import { FORM_TYPES } from '../../domain/formTypes';
 import { BLANK_ITEM } from '../../domain/items';
+import limits from '../../domain/limits.json';
 import { buildDefaultCondition, canHaveFollowUp, listSourceIds } from '../../domain/references';
 import {
   appendItems,
@@ -39,6 +40,7 @@ export function useItemActions({ draft, editSections }) {
       item,
       formType,
       earlierItems,
+      remainingCapacity: limits.MAX_ITEM_COUNT - countDraftItems(draft),
       onSave: (...args) => editSections(edit, ...args),
     });
   }

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import { EXAMPLES } from '../../config/examples';
 import { hasEqualFields } from '../../domain/changes';
 import { countForwardReferences } from '../../domain/references';
 import { flattenSections } from '../../domain/sections';
-import { canEditTemplate, createBlankDraft, createDraft } from '../../domain/templateDrafts';
+import { canEditTemplate, createDraft, createNewDraft } from '../../domain/templateDrafts';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { selectTemplate } from '../../store/directory/directorySelectors';
 import {
@@ -15,19 +16,27 @@ import {
 import { showMessage } from '../../utils/showMessage';
 
 /** The editor's view of a template. The first edit stores a local copy, which works offline. */
-export function useTemplateDraft({ templateId, type = 'checklist' }) {
+export function useTemplateDraft({ templateId, type = 'checklist', exampleKey }) {
+  const store = useStore();
   const dispatch = useDispatch();
   const user = useCurrentUser();
   const template = useSelector(state => selectTemplate(state, templateId));
   const storedDraft = useSelector(state => selectTemplateDrafts(state)[templateId]);
   const draft = useMemo(
-    () => storedDraft ?? (template ? createDraft(template) : createBlankDraft(templateId, type)),
-    [storedDraft, template, templateId, type],
+    () =>
+      storedDraft ??
+      (template
+        ? createDraft(template)
+        : createNewDraft(templateId, EXAMPLES[exampleKey] ?? { type })),
+    [exampleKey, storedDraft, template, templateId, type],
   );
   const isOwned = !template || canEditTemplate(user, template);
 
+  // A sheet can stay open through several edits, with the functions of the render that opened it.
+  const getLatestDraft = () => selectTemplateDrafts(store.getState())[templateId] ?? draft;
+
   function updateDraft(fields) {
-    const newDraft = { ...draft, ...fields };
+    const newDraft = { ...getLatestDraft(), ...fields };
     const isUndone =
       draft.base && hasEqualFields(newDraft, createDraft(draft.base), ['settings', 'sections']);
     dispatch(isUndone ? discardTemplateDraft(draft.id) : storeTemplateDraft(newDraft));
@@ -35,7 +44,7 @@ export function useTemplateDraft({ templateId, type = 'checklist' }) {
 
   /** Applies one of the functions in domain/sectionEditing.js. */
   function editSections(edit, ...args) {
-    const sections = edit(draft.sections, ...args);
+    const sections = edit(getLatestDraft().sections, ...args);
     if (
       countForwardReferences(flattenSections(sections)) >
       countForwardReferences(flattenSections(draft.sections))

@@ -9,6 +9,7 @@ export function SheetActions({
   cancelLabel = 'Cancel',
   isDestructive,
   disabled,
+  extraAction,
   onCancel,
 }) {
   return (
@@ -24,6 +25,7 @@ export function SheetActions({
           onPress={action.run}
         />
       </EqualColumns>
+      {extraAction}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { SetupSteps } from '../../components/manage/SetupSteps';
 import { StaleDataAlert } from '../../components/sync/StaleDataAlert';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
@@ -70,14 +71,17 @@ export function ManageScreen({ navigation }) {
             action={{ label: 'Retry', onPress: query.refetch }}
           />
         )}
-        <SummaryCard
-          caption={joinDetails('Today', onShiftCount > 0 && `${onShiftCount} on shift`)}
-          headline={query.data ? progressText : NULL_VALUE_TEXT}
-          fraction={doneCount / todayCount || 0}
-          action={
-            <AppButton label="Assign" variant="inverse" icon="plus" onPress={linkTo('Assign')} />
-          }
-        />
+        {user.setup && <SetupSteps setup={user.setup} />}
+        {(!user.setup || user.setup.hasAssignment) && (
+          <SummaryCard
+            caption={joinDetails('Today', onShiftCount > 0 && `${onShiftCount} on shift`)}
+            headline={query.data ? progressText : NULL_VALUE_TEXT}
+            fraction={doneCount / todayCount || 0}
+            action={
+              <AppButton label="Assign" variant="inverse" icon="plus" onPress={linkTo('Assign')} />
+            }
+          />
+        )}
         <ListSection title="Needs you">
           <ListRow
             title="Review queue"

@@ -1,18 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { v4 as generateId } from 'uuid';
 
 import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
 import { OfflineAlert } from '../../components/sync/OfflineAlert';
 import { FormTypeTile } from '../../components/taskList/FormTypeTile';
-import { describeTemplate, FORM_TYPE_OPTIONS } from '../../components/template/templateLabels';
+import { describeTemplate } from '../../components/template/templateLabels';
 import {
   AppButton,
   EmptyView,
   GroupedList,
   InlineAlert,
   ListRow,
-  MenuSheet,
   NoMatchView,
   ScreenLayout,
   SearchInput,
@@ -22,7 +20,7 @@ import {
 } from '../../components/ui';
 import { convertToOptions } from '../../config/labels';
 import { getDraftContent } from '../../domain/templateDrafts';
-import { useOpenSheet, useRuntime } from '../../hooks/contexts';
+import { useRuntime } from '../../hooks/contexts';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectTemplates } from '../../store/directory/directorySelectors';
 import { selectTemplateDrafts } from '../../store/templates/templateDraftsSlice';
@@ -66,7 +64,6 @@ const selectTemplateRows = createSelector(
 
 export function TemplatesScreen({ navigation, route }) {
   const status = route.params?.status ?? 'published';
-  const openSheet = useOpenSheet();
   const { requestSync } = useRuntime();
   const templates = useFocusedSelector(selectTemplateRows);
   const [search, setSearch] = useState('');
@@ -76,14 +73,6 @@ export function TemplatesScreen({ navigation, route }) {
   function assignNewTemplate() {
     navigation.setParams({ newTemplateId: undefined });
     navigation.navigate('Assign', { templateId: newTemplate.id });
-  }
-
-  function chooseType() {
-    const actions = FORM_TYPE_OPTIONS.map(({ value: type, ...option }) => ({
-      ...option,
-      onPress: () => navigation.navigate('TemplateEditor', { templateId: generateId(), type }),
-    }));
-    openSheet(MenuSheet, { title: 'What kind of template?', actions });
   }
 
   function renderTemplate(template) {
@@ -98,7 +87,11 @@ export function TemplatesScreen({ navigation, route }) {
     );
   }
 
-  const newAction = { label: 'New template', icon: 'plus', onPress: chooseType };
+  const newAction = {
+    label: 'New template',
+    icon: 'plus',
+    onPress: () => navigation.navigate('NewTemplate'),
+  };
   const firstUse = {
     icon: 'file-document-edit-outline',
     title: 'Create your first template',

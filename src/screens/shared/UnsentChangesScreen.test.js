@@ -4,7 +4,7 @@ import { v4 as generateId } from 'uuid';
 import { NOW } from '../../../dev/testing/records';
 import { openTask, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { Scenario } from '../../../dev/testing/Scenario';
-import { createBlankDraft } from '../../domain/templateDrafts';
+import { createNewDraft } from '../../domain/templateDrafts';
 import { storeTemplateDraft } from '../../store/templates/templateDraftsSlice';
 
 test('a 502 from a proxy is not described as being offline', async () => {
@@ -20,7 +20,7 @@ test('a 502 from a proxy is not described as being offline', async () => {
 test('a template draft is listed', async () => {
   const scenario = new Scenario();
   await scenario.signIn(scenario.manager);
-  scenario.dispatch(storeTemplateDraft(createBlankDraft(generateId(), 'checklist')));
+  scenario.dispatch(storeTemplateDraft(createNewDraft(generateId(), { type: 'checklist' })));
   await scenario.advanceTime(1_000);
   scenario.api.isOffline = true;
   await renderApp(scenario);

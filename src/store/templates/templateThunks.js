@@ -22,7 +22,8 @@ function requestTemplate(endpoint, args) {
 
 function sendDraft(draft, status) {
   return async dispatch => {
-    const content = { ...getDraftContent(draft), status };
+    const sectionNames = status === 'draft' ? draft.sections.map(({ name }) => name) : [];
+    const content = { ...getDraftContent(draft), status, sectionNames };
     const base =
       draft.base ??
       (await dispatch(requestTemplate(endpoints.createTemplate, { ...content, id: draft.id })));
@@ -36,8 +37,15 @@ function sendDraft(draft, status) {
 }
 
 /** Saves or publishes a draft. If the server's template has changed, the draft is rebased on it. */
-export function saveTemplate(draft, status) {
+export function saveTemplate(editedDraft, status) {
   return async (dispatch, getState) => {
+    const earlierContents = editedDraft.sentContents ?? [];
+    const content = getDraftContent(editedDraft);
+    const draft = {
+      ...editedDraft,
+      sentContents: [...earlierContents.filter(other => !hasEqualContent(other, content)), content],
+    };
+    dispatch(storeTemplateDraft(draft));
     // The user can keep editing while the request is in flight.
     const getLatestDraft = () => selectTemplateDrafts(getState())[draft.id] ?? draft;
     try {
@@ -53,12 +61,16 @@ export function saveTemplate(draft, status) {
         const remote = await dispatch(
           requestTemplate(endpoints.readTemplate, { templateId: draft.id }),
         );
+        // Archiving, and a save whose response was lost, change the revision but are nobody's edit.
+        if (
+          [draft.base, ...earlierContents].some(known => known && hasEqualContent(known, remote))
+        ) {
+          return dispatch(saveTemplate({ ...getLatestDraft(), base: remote }, status));
+        }
         dispatch(storeTemplateDraft(rebaseDraft(getLatestDraft(), remote, generateId)));
       } else if (error.code === 'not_found' && draft.base) {
         // Someone deleted the server's draft; these edits become a new one.
-        const newDraft = { ...getLatestDraft(), base: null };
-        dispatch(storeTemplateDraft(newDraft));
-        return dispatch(saveTemplate(newDraft, status));
+        return dispatch(saveTemplate({ ...getLatestDraft(), base: null }, status));
       }
       throw error;
     }

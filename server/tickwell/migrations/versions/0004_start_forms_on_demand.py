@@ -1,4 +1,4 @@
-"""Start forms on demand."""
+"""Start forms on demand, and keep a draft's empty sections."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -14,6 +14,10 @@ def upgrade() -> None:
         )
     op.add_column(
         "tasks", sa.Column("origin", sa.String(32), server_default="assigned", nullable=False)
+    )
+    op.add_column(
+        "templates",
+        sa.Column("section_names", sa.ARRAY(sa.Text()), server_default="{}", nullable=False),
     )
     op.alter_column("tasks", "due_at", nullable=True)
     op.execute("""
