@@ -15,7 +15,7 @@ const COMMANDS = [
   },
   {
     name: 'worker',
-    command: `${PYTHON} celery --quiet --app tickwell.worker worker --beat --concurrency 2 --schedule dev/.data/schedule`,
+    command: `${PYTHON} celery --quiet --app tickwell.worker worker --beat --concurrency 3 --schedule dev/.data/schedule`,
     env: serverEnvironment,
   },
   { name: 'metro', command: 'react-native start --port 8081' },

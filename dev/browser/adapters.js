@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as camera from './camera';
 import { DatePicker } from './DatePicker';
 import * as files from './files';
+import * as notifications from './notifications';
 import * as transfers from './transfers';
 
 const apiUrl =
@@ -51,6 +52,7 @@ export const browserAdapters = {
   permissions: { checkCameraAccess, requestCameraAccess, openAppSettings },
   camera,
   files,
+  notifications,
   transfers,
   DatePicker,
 };

@@ -36,6 +36,12 @@ REQUESTS = [
 ]
 
 
+NOTES = {
+    "in_progress": "The part is ordered, and should arrive tomorrow.",
+    "rejected": "The whole fence is being replaced in spring.",
+}
+
+
 def raise_tech_request(
     demo: DemoContext, login: str, age: timedelta, picture: str | None, **fields: object
 ) -> UUID:
@@ -63,7 +69,8 @@ def create_tech_requests(demo: DemoContext, finding: Task) -> None:
         age = timedelta(hours=age_hours)
         request_id = raise_tech_request(demo, login, age, picture, **fields)
         assignee_id = demo.actors["tom"].id if status in ("in_progress", "done") else None
-        data = TechRequestUpdate(status=status, assignee_id=assignee_id)
+        notes = [{"id": uuid4(), "text": NOTES[status]}] if status in NOTES else []
+        data = TechRequestUpdate(status=status, assignee_id=assignee_id, notes=notes)
         update_tech_request(
             demo.session,
             actor=demo.actors["marta"],

@@ -10,6 +10,8 @@ export class StandInDevice {
   loggedErrors = [];
   isStorageFull = false;
   isCameraAllowed = true;
+  areNotificationsAllowed = true;
+  reminders = [];
   timeZone = 'UTC';
   uses24HourClock = true;
   haptics = { playTap: jest.fn() };
@@ -45,6 +47,17 @@ export class StandInDevice {
         },
       },
       haptics: this.haptics,
+      notifications: {
+        ...guardAll({
+          requestAccess: () => this.areNotificationsAllowed,
+          checkAccess: () => this.areNotificationsAllowed,
+          replaceReminders: reminders => this.reminders.splice(0, Infinity, ...reminders),
+          clearReminders: () => this.reminders.splice(0),
+        }),
+        subscribeToPresses: listener => {
+          this.pressReminder = ({ route }) => listener(route);
+        },
+      },
       locale: {
         getTimeZone: () => this.timeZone,
         uses24HourClock: () => this.uses24HourClock,

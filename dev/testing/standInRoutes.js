@@ -5,7 +5,7 @@ import { applyChange } from '../../src/domain/changes';
 import { hasManagerRole } from '../../src/domain/roles';
 import { isShiftOpen } from '../../src/domain/shifts';
 import { applyAnswerChanges, isTaskOpen } from '../../src/domain/tasks';
-import { buildReview, buildShift, buildTechRequest } from './records';
+import { buildReview, buildShift, buildTechRequest, NOW } from './records';
 
 function respond(data, status = 200) {
   return { status, data };
@@ -137,6 +137,11 @@ function readTeamDay(api) {
     doneCount: api.tasks.filter(task => !isTaskOpen(task)).length,
     openCount: api.tasks.filter(isTaskOpen).length,
     todayCount: api.tasks.length,
+    date: NOW.slice(0, 10),
+    urgentTasks: [],
+    grouping: 'template',
+    groups: [],
+    failedReviewCount: 0,
     missedCount: 0,
     overdueCount: 0,
     reviewCount: listReviewQueue(api).data.totalCount,

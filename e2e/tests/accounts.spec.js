@@ -149,12 +149,12 @@ test('deactivating a manager asks who takes over their staff', async ({
 
 test('a manager gives an address for the morning mail', async ({ manager, launchPhone }) => {
   const phone = await launchPhone(manager);
-  await phone.pressButtons('Profile', 'Morning mail Off');
+  await phone.pressButtons('Profile', 'Mail Off');
 
   await phone.fillInputs({ 'Email address': ' mara@example.com ' });
   await phone.pressButtons('Save');
 
-  await expect(phone.getButton('Morning mail mara@example.com')).toBeVisible();
+  await expect(phone.getButton('Mail mara@example.com')).toBeVisible();
 });
 
 test('a person edited after a lost response is reported as saved', async ({

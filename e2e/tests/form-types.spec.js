@@ -167,7 +167,7 @@ test('a production log goes from the editor to a flagged reading', async ({
 
   await form.submit();
 
-  await expect(phone.getText('Allowed: 1 to 5.5 °C')).toBeVisible();
+  await expect(phone.getText('Storage · Allowed: 1 to 5.5 °C')).toBeVisible();
 });
 
 test('a financial report goes from the editor to an exact amount', async ({

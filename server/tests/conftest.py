@@ -1,6 +1,8 @@
+import socket
 from uuid import uuid4
 
 import pytest
+from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
@@ -8,11 +10,12 @@ from tests.support.accounts import create_department, create_organisation, creat
 from tests.support.api import sign_in
 from tests.support.clock import FakeClock
 from tests.support.databases import create_temporary_database
+from tests.support.mail import RecordingHandler
 from tests.support.tasks import assign_task, create_template
 from tickwell.access.passwords import password_context
 from tickwell.application import create_app
 from tickwell.core.database import Base
-from tickwell.core.settings import ApiSettings
+from tickwell.core.settings import ApiSettings, MailSettings
 from tickwell.migrations import upgrade_database
 from tickwell.recurrence.job import run_recurrence_job
 
@@ -126,3 +129,21 @@ def run_job_at(engine, clock):
         run_recurrence_job(engine, clock.get_time())
 
     return run_job
+
+
+@pytest.fixture
+def inbox():
+    return RecordingHandler()
+
+
+@pytest.fixture
+def mail_settings(inbox):
+    """The settings of an SMTP server on the loopback interface, which delivers to `inbox`."""
+    with socket.create_server(("127.0.0.1", 0)) as free_socket:
+        host, port = free_socket.getsockname()
+    controller = Controller(inbox, hostname=host, port=port)
+    controller.start()
+    yield MailSettings(
+        mail_server=host, mail_port=port, mail_security="none", mail_from="tickwell@example.com"
+    )
+    controller.stop()

@@ -21,7 +21,8 @@ const ERROR_MESSAGES = {
   task_accepted: 'This task has been accepted, so its answers can no longer change.',
   task_submitted: 'This task has already been submitted.',
   task_not_submitted: 'This task has already been reviewed.',
-  submission_reviewed: 'This task was submitted from another phone and returned in the meantime.',
+  request_withdrawn:
+    'This request is no longer yours. It has been given to someone else, or closed.',
   shift_closed:
     'This shift was already ended on another phone. If its end is wrong, ask your manager to correct it.',
   shift_corrected: 'A manager has corrected this shift. If its times are wrong, tell them.',

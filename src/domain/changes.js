@@ -58,6 +58,12 @@ export function listWriteChanges({ changes, repeatedChanges = [] }) {
   return [...changes, ...repeatedChanges.filter(change => !texts.has(JSON.stringify(change)))];
 }
 
+export function listAddedPhotoIds(body) {
+  return [...listWriteChanges(body), ...(body.notes ?? [])].flatMap(
+    ({ photoIds = [] }) => photoIds,
+  );
+}
+
 /** Keeps the last change of each field. */
 export function mergeChanges(earlierChanges, laterChanges) {
   const entries = [...earlierChanges, ...laterChanges].map(change => [

@@ -1,6 +1,7 @@
 import { hasManagerRole } from './roles';
+import { foldText } from './textFolding';
 
-/** @import { TechRequest, User } from './types' */
+/** @import { Task, TechRequest, User } from './types' */
 
 export const BLANK_TECH_REQUEST = Object.freeze({
   title: '',
@@ -8,6 +9,7 @@ export const BLANK_TECH_REQUEST = Object.freeze({
   priority: 'normal',
   description: '',
   photoIds: [],
+  dueAt: null,
 });
 
 const CLOSED_STATUSES = ['done', 'rejected'];
@@ -23,6 +25,71 @@ const MANAGER_TRANSITIONS = {
 /** @param {TechRequest} request */
 export function isTechRequestClosed(request) {
   return CLOSED_STATUSES.includes(request.status);
+}
+
+/** @param {TechRequest} request */
+export function isTechRequestOverdue(request, now) {
+  return !isTechRequestClosed(request) && Date.parse(request.dueAt) < now;
+}
+
+/** @param {TechRequest} request */
+export function needsAssignee(request) {
+  return !isTechRequestClosed(request) && (!request.assigneeId || request.isAssigneeDeactivated);
+}
+
+/** @param {TechRequest} request */
+export function needsManager(request, now) {
+  return needsAssignee(request) || isTechRequestOverdue(request, now);
+}
+
+/** @param {Task} task */
+export function getReportingDepartmentId(task) {
+  return task.subjectDepartmentId ?? task.departmentId;
+}
+
+/**
+ * The request raised from this item of `task`, or else an open one about the same thing.
+ *
+ * @param {TechRequest[]} requests
+ * @param {Task} task
+ */
+export function findItemRequest(requests, task, itemId) {
+  const candidates = requests.filter(request => request.itemId === itemId);
+  return (
+    candidates.find(request => request.taskId === task.id) ??
+    candidates.find(
+      request =>
+        !isTechRequestClosed(request) &&
+        request.source?.templateId === task.templateId &&
+        request.departmentId === getReportingDepartmentId(task) &&
+        foldText(request.source.label) === foldText(task.label),
+    )
+  );
+}
+
+/**
+ * The entries that the server will add to a request's activity for a queued write.
+ *
+ * @param {User} user
+ */
+export function listQueuedActivity({ changes, notes = [] }, user, usersById) {
+  const changeEntries = changes
+    .filter(change => 'status' in change || 'assigneeId' in change)
+    .map(({ changedAt, status, assigneeId }) => ({
+      id: `${changedAt}:${status}`,
+      kind: status ? 'status' : 'assigned',
+      createdAt: changedAt,
+      status,
+      assigneeName: usersById[assigneeId]?.displayName,
+    }));
+  return [...changeEntries, ...notes].map(entry => ({
+    kind: 'note',
+    author: { name: user.displayName },
+    isApplied: true,
+    text: '',
+    photoIds: [],
+    ...entry,
+  }));
 }
 
 /**

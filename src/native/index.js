@@ -9,6 +9,7 @@ import * as haptics from './haptics';
 import * as locale from './locale';
 import * as logger from './logger';
 import * as network from './network';
+import * as notifications from './notifications';
 import * as permissions from './permissions';
 import * as transfers from './transfers';
 
@@ -25,6 +26,7 @@ export const nativeAdapters = {
   locale,
   logger,
   network,
+  notifications,
   permissions,
   transfers,
   DatePicker,

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 
+import { useTeamDay } from '../components/manage/useTeamDay';
 import { hasManagerRole } from '../domain/roles';
 import { useTimeZoneReload } from '../hooks/useClockSettings';
 import { useCurrentUser } from '../hooks/useCurrentUser';
@@ -9,7 +11,10 @@ import { MyResultsScreen } from '../screens/employee/MyResultsScreen';
 import { TimeClockScreen } from '../screens/employee/TimeClockScreen';
 import { ManageScreen } from '../screens/manager/ManageScreen';
 import { TechRequestsScreen } from '../screens/shared/TechRequestsScreen';
+import { selectReturnedCount } from '../store/tasks/taskSelectors';
+import { selectAssignedTechRequests } from '../store/techRequests/techRequestSelectors';
 import { TabBar } from './TabBar';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const Tabs = createBottomTabNavigator();
 
@@ -20,8 +25,12 @@ function renderTabBar(props) {
 export function MainTabs() {
   const user = useCurrentUser();
   const isManager = hasManagerRole(user);
+  const returnedCount = useSelector(selectReturnedCount);
+  const assignedRequests = useSelector(selectAssignedTechRequests);
+  const { waitingCount } = useTeamDay();
   useTimeZoneReload();
   useMinuteRefresh();
+  useReminderNavigation();
   return (
     <Tabs.Navigator
       initialRouteName={user.setup ? 'Manage' : 'Home'}
@@ -30,7 +39,7 @@ export function MainTabs() {
       <Tabs.Screen
         name="Home"
         component={HomeScreen}
-        options={{ title: 'Tasks', icon: 'clipboard-check-outline' }}
+        options={{ title: 'Tasks', icon: 'clipboard-check-outline', badgeCount: returnedCount }}
       />
       <Tabs.Screen
         name="TimeClock"
@@ -40,7 +49,7 @@ export function MainTabs() {
       <Tabs.Screen
         name="TechRequests"
         component={TechRequestsScreen}
-        options={{ title: 'Requests', icon: 'wrench-outline' }}
+        options={{ title: 'Requests', icon: 'wrench-outline', badgeCount: assignedRequests.length }}
       />
       <Tabs.Screen
         name="MyResults"
@@ -51,7 +60,7 @@ export function MainTabs() {
         <Tabs.Screen
           name="Manage"
           component={ManageScreen}
-          options={{ title: 'Manage', icon: 'view-grid-outline' }}
+          options={{ title: 'Manage', icon: 'view-grid-outline', badgeCount: waitingCount }}
         />
       )}
     </Tabs.Navigator>

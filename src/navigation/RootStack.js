@@ -30,11 +30,13 @@ import { TeamTasksScreen } from '../screens/manager/TeamTasksScreen';
 import { TemplateEditorScreen } from '../screens/manager/TemplateEditorScreen';
 import { TemplatePreviewScreen } from '../screens/manager/TemplatePreviewScreen';
 import { TemplatesScreen } from '../screens/manager/TemplatesScreen';
+import { WaitingTechRequestsScreen } from '../screens/manager/WaitingTechRequestsScreen';
 import { CertificateScreen } from '../screens/shared/CertificateScreen';
 import { CountedTasksScreen } from '../screens/shared/CountedTasksScreen';
 import { ResultScreen } from '../screens/shared/ResultScreen';
 import { TechRequestDetailScreen } from '../screens/shared/TechRequestDetailScreen';
 import { TechRequestEditorScreen } from '../screens/shared/TechRequestEditorScreen';
+import { TechRequestNoteScreen } from '../screens/shared/TechRequestNoteScreen';
 import { UnsentChangesScreen } from '../screens/shared/UnsentChangesScreen';
 import { UserProfileScreen } from '../screens/shared/UserProfileScreen';
 import { selectIsUpdateRequired } from '../store/sync/syncSlice';
@@ -50,6 +52,7 @@ const EMPLOYEE_SCREENS = {
   CountedTasks: CountedTasksScreen,
   TechRequestEditor: TechRequestEditorScreen,
   TechRequestDetail: TechRequestDetailScreen,
+  TechRequestNote: TechRequestNoteScreen,
   UserProfile: UserProfileScreen,
   ChangePassword: ChangePasswordScreen,
   UnsentChanges: UnsentChangesScreen,
@@ -59,6 +62,7 @@ const MANAGER_SCREENS = {
   ...EMPLOYEE_SCREENS,
   ReviewQueue: ReviewQueueScreen,
   TeamTasks: TeamTasksScreen,
+  WaitingTechRequests: WaitingTechRequestsScreen,
   Templates: TemplatesScreen,
   NewTemplate: NewTemplateScreen,
   TemplateEditor: TemplateEditorScreen,

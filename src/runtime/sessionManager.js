@@ -114,6 +114,7 @@ export function createSessionManager(adapters) {
   async function abandonSession() {
     try {
       await adapters.storage.openStorage('device').removeMany(['session']);
+      await adapters.notifications.clearReminders();
     } catch (error) {
       adapters.logger.logError('Abandoning the session', error);
     }

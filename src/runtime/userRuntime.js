@@ -7,6 +7,7 @@ import { ApiError } from '../services/errors';
 import { PHOTO_CACHE_DIRECTORY } from '../services/photo.service';
 import { createStore } from '../store/createStore';
 import { addNotice } from '../store/device/deviceSlice';
+import { refreshReminderAccess } from '../store/device/reminderThunks';
 import { refreshCameraAccess } from '../store/photos/photoThunks';
 import { selectPendingCount } from '../store/queue/queueSelectors';
 import { evictRecords, listRecordIds } from '../store/records/retention';
@@ -19,6 +20,7 @@ import { invalidateQueries, resetCheckpoint, updateCheckpoint } from '../store/s
 import { deleteOrphanedFiles } from '../sync/photoUploads';
 import { startSync } from '../sync/startSync';
 import { startExaminationClock } from './examinationClock';
+import { startReminderScheduler } from './reminderScheduler';
 
 /** `signedInUser` is given after a sign-in; after a restart the stored account is used. */
 async function loadState(jsonStorage, signedInUser) {
@@ -85,13 +87,16 @@ export async function startUserRuntime({
     adapters.logger.logError('Deleting orphaned files', error);
   }
   const stopExaminationClock = startExaminationClock(store);
+  const { clearReminders } = startReminderScheduler(context);
   store.dispatch(refreshCameraAccess());
+  store.dispatch(refreshReminderAccess());
   const { restartConnection, ...sync } = startSync(context);
 
   const appStateSubscription = AppState.addEventListener('change', appState => {
     if (appState === 'active') {
       store.dispatch(invalidateQueries());
       store.dispatch(refreshCameraAccess());
+      store.dispatch(refreshReminderAccess());
       restartConnection();
       return;
     }
@@ -115,6 +120,7 @@ export async function startUserRuntime({
     store.dispatch(evictRecords(listRecordIds(store.getState())));
     const isSaved = await persistence.saveState();
     await jsonStorage.removeKeys(['account']);
+    await clearReminders();
     return isSaved;
   }
 

@@ -64,3 +64,7 @@ export function formatCondition({ values, failed }, source) {
     ? 'fails'
     : `is ${values.map(value => formatAnswer(source, { ...EMPTY_ANSWER, value })).join(' or ')}`;
 }
+
+export function formatFinding({ item, answer }) {
+  return `${item.text}: ${formatAnswer(item, answer)}`;
+}

@@ -1,55 +1,25 @@
 """Sends the daily mail to an SMTP server on the loopback interface. Local time starts at 09:00."""
 
-import email
-import email.policy
 import socket
 
 import pytest
-from aiosmtpd.controller import Controller
 from sqlalchemy import func, select
 
 from tests.support.accounts import create_organisation
 from tests.support.api import generate_id, parse_field_errors
+from tests.support.mail import get_body_lines
 from tests.support.shifts import build_shift_write
 from tests.support.tasks import apply_write, assign_task, build_item, create_template, submit_task
-from tickwell.core.settings import MailSettings
 from tickwell.digest.job import ADVISORY_LOCK_KEY, run_digest_job
 
 ADDRESS = "manager@example.com"
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-        self.is_refusing = False
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        if self.is_refusing:
-            return "451 Try again later"
-        self.messages.append(
-            email.message_from_bytes(envelope.content, policy=email.policy.default)
-        )
-        return "250 OK"
-
-
 @pytest.fixture
-def inbox():
-    return RecordingHandler()
-
-
-@pytest.fixture
-def run_job(engine, clock, inbox):
-    with socket.create_server(("127.0.0.1", 0)) as free_socket:
-        host, port = free_socket.getsockname()
-    controller = Controller(inbox, hostname=host, port=port)
-    controller.start()
-    settings = MailSettings(
-        mail_server=host, mail_port=port, mail_security="none", mail_from="tickwell@example.com"
+def run_job(engine, clock, mail_settings):
+    return lambda **overrides: run_digest_job(
+        engine, mail_settings.model_copy(update=overrides), clock.get_time()
     )
-    yield lambda **overrides: run_digest_job(
-        engine, settings.model_copy(update=overrides), clock.get_time()
-    )
-    controller.stop()
 
 
 @pytest.fixture
@@ -61,10 +31,6 @@ def subscribe_with_request(user, title="Gas leak"):
     user.put("/users/me/profile", email=ADDRESS)
     user.post("/requests", id=generate_id(), title=title, priority="high")
     return user
-
-
-def get_body_lines(message):
-    return message.get_body(("plain",)).get_content().splitlines()
 
 
 def test_mail_has_a_section_for_each_subject(run_job, inbox, recipient, employee):
@@ -164,7 +130,7 @@ def test_malformed_address_is_rejected(manager):
 
 def test_mail_is_sent_by_the_run_after_a_server_that_hangs(monkeypatch, run_job, inbox, recipient):
     with monkeypatch.context() as patch, socket.create_server(("127.0.0.1", 0)) as silent_server:
-        patch.setattr("tickwell.digest.mailer.SEND_TIMEOUT_SECONDS", 0.1)
+        patch.setattr("tickwell.core.mailer.SEND_TIMEOUT_SECONDS", 0.1)
         run_job(mail_port=silent_server.getsockname()[1])
 
     run_job()

@@ -176,3 +176,9 @@ def test_daily_rule_creates_its_next_task(upgraded_client, admin):
     tasks = admin.get_items("/tasks", status="open", limit=250)
     deadlines = [task["dueAt"] for task in tasks if task["label"] == "weekdays"]
     assert deadlines[:2] == ["2027-03-10T16:00:00Z", "2027-03-11T16:00:00Z"]
+
+
+def test_every_request_gains_its_activity_and_source(admin):
+    for request in admin.get_items("/requests"):
+        assert request["activity"][0]["author"]["name"] == request["authorName"]
+        assert (request["source"] and request["source"]["item"]["id"]) == request["itemId"]

@@ -145,14 +145,15 @@ def test_team_day_counts_the_scopes_work(manager, employee, template, task):
     assign_task(manager, template, employee, dueAt=THURSDAY)
     apply_write(employee, build_shift_write(start=THURSDAY))
 
-    assert manager.get_json("/reports/team-day") == {
-        "doneCount": 1,
-        "openCount": 1,
-        "todayCount": 2,
-        "missedCount": 0,
-        "overdueCount": 1,
-        "reviewCount": 1,
-        "onShiftCount": 1,
-        "flaggedShiftCount": 0,
-        "peopleCount": 2,
-    }
+    assert_fields(
+        manager.get_json("/reports/team-day"),
+        doneCount=1,
+        openCount=1,
+        todayCount=2,
+        missedCount=0,
+        overdueCount=1,
+        reviewCount=1,
+        onShiftCount=1,
+        flaggedShiftCount=0,
+        peopleCount=2,
+    )

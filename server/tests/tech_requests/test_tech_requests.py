@@ -1,30 +1,21 @@
 import pytest
 
-from tests.support.api import generate_id, get_ids, parse_error, parse_field_errors, parse_success
+from tests.support.api import generate_id, get_ids, parse_error, parse_field_errors
 from tests.support.clock import START_TIME
 from tests.support.photos import post_photo
 from tests.support.tasks import apply_write, read_task
-from tests.support.tech_requests import build_tech_request_write
+from tests.support.tech_requests import (
+    build_note,
+    build_tech_request_write,
+    create_tech_request,
+    patch_request,
+)
 
 EARLIER = "2027-01-08T06:00:00Z"
 
 
-def create_tech_request(user, **fields):
-    return parse_success(user.post("/requests", id=generate_id(), title="Leaking tap", **fields))
-
-
-def patch_request(user, tech_request, **fields):
-    return user.patch(f"/requests/{tech_request['id']}", **fields)
-
-
 def push_earlier_change(user, request_id, **fields):
     return apply_write(user, build_tech_request_write(request_id, {"changedAt": EARLIER} | fields))
-
-
-@pytest.fixture
-def tech_request(manager, employee, coworker):
-    """A new request that `employee` wrote and that is assigned to `coworker`."""
-    return patch_request(manager, create_tech_request(employee), assigneeId=coworker.id).json()
 
 
 def test_request_created_offline_keeps_its_creation_time(employee):
@@ -39,7 +30,9 @@ def test_title_is_required(employee):
 
 @pytest.mark.parametrize("status", ["done", "rejected"])
 def test_closing_sets_closed_at(manager, tech_request, status):
-    assert patch_request(manager, tech_request, status=status).json()["closedAt"] == START_TIME
+    response = patch_request(manager, tech_request, status=status, notes=[build_note()])
+
+    assert response.json()["closedAt"] == START_TIME
 
 
 def test_reopening_clears_closed_at(manager, tech_request):
@@ -49,7 +42,7 @@ def test_reopening_clears_closed_at(manager, tech_request):
 
 
 def test_earlier_offline_status_loses(manager, coworker, tech_request):
-    patch_request(manager, tech_request, status="rejected")
+    patch_request(manager, tech_request, status="rejected", notes=[build_note()])
 
     assert (
         push_earlier_change(coworker, tech_request["id"], status="in_progress")["status"]

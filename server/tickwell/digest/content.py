@@ -9,6 +9,7 @@ from sqlalchemy import Select, func, or_
 from sqlalchemy.orm import Session
 
 from tickwell.access.scope import Actor
+from tickwell.core.mailer import join_details
 from tickwell.models.shifts import Shift
 from tickwell.models.tasks import Task, TaskStatus
 from tickwell.models.tech_requests import Priority, TechRequest
@@ -25,11 +26,6 @@ from tickwell.tech_requests.queries import select_tech_requests
 MAX_LINE_COUNT = 10
 
 RecordT = TypeVar("RecordT")
-
-
-def join_details(*details: str) -> str:
-    """Join users' text on one line, so that it can add neither a header nor an entry."""
-    return ", ".join(" ".join(detail.split()) for detail in details if detail)
 
 
 def build_section(

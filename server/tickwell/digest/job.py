@@ -10,9 +10,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickwell.access.scope import Actor
+from tickwell.core.mailer import join_details, send_mail
 from tickwell.core.settings import MailSettings
-from tickwell.digest.content import build_sections, join_details
-from tickwell.digest.mailer import send_mail
+from tickwell.digest.content import build_sections
 from tickwell.models.digest import DigestRun
 from tickwell.models.organisations import Organisation
 from tickwell.models.users import User

@@ -40,6 +40,11 @@ class Answer(Schema):
         return self.shown_value, self.comment or None, set(self.photo_ids)
 
 
+class Finding(Schema):
+    item: TemplateItem
+    answer: Answer
+
+
 def has_text(text: str | None) -> bool:
     return bool(text and text.strip())
 

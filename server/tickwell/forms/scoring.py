@@ -4,7 +4,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
 from tickwell.forms.answers import Answer
-from tickwell.forms.item_kinds import has_valid_value
+from tickwell.forms.item_kinds import KIND_RULES, has_valid_value
 from tickwell.forms.item_scoring import ItemScore, is_gradable, score_item
 from tickwell.forms.items import TemplateItem
 from tickwell.forms.visibility import pair_visible_answers
@@ -18,6 +18,7 @@ class FormScore:
     passed: bool | None
     critical_failure: bool
     failed_count: int
+    out_of_range_count: int
     ungraded_count: int
     # Of the visible items only.
     item_scores: dict[UUID, ItemScore]
@@ -65,6 +66,7 @@ def score_form(
         passed=None if is_examination and ungraded_count > 0 else passed,
         critical_failure=critical_failure,
         failed_count=len(failed_items),
+        out_of_range_count=sum(KIND_RULES[item.kind].is_numeric for item in failed_items),
         ungraded_count=ungraded_count,
         item_scores=item_scores,
     )

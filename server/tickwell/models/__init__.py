@@ -3,6 +3,7 @@
 from tickwell.core.database import Base
 from tickwell.models import (
     absences,
+    alerts,
     departments,
     digest,
     login_sessions,

@@ -176,6 +176,7 @@ class Task(ExpiringRecord):
     passed: Mapped[bool | None]
     critical_failure: Mapped[bool] = mapped_column(default=False)
     failed_count: Mapped[int] = mapped_column(default=0)
+    out_of_range_count: Mapped[int] = mapped_column(default=0, server_default="0")
     ungraded_count: Mapped[int] = mapped_column(default=0)
     # A timed examination arrived well after its time limit.
     received_after_limit: Mapped[bool] = mapped_column(default=False, server_default="false")
@@ -232,6 +233,10 @@ class Task(ExpiringRecord):
     def outside_window(self) -> bool:
         at = self.submitted_at
         return at is not None and not (self.opens_at or at) <= at <= (self.closes_at or at)
+
+    @property
+    def reporting_department_id(self) -> UUID | None:
+        return self.subject_department_id or self.department_id
 
     def has_opened(self, now: datetime) -> bool:
         return self.opens_at is None or self.opens_at <= now

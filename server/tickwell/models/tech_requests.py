@@ -1,14 +1,17 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwell.core.changes import FieldTimestamps
 from tickwell.core.database import JsonDocument
+from tickwell.core.schemas import Schema
+from tickwell.forms.answers import Finding
 from tickwell.forms.conflicts import Author, Conflict
+from tickwell.forms.form_types import FormType
 from tickwell.models.organisations import ExpiringRecord
 from tickwell.models.users import User
 
@@ -29,6 +32,35 @@ class TechRequestStatus(StrEnum):
 CLOSED_STATUSES = (TechRequestStatus.DONE, TechRequestStatus.REJECTED)
 
 
+class ActivityKind(StrEnum):
+    RAISED = auto()
+    ASSIGNED = auto()
+    STATUS = auto()
+    NOTE = auto()
+
+
+class ActivityEntry(Schema):
+    id: UUID = Field(default_factory=uuid4)
+    kind: ActivityKind
+    created_at: datetime
+    author: Author | None = Field(default=None, description="Null if it was not recorded.")
+    revision: int = 0
+    assignee_name: str | None = None
+    status: TechRequestStatus | None = None
+    is_applied: bool = Field(default=True, description="False for a status set on a stale copy.")
+    text: str = ""
+    photo_ids: list[UUID] = Field(default_factory=list)
+
+
+class RequestSource(Finding):
+    """The item from which a request was raised, with the answer that it had then."""
+
+    template_id: UUID
+    template_name: str
+    type: FormType
+    label: str
+
+
 class TechRequest(ExpiringRecord):
     __tablename__ = "tech_requests"
     __table_args__ = (
@@ -41,8 +73,8 @@ class TechRequest(ExpiringRecord):
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # Their phones are told to drop the request.
-    former_assignee_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    # Former assignees, and former members of its department. Their phones must drop the request.
+    former_reader_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     title: Mapped[str]
     location: Mapped[str]
     description: Mapped[str]
@@ -57,6 +89,18 @@ class TechRequest(ExpiringRecord):
     # The failed item from which it was raised.
     task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"), index=True)
     item_id: Mapped[UUID | None]
+    source: Mapped[RequestSource | None] = mapped_column(
+        JsonDocument(TypeAdapter(RequestSource | None))
+    )
+    # That task's reporting department.
+    department_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("departments.id", ondelete="SET NULL")
+    )
+    activity: Mapped[list[ActivityEntry]] = mapped_column(
+        JsonDocument(TypeAdapter(list[ActivityEntry])), server_default="[]"
+    )
+    note_photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    due_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     closed_at: Mapped[datetime | None]
     changed_at: Mapped[FieldTimestamps] = mapped_column(JsonDocument(TypeAdapter(FieldTimestamps)))
@@ -73,3 +117,7 @@ class TechRequest(ExpiringRecord):
     @property
     def assignee_name(self) -> str | None:
         return self.assignee.display_name if self.assignee else None
+
+    @property
+    def is_assignee_deactivated(self) -> bool:
+        return self.assignee is not None and not self.assignee.active

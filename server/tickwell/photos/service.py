@@ -7,7 +7,6 @@ from sqlalchemy import any_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from tickwell.access import scope
 from tickwell.access.scope import Actor
 from tickwell.access.task_scope import (
     build_involvement_condition,
@@ -27,7 +26,10 @@ from tickwell.models.tech_requests import TechRequest
 from tickwell.photos.images import render_photo
 from tickwell.photos.schemas import PhotoRead, PhotoUpload
 from tickwell.photos.storage import build_remote_key, has_photo_files, write_photo_files
-from tickwell.tech_requests.queries import build_tech_request_scope_condition, read_tech_request
+from tickwell.tech_requests.queries import (
+    build_tech_request_scope_condition,
+    get_writable_request,
+)
 
 
 def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list[UUID]:
@@ -45,10 +47,19 @@ def get_task_photo_ids(session: Session, *, actor: Actor, task_id: UUID) -> list
 
 
 def get_request_photo_ids(session: Session, *, actor: Actor, request_id: UUID) -> list[UUID]:
-    request = read_tech_request(session, actor=actor, request_id=request_id)
-    if request.author_id != actor.id:
-        scope.require_manager(actor)
-    return request.photo_ids
+    request = get_writable_request(session, actor=actor, request_id=request_id)
+    own_note_photo_ids = [
+        photo_id
+        for entry in request.activity
+        if entry.author and entry.author.id == actor.id
+        for photo_id in entry.photo_ids
+    ]
+    if request.author_id == actor.id or actor.is_manager:
+        return request.photo_ids + own_note_photo_ids
+    if not own_note_photo_ids:
+        message = f"The caller has added no note with photos to request {request_id}"
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+    return own_note_photo_ids
 
 
 def authorise_upload(session: Session, *, actor: Actor, data: PhotoUpload) -> str:
@@ -101,7 +112,8 @@ def get_photo(session: Session, *, actor: Actor, photo_id: UUID) -> Photo:
         .outerjoin(TechRequest, TechRequest.id == Photo.request_id)
         .where(
             Photo.id == photo_id,
-            (Photo.id == any_(Task.photo_ids)) | (Photo.id == any_(TechRequest.photo_ids)),
+            (Photo.id == any_(Task.photo_ids))
+            | (Photo.id == any_(TechRequest.photo_ids + TechRequest.note_photo_ids)),
             build_task_read_condition(actor) | build_tech_request_scope_condition(actor),
         )
     )

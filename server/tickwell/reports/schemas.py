@@ -1,12 +1,16 @@
+import datetime as dt
 from datetime import datetime
 from decimal import Decimal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from tickwell.core.calendar import PeriodQuery
 from tickwell.core.schemas import Schema
+from tickwell.forms.answers import Finding
 from tickwell.forms.items import ItemKind
+from tickwell.tasks.schemas import TaskSummary
 
 
 class FormReportQuery(PeriodQuery):
@@ -56,7 +60,32 @@ class FormReport(Schema):
     items: list[ItemReport] = Field(description="The highest failure rate first.")
 
 
+class UrgentTask(Schema):
+    task: TaskSummary
+    findings: list[Finding] = Field(description="Empty if only a snapshot has one.")
+
+
+class GroupProgress(Schema):
+    """The tasks due today of one department or one template."""
+
+    id: UUID | None
+    name: str | None
+    task_count: int
+    done_count: int
+    overdue_count: int
+    missed_count: int
+
+
 class TeamDay(Schema):
+    date: dt.date
+    urgent_tasks: list[UrgentTask] = Field(
+        description="Up to three to review, with a critical failure or a reading out of range."
+    )
+    grouping: Literal["department", "template"] = Field(
+        description="By template if today's tasks are all of one department."
+    )
+    groups: list[GroupProgress]
+    failed_review_count: int = Field(description="Those in the review queue with failed items.")
     done_count: int = Field(description="Due today and submitted.")
     open_count: int = Field(description="Due later today.")
     today_count: int = Field(description="Due today, whatever their status.")

@@ -15,6 +15,7 @@ from tickwell.models.tasks import CancellationCause, Origin, Task, TaskStatus
 from tickwell.models.templates import Template, TemplateVersion
 from tickwell.tasks.cancellation import build_cancellation
 from tickwell.tasks.writes import TaskWrite
+from tickwell.tech_requests.sources import refresh_sources
 
 
 def build_unassigned_task(
@@ -84,5 +85,7 @@ def apply_author_settings(context: WriteContext, task: Task, write: TaskWrite) -
         task.subject_department_id = context.session.scalar(
             select(Department.id).filter_by(id=write.subject_department_id, org_id=context.org_id)
         )
+    if write.model_fields_set & {"label", "subject_department_id"}:
+        refresh_sources(context, task)
     if write.cancelled:
         assign_attributes(task, build_cancellation(context, CancellationCause.AUTHOR))

@@ -23,6 +23,7 @@ from tickwell.forms.merging import (
     restore_answer,
 )
 from tickwell.forms.visibility import add_calculations
+from tickwell.models.alerts import queue_alert
 from tickwell.models.snapshots import Snapshot, SnapshotKind
 from tickwell.models.tasks import Submission, Task, TaskStatus
 from tickwell.models.users import User
@@ -94,6 +95,7 @@ def update_score(task: Task) -> None:
     task.passed = score.passed
     task.critical_failure = score.critical_failure
     task.failed_count = score.failed_count
+    task.out_of_range_count = score.out_of_range_count
     task.ungraded_count = score.ungraded_count
 
 
@@ -219,7 +221,8 @@ def merge_write(
 
 def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> None:
     require_writable(task)
-    if FORM_RULES[task.type].is_examination:
+    is_examination = FORM_RULES[task.type].is_examination
+    if is_examination:
         write = enforce_time_limit(task, drop_invalid_changes(task, write), context.now)
         task.started_at = write.started_at
     changes = group_changes(task.template.items, write.changes)
@@ -244,3 +247,6 @@ def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> Non
     update_photo_ids(task)
     task.mark_changed(revision=context.revision, now=context.now)
     task.draft_revision = context.revision if was_draft and not write.submission else None
+    is_critical = task.critical_failure or task.has_critical_snapshot
+    if is_critical and task.status is TaskStatus.SUBMITTED and not is_examination:
+        queue_alert(context.session, task.id, context.now)

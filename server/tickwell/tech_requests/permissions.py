@@ -24,7 +24,11 @@ def can_edit_content(actor: Actor, request: TechRequest) -> bool:
     return actor.is_manager or (request.author_id == actor.id and request.status is NEW)
 
 
-def can_set_field(actor: Actor, request: TechRequest, name: str, value: object) -> bool:
-    if name == "status":
-        return value in list_next_statuses(actor, request)
+def can_set_field(actor: Actor, request: TechRequest, name: str) -> bool:
     return actor.is_manager if name == "assignee_id" else can_edit_content(actor, request)
+
+
+def can_report_status(actor: Actor, request: TechRequest, status: TechRequestStatus) -> bool:
+    """Whether a stale copy of the request could have offered `status` to the actor."""
+    was_assigned = actor.id in (request.assignee_id, *request.former_reader_ids)
+    return actor.is_manager or (was_assigned and status in ASSIGNEE_TRANSITIONS[NEW])

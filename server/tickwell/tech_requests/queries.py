@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, any_, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell.access.scope import Actor
@@ -17,10 +17,30 @@ def build_tech_request_scope_condition(actor: Actor) -> ColumnElement[bool]:
     is_in_organisation = TechRequest.org_id == actor.org_id
     if actor.is_manager:
         return is_in_organisation
-    return and_(
-        is_in_organisation,
-        or_(TechRequest.author_id == actor.id, TechRequest.assignee_id == actor.id),
+    return is_in_organisation & or_(
+        TechRequest.author_id == actor.id,
+        TechRequest.assignee_id == actor.id,
+        TechRequest.closed_at.is_(None) & TechRequest.department_id.in_([actor.department_id]),
     )
+
+
+def build_past_scope_condition(actor: Actor) -> ColumnElement[bool]:
+    """Match the requests that the actor reads or may have read."""
+    return (TechRequest.org_id == actor.org_id) & or_(
+        build_tech_request_scope_condition(actor),
+        any_(TechRequest.former_reader_ids) == actor.id,
+        TechRequest.department_id.in_([actor.department_id]),
+    )
+
+
+def get_writable_request(session: Session, *, actor: Actor, request_id: UUID) -> TechRequest:
+    """A former reader's phone may have queued its note or photo while it held the request."""
+    request = session.scalar(
+        select(TechRequest).where(TechRequest.id == request_id, build_past_scope_condition(actor))
+    )
+    if request is None:
+        raise NotFoundError("Request", request_id)
+    return request
 
 
 def select_tech_requests(actor: Actor) -> Select[TechRequest]:

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -13,9 +13,9 @@ from tickwell.core.changes import (
     RemovedPhotoIds,
 )
 from tickwell.core.pagination import PageQuery
-from tickwell.core.schemas import InputSchema, LongText, Schema, ShortText
+from tickwell.core.schemas import InputSchema, Instant, LongText, Schema, ShortText
 from tickwell.forms.conflicts import Conflict
-from tickwell.models.tech_requests import Priority, TechRequestStatus
+from tickwell.models.tech_requests import ActivityEntry, Priority, RequestSource, TechRequestStatus
 
 
 class TechRequestFields(Schema):
@@ -29,11 +29,17 @@ class TechRequestFields(Schema):
     item_id: UUID | None = None
     status: TechRequestStatus = TechRequestStatus.NEW
     assignee_id: UUID | None = None
+    due_at: Instant | None = None
 
 
-class TechRequestCreate(TechRequestFields, InputSchema):
+class NoteCreate(Schema):
     id: UUID
+    text: LongText = ""
     photo_ids: AddedPhotoIds = Field(default=[])
+    created_at: Instant | None = None
+
+
+Notes = Annotated[list[NoteCreate], Field(max_length=MAX_CHANGE_COUNT, fail_fast=True)]
 
 
 class TechRequestUpdate(TechRequestFields, InputSchema):
@@ -41,15 +47,27 @@ class TechRequestUpdate(TechRequestFields, InputSchema):
 
     photo_ids: AddedPhotoIds = Field(default=[])
     removed_photo_ids: RemovedPhotoIds = Field(default=[])
+    notes: Notes = Field(default=[])
+
+
+class TechRequestCreate(TechRequestUpdate):
+    id: UUID
 
 
 class TechRequestChange(TechRequestFields, PhotoChange):
-    pass
+    # The status has rules of its own, beyond "the last writer wins".
+    metadata_fields = PhotoChange.metadata_fields | {"status"}
 
 
 class TechRequestWrite(RecordWrite):
     type: Literal["techRequest"]
-    changes: list[TechRequestChange] = Field(max_length=MAX_CHANGE_COUNT, fail_fast=True)
+    changes: list[TechRequestChange] = Field(
+        default=[], max_length=MAX_CHANGE_COUNT, fail_fast=True
+    )
+    notes: Notes = Field(default=[])
+    base_revision: int | None = Field(
+        default=None, description="The revision of the copy on which the status was changed."
+    )
 
 
 class TechRequestQuery(PageQuery):
@@ -63,6 +81,10 @@ class TechRequestRead(TechRequestFields):
     author_id: UUID
     author_name: str
     assignee_name: str | None
+    is_assignee_deactivated: bool
+    source: RequestSource | None
+    department_id: UUID | None = Field(description="The reporting department of its task.")
+    activity: list[ActivityEntry] = Field(description="Oldest first.")
     created_at: datetime
     closed_at: datetime | None
     changed_at: FieldTimestamps

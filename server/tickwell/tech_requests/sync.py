@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, any_, exists, func, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, exists, func, select, union
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
@@ -13,20 +13,21 @@ from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
 from tickwell.access.visibility import Visibility
 from tickwell.models.tech_requests import TechRequest
-from tickwell.tech_requests.queries import build_tech_request_scope_condition, select_tech_requests
+from tickwell.models.users import User
+from tickwell.tech_requests.queries import (
+    build_past_scope_condition,
+    build_tech_request_scope_condition,
+    select_tech_requests,
+)
 from tickwell.tech_requests.schemas import TechRequestRead, TechRequestWrite
-from tickwell.tech_requests.service import apply_tech_request_changes
+from tickwell.tech_requests.service import apply_tech_request_write
 
 
 def build_visibility(actor: Actor, cutoff: datetime) -> Visibility:
-    is_in_scope = build_tech_request_scope_condition(actor)
-    was_assigned = (TechRequest.org_id == actor.org_id) & (
-        any_(TechRequest.former_assignee_ids) == actor.id
-    )
+    is_recent = TechRequest.closed_at.is_(None) | (TechRequest.updated_at >= cutoff)
     return Visibility(
-        is_held=is_in_scope
-        & (TechRequest.closed_at.is_(None) | (TechRequest.updated_at >= cutoff)),
-        was_held=is_in_scope | was_assigned,
+        is_held=build_tech_request_scope_condition(actor) & is_recent,
+        was_held=build_past_scope_condition(actor),
     )
 
 
@@ -34,9 +35,11 @@ def select_audience_ids(
     org_id: ColumnElement[UUID], is_changed: ColumnElement[bool]
 ) -> CompoundSelect[UUID]:
     user_ids = (
-        array([TechRequest.author_id, TechRequest.assignee_id]) + TechRequest.former_assignee_ids
+        array([TechRequest.author_id, TechRequest.assignee_id]) + TechRequest.former_reader_ids
     )
+    department_ids = select(TechRequest.department_id).where(is_changed)
     return union(
+        select(User.id).where(User.department_id.in_(department_ids)),
         select(func.unnest(user_ids)).where(is_changed),
         scope.select_manager_ids(org_id).where(exists().where(is_changed)),
     )
@@ -51,4 +54,4 @@ def read_records(
 
 def apply_writes(context: WriteContext, writes: Sequence[TechRequestWrite]) -> None:
     for write in writes:
-        apply_tech_request_changes(context, write.record_id, write.changes)
+        apply_tech_request_write(context, write)

@@ -19,6 +19,7 @@ from tickwell.models.users import User
 from tickwell.recurrence.cascades import apply_new_member, apply_people_change, transfer_assignments
 from tickwell.tasks.cancellation import apply_absences, apply_user_activation
 from tickwell.tasks.conditions import IS_TASK_OPEN
+from tickwell.tech_requests.sources import resend_department_requests
 from tickwell.users import hierarchy
 from tickwell.users.queries import read_current_user, read_user
 from tickwell.users.schemas import CurrentUserRead, ProfileUpdate, UserCreate, UserRead, UserUpdate
@@ -32,8 +33,8 @@ def begin_user_change(session: Session, actor: Actor, now: datetime) -> WriteCon
     return context
 
 
-def resend_embedded_name(session: Session, user_id: UUID, revision: int) -> None:
-    """Make phones pull the open records that embed the user's name again."""
+def resend_open_records(session: Session, user_id: UUID, revision: int) -> None:
+    """Make phones pull the open records that embed the user's name or state again."""
     is_involved = (TechRequest.author_id == user_id) | (TechRequest.assignee_id == user_id)
     session.execute(
         update(TechRequest)
@@ -156,8 +157,10 @@ def update_user(
         transfer_assignments(
             context, owner=previous_state, successor_id=successor_id, admin_id=admin_id
         )
-    if data.display_name:
-        resend_embedded_name(session, user_id, context.revision)
+    if data.display_name or data.active is not None:
+        resend_open_records(session, user_id, context.revision)
+    if user.department_id != previous_state.department_id:
+        resend_department_requests(context, user, previous_state.department_id)
     if data.active is not None:
         apply_activation(context, user)
     if data.model_fields_set - {"display_name", "login"}:

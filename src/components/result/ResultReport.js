@@ -10,7 +10,7 @@ import { formatCount } from '../../utils/formatNumbers';
 import { FORM_FLOWS } from '../formFlows';
 import { CancellationAlert } from '../taskForm/CancellationAlert';
 import { ReviewAlert } from '../taskForm/ReviewAlert';
-import { TechRequestLink } from '../techRequests/TechRequestLink';
+import { TechRequestLink, useItemRequest } from '../techRequests/TechRequestLink';
 import { GroupedList, InlineAlert, LinkRow, ListRow, NumberStepper } from '../ui';
 import { AmountsCard } from './AmountsCard';
 import { AnswerRow } from './AnswerRow';
@@ -19,6 +19,15 @@ import { HistoryRow } from './HistoryRow';
 import { buildReportGroups, listLeadingAmounts } from './reportGroups';
 import { ResultSummary } from './ResultSummary';
 import { SectionScoreRow } from './SectionScoreRow';
+
+function FindingRequestLink({ task, entry: { item, answer } }) {
+  const request = useItemRequest(task, item.id);
+  return (
+    <LinkRow>
+      <TechRequestLink request={request} task={task} item={item} answer={answer} />
+    </LinkRow>
+  );
+}
 
 /** The standard report of a task. With `onGrade(itemId, points)` it lets the reviewer grade. */
 export function ResultReport({ task, template, header, onGrade, onRefresh }) {
@@ -35,14 +44,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
     answer: ({ entry, isFinding }) => (
       <AnswerRow entry={entry} showsSection={isFinding} submitterId={task.assigneeId}>
         {isFinding && formType.offersTechRequests && (
-          <LinkRow>
-            <TechRequestLink
-              taskId={task.id}
-              item={entry.item}
-              answer={entry.answer}
-              serverRequests={task.requests}
-            />
-          </LinkRow>
+          <FindingRequestLink task={task} entry={entry} />
         )}
       </AnswerRow>
     ),

@@ -85,6 +85,7 @@ function describeTechRequest(state, { recordId, writes }) {
     priority: ['Priority', priority => PRIORITIES[priority].label],
     status: ['Status', status => TECH_REQUEST_STATUSES[status].label],
   });
+  const notes = writes.flatMap(write => write.body.notes ?? []);
   const isFixable = request && canEditTechRequest(selectCurrentUser(state), request);
   return {
     title: request?.title ?? 'Request',
@@ -93,8 +94,8 @@ function describeTechRequest(state, { recordId, writes }) {
     errorMessages: {
       forbidden: 'Someone has started, closed or reassigned this request in the meantime.',
     },
-    fixRoute: isFixable ? ['TechRequestDetail', { request }] : null,
-    entries,
+    fixRoute: isFixable ? ['TechRequestDetail', { requestId: recordId }] : null,
+    entries: [...entries, ...notes.map((note, index) => ({ ...note, title: `Note ${index + 1}` }))],
   };
 }
 

@@ -35,7 +35,7 @@ test('an answer and its sync re-render only its own item and the progress header
     '2. Check 2',
     'Yes',
     'No',
-    'Request repair',
+    'Raise a request',
   ]);
 });
 

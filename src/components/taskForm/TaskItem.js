@@ -12,8 +12,9 @@ import { attachAnswerPhotos } from '../../store/photos/photoThunks';
 import { selectVisiblePairs } from '../../store/tasks/taskSelectors';
 import { changeAnswer } from '../../store/tasks/taskThunks';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
-import { TechRequestLink } from '../techRequests/TechRequestLink';
+import { TechRequestLink, useItemRequest } from '../techRequests/TechRequestLink';
 import { FormItem } from './FormItem';
+import { useTaskMetadata } from './useTaskMetadata';
 
 function isSameAnswer(first, second) {
   return (
@@ -40,6 +41,8 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
   const selectPair = state => selectVisiblePairs(state, taskId).get(item.id);
   const answer = useSelector(state => selectPair(state)?.answer ?? EMPTY_ANSWER, isSameAnswer);
   const number = useSelector(state => selectPair(state)?.number);
+  const task = useTaskMetadata(taskId);
+  const request = useItemRequest(task, item.id);
   const user = useCurrentUser();
   const isPhotoAccessDenied = useSelector(selectIsPhotoAccessDenied);
 
@@ -70,8 +73,8 @@ export const TaskItem = memo(function TaskItem({ taskId, item, ...cardProps }) {
       onBlur={saveState}
       onAddPhoto={addPhoto}
       extraActions={
-        scoreItem(item, answer).failed && (
-          <TechRequestLink taskId={taskId} item={item} answer={answer} />
+        (request || scoreItem(item, answer).failed) && (
+          <TechRequestLink request={request} task={task} item={item} answer={answer} />
         )
       }
       {...cardProps}

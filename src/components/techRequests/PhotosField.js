@@ -8,7 +8,7 @@ export function PhotosField({ value: photoIds, onChange }) {
   function addPhoto() {
     openPhotoPicker({
       photoCount: photoIds.length,
-      deniedHint: 'You can still send the request without one.',
+      deniedHint: 'You can still send this without one.',
       onPick: newIds => onChange([...photoIds, ...newIds]),
     });
   }

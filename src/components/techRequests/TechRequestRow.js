@@ -1,34 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PRIORITIES } from '../../config/labels';
 import { formatInstant } from '../../utils/formatDates';
 import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
-import { DetailText, IconTile, InfoBadge, InlineGroup, ListRow } from '../ui';
+import { IconTile, ListRow } from '../ui';
+import { TechRequestBadges } from './TechRequestBadges';
 
-export function TechRequestRow({ request, now }) {
+/** With `isAmongTasks`, it looks like the rows of the Tasks tab. */
+export function TechRequestRow({ request, now, isAmongTasks }) {
   const navigation = useNavigation();
   const [photoId] = request.photoIds;
   return (
     <ListRow
       title={request.title}
-      subtitle={joinDetails(
-        request.location,
-        capitaliseText(formatInstant(request.closedAt ?? request.createdAt, now)),
-      )}
+      subtitle={
+        isAmongTasks
+          ? joinDetails('Request', request.location)
+          : joinDetails(
+              request.location,
+              capitaliseText(formatInstant(request.closedAt ?? request.createdAt, now)),
+              request.assigneeName ?? 'Not assigned',
+            )
+      }
       leading={
-        photoId ? (
+        photoId && !isAmongTasks ? (
           <PhotoThumbnail photoId={photoId} />
         ) : (
-          <IconTile icon="wrench-outline" color="neutral" size={56} />
+          <IconTile icon="wrench-outline" color="neutral" size={isAmongTasks ? 40 : 56} />
         )
       }
-      onPress={() => navigation.navigate('TechRequestDetail', { request })}>
-      <InlineGroup>
-        {request.priority !== 'normal' && <InfoBadge {...PRIORITIES[request.priority]} />}
-        <DetailText numberOfLines={1}>{request.assigneeName ?? 'Not assigned'}</DetailText>
-        {request.isPending && <InfoBadge label="Not sent yet" color="warning" />}
-      </InlineGroup>
+      onPress={() => navigation.navigate('TechRequestDetail', { requestId: request.id })}>
+      <TechRequestBadges request={request} now={now} />
     </ListRow>
   );
 }

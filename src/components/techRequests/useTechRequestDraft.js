@@ -24,7 +24,10 @@ export function useTechRequestDraft({ setValue, subscribe }, key) {
       callback: ({ name, values }) => {
         if (name) {
           store.dispatch(
-            storeTechRequestDraft({ key, values: { ...getDraft(), [name]: values[name].slice() } }),
+            storeTechRequestDraft({
+              key,
+              values: { ...getDraft(), [name]: values[name]?.slice() ?? null },
+            }),
           );
         }
       },

@@ -1,12 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { ReminderOffer } from '../../components/account/ReminderOffer';
 import { FirstSyncFallback } from '../../components/sync/FirstSyncFallback';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { FormTypeFilter } from '../../components/taskList/FormTypeFilter';
 import { OwnTaskRow } from '../../components/taskList/OwnTaskRow';
 import { StartFormButton } from '../../components/taskList/StartFormButton';
 import { TodaySummary } from '../../components/taskList/TodaySummary';
+import { TechRequestRow } from '../../components/techRequests/TechRequestRow';
 import {
   EmptyView,
   FloatingButtonClearance,
@@ -22,6 +24,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
 import { selectStartableTemplates } from '../../store/directory/directorySelectors';
 import { selectTasks } from '../../store/tasks/taskSelectors';
+import { selectAssignedTechRequests } from '../../store/techRequests/techRequestSelectors';
 import { formatFullDay } from '../../utils/formatDates';
 import { formatCount } from '../../utils/formatNumbers';
 import { groupByDay } from '../../utils/groupByDay';
@@ -54,10 +57,10 @@ const NO_TASKS = {
   message: 'When a task is assigned to you, it appears here.',
 };
 
-function buildListGroups(tab, groups, now) {
+function buildListGroups(tab, groups, now, requests = []) {
   if (tab === 'today') {
     return [
-      { title: 'Do now', items: groups.doNow },
+      { title: 'Do now', items: [...requests, ...groups.doNow] },
       { title: 'Started by you', items: groups.started },
       { title: 'Later today', items: groups.laterToday },
       { title: 'After midnight', items: groups.afterMidnight },
@@ -73,6 +76,8 @@ export function HomeScreen() {
   const startableTemplates = useSelector(selectStartableTemplates);
   const [tab, setTab] = useState('today');
   const [type, setType] = useState(null);
+  const assignedRequests = useSelector(selectAssignedTechRequests);
+  const requests = type === null ? assignedRequests : [];
 
   const groups = useMemo(
     () =>
@@ -88,7 +93,7 @@ export function HomeScreen() {
   );
   const todayTasks = buildListGroups('today', groups, now).flatMap(group => group.items);
   const tabs = [
-    { value: 'today', label: 'Today', count: todayTasks.length },
+    { value: 'today', label: 'Today', count: todayTasks.length + requests.length },
     { value: 'overdue', label: 'Overdue', count: groups.overdue.length, countColor: 'error' },
     { value: 'upcoming', label: 'Upcoming', count: groups.upcoming.length },
     { value: 'done', label: 'Done' },
@@ -125,8 +130,14 @@ export function HomeScreen() {
       toolbar={<SegmentedTabs label="Tasks" options={tabs} value={tab} onChange={setTab} />}>
       <GroupedList
         key={tab}
-        groups={buildListGroups(tab, groups, now)}
-        renderRow={task => <OwnTaskRow task={task} now={now} />}
+        groups={buildListGroups(tab, groups, now, requests)}
+        renderRow={record =>
+          requests.includes(record) ? (
+            <TechRequestRow request={record} now={now} isAmongTasks />
+          ) : (
+            <OwnTaskRow task={record} now={now} />
+          )
+        }
         header={
           <>
             <SyncBanner />
@@ -144,7 +155,12 @@ export function HomeScreen() {
             <EmptyView {...(type ? noMatch : emptyTab)} />
           </FirstSyncFallback>
         }
-        footer={startableTemplates.length > 0 && <FloatingButtonClearance />}
+        footer={
+          <>
+            {tasks.some(task => Date.parse(task.dueAt) > now) && <ReminderOffer />}
+            {startableTemplates.length > 0 && <FloatingButtonClearance />}
+          </>
+        }
         onRefresh={requestSync}
       />
       {startableTemplates.length > 0 && <StartFormButton templates={startableTemplates} />}

@@ -38,6 +38,6 @@ export function TaskFillScreen({ navigation, route }) {
   return lock ? (
     <Locked task={task} template={template} lock={lock} />
   ) : (
-    <Fill task={task} template={template} />
+    <Fill key={taskId} task={task} template={template} />
   );
 }

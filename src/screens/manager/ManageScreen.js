@@ -1,15 +1,14 @@
 import { useSelector } from 'react-redux';
 
+import { NeedsYouSection } from '../../components/manage/NeedsYouSection';
 import { SetupSteps } from '../../components/manage/SetupSteps';
+import { TodaySection } from '../../components/manage/TodaySection';
+import { useTeamDay } from '../../components/manage/useTeamDay';
 import { StaleDataAlert } from '../../components/sync/StaleDataAlert';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   AppButton,
-  IconTile,
-  InfoBadge,
   InlineAlert,
-  ListRow,
-  ListSection,
   ScreenLayout,
   ScrollBody,
   ShortcutGrid,
@@ -18,11 +17,9 @@ import {
 } from '../../components/ui';
 import { hasAdminRole } from '../../domain/roles';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useServerQuery } from '../../hooks/useServerQuery';
-import * as endpoints from '../../services/endpoints';
 import { isNetworkError } from '../../services/errors';
 import { selectOrganisation } from '../../store/account/accountSlice';
-import { formatCount, formatPeopleCount, NULL_VALUE_TEXT } from '../../utils/formatNumbers';
+import { formatPeopleCount, NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 
 const SHORTCUTS = [
@@ -38,17 +35,9 @@ const SHORTCUTS = [
 export function ManageScreen({ navigation }) {
   const user = useCurrentUser();
   const organisation = useSelector(selectOrganisation);
-  const query = useServerQuery(endpoints.readTeamDay);
-  const {
-    doneCount,
-    todayCount,
-    missedCount,
-    overdueCount,
-    onShiftCount,
-    reviewCount,
-    flaggedShiftCount,
-    peopleCount,
-  } = query.data ?? {};
+  const { query, requests, waitingCount } = useTeamDay();
+  const { doneCount, todayCount, onShiftCount, peopleCount } = query.data ?? {};
+  const hasWork = !user.setup || user.setup.hasAssignment;
   const progressText = todayCount > 0 ? `${doneCount} of ${todayCount} done` : 'Nothing due';
   const scopeName = (!hasAdminRole(user) && user.departmentName) || organisation?.name;
   const linkTo = screenName => () => navigation.navigate(screenName);
@@ -72,7 +61,7 @@ export function ManageScreen({ navigation }) {
           />
         )}
         {user.setup && <SetupSteps setup={user.setup} />}
-        {(!user.setup || user.setup.hasAssignment) && (
+        {hasWork && (
           <SummaryCard
             caption={joinDetails('Today', onShiftCount > 0 && `${onShiftCount} on shift`)}
             headline={query.data ? progressText : NULL_VALUE_TEXT}
@@ -82,43 +71,16 @@ export function ManageScreen({ navigation }) {
             }
           />
         )}
-        <ListSection title="Needs you">
-          <ListRow
-            title="Review queue"
-            subtitle={reviewCount === 0 && 'Nothing to review'}
-            leading={<IconTile icon="inbox-outline" />}
-            trailing={reviewCount > 0 && <InfoBadge label={reviewCount} color="primary" />}
-            onPress={linkTo('ReviewQueue')}
-          />
-          {overdueCount > 0 && (
-            <ListRow
-              title={formatCount(overdueCount, 'overdue task')}
-              leading={<IconTile icon="clock-alert-outline" color="error" />}
-              onPress={() => navigation.navigate('TeamTasks', { status: 'overdue' })}
-            />
-          )}
-          {missedCount > 0 && (
-            <ListRow
-              title={formatCount(missedCount, 'missed task')}
-              subtitle="In the last 24 hours"
-              leading={<IconTile icon="clock-remove-outline" color="warning" />}
-              onPress={() => navigation.navigate('TeamTasks', { status: 'missed' })}
-            />
-          )}
-          {flaggedShiftCount > 0 && (
-            <ListRow
-              title={`${formatCount(flaggedShiftCount, 'shift')} to check`}
-              leading={<IconTile icon="timer-alert-outline" color="warning" />}
-              onPress={linkTo('TeamShifts')}
-            />
-          )}
-        </ListSection>
+        {(hasWork || waitingCount > 0) && (
+          <NeedsYouSection teamDay={query.data} requests={requests} waitingCount={waitingCount} />
+        )}
         <ShortcutGrid
           shortcuts={SHORTCUTS.map(shortcut => ({
             ...shortcut,
             onPress: linkTo(shortcut.screenName),
           }))}
         />
+        {query.data && <TodaySection teamDay={query.data} />}
       </ScrollBody>
     </ScreenLayout>
   );

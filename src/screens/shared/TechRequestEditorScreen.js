@@ -2,12 +2,16 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import { OfflineAlert } from '../../components/sync/OfflineAlert';
+import { OptionalDeadlineField } from '../../components/techRequests/OptionalDeadlineField';
 import { PhotosField } from '../../components/techRequests/PhotosField';
+import { SourceSection } from '../../components/techRequests/SourceSection';
 import { useTechRequestDraft } from '../../components/techRequests/useTechRequestDraft';
 import { FormField, FormInput, FormLayout, SegmentedInput } from '../../components/ui';
 import { PRIORITIES } from '../../config/labels';
 import limits from '../../domain/limits.json';
+import { hasManagerRole } from '../../domain/roles';
 import { BLANK_TECH_REQUEST } from '../../domain/techRequests';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { createTechRequest, updateTechRequest } from '../../store/techRequests/techRequestThunks';
 import { pickChangedFields } from '../../utils/collections';
 import { createRequiredRule } from '../../utils/formRules';
@@ -21,6 +25,8 @@ export function TechRequestEditorScreen({ route }) {
   const dispatch = useDispatch();
   const form = useForm({ defaultValues: request ?? { ...BLANK_TECH_REQUEST, ...initialValues } });
   const { control } = form;
+  const isManager = hasManagerRole(useCurrentUser());
+  const source = (request ?? initialValues)?.source;
   const discardDraft = useTechRequestDraft(
     form,
     request?.id ?? ['new', initialValues?.taskId, initialValues?.itemId].join(':'),
@@ -44,12 +50,13 @@ export function TechRequestEditorScreen({ route }) {
       onSubmit={saveTechRequest}
       onDiscard={discardDraft}>
       <OfflineAlert message="You are offline. This will be sent when you are back online." />
+      {source && <SourceSection source={source} />}
       <FormInput
         control={control}
         name="title"
         label="Title"
-        placeholder="What needs repairing?"
-        rules={createRequiredRule('Say what needs repairing.')}
+        placeholder="What is wrong?"
+        rules={createRequiredRule('Say what is wrong.')}
         maxLength={limits.MAX_NAME_LENGTH}
       />
       <FormInput
@@ -75,6 +82,7 @@ export function TechRequestEditorScreen({ route }) {
         multiline
       />
       <FormField component={PhotosField} control={control} name="photoIds" />
+      {isManager && <FormField component={OptionalDeadlineField} control={control} name="dueAt" />}
     </FormLayout>
   );
 }

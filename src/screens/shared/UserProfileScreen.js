@@ -1,17 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { DigestRow } from '../../components/account/DigestRow';
+import { MailAddressRow } from '../../components/account/MailAddressRow';
 import { SignOutButton } from '../../components/account/SignOutButton';
+import { useReminderSetting } from '../../components/account/useReminderSetting';
 import {
   AppText,
   DetailText,
   InfoBadge,
   ListRow,
   ListSection,
+  PaddedRow,
   ScreenLayout,
   ScrollBody,
   StackHeader,
+  SwitchRow,
   UserAvatar,
 } from '../../components/ui';
 import { ROLE_LABELS } from '../../config/labels';
@@ -26,6 +29,7 @@ export function UserProfileScreen({ navigation }) {
   const user = useCurrentUser();
   const organisation = useSelector(selectOrganisation);
   const pendingCount = useSelector(selectPendingCount);
+  const reminders = useReminderSetting();
   return (
     <ScreenLayout header={<StackHeader title="Profile" />} footer={<SignOutButton />}>
       <ScrollBody>
@@ -51,8 +55,18 @@ export function UserProfileScreen({ navigation }) {
             />
           </ListSection>
         )}
+        <ListSection title="Notifications">
+          <PaddedRow>
+            <SwitchRow
+              label="Reminders"
+              hint="Before a deadline, after 12 hours on shift, and about unsent work"
+              value={Boolean(reminders.isEnabled)}
+              onChange={reminders.setEnabled}
+            />
+          </PaddedRow>
+          {hasManagerRole(user) && <MailAddressRow email={user.email} />}
+        </ListSection>
         <ListSection title="Account">
-          {hasManagerRole(user) && <DigestRow email={user.email} />}
           <ListRow
             icon="lock-outline"
             title="Change password"

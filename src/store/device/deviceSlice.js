@@ -8,6 +8,7 @@ export const deviceSlice = createSlice({
     form: {},
     notices: {},
     runningExaminations: {},
+    settings: {},
     techRequestDrafts: {},
   },
   reducers: {
@@ -30,6 +31,9 @@ export const deviceSlice = createSlice({
     dismissNotice(state, { payload: id }) {
       delete state.notices[id];
     },
+    setRemindersEnabled(state, { payload: isEnabled }) {
+      state.settings.reminders = { isEnabled };
+    },
     storeRunningExamination(state, { payload: { taskId, ...progress } }) {
       state.runningExaminations[taskId] = progress;
     },
@@ -44,6 +48,8 @@ export const deviceSlice = createSlice({
     },
   },
   selectors: {
+    /** Undefined until the user has chosen. */
+    selectAreRemindersEnabled: state => state.settings.reminders?.isEnabled,
     selectCameraError: state => state.camera.error,
     selectIsPhotoAccessDenied: state => Boolean(state.camera.error),
     selectBlankForm: state => state.form.blank,
@@ -62,10 +68,12 @@ export const {
   setBlankForm,
   setCameraError,
   setPickerRoute,
+  setRemindersEnabled,
   storeRunningExamination,
   storeTechRequestDraft,
 } = deviceSlice.actions;
 export const {
+  selectAreRemindersEnabled,
   selectBlankForm,
   selectCameraError,
   selectIsPhotoAccessDenied,

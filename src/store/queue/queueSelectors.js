@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getPhotoTimestampName, listWriteChanges } from '../../domain/changes';
+import { getPhotoTimestampName, listAddedPhotoIds, listWriteChanges } from '../../domain/changes';
 import { RECORD_TYPES } from '../../domain/recordTypes';
 import { sortWrites } from './queueSlice';
 
@@ -54,13 +54,14 @@ export function selectUnsentCount(state) {
  */
 export function selectPhotoStatus(state, { id, type, recordId }) {
   const record = state.records[RECORD_TYPES[type].collection][recordId];
-  const changes =
-    selectRecordWrites(state, recordId)?.flatMap(({ body }) => listWriteChanges(body)) ?? [];
-  const isRemovalQueued = changes.some(change => change.removedPhotoIds?.includes(id));
-  if (record?.photoIds.includes(id)) {
+  const bodies = selectRecordWrites(state, recordId)?.map(write => write.body) ?? [];
+  const isRemovalQueued = bodies
+    .flatMap(listWriteChanges)
+    .some(change => change.removedPhotoIds?.includes(id));
+  if ([record, ...(record?.activity ?? [])].some(owner => owner?.photoIds.includes(id))) {
     return isRemovalQueued ? 'waiting' : 'uploadable';
   }
-  if (changes.some(change => change.photoIds?.includes(id))) {
+  if (bodies.flatMap(listAddedPhotoIds).includes(id)) {
     return 'waiting';
   }
   const wasNamed = (record?.answers ?? [record]).some(

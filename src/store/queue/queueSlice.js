@@ -22,6 +22,7 @@ function mergeBodies(earlierBody, laterBody) {
     ...earlierBody,
     ...laterBody,
     changes: mergeChanges(earlierBody.changes, laterBody.changes),
+    ...(earlierBody.notes && { notes: [...earlierBody.notes, ...(laterBody.notes ?? [])] }),
   };
 }
 

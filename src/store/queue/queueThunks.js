@@ -13,8 +13,9 @@ export function queueEdit(type, recordId, buildBody) {
 }
 
 /** Queues new values for fields of a shift or request. For a new record, pass only its id. */
-export function queueFieldEdit(type, { id, photoIds, changedAt = {} }, fields) {
+export function queueFieldEdit(type, { id, photoIds, changedAt = {} }, fields, body) {
   return queueEdit(type, id, now => ({
+    ...body,
     changes: buildChanges({ photoIds, changedAt }, fields, now),
   }));
 }

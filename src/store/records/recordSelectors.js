@@ -6,20 +6,25 @@ import { RECORD_TYPES } from '../../domain/recordTypes';
 import { selectCurrentUser } from '../account/accountSlice';
 import { sortWrites } from '../queue/queueSlice';
 
+export function createWritesSelector(type) {
+  return createSelector(
+    [state => state.queue.writes],
+    writes => sortWrites(writes).filter(write => write.type === type),
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
+}
+
 /**
  * Creates a selector for the records of `type` with their queued writes applied. A failed write is
  * applied only to a record that the server lacks, which it alone describes.
  */
 export function createRecordsSelector(type, buildBlankRecord) {
-  const selectWrites = createSelector(
-    [state => state.queue.writes],
-    writes => sortWrites(writes).filter(write => write.type === type),
-    {
-      memoizeOptions: { resultEqualityCheck: shallowEqual },
-    },
-  );
   return createSelector(
-    [state => state.records[RECORD_TYPES[type].collection], selectWrites, selectCurrentUser],
+    [
+      state => state.records[RECORD_TYPES[type].collection],
+      createWritesSelector(type),
+      selectCurrentUser,
+    ],
     (serverRecords, writes, user) => {
       const records = { ...serverRecords };
       for (const write of writes.filter(

@@ -1,6 +1,7 @@
 // The server's records exactly as it last sent them. Local edits live in the queue.
 import { createSlice } from '@reduxjs/toolkit';
 
+import { listAddedPhotoIds } from '../../domain/changes';
 import { RECORD_TYPES } from '../../domain/recordTypes';
 import { getVersionKey } from '../../domain/tasks';
 import { storePulledPage, storePushResults } from '../sync/syncActions';
@@ -47,9 +48,7 @@ export const recordsSlice = createSlice({
             records[record.id] = record;
           } else if (!error) {
             // The user can no longer read the record, but still uploads the write's photos.
-            records[write.recordId]?.photoIds?.push(
-              ...write.body.changes.flatMap(change => change.photoIds ?? []),
-            );
+            records[write.recordId]?.photoIds?.push(...listAddedPhotoIds(write.body));
           }
         }
       }),

@@ -72,7 +72,11 @@ function convertWrite(write, entries) {
       ...removedIds.map(id => ({ ...change, removedPhotoIds: [id] })),
     ];
   });
-  return { ...write, body: { ...write.body, changes } };
+  // A rejection now needs a note.
+  const notes = changes.some(change => change.status === 'rejected') && [
+    { id: write.writeId, text: 'No reason was given.', photoIds: [], createdAt: write.queuedAt },
+  ];
+  return { ...write, body: { ...write.body, changes, ...(notes && { notes }) } };
 }
 
 const CONVERTERS_BY_KEY_PREFIX = {
@@ -81,7 +85,7 @@ const CONVERTERS_BY_KEY_PREFIX = {
   'records/templates/': convertTemplate,
   'records/templateVersions/': convertTemplate,
   'templateDrafts/byId/': convertTemplateDraft,
-  'records/requests/': request => ({ ...request, conflicts: [] }),
+  'records/requests/': request => ({ ...request, conflicts: [], activity: [], dueAt: null }),
   'queue/writes/': convertWrite,
   'device/runningTests/': () => ({ elapsedMs: 0 }),
 };

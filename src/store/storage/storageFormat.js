@@ -13,6 +13,7 @@ export const PERSISTED_COLLECTIONS = [
   ['device', 'camera'],
   ['device', 'form'],
   ['device', 'runningExaminations'],
+  ['device', 'settings'],
   ['device', 'techRequestDrafts'],
 ];
 

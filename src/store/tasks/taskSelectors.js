@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_ANSWER, indexAnswers } from '../../domain/answers';
 import { buildOnDemandTask, buildSurveyResponse } from '../../domain/newTasks';
-import { applyTaskWrite, getVersionKey } from '../../domain/tasks';
+import { applyTaskWrite, findReturnReview, getVersionKey } from '../../domain/tasks';
 import { listVisibleItems, pairVisibleAnswers } from '../../domain/visibility';
 import { selectCurrentUser } from '../account/accountSlice';
 import { selectBlankForm } from '../device/deviceSlice';
@@ -99,3 +99,8 @@ export const selectVisibleItems = createSelector(FORM_INPUT_SELECTORS, (items = 
 export function selectResponseCount(state, taskId) {
   return 1 + selectTasks(state).filter(task => task.parentTaskId === taskId).length;
 }
+
+export const selectReturnedCount = createSelector(
+  [selectTasks],
+  tasks => tasks.filter(task => !task.cancelledAt && findReturnReview(task)).length,
+);

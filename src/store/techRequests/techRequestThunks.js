@@ -1,6 +1,6 @@
 import { v4 as generateId } from 'uuid';
 
-import { queueFieldEdit, updatePhotoQueue } from '../queue/queueThunks';
+import { queueEdit, queueFieldEdit, updatePhotoQueue } from '../queue/queueThunks';
 
 /** @import { TechRequest } from '../../domain/types' */
 
@@ -20,4 +20,20 @@ export function updateTechRequest(request, fields) {
 
 export function createTechRequest(fields) {
   return updateTechRequest({ id: generateId(), photoIds: [] }, fields);
+}
+
+/** @param {TechRequest} request */
+export function changeTechRequestStatus(request, status) {
+  return queueFieldEdit('techRequest', request, { status }, { baseRevision: request.revision });
+}
+
+export function addTechRequestNote(requestId, { text, photoIds }) {
+  return dispatch => {
+    dispatch(
+      queueEdit('techRequest', requestId, now => ({
+        notes: [{ id: generateId(), text, photoIds, createdAt: now.toISOString() }],
+      })),
+    );
+    dispatch(updatePhotoQueue({ type: 'techRequest', recordId: requestId }, [], photoIds));
+  };
 }

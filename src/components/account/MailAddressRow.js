@@ -13,15 +13,15 @@ const EMAIL_INPUT = {
   autoComplete: 'email',
 };
 
-export function DigestRow({ email }) {
+export function MailAddressRow({ email }) {
   const openSheet = useOpenSheet();
   const updateProfile = useEndpoint(endpoints.updateProfile);
 
   function promptForAddress() {
     openSheet(TextPromptSheet, {
-      title: 'Morning mail',
+      title: 'Mail',
       message:
-        'One mail at 07:00, on days when something needs you: critical failures, overdue tasks, reviews, urgent requests or long shifts.',
+        'Critical failures and high-priority requests are mailed at once. A summary follows at 07:00, on days when something needs you.',
       input: EMAIL_INPUT,
       initialValue: email ?? '',
       confirmLabel: 'Save',
@@ -32,7 +32,7 @@ export function DigestRow({ email }) {
   return (
     <ListRow
       icon="email-outline"
-      title="Morning mail"
+      title="Mail"
       subtitle={email ?? 'Off'}
       onPress={promptForAddress}
     />

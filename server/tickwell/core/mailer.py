@@ -8,6 +8,11 @@ from tickwell.core.settings import MailSettings
 SEND_TIMEOUT_SECONDS = 20
 
 
+def join_details(*details: str | None) -> str:
+    """Join users' text on one line, so that it can add neither a header nor an entry."""
+    return ", ".join(" ".join(detail.split()) for detail in details if detail)
+
+
 def send_mail(settings: MailSettings, *, recipient: str, subject: str, body: str) -> None:
     config = ConnectionConfig(
         MAIL_SERVER=settings.mail_server,
