@@ -112,6 +112,7 @@ function readTask(api, { user, id }) {
     canReview: hasManagerRole(user) && task.assigneeId !== user.id,
     canManage: hasManagerRole(user),
     pendingPhotoIds: [],
+    retake: null,
     snapshots: api.snapshots,
   });
 }

@@ -16,7 +16,7 @@ test('test and survey', async ({ launchPhone }) => {
   await phone.pressButtons('Finish test', 'Finish');
   await phone.getText('Test passed').waitFor();
   await captureScreen(phone, 'test-result');
-  await phone.pressButtons('Certificate');
+  await phone.pressButtons(/^Certificate/);
   await captureScreen(phone, 'test-certificate');
 
   await phone.pressButtons('Back', 'Back');

@@ -14,7 +14,7 @@ test('requests and shifts as a manager', async ({ launchPhone }) => {
   await captureScreen(phone, 'shifts-person');
 });
 
-test('efficiency and form reports', async ({ launchPhone }) => {
+test('efficiency', async ({ launchPhone }) => {
   const phone = await launchPhone('olivia');
   await phone.openManageScreen('Efficiency');
   await captureScreen(phone, 'efficiency');
@@ -28,11 +28,22 @@ test('efficiency and form reports', async ({ launchPhone }) => {
   await phone.selectTab('Quarter');
   await phone.selectTab('Departments');
   await captureScreen(phone, 'efficiency-departments');
-  await phone.selectTab('Forms');
-  for (const name of ['Daily', 'Fridge', 'Guest', 'Kitchen']) {
+});
+
+test('records', async ({ launchPhone }) => {
+  const phone = await launchPhone('olivia');
+  await phone.selectTab('Manage');
+  await phone.getText('Behind').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'manage-today');
+  await phone.pressButtons('Records');
+  await captureScreen(phone, 'records');
+  const otherTabs = { Allergen: 'People', Daily: 'Summary', Fridge: 'Summary', Guest: 'Summary' };
+  for (const [name, tab] of Object.entries(otherTabs)) {
     await phone.scrollTo(phone.getButton(new RegExp(`^${name}`)));
     await phone.pressButtons(new RegExp(`^${name}`));
-    await captureScreen(phone, `report-${name.toLowerCase()}`);
+    await captureScreen(phone, `records-${name.toLowerCase()}`);
+    await phone.selectTab(tab);
+    await captureScreen(phone, `records-${name}-${tab}`.toLowerCase());
     await phone.pressButtons('Back');
   }
 });

@@ -62,7 +62,7 @@ test('a test goes from the editor to a certificate', async ({ manager, employee,
   await phone.pressButtons('Start test');
   await form.selectAnswers({ Question: 'Right' });
 
-  await phone.pressButtons('Finish test', 'Finish', 'Certificate');
+  await phone.pressButtons('Finish test', 'Finish', /^Certificate/);
 
   for (const text of ['Eli Employee', 'Form', '100.0%', '10 Mar 2027', 'Test Company']) {
     await expect(phone.getText(text)).toBeVisible();

@@ -80,10 +80,10 @@ test('an admin drills down from department to person to task', async ({ admin, l
 
 test('a form report shows the failure rate of an item', async ({ manager, launchPhone }) => {
   const phone = await launchPhone(manager);
-  await phone.openManageScreen('Efficiency');
+  await phone.openManageScreen('Records');
 
-  await phone.selectTab('Forms');
   await phone.pressButtons(/^Form 90/);
+  await phone.selectTab('Summary');
 
   await expect(phone.getText('100.0% failed')).toBeVisible();
 });

@@ -49,6 +49,8 @@ const FIELD_MESSAGES = {
   successor_required: 'Choose who takes over their staff.',
   no_assignees: 'Choose at least one active person.',
   too_many_assignees: `Choose at most ${limits.MAX_ASSIGNEE_COUNT} people.`,
+  own_test: 'You cannot assign this test to yourself. Ask its author or an admin.',
+  retake_open: 'A retake is already assigned. Move its deadline under Team tasks instead.',
   grades_required: 'Grade every answer under “To grade” first.',
   no_items: 'Add at least one item.',
   type_fixed: 'The type cannot change once the template is published.',

@@ -35,6 +35,14 @@ export const PRIORITIES = {
   high: { label: 'High', color: 'error' },
 };
 
+// The most urgent comes first.
+export const CERTIFICATE_STATUSES = {
+  expired: { label: 'Expired', color: 'error' },
+  none: { label: 'Not certified', color: 'neutral' },
+  expiring: { label: 'Expiring', color: 'warning' },
+  valid: { label: 'Valid', color: 'success' },
+};
+
 export const CORRECTION_VERBS = { add: 'Added', correct: 'Corrected', void: 'Voided' };
 
 export const RATING_LABELS = ['Very poor', 'Poor', 'Fair', 'Good', 'Excellent'];

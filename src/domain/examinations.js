@@ -1,6 +1,9 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { addDays, minutesToMilliseconds } from 'date-fns';
 
-/** @import { TemplateVersion } from './types' */
+import { FORM_TYPES } from './formTypes';
+import limits from './limits.json';
+
+/** @import { Task, TemplateVersion } from './types' */
 /**
  * Returns Infinity for a test without a time limit.
  *
@@ -18,4 +21,31 @@ export function advanceElapsedTime(progress, { deviceTimeMs, monotonicDeltaMs, s
   const deviceDeltaMs = deviceTimeMs - (progress.deviceTimeMs ?? deviceTimeMs);
   const elapsedMs = progress.elapsedMs + Math.max(monotonicDeltaMs, deviceDeltaMs);
   return { elapsedMs: Math.max(elapsedMs, sinceStartMs), deviceTimeMs };
+}
+
+/** @param {Task} task */
+export function hasCertificate(task) {
+  return (
+    FORM_TYPES[task.type].isExamination &&
+    task.passed === true &&
+    !task.isSubmissionPending &&
+    !task.hasUnsavedGrades
+  );
+}
+
+/** @returns {'valid' | 'expiring' | 'expired'} */
+export function getCertificateStatus({ validUntil }, now) {
+  if (!validUntil || Date.parse(validUntil) > addDays(now, limits.CERTIFICATE_EXPIRING_DAYS)) {
+    return 'valid';
+  }
+  return Date.parse(validUntil) > now ? 'expiring' : 'expired';
+}
+
+/**
+ * Unlike any other task, such an attempt stays cancelled when its submission arrives.
+ *
+ * @param {Task} task
+ */
+export function isAttemptCancelled(task) {
+  return FORM_TYPES[task.type].isExamination && task.cancellationCause === 'manager';
 }

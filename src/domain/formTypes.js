@@ -16,6 +16,9 @@ const BASE_TYPE = {
   // It can be about a department other than its assignee's.
   hasSubject: false,
   leadsWithAmounts: false,
+  // Unless it is 0, Records has a column of this width for each numeric item.
+  recordColumnWidth: 0,
+  showsReadingChart: false,
   // The result counts passed and failed items, and not questions and answers.
   showsVerdictCounts: true,
   // A failed item offers to raise a technical request.
@@ -105,6 +108,8 @@ export const FORM_TYPES = {
     color: 'log',
     description: 'Readings with units. Any outside their range are flagged.',
     itemDefaults: { ...BASE_TYPE.itemDefaults, kind: 'number' },
+    recordColumnWidth: 72,
+    showsReadingChart: true,
   },
   financial: {
     ...BASE_TYPE,
@@ -115,5 +120,6 @@ export const FORM_TYPES = {
     description: 'Takings, floats and expenses, exact to two decimal places.',
     itemDefaults: { ...BASE_TYPE.itemDefaults, kind: 'money', points: 0 },
     leadsWithAmounts: true,
+    recordColumnWidth: 96,
   },
 };

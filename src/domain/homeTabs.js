@@ -1,7 +1,9 @@
-import { addHours, endOfDay, isSameDay, max, startOfDay } from 'date-fns';
+import { addHours, endOfDay, isSameDay, max, startOfDay, subDays } from 'date-fns';
 
+import { hasCertificate } from './examinations';
+import limits from './limits.json';
 import { findReturnReview, getLatestSubmissionTime, isTaskOpen } from './tasks';
-import { hasTaskOpened, isTaskMissed } from './taskWindows';
+import { hasTaskOpened, isTaskFinished, isTaskMissed } from './taskWindows';
 
 /** @import { Task } from './types' */
 
@@ -50,11 +52,14 @@ export function groupHomeTasks(tasks, now) {
     ),
     task => task.dueAt ?? task.createdAt,
   );
-  const isFinished = task =>
-    !isTaskOpen(task) || Boolean(task.cancelledAt) || isTaskMissed(task, now);
+  const isFinished = task => isTaskFinished(task, now);
+  // The phone also holds older tests, for their certificates.
+  const historyStart = subDays(now, limits.SYNCED_HISTORY_DAYS);
+  const isOldCertificate = task =>
+    hasCertificate(task) && Date.parse(task.updatedAt) < historyStart;
   const unfinished = listed.filter(task => !isFinished(task));
   const open = unfinished.filter(task => !findReturnReview(task));
-  const done = listed.filter(isFinished);
+  const done = listed.filter(task => isFinished(task) && !isOldCertificate(task));
   const restOfToday = open.filter(isDueBetween(now, dayEnd));
   const isDueToday = isDueBetween(dayStart, nightEnd);
   return {

@@ -3,7 +3,13 @@ import { groupHomeTasks } from './homeTabs';
 // Without a zone these are local times, as Home uses.
 const MORNING = new Date('2027-03-10T08:00');
 const NIGHT = new Date('2027-03-10T23:57');
-const OPEN_TASK = { status: 'assigned', reviews: [], submissions: [], dueAt: '2027-03-10T07:00' };
+const OPEN_TASK = {
+  type: 'checklist',
+  status: 'assigned',
+  reviews: [],
+  submissions: [],
+  dueAt: '2027-03-10T07:00',
+};
 const SUBMISSION = { status: 'submitted', submittedAt: '2027-03-09T08:00' };
 const RETURN = { dueAt: '2027-03-09T09:00', reviews: [{ decision: 'return' }] };
 const RESUBMISSION = {

@@ -76,7 +76,7 @@ const DECIMAL_KIND = {
   valueType: 'decimal',
   scoreValue: (item, value) => convertToOutcome(isInRange(item, new Big(value))),
   hasKey: item => item.min !== null || item.max !== null,
-  itemFields: ['min', 'max', 'unit'],
+  itemFields: ['min', 'max', 'unit', 'totalled'],
   hasNarrowControl: true,
   isTyped: true,
   isNumeric: true,

@@ -20,6 +20,7 @@ export const BLANK_ITEM = Object.freeze({
   section: '',
   instructions: '',
   unit: '',
+  totalled: null,
   allowNotApplicable: false,
   critical: false,
   evidenceOnFail: 'none',

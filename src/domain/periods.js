@@ -17,6 +17,8 @@ const UNITS = {
 /** A period is {unit, offset}, where offset 0 is the current one and -1 the one before. */
 export const CURRENT_WEEK = Object.freeze({ unit: 'week', offset: 0 });
 
+export const CURRENT_MONTH = Object.freeze({ unit: 'month', offset: 0 });
+
 export function getPeriodStart({ unit, offset }, now) {
   const { getStart, addUnits } = UNITS[unit];
   return addUnits(getStart(now), offset);

@@ -1,14 +1,13 @@
+import { hasCertificate } from './examinations';
 import { isShiftOpen } from './shifts';
-import { isTaskOpen } from './tasks';
-import { isTaskMissed } from './taskWindows';
+import { isTaskFinished } from './taskWindows';
 import { isTechRequestClosed } from './techRequests';
 
 /** The record types that the queue can write to, by the `type` of their writes. */
 export const RECORD_TYPES = {
   task: {
     collection: 'tasks',
-    isClosed: (task, time) =>
-      Boolean(task.cancelledAt) || !isTaskOpen(task) || isTaskMissed(task, time),
+    isClosed: (task, time) => isTaskFinished(task, time) && !hasCertificate(task),
     uploadField: 'taskId',
   },
   shift: {

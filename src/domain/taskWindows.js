@@ -1,3 +1,5 @@
+import { isTaskOpen } from './tasks';
+
 /** @import { Task } from './types' */
 
 // When a task can be answered. Its window applies only until its first submission.
@@ -42,4 +44,13 @@ export function getTaskLock(task, now) {
     return 'notOpen';
   }
   return isTaskMissed(task, now) ? 'missed' : null;
+}
+
+/**
+ * Whether nothing is left for its assignee to do.
+ *
+ * @param {Task} task
+ */
+export function isTaskFinished(task, now) {
+  return !isTaskOpen(task) || Boolean(task.cancelledAt) || isTaskMissed(task, now);
 }

@@ -1,5 +1,6 @@
 import { ANSWER_FIELD_NAMES, EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
 import { applyChange, buildRepeatedChanges, hasEqualFields } from './changes';
+import { isAttemptCancelled } from './examinations';
 import { FORM_TYPES } from './formTypes';
 import { scoreForm } from './scoring';
 
@@ -55,6 +56,15 @@ export function findFirstAuthor(task) {
  */
 export function isScoreProvisional(task) {
   return task.status === 'submitted' && task.ungradedCount > 0;
+}
+
+/**
+ * An archived survey takes only the response that was assigned.
+ *
+ * @param {Task} task
+ */
+export function acceptsResponse(task) {
+  return isTaskOpen(task) || !task.surveyEnded;
 }
 
 export function getVersionKey(templateId, version) {
@@ -164,6 +174,7 @@ export function applyTaskWrite(task, template, write) {
   const isSubmitting =
     write.state !== 'failed' &&
     task.status !== 'accepted' &&
+    !isAttemptCancelled(task) &&
     submission?.submissionNumber > (task.reviews.at(-1)?.submissionNumber ?? 0);
   if (!isTaskOpen(task) && !isSubmitting) {
     return task;

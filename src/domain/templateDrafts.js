@@ -16,6 +16,8 @@ const DEFAULT_SETTINGS = {
   type: 'checklist',
   passThreshold: null,
   timeLimitMin: null,
+  studyText: '',
+  validMonths: null,
   countsTowardsQuality: true,
   onDemand: 'off',
 };

@@ -44,8 +44,8 @@ export function useServerQuery(endpoint, args, options) {
 }
 
 /** Like useServerQuery for a paged route: `data` is the first page, and `items` spans all pages. */
-export function useServerList(endpoint, args) {
-  const query = useListInfiniteQuery({ endpoint, args });
+export function useServerList(endpoint, args, options) {
+  const query = useListInfiniteQuery({ endpoint, args }, options);
   useRefetchWhenStale(query);
   const pages = getLastResult(query)?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);

@@ -9,6 +9,7 @@ import { useCurrentUser } from '../hooks/useCurrentUser';
 import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen';
 import { SetPasswordScreen } from '../screens/auth/SetPasswordScreen';
 import { UpdateRequiredScreen } from '../screens/auth/UpdateRequiredScreen';
+import { SurveyModeScreen } from '../screens/employee/SurveyModeScreen';
 import { TaskFillScreen } from '../screens/employee/TaskFillScreen';
 import { AssignScreen } from '../screens/manager/AssignScreen';
 import { DepartmentsScreen } from '../screens/manager/DepartmentsScreen';
@@ -21,6 +22,7 @@ import { PeopleScreen } from '../screens/manager/PeopleScreen';
 import { PersonResultsScreen } from '../screens/manager/PersonResultsScreen';
 import { PersonScreen } from '../screens/manager/PersonScreen';
 import { PersonShiftsScreen } from '../screens/manager/PersonShiftsScreen';
+import { RecordsScreen } from '../screens/manager/RecordsScreen';
 import { RecurrenceRuleEditorScreen } from '../screens/manager/RecurrenceRuleEditorScreen';
 import { RecurrenceRulesScreen } from '../screens/manager/RecurrenceRulesScreen';
 import { ReviewQueueScreen } from '../screens/manager/ReviewQueueScreen';
@@ -39,6 +41,7 @@ import { TechRequestEditorScreen } from '../screens/shared/TechRequestEditorScre
 import { TechRequestNoteScreen } from '../screens/shared/TechRequestNoteScreen';
 import { UnsentChangesScreen } from '../screens/shared/UnsentChangesScreen';
 import { UserProfileScreen } from '../screens/shared/UserProfileScreen';
+import { selectSurveyMode } from '../store/device/deviceSlice';
 import { selectIsUpdateRequired } from '../store/sync/syncSlice';
 import { MainTabs } from './MainTabs';
 
@@ -77,6 +80,7 @@ const MANAGER_SCREENS = {
   Efficiency: EfficiencyScreen,
   DepartmentEfficiency: EfficiencyScreen,
   PersonResults: PersonResultsScreen,
+  Records: RecordsScreen,
   FormReport: FormReportScreen,
   People: PeopleScreen,
   NewPerson: NewPersonScreen,
@@ -84,7 +88,10 @@ const MANAGER_SCREENS = {
   Departments: DepartmentsScreen,
 };
 
-function getScreens(user, isUpdateRequired) {
+function getScreens(user, { isUpdateRequired, isSurveyMode }) {
+  if (isSurveyMode) {
+    return { SurveyMode: SurveyModeScreen };
+  }
   if (isUpdateRequired) {
     return { UpdateRequired: UpdateRequiredScreen };
   }
@@ -116,7 +123,10 @@ function renderStackLayout({ children, state }) {
 const SCREEN_LISTENERS = { beforeRemove: () => Keyboard.dismiss(), blur: () => Keyboard.dismiss() };
 
 export function RootStack() {
-  const screens = getScreens(useCurrentUser(), useSelector(selectIsUpdateRequired));
+  const screens = getScreens(useCurrentUser(), {
+    isUpdateRequired: useSelector(selectIsUpdateRequired),
+    isSurveyMode: Boolean(useSelector(selectSurveyMode)),
+  });
   return (
     <Stack.Navigator
       layout={renderStackLayout}

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.accounts import create_department
 from tests.support.api import assert_fields
+from tests.support.reports import read_report
 from tests.support.shifts import build_shift_write
 from tests.support.tasks import (
     apply_write,
@@ -14,10 +15,6 @@ from tests.support.tasks import (
 )
 
 THURSDAY = "2027-01-07T17:00:00Z"
-
-
-def read_report(user, template, **params):
-    return user.get_json(f"/reports/templates/{template['id']}", **params)
 
 
 def get_spread(item_report):
@@ -157,3 +154,33 @@ def test_team_day_counts_the_scopes_work(manager, employee, template, task):
         flaggedShiftCount=0,
         peopleCount=2,
     )
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_total"),
+    [
+        ({"kind": "number"}, None),
+        ({"kind": "number", "totalled": True}, "3.00"),
+        ({"kind": "money", "totalled": False}, None),
+    ],
+)
+def test_item_says_whether_it_is_totalled(report_answers, fields, expected_total):
+    assert report_answers(["1.00", "2.00"], **fields)["statistics"]["total"] == expected_total
+
+
+def test_mean_is_never_negative_zero(report_answers):
+    assert report_answers(["-0.01", "0", "0"], kind="number")["statistics"]["mean"] == "0.00"
+
+
+def test_item_has_its_section_and_says_if_it_is_critical(report_answers):
+    assert_fields(
+        report_answers(["no"], section="Cold room", critical=True),
+        section="Cold room",
+        critical=True,
+    )
+
+
+def test_summary_counts_the_failed_forms(manager, employee, template, task):
+    submit_task(employee, task, ["no"] * 4)
+
+    assert_fields(read_report(manager, template), failedCount=1, findingCount=4)

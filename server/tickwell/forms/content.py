@@ -1,14 +1,13 @@
 """The content of a template or one of its versions."""
 
 from enum import StrEnum, auto
-from typing import TypeVar
 from uuid import UUID
 
 from pydantic import Field
 
 from tickwell.core import limits
-from tickwell.core.schemas import Name, Schema
-from tickwell.forms.form_types import FORM_RULES, FormType
+from tickwell.core.schemas import LongText, Name, Schema
+from tickwell.forms.form_types import FormType
 from tickwell.forms.items import TemplateItem
 
 
@@ -27,6 +26,10 @@ class TemplateContent(Schema):
     time_limit_min: int | None = Field(
         default=None, ge=1, le=limits.MAX_TIME_LIMIT_MINUTES, description="Applies to tests."
     )
+    study_text: LongText = Field(default="", description="Shown before a test starts.")
+    valid_months: int | None = Field(
+        default=None, ge=1, le=limits.MAX_VALID_MONTHS, description="How long a certificate lasts."
+    )
     counts_towards_quality: bool = True
     on_demand: OnDemand = OnDemand.OFF
     items: list[TemplateItem] = Field(max_length=limits.MAX_ITEM_COUNT)
@@ -35,21 +38,3 @@ class TemplateContent(Schema):
 class TemplateVersionRead(TemplateContent):
     template_id: UUID
     version: int
-
-
-HIDDEN_KEY = {
-    "correct_option": None,
-    "correct_options": None,
-    "min": None,
-    "max": None,
-    "key_hidden": True,
-}
-
-ContentT = TypeVar("ContentT", bound=TemplateContent)
-
-
-def protect_key(content: ContentT, *, can_see_key: bool) -> ContentT:
-    """Every template in a response passes through here, to hide an examination's key."""
-    if FORM_RULES[content.type].is_examination and not can_see_key:
-        content.items = [item.model_copy(update=HIDDEN_KEY) for item in content.items]
-    return content

@@ -83,12 +83,17 @@ class TemplateItem(InputSchema):
     section: ShortText = ""
     instructions: LongText = ""
     unit: Unit = ""
+    totalled: bool | None = Field(default=None, description="Null means only for kind money.")
     allow_not_applicable: bool = False
     critical: bool = False
     evidence_on_fail: Evidence = Evidence.NONE
     key_hidden: bool = Field(
         default=False, description="The server has withheld the correct answers and the range."
     )
+
+    @property
+    def is_totalled(self) -> bool:
+        return self.kind is ItemKind.MONEY if self.totalled is None else self.totalled
 
     def is_in_range(self, value: Decimal) -> bool:
         is_above_min = self.min is None or value >= Decimal(self.min)

@@ -1,9 +1,10 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
+from dateutil.relativedelta import relativedelta
 from pydantic import TypeAdapter
 from sqlalchemy import (
     ARRAY,
@@ -121,7 +122,8 @@ class Task(ExpiringRecord):
             "status",
             "due_at",
             postgresql_where=text(
-                "status <> 'accepted' AND cancelled_at IS NULL AND parent_task_id IS NULL"
+                "status <> 'accepted' AND cancelled_at IS NULL"
+                " AND (parent_task_id IS NULL OR failed_count > 0)"
             ),
         ),
     )
@@ -164,6 +166,8 @@ class Task(ExpiringRecord):
     started_at: Mapped[datetime | None]
     # Set on each survey response after the first, which is the assigned task itself.
     parent_task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    # Its survey is archived, so the app offers no further response.
+    survey_ended: Mapped[bool] = mapped_column(default=False, server_default="false")
     anonymous: Mapped[bool] = mapped_column(default=False)
     respondent_name: Mapped[str | None]
 
@@ -233,6 +237,18 @@ class Task(ExpiringRecord):
     def outside_window(self) -> bool:
         at = self.submitted_at
         return at is not None and not (self.opens_at or at) <= at <= (self.closes_at or at)
+
+    @property
+    def attempt_ends_at(self) -> datetime | None:
+        if self.started_at and self.template.time_limit_min:
+            return self.started_at + timedelta(minutes=self.template.time_limit_min)
+        return None
+
+    @property
+    def valid_until(self) -> datetime | None:
+        if self.passed and self.submitted_at and self.template.valid_months:
+            return self.submitted_at + relativedelta(months=self.template.valid_months)
+        return None
 
     @property
     def reporting_department_id(self) -> UUID | None:

@@ -27,6 +27,8 @@ class TemplateContentColumns:
     type: Mapped[FormType]
     pass_threshold: Mapped[int | None]
     time_limit_min: Mapped[int | None]
+    study_text: Mapped[str] = mapped_column(server_default="")
+    valid_months: Mapped[int | None]
     counts_towards_quality: Mapped[bool]
     on_demand: Mapped[OnDemand] = mapped_column(server_default=OnDemand.OFF.value)
     items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))

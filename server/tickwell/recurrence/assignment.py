@@ -10,7 +10,7 @@ from tickwell.access import scope
 from tickwell.access.lookups import get_template, get_time_zone
 from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
-from tickwell.core.errors import IdConflictError
+from tickwell.core.errors import IdConflictError, InvalidFieldError
 from tickwell.models.recurrence import Frequency, RecurrenceRule
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateStatus
@@ -20,6 +20,7 @@ from tickwell.recurrence.slots import Slot, override_window
 from tickwell.recurrence.task_values import TaskBlueprint, insert_tasks
 from tickwell.recurrence.validation import validate_settings
 from tickwell.tasks.cancellation import apply_absences
+from tickwell.tasks.conditions import build_fillable_condition, build_retake_condition
 from tickwell.tasks.membership import AssigneeResolver
 from tickwell.tasks.queries import select_summaries
 from tickwell.tasks.schemas import TaskSummary
@@ -47,7 +48,11 @@ def insert_assignment(context: WriteContext, data: AssignmentCreate) -> None:
     slot = Slot(due_at.date(), 0, data.freq, data.completion_mode, due_at.astimezone(UTC))
     slot = override_window(slot, data.opens_before_min, data.closes_after_min)
     blueprint = TaskBlueprint(data, template, actor.id, AssigneeResolver(context))
-    owner_ids = blueprint.list_owner_ids(slot)
+    is_open_retake = build_retake_condition(template.id) & build_fillable_condition(context.now)
+    retaker_ids = session.scalars(select(Task.assignee_id).where(is_open_retake))
+    owner_ids = set(blueprint.list_owner_ids(slot)) - set(retaker_ids)
+    if not owner_ids:
+        raise InvalidFieldError("assigneeIds", "retake_open", "Every assignee has an open retake")
     insert_tasks(session, [blueprint.build_row(context, slot, owner_id) for owner_id in owner_ids])
     apply_absences(context, Task.assignment_id == data.id)
 

@@ -15,6 +15,7 @@ from tickwell.models.tasks import Task
 from tickwell.models.templates import Template
 from tickwell.recurrence.schemas import AssignmentCreate
 from tickwell.recurrence.slots import Slot
+from tickwell.tasks.examination_access import can_see_key
 from tickwell.tasks.membership import AssigneeResolver
 
 
@@ -29,9 +30,14 @@ class TaskBlueprint:
 
     @cached_property
     def assignee_ids(self) -> list[UUID]:
-        return self.resolver.list_assignee_ids(
+        user_ids = self.resolver.list_assignee_ids(
             self.assigner_id, self.settings.assignee_ids, self.settings.department_id
         )
+        if self.assigner_id in user_ids and not can_see_key(
+            self.resolver.get_assigner(self.assigner_id), self.template
+        ):
+            user_ids.remove(self.assigner_id)
+        return user_ids
 
     def list_owner_ids(self, slot: Slot) -> Sequence[UUID | None]:
         is_shared = slot.completion_mode is CompletionMode.ANY

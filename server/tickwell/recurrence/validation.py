@@ -9,6 +9,7 @@ from tickwell.forms.form_types import FORM_RULES
 from tickwell.models.recurrence import CompletionMode
 from tickwell.models.templates import Template
 from tickwell.recurrence.schemas import AssignmentSettings
+from tickwell.tasks.examination_access import can_see_key
 from tickwell.tasks.membership import AssigneeResolver
 
 
@@ -29,6 +30,11 @@ def validate_settings(
             "completionMode", "test_shared", "completionMode must be all for a test"
         )
     assignee_ids = resolver.list_assignee_ids(actor.id, data.assignee_ids, data.department_id)
+    if actor.id in assignee_ids and not can_see_key(actor, template):
+        if actor.id in data.assignee_ids:
+            message = "assigneeIds cannot name the caller for a test whose key they cannot see"
+            raise InvalidFieldError("assigneeIds", "own_test", message)
+        assignee_ids.remove(actor.id)
     if not assignee_ids:
         message = "assigneeIds and departmentId name no active user in the caller's scope"
         raise InvalidFieldError("assigneeIds", "no_assignees", message)

@@ -1,70 +1,113 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, func, select, true
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
-from tickwell.access.lookups import get_department, get_template, resolve_period
+from tickwell.access.lookups import resolve_period
 from tickwell.access.scope import Actor
-from tickwell.access.task_scope import (
-    REPORTING_DEPARTMENT_ID,
-    build_task_read_condition,
-)
-from tickwell.forms.form_types import FORM_RULES
+from tickwell.core.calendar import Period, PeriodQuery
 from tickwell.forms.scoring import compute_percentage
 from tickwell.models.tasks import Task, TaskStatus
-from tickwell.models.templates import TemplateVersion
-from tickwell.reports.conditions import build_recorded_condition
+from tickwell.models.templates import Template, TemplateVersion
+from tickwell.reports.conditions import (
+    build_recorded_condition,
+    build_report_condition,
+    resolve_selection,
+)
 from tickwell.reports.item_reports import build_item_reports
-from tickwell.reports.schemas import FormReport, FormReportQuery
-from tickwell.tasks.conditions import IS_DONE, IS_ON_TIME, build_counted_condition
+from tickwell.reports.schemas import (
+    FormOverview,
+    FormOverviewList,
+    FormReport,
+    FormReportQuery,
+    ItemReport,
+)
+from tickwell.tasks.conditions import (
+    IS_DONE,
+    IS_ON_TIME,
+    build_counted_condition,
+    build_missed_condition,
+)
+from tickwell.tasks.examination_access import can_see_key, can_see_results
+
+
+def select_figures(period: Period, now: datetime) -> Select[*tuple[Any, ...]]:
+    """Select the fields of FormFigures."""
+    is_counted = build_counted_condition(period.start, period.end, now)
+    is_recorded = build_recorded_condition(period) & IS_DONE
+    is_provisional = (Task.status == TaskStatus.SUBMITTED) & (Task.ungraded_count > 0)
+    figures: dict[str, ColumnElement[Any]] = {
+        "task_count": func.count().filter(is_counted),
+        "completed_count": func.count().filter(is_counted, IS_DONE),
+        "on_time_count": func.count().filter(is_counted, IS_ON_TIME),
+        "missed_count": func.count().filter(is_counted, build_missed_condition(now)),
+        "response_count": func.count().filter(is_recorded),
+        "failed_count": func.count().filter(is_recorded, Task.passed.is_(False)),
+        "finding_count": func.coalesce(func.sum(Task.failed_count).filter(is_recorded), 0),
+        "average_score_pct": func.round(
+            func.avg(Task.score_pct).filter(is_recorded, ~is_provisional), 1
+        ),
+    }
+    return select(*(figure.label(name) for name, figure in figures.items())).where(
+        is_counted | is_recorded
+    )
+
+
+def list_form_overviews(
+    session: Session, *, actor: Actor, query: PeriodQuery, now: datetime
+) -> FormOverviewList:
+    scope.require_manager(actor)
+    period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+    rows = session.execute(
+        select_figures(period, now)
+        .add_columns(Task.template_id)
+        .where(build_report_condition(actor))
+        .group_by(Task.template_id)
+    )
+    return FormOverviewList(items=list(map(FormOverview.model_validate, rows)))
+
+
+def list_visible_item_reports(
+    session: Session,
+    actor: Actor,
+    template: Template,
+    condition: ColumnElement[bool],
+    now: datetime,
+) -> list[ItemReport]:
+    if not can_see_results(session, actor, template, now):
+        return []
+    versions = session.scalars(
+        select(TemplateVersion)
+        .filter_by(template_id=template.id)
+        .order_by(TemplateVersion.version.desc())
+    ).all()
+    return build_item_reports(
+        session, condition, versions=versions, includes_key=can_see_key(actor, template)
+    )
 
 
 def read_form_report(
     session: Session, *, actor: Actor, template_id: UUID, query: FormReportQuery, now: datetime
 ) -> FormReport:
-    template = get_template(session, actor=actor, template_id=template_id)
-    period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
-    condition = and_(
-        build_task_read_condition(actor),
-        # Every response to a survey counts, even one to a task that was replaced.
-        true() if FORM_RULES[template.type].collects_responses else Task.cancelled_at.is_(None),
-        Task.template_id == template_id,
-    )
-    if query.department_id:
-        department = get_department(session, actor=actor, department_id=query.department_id)
-        condition &= REPORTING_DEPARTMENT_ID.in_([department.id])
-
-    is_counted = build_counted_condition(period.start, period.end, now)
-    is_recorded = build_recorded_condition(period) & IS_DONE
-    is_provisional = (Task.status == TaskStatus.SUBMITTED) & (Task.ungraded_count > 0)
-    task_count, completed_count, on_time_count, response_count, average_score_pct = session.execute(
-        select(
-            func.count().filter(is_counted),
-            func.count().filter(is_counted, IS_DONE),
-            func.count().filter(is_counted, IS_ON_TIME),
-            func.count().filter(is_recorded),
-            func.round(func.avg(Task.score_pct).filter(is_recorded, ~is_provisional), 1),
-        ).where(condition, is_counted | is_recorded)
+    selection = resolve_selection(session, actor, template_id, query, now)
+    figures = session.execute(
+        select_figures(selection.period, now).where(selection.is_selected)
     ).one()
-    versions = session.scalars(
-        select(TemplateVersion)
-        .where(TemplateVersion.template_id == template_id)
-        .order_by(TemplateVersion.version.desc())
-    ).all()
-    # The spread of a test's answers, beside their failure rate, would reveal its key.
-    includes_values = not FORM_RULES[
-        template.type
-    ].is_examination or scope.can_edit_authored_record(actor, template.author_id)
+    is_in_period = build_recorded_condition(selection.period)
+    labels = session.scalars(
+        select(func.min(Task.label))
+        .where(selection.is_selected_with_any_label, is_in_period, Task.label != "")
+        .group_by(func.lower(Task.label))
+    )
     return FormReport(
-        task_count=task_count,
-        completed_count=completed_count,
-        response_count=response_count,
-        completion_pct=compute_percentage(completed_count, task_count),
-        on_time_pct=compute_percentage(on_time_count, task_count),
-        average_score_pct=average_score_pct,
-        items=build_item_reports(
-            session, condition & is_recorded, versions=versions, includes_values=includes_values
+        **figures._asdict(),
+        completion_pct=compute_percentage(figures.completed_count, figures.task_count),
+        on_time_pct=compute_percentage(figures.on_time_count, figures.task_count),
+        labels=list(labels),
+        items=list_visible_item_reports(
+            session, actor, selection.template, selection.is_selected & is_in_period & IS_DONE, now
         ),
     )

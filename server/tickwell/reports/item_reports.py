@@ -63,18 +63,24 @@ def tally_answers(
     return tallies
 
 
-def compute_statistics(value_counts: Counter[str]) -> NumberStatistics:
+def compute_statistics(value_counts: Counter[str], *, is_totalled: bool) -> NumberStatistics:
     numbers = list(map(Decimal, value_counts))
     total = sum((Decimal(value) * count for value, count in value_counts.items()), Decimal("0.00"))
-    mean = (total / value_counts.total()).quantize(total, ROUND_HALF_UP)
-    return NumberStatistics(min=min(numbers), mean=mean, max=max(numbers), total=total)
+    # Adding 0 removes the sign of a negative zero.
+    mean = (total / value_counts.total()).quantize(total, ROUND_HALF_UP) + 0
+    return NumberStatistics(
+        min=min(numbers), mean=mean, max=max(numbers), total=total if is_totalled else None
+    )
 
 
 def build_item_report(
-    tally: ItemTally, *, recent_answers: list[TextAnswer], is_current: bool, includes_values: bool
+    tally: ItemTally, *, recent_answers: list[TextAnswer], is_current: bool, includes_key: bool
 ) -> ItemReport:
+    field_names = {"id", "order", "kind", "text", "unit", "section", "critical"}
     report = ItemReport(
-        **tally.item.model_dump(include={"id", "kind", "text", "unit"}),
+        **tally.item.model_dump(
+            include=field_names | {"min", "max"} if includes_key else field_names
+        ),
         is_current=is_current,
         answer_count=tally.answer_count,
         failed_count=tally.failed_count,
@@ -83,9 +89,11 @@ def build_item_report(
     match KIND_RULES[report.kind].aggregation:
         case Aggregation.RECENT_TEXTS:
             report.recent_answers = recent_answers
-        case Aggregation.STATISTICS if includes_values and tally.value_counts:
-            report.statistics = compute_statistics(tally.value_counts)
-        case Aggregation.SPREAD if includes_values:
+        case Aggregation.STATISTICS if includes_key and tally.value_counts:
+            report.statistics = compute_statistics(
+                tally.value_counts, is_totalled=tally.item.is_totalled
+            )
+        case Aggregation.SPREAD if includes_key:
             report.spread = [
                 OptionCount(value=value, count=count) for value, count in tally.value_counts.items()
             ]
@@ -97,9 +105,13 @@ def build_item_reports(
     condition: ColumnElement[bool],
     *,
     versions: Sequence[TemplateVersion],
-    includes_values: bool,
+    includes_key: bool,
 ) -> list[ItemReport]:
-    """`versions` is ordered latest first. A removed item is reported only if it has answers."""
+    """`versions` is ordered latest first. A removed item is reported only if it has answers.
+
+    Without `includes_key`, so is every item, and no values are: beside the failure rate, they would
+    reveal an examination's key.
+    """
     items = {(version.version, item.id): item for version in versions for item in version.items}
     latest_keys = {get_report_key(item) for version in versions[:1] for item in version.items}
     text_keys = {
@@ -113,9 +125,9 @@ def build_item_reports(
             tally,
             recent_answers=recent_answers[tally.item.id],
             is_current=key in latest_keys,
-            includes_values=includes_values,
+            includes_key=includes_key,
         )
         for key, tally in tally_answers(session, condition, items).items()
-        if tally.answer_count or key in latest_keys
+        if tally.answer_count or (includes_key and key in latest_keys)
     ]
     return sorted(reports, key=lambda report: -(report.failure_pct or 0))

@@ -1,19 +1,38 @@
 import datetime as dt
 from datetime import datetime
 from decimal import Decimal
+from enum import StrEnum, auto
 from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from tickwell.core.calendar import PeriodQuery
-from tickwell.core.schemas import Schema
+from tickwell.core.pagination import PageQuery
+from tickwell.core.schemas import InputSchema, Schema, ShortText
 from tickwell.forms.answers import Finding
 from tickwell.forms.items import ItemKind
 from tickwell.tasks.schemas import TaskSummary
 
 
 class FormReportQuery(PeriodQuery):
+    department_id: UUID | None = None
+    label: ShortText = ""
+
+
+class RecordQuery(FormReportQuery, PageQuery):
+    problems_only: bool = Field(
+        default=False, description="Missed, returned, failed or with findings."
+    )
+    failed_item_id: UUID | None = None
+
+
+class ReadingQuery(FormReportQuery):
+    item_id: UUID | None = None
+    unit: ShortText = Field(default="", description="Readings in another unit are left out.")
+
+
+class CertificationQuery(InputSchema):
     department_id: UUID | None = None
 
 
@@ -26,7 +45,7 @@ class NumberStatistics(Schema):
     min: Decimal
     mean: Decimal
     max: Decimal
-    total: Decimal
+    total: Decimal | None = Field(description="Null unless the item is totalled.")
 
 
 class TextAnswer(Schema):
@@ -41,6 +60,11 @@ class ItemReport(Schema):
     kind: ItemKind
     text: str
     unit: str
+    order: int
+    section: str
+    critical: bool
+    min: str | None = None
+    max: str | None = None
     is_current: bool = Field(default=True, description="The latest version has this item.")
     answer_count: int = 0
     failed_count: int = 0
@@ -50,14 +74,73 @@ class ItemReport(Schema):
     recent_answers: list[TextAnswer] = Field(default_factory=list)
 
 
-class FormReport(Schema):
+class FormFigures(Schema):
     task_count: int
     completed_count: int
+    missed_count: int
     response_count: int = Field(description="Completed tasks plus additional survey responses.")
+    failed_count: int = Field(description="Those of them that did not pass.")
+    finding_count: int = Field(description="Their failed answers.")
+    average_score_pct: Decimal | None
+
+
+class FormOverview(FormFigures):
+    template_id: UUID
+
+
+class FormOverviewList(Schema):
+    items: list[FormOverview]
+
+
+class FormReport(FormFigures):
     completion_pct: Decimal | None
     on_time_pct: Decimal | None
-    average_score_pct: Decimal | None
+    labels: list[str] = Field(description="Those of the period, whatever the label filter.")
     items: list[ItemReport] = Field(description="The highest failure rate first.")
+
+
+class RecordAnswer(Schema):
+    item_id: UUID
+    unit: str
+    value: str | None
+    comment: str | None
+    failed: bool
+
+
+class FormRecord(TaskSummary):
+    missed: bool = False
+    key_answers: list[RecordAnswer] = Field(default=[], description="The numbers and the failures.")
+
+
+class ReadingGroup(Schema):
+    at: datetime
+    min: Decimal
+    max: Decimal
+    failed: bool
+
+
+class ReadingList(Schema):
+    items: list[ReadingGroup]
+
+
+class CertificationStatus(StrEnum):
+    VALID = auto()
+    EXPIRING = auto()
+    EXPIRED = auto()
+    NONE = auto()
+
+
+class Certification(Schema):
+    id: UUID
+    display_name: str
+    status: CertificationStatus
+    certificate: TaskSummary | None = Field(description="The latest passed attempt.")
+    pending_attempt: TaskSummary | None = Field(description="One that is open or awaits grades.")
+    needs_assignment: bool
+
+
+class CertificationList(Schema):
+    items: list[Certification]
 
 
 class UrgentTask(Schema):

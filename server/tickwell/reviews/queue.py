@@ -14,7 +14,7 @@ from tickwell.models.photos import Photo
 from tickwell.models.reviews import Decision, Review
 from tickwell.models.tasks import Submission, Task, TaskStatus
 from tickwell.reviews.schemas import BulkAcceptRead, ReviewQueuePage
-from tickwell.tasks.conditions import IS_CURRENT, IS_OUTSIDE_WINDOW
+from tickwell.tasks.conditions import IS_OUTSIDE_WINDOW
 from tickwell.tasks.queries import SUMMARY_LOAD_OPTIONS
 from tickwell.tasks.schemas import TaskSummary
 
@@ -23,7 +23,9 @@ def build_queue_condition(actor: Actor) -> ColumnElement[bool]:
     return and_(
         Task.org_id == actor.org_id,
         Task.status == TaskStatus.SUBMITTED,
-        IS_CURRENT,
+        Task.cancelled_at.is_(None),
+        # A survey's later responses need a review only if they have a negative answer.
+        Task.parent_task_id.is_(None) | (Task.failed_count > 0),
         Task.submitter_id != actor.id,
         Task.submitter_id.in_(scope.select_staff_ids(actor)),
     )

@@ -1,10 +1,12 @@
 """SQL conditions on tasks that lists, efficiency, reports and the digest share."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_
 from sqlalchemy.orm import aliased
 
+from tickwell.access.task_scope import EXAMINATION_TYPES
 from tickwell.models.recurrence import CompletionMode
 from tickwell.models.tasks import OPEN_STATUSES, CancellationCause, Task, TaskStatus
 from tickwell.tasks.schemas import StatusFilter
@@ -77,3 +79,21 @@ def build_status_condition(status: StatusFilter | None, now: datetime) -> Column
             return and_(IS_CURRENT, IS_DONE)
         case _:
             return and_(IS_CURRENT, Task.status == status)
+
+
+def build_retake_condition(template_id: UUID) -> ColumnElement[bool]:
+    """Match the one-off attempts that were assigned after their assignee had submitted one."""
+    earlier = aliased(Task)
+    has_earlier_attempt = exists().where(
+        earlier.template_id == template_id,
+        earlier.assignee_id == Task.assignee_id,
+        earlier.id != Task.id,
+        earlier.received_at <= Task.created_at,
+    )
+    return and_(
+        Task.template_id == template_id,
+        Task.type.in_(EXAMINATION_TYPES),
+        Task.recurrence_rule_id.is_(None),
+        IS_CURRENT,
+        has_earlier_attempt,
+    )

@@ -5,19 +5,14 @@ from datetime import datetime, timedelta
 
 from tickwell.forms.answers import Answer, pair_answers
 from tickwell.forms.items import TemplateItem
-from tickwell.models.tasks import Task
+from tickwell.models.tasks import CancellationCause, Task
 from tickwell.tasks.writes import TaskWrite, clamp_reported_time
 
 RECEIPT_GRACE_PERIOD = timedelta(minutes=5)
 
 
 def is_past_grace_period(task: Task, now: datetime) -> bool:
-    if task.started_at is None or task.template.time_limit_min is None:
-        return False
-    return (
-        now - task.started_at
-        > timedelta(minutes=task.template.time_limit_min) + RECEIPT_GRACE_PERIOD
-    )
+    return task.attempt_ends_at is not None and now > task.attempt_ends_at + RECEIPT_GRACE_PERIOD
 
 
 def resolve_start_time(task: Task, write: TaskWrite, now: datetime) -> datetime:
@@ -48,6 +43,14 @@ def enforce_time_limit(task: Task, write: TaskWrite, now: datetime) -> TaskWrite
         ]
         if write.submission:
             write.submission.submitted_at = min(write.submission.submitted_at, expires_at)
+    return write
+
+
+def restrict_write(task: Task, write: TaskWrite, now: datetime) -> TaskWrite:
+    """An attempt that a manager has cancelled keeps its answers, but is never submitted."""
+    write = enforce_time_limit(task, drop_invalid_changes(task, write), now)
+    if task.cancellation_cause is CancellationCause.MANAGER:
+        write.submission = None
     return write
 
 

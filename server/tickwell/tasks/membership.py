@@ -40,12 +40,14 @@ class AssigneeResolver:
                 user_ids[department_id].append(user_id)
         return user_ids
 
+    def get_assigner(self, assigner_id: UUID) -> Actor:
+        return Actor.from_user(self.context.session.get_one(User, assigner_id))
+
     def get_scope_ids(self, assigner_id: UUID) -> set[UUID]:
         if assigner_id not in self.scope_ids_by_assigner_id:
-            session = self.context.session
-            assigner = Actor.from_user(session.get_one(User, assigner_id))
+            statement = scope.select_scope_ids(self.get_assigner(assigner_id))
             self.scope_ids_by_assigner_id[assigner_id] = set(
-                session.scalars(scope.select_scope_ids(assigner))
+                self.context.session.scalars(statement)
             )
         return self.scope_ids_by_assigner_id[assigner_id]
 

@@ -17,25 +17,26 @@ from tickwell.access.task_scope import (
     can_manage_task,
 )
 from tickwell.core.calendar import PeriodUnit
-from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
+from tickwell.core.errors import NotFoundError
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
-from tickwell.forms.content import TemplateVersionRead, protect_key
+from tickwell.forms.content import TemplateVersionRead
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.models.photos import Photo
 from tickwell.models.reviews import Review
 from tickwell.models.tasks import Task
-from tickwell.models.templates import Template, TemplateVersion
+from tickwell.models.templates import TemplateVersion
 from tickwell.models.users import User
 from tickwell.tasks.conditions import (
     COUNTS_FOR_TEAM,
-    IS_TASK_OPEN,
     LISTED_AT,
     build_counted_condition,
     build_next_only_condition,
+    build_retake_condition,
     build_status_condition,
 )
-from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
+from tickwell.tasks.examination_access import protect_task
+from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead, TaskSummary
 from tickwell.tasks.snapshots import read_snapshots
 from tickwell.tech_requests.queries import list_task_tech_requests
 
@@ -47,7 +48,9 @@ NAME_LOAD_OPTIONS = (
 SUMMARY_LOAD_OPTIONS = (
     *NAME_LOAD_OPTIONS,
     defer(Task.answers, raiseload=True),
-    joinedload(Task.template, innerjoin=True).load_only(TemplateVersion.name, TemplateVersion.type),
+    joinedload(Task.template, innerjoin=True).load_only(
+        TemplateVersion.name, TemplateVersion.time_limit_min, TemplateVersion.valid_months
+    ),
 )
 FULL_LOAD_OPTIONS = (
     *NAME_LOAD_OPTIONS,
@@ -92,13 +95,9 @@ def get_task(session: Session, *, actor: Actor, task_id: UUID) -> Task:
     return task
 
 
-def serialise_version(version: TemplateVersion, *, can_see_key: bool) -> TemplateVersionRead:
-    return protect_key(TemplateVersionRead.model_validate(version), can_see_key=can_see_key)
-
-
 def can_review_task(session: Session, actor: Actor, task: Task) -> bool:
     user_id = task.submitter_id or task.assignee_id
-    if user_id is None or task.parent_task_id or task.cancelled_at:
+    if user_id is None or task.cancelled_at or (task.parent_task_id and not task.failed_count):
         return False
     return scope.can_review(session, actor, user_id)
 
@@ -108,36 +107,33 @@ def is_task_in_scope(session: Session, actor: Actor, task: Task) -> bool:
     return session.scalar(statement) is not None
 
 
-def require_no_open_attempt(session: Session, *, actor: Actor, task: Task) -> None:
-    """Another user's scored answers would give the key to an actor who has yet to take the test."""
-    if not FORM_RULES[task.type].is_examination or task.assignee_id == actor.id:
-        return
-    open_attempts = select(Task.id).where(
-        Task.assignee_id == actor.id, Task.template_id == task.template_id, IS_TASK_OPEN
+def find_retake(session: Session, actor: Actor, task: Task) -> TaskSummary | None:
+    if not FORM_RULES[task.type].is_examination or task.passed is not False:
+        return None
+    retake = session.scalar(
+        select_summaries(actor)
+        .where(build_retake_condition(task.template_id), Task.assignee_id == task.assignee_id)
+        .where(Task.id != task.id, Task.created_at >= task.received_at)
+        .order_by(Task.created_at.desc())
     )
-    if session.scalar(open_attempts):
-        message = f"The caller has an open task of test template {task.template_id}"
-        raise ApiError(ErrorCode.OWN_TEST_OPEN, message)
+    return TaskSummary.model_validate(retake) if retake else None
 
 
-def read_task(session: Session, *, actor: Actor, task_id: UUID) -> TaskDetail:
+def read_task(session: Session, *, actor: Actor, task_id: UUID, now: datetime) -> TaskDetail:
     task = get_task(session, actor=actor, task_id=task_id)
     uploaded_ids = session.scalars(select(Photo.id).where(Photo.task_id == task_id))
-    author_id = session.scalars(
-        select(Template.author_id).where(Template.id == task.template_id)
-    ).one()
-    can_see_key = task.assignee_id != actor.id and scope.can_edit_authored_record(actor, author_id)
-    if not can_see_key:
-        require_no_open_attempt(session, actor=actor, task=task)
-    return TaskDetail(
+    detail = TaskDetail(
         **dict(TaskRead.model_validate(task)),
-        template=serialise_version(task.template, can_see_key=can_see_key),
+        template=TemplateVersionRead.model_validate(task.template),
+        retake=find_retake(session, actor, task),
         requests=list_task_tech_requests(session, actor=actor, task_id=task_id),
         snapshots=read_snapshots(session, task),
         can_review=can_review_task(session, actor, task),
         can_manage=can_manage_task(actor, task) and is_task_in_scope(session, actor, task),
         pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),
     )
+    protect_task(session, actor, detail, now)
+    return detail
 
 
 def iterate_filters(

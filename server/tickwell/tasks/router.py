@@ -30,8 +30,10 @@ def list_tasks(
 
 
 @router.get("/{task_id}")
-def read_task(task_id: UUID, session: DatabaseSession, actor: CurrentActor) -> TaskDetail:
-    return queries.read_task(session, actor=actor, task_id=task_id)
+def read_task(
+    task_id: UUID, session: DatabaseSession, actor: CurrentActor, now: RequestTime
+) -> TaskDetail:
+    return queries.read_task(session, actor=actor, task_id=task_id, now=now)
 
 
 @router.patch("/{task_id}")

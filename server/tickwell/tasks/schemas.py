@@ -110,6 +110,9 @@ class TaskSummary(Schema):
     failed_count: int
     ungraded_count: int
     received_after_limit: bool = Field(description="A timed test arrived over 5 minutes late.")
+    attempt_ends_at: datetime | None = Field(description="When a started test's time runs out.")
+    valid_until: datetime | None = Field(description="When a passed test's certificate expires.")
+    respondent_name: str | None
     was_returned: bool
     answers_differ: bool = Field(description="An unreviewed snapshot differs from the answers.")
     has_critical_snapshot: bool = Field(description="Such a snapshot has a critical failure.")
@@ -131,7 +134,7 @@ class TaskRead(TaskSummary):
     started_at: datetime | None
     parent_task_id: UUID | None
     anonymous: bool
-    respondent_name: str | None
+    survey_ended: bool
     answers: list[Answer]
     photo_ids: list[UUID] = Field(description="Those that an answer or a snapshot names.")
     snapshot_count: int
@@ -155,6 +158,7 @@ class TaskDetail(TaskRead):
     snapshots: list[SnapshotRead] = Field(description="In the order of receipt.")
     template: TemplateVersionRead
     requests: list[TechRequestRead] = Field(description="Those raised from its items.")
+    retake: TaskSummary | None = Field(description="The latest attempt after a failed test.")
     can_review: bool
     can_manage: bool
     pending_photo_ids: list[UUID] = Field(description="Those of photoIds not yet uploaded.")

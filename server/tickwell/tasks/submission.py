@@ -30,9 +30,8 @@ from tickwell.models.users import User
 from tickwell.tasks.cancellation import restore_submitted_task
 from tickwell.tasks.examinations import (
     complete_answers,
-    drop_invalid_changes,
-    enforce_time_limit,
     is_past_grace_period,
+    restrict_write,
 )
 from tickwell.tasks.membership import AssigneeResolver, update_members
 from tickwell.tasks.snapshots import (
@@ -223,7 +222,7 @@ def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> Non
     require_writable(task)
     is_examination = FORM_RULES[task.type].is_examination
     if is_examination:
-        write = enforce_time_limit(task, drop_invalid_changes(task, write), context.now)
+        write = restrict_write(task, write, context.now)
         task.started_at = write.started_at
     changes = group_changes(task.template.items, write.changes)
     seen_answers = build_seen_answers(task, write, changes, context.now)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from tickwell.access.revisions import WriteContext
 from tickwell.core.errors import IdConflictError, InvalidFieldError
@@ -47,3 +47,11 @@ def resolve_target(context: WriteContext, task: Task, write: TaskWrite) -> Task:
         return task
     # Two phones each took a "first" response. Merging them would overwrite one customer's.
     return build_survey_response(context, task, response_id=uuid4(), submitted_at=submitted_at)
+
+
+def set_survey_ended(context: WriteContext, template_id: UUID, *, has_ended: bool) -> None:
+    context.session.execute(
+        update(Task)
+        .where(Task.template_id == template_id, Task.parent_task_id.is_(None))
+        .values(survey_ended=has_ended, revision=context.revision)
+    )

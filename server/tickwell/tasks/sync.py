@@ -10,15 +10,20 @@ from sqlalchemy.orm import Session
 from tickwell.access import scope
 from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
-from tickwell.access.task_scope import build_assignment_condition, build_involvement_condition
+from tickwell.access.task_scope import (
+    EXAMINATION_TYPES,
+    build_assignment_condition,
+    build_involvement_condition,
+)
 from tickwell.access.visibility import Visibility
 from tickwell.core.errors import NotFoundError
 from tickwell.forms.content import TemplateVersionRead
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
 from tickwell.tasks.conditions import build_fillable_condition
+from tickwell.tasks.examination_access import hide_key
 from tickwell.tasks.on_demand import apply_author_settings, start_task
-from tickwell.tasks.queries import load_tasks, serialise_version
+from tickwell.tasks.queries import load_tasks
 from tickwell.tasks.schemas import TaskRead
 from tickwell.tasks.submission import apply_task_write, require_involvement
 from tickwell.tasks.survey_responses import resolve_target
@@ -27,8 +32,9 @@ from tickwell.tasks.writes import TaskWrite
 
 def build_visibility(actor: Actor, cutoff: datetime) -> Visibility:
     is_recent = build_fillable_condition(cutoff) | (Task.updated_at >= cutoff)
+    is_certificate = Task.type.in_(EXAMINATION_TYPES) & Task.passed.is_(True)
     return Visibility(
-        is_held=build_assignment_condition(actor.id) & is_recent,
+        is_held=build_assignment_condition(actor.id) & (is_recent | is_certificate),
         was_held=(Task.org_id == actor.org_id) & build_involvement_condition(actor.id),
     )
 
@@ -61,12 +67,11 @@ def read_first_versions(
     }
     first_ids = {keys[task_id]: task_id for task_id in reversed(task_ids)}
     is_used = tuple_(TemplateVersion.template_id, TemplateVersion.version).in_(first_ids)
-    return {
-        first_ids[version.template_id, version.version]: serialise_version(
-            version, can_see_key=False
-        )
-        for version in session.scalars(select(TemplateVersion).where(is_used))
-    }
+    rows = session.scalars(select(TemplateVersion).where(is_used))
+    versions = list(map(TemplateVersionRead.model_validate, rows))
+    for version in versions:
+        hide_key(version)
+    return {first_ids[version.template_id, version.version]: version for version in versions}
 
 
 def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:

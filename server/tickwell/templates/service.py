@@ -24,11 +24,13 @@ from tickwell.core.errors import (
 )
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
-from tickwell.forms.content import OnDemand, TemplateContent, protect_key
+from tickwell.forms.content import OnDemand, TemplateContent
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_validation import validate_items
 from tickwell.models.templates import Template, TemplateStatus, TemplateVersion
 from tickwell.recurrence.cascades import apply_template_change
+from tickwell.tasks.examination_access import can_see_key, hide_questions
+from tickwell.tasks.survey_responses import set_survey_ended
 from tickwell.templates.schemas import (
     TemplateCreate,
     TemplateQuery,
@@ -39,8 +41,10 @@ from tickwell.templates.schemas import (
 
 
 def serialise_template(template: Template, actor: Actor) -> TemplateRead:
-    can_see_key = scope.can_edit_authored_record(actor, template.author_id)
-    return protect_key(TemplateRead.model_validate(template), can_see_key=can_see_key)
+    content = TemplateRead.model_validate(template)
+    if not can_see_key(actor, template):
+        hide_questions(content)
+    return content
 
 
 def get_editable_template(session: Session, *, actor: Actor, template_id: UUID) -> Template:
@@ -131,6 +135,8 @@ def set_template_archived(
     template = get_editable_template(session, actor=actor, template_id=template_id)
     template.require_status(TemplateStatus.PUBLISHED, TemplateStatus.ARCHIVED)
     template.status = TemplateStatus.ARCHIVED if archived else TemplateStatus.PUBLISHED
+    if FORM_RULES[template.type].collects_responses:
+        set_survey_ended(context, template_id, has_ended=archived)
     if archived:
         apply_template_change(context, template)
     template.revision = context.revision

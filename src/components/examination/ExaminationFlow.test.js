@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildItem } from '../../../dev/testing/records';
-import { advanceTime, openTask, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { buildItem, NOW } from '../../../dev/testing/records';
+import {
+  advanceTime,
+  openManagerScreen,
+  openTask,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import { Scenario } from '../../../dev/testing/Scenario';
 
 const TEMPLATE = {
   type: 'test',
@@ -75,4 +82,68 @@ test('setting the clock back does not extend the test', async () => {
   await advanceTime(60_000);
 
   expect(screen.queryByRole('button', { name: 'Finish test' })).not.toBeOnTheScreen();
+});
+
+test('the start page shows the study text', async () => {
+  await openTask({ ...TEMPLATE, studyText: 'Wash your hands.' });
+
+  expect(screen.getByText('Wash your hands.')).toBeOnTheScreen();
+});
+
+test('a test that is cancelled during the attempt says so and never submits itself', async () => {
+  const scenario = await openTask(TEMPLATE);
+  await pressControl('button', 'Start test');
+  scenario.api.updateRecord(scenario.task, {
+    cancelledAt: NOW,
+    cancellationCause: 'manager',
+    cancellationReason: 'Wrong test',
+  });
+
+  await pressControl('radio', 'No');
+  await advanceTime(70_000);
+
+  expect(screen.getByText('Wrong test')).toBeOnTheScreen();
+  expect(scenario.api.appliedWrites.filter(write => write.submission)).toEqual([]);
+});
+
+async function openTeamTask(templateFields, taskFields) {
+  await openManagerScreen(new Scenario(templateFields, taskFields), /Team tasks/);
+  await pressControl('button', /Opening/);
+}
+
+test('the result of an unstarted test hides its questions from someone without the key', async () => {
+  await openTeamTask(TEMPLATE);
+
+  expect(screen.getByText('Not submitted')).toBeOnTheScreen();
+  expect(screen.queryByText(/Question/)).toBeNull();
+});
+
+test('an unstarted test shows its author no missed question', async () => {
+  await openTeamTask({ ...TEMPLATE, items: [buildItem({ points: 1 })] });
+
+  expect(screen.getByText('1. Question')).toBeOnTheScreen();
+  expect(screen.queryByText('Missed questions')).toBeNull();
+});
+
+test('an abandoned attempt shows the manager that its time ran out', async () => {
+  await openTeamTask(TEMPLATE, { status: 'draft', attemptEndsAt: NOW });
+
+  expect(screen.getByText('Time ran out')).toBeOnTheScreen();
+});
+
+test('an old certificate is listed offline, with its status', async () => {
+  const submittedAt = '2026-03-20T12:00:00Z';
+  const scenario = await new Scenario(TEMPLATE, {
+    status: 'accepted',
+    passed: true,
+    submittedAt,
+    updatedAt: submittedAt,
+    validUntil: '2027-03-20T12:00:00Z',
+  }).signIn();
+  scenario.api.isOffline = true;
+  await renderApp(scenario);
+
+  await pressControl('tab', 'My results');
+
+  expect(screen.getByText('Expiring')).toBeOnTheScreen();
 });

@@ -1,19 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 
-import { IconTile, ListRow, ListSection } from '../ui';
+import { hasCertificate } from '../../domain/examinations';
+import { useNow } from '../../hooks/useNow';
+import { selectRetake } from '../../store/tasks/taskSelectors';
+import { formatDayAndTime } from '../../utils/formatDates';
+import { InlineAlert, ListSection } from '../ui';
+import { CertificateRow } from './CertificateRow';
+
+function RetakeAlert({ task }) {
+  const now = useNow();
+  const retake = useSelector(state => task.retake ?? selectRetake(state, task));
+  const message = retake
+    ? `A retake ${retake.submittedAt ? 'was taken' : 'is assigned, due'} ${formatDayAndTime(retake.submittedAt ?? retake.dueAt, now)}.`
+    : 'A manager can assign a retake.';
+  return <InlineAlert color="info" icon="restore" message={message} />;
+}
 
 export function ExaminationOutcome({ task }) {
-  const navigation = useNavigation();
-  const hasCertificate = task.passed && !task.isSubmissionPending && !task.hasUnsavedGrades;
-  return (
-    hasCertificate && (
+  if (hasCertificate(task)) {
+    return (
       <ListSection>
-        <ListRow
-          title="Certificate"
-          leading={<IconTile icon="certificate-outline" color="success" />}
-          onPress={() => navigation.navigate('Certificate', { task })}
-        />
+        <CertificateRow task={task} title="Certificate" />
       </ListSection>
-    )
-  );
+    );
+  }
+  return task.passed === false && !task.isSubmissionPending && <RetakeAlert task={task} />;
 }

@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 
+import { hasText } from '../../domain/answers';
 import { getTimeLimitMs } from '../../domain/examinations';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { getPassThreshold } from '../../domain/scoring';
@@ -12,10 +13,12 @@ import { FormIntroduction } from '../taskForm/FormIntroduction';
 import { TaskLockAlert } from '../taskForm/TaskLockAlert';
 import {
   AppButton,
+  AppText,
   InlineAlert,
   ListRow,
   ListSection,
   MetricRow,
+  PaddedRow,
   ScreenLayout,
   ScrollBody,
   StackHeader,
@@ -77,6 +80,13 @@ export function ExaminationStartView({ task, template, lock }) {
             />
           )}
         </ListSection>
+        {hasText(template.studyText) && (
+          <ListSection title="Read this first">
+            <PaddedRow>
+              <AppText selectable>{template.studyText.trim()}</AppText>
+            </PaddedRow>
+          </ListSection>
+        )}
         <OfflineAlert message="You can take it offline. The result comes once you are back online." />
       </ScrollBody>
     </ScreenLayout>

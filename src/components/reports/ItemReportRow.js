@@ -9,7 +9,16 @@ import { formatCount, formatDecimal, formatPercent } from '../../utils/formatNum
 import { joinDetails } from '../../utils/formatText';
 import { PercentBar } from '../charts/PercentBar';
 import { ItemHeading } from '../taskForm/ItemHeading';
-import { AppProgressBar, AppText, DetailText, InfoBadge, InlineGroup, MetricRow } from '../ui';
+import {
+  AppIcon,
+  AppProgressBar,
+  AppText,
+  DetailText,
+  InfoBadge,
+  InlineGroup,
+  MetricRow,
+  PressableSurface,
+} from '../ui';
 
 // The value types that have a spread. With `isBinary`, the failure rate says the same as the spread.
 const SPREADS = {
@@ -18,12 +27,12 @@ const SPREADS = {
   option: { formatOption: value => value },
 };
 
-function NumberSummary({ item: { unit, statistics }, isMoney }) {
+function NumberSummary({ item: { unit, statistics } }) {
   const { min, mean, max, total } = statistics;
   const metrics = Object.entries({ Minimum: min, Mean: mean, Maximum: max }).map(
     ([label, value]) => ({ label, value: formatDecimal(value) }),
   );
-  if (!isMoney) {
+  if (total === null) {
     return <MetricRow metrics={metrics} />;
   }
   return (
@@ -34,17 +43,20 @@ function NumberSummary({ item: { unit, statistics }, isMoney }) {
   );
 }
 
-export function ItemReportRow({ item, isSurvey, now }) {
+export function ItemReportRow({ item, isSurvey, now, onShowFailures }) {
   const failureLabel = isSurvey ? 'negative' : 'failed';
-  const { valueType, isMoney } = getItemKind(item);
+  const { valueType } = getItemKind(item);
+  const Container = item.failedCount > 0 ? PressableSurface : View;
   const { isBinary, formatOption } = SPREADS[valueType] ?? {};
   const spread = item.answerCount > 0 && (!isBinary || isSurvey) ? item.spread : [];
   return (
-    <View style={styles.row}>
+    <Container style={styles.row} {...(item.failedCount > 0 && { onPress: onShowFailures })}>
       <ItemHeading
-        title={!isMoney && item.unit ? `${item.text} (${item.unit})` : item.text}
+        title={item.unit && !item.statistics?.total ? `${item.text} (${item.unit})` : item.text}
         details={[
           joinDetails(
+            item.section,
+            item.critical && 'Critical',
             !item.isCurrent && 'Earlier version',
             formatCount(item.answerCount, 'answer'),
             item.failedCount > 0 && `${item.failedCount} ${failureLabel}`,
@@ -56,6 +68,7 @@ export function ItemReportRow({ item, isSurvey, now }) {
         {item.failedCount > 0 && (
           <InfoBadge label={`${formatPercent(item.failurePct)} ${failureLabel}`} color="error" />
         )}
+        {item.failedCount > 0 && <AppIcon name="chevron-right" color="textMuted" size={20} />}
       </ItemHeading>
       {item.failedCount > 0 && spread.length === 0 && (
         <AppProgressBar fraction={item.failedCount / item.answerCount} color="error" />
@@ -68,7 +81,7 @@ export function ItemReportRow({ item, isSurvey, now }) {
           text={String(count)}
         />
       ))}
-      {item.statistics && <NumberSummary item={item} isMoney={isMoney} />}
+      {item.statistics && <NumberSummary item={item} />}
       {item.recentAnswers.map(answer => (
         <View key={answer.taskId}>
           <AppText selectable>{`“${answer.text.trim()}”`}</AppText>
@@ -80,7 +93,7 @@ export function ItemReportRow({ item, isSurvey, now }) {
           </DetailText>
         </View>
       ))}
-    </View>
+    </Container>
   );
 }
 

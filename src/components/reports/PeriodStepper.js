@@ -19,7 +19,6 @@ export function PeriodStepper({ period, onChange }) {
       <IconAction
         icon="chevron-right"
         label={`Next ${period.unit}`}
-        disabled={period.offset === 0}
         onPress={() => shiftPeriod(1)}
       />
     </InlineGroup>

@@ -1,13 +1,17 @@
 import { convertToOptions } from '../../config/labels';
 import { SegmentedTabs } from '../ui';
 
-const UNITS = convertToOptions({ week: 'Week', month: 'Month', quarter: 'Quarter' });
+export const PERIOD_OPTIONS = convertToOptions({
+  week: 'Week',
+  month: 'Month',
+  quarter: 'Quarter',
+});
 
-export function PeriodTabs({ period, onChange }) {
+export function PeriodTabs({ period, options = PERIOD_OPTIONS, onChange }) {
   return (
     <SegmentedTabs
       label="Period"
-      options={UNITS}
+      options={options}
       value={period.unit}
       onChange={unit => onChange({ unit, offset: 0 })}
     />

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { convertToPeriodParams } from '../../domain/periods';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useNow } from '../../hooks/useNow';
 import { useServerList, useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { formatPeriodLabel, formatRelativeDay } from '../../utils/formatDates';
-import { formatPercent } from '../../utils/formatNumbers';
-import { joinDetails } from '../../utils/formatText';
+import { selectCertificates } from '../../store/tasks/taskSelectors';
+import { formatPeriodLabel } from '../../utils/formatDates';
 import { TrendChart } from '../charts/TrendChart';
+import { CertificateRow } from '../examination/CertificateRow';
 import { AppText, IconTile, ListRow, ListSection, SurfaceCard } from '../ui';
 import { EfficiencyCard } from './EfficiencyCard';
 import { ReportList } from './ReportList';
@@ -20,12 +22,15 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
   const navigation = useNavigation();
   const params = { ...convertToPeriodParams(period, now), type };
   const query = useServerQuery(endpoints.readEfficiency, { ...params, userId });
-  const certificates = useServerList(endpoints.listTasks, {
-    assigneeId: userId,
-    type: 'test',
-    passed: true,
-  });
-  const hasNoCertificates = certificates.data?.items.length === 0;
+  const isOwn = useCurrentUser().id === userId;
+  const ownCertificates = useFocusedSelector(selectCertificates);
+  const passedTests = useServerList(
+    endpoints.listTasks,
+    { assigneeId: userId, type: 'test', passed: true },
+    { skip: isOwn },
+  );
+  const certificates = isOwn ? ownCertificates : passedTests.items;
+  const hasNoCertificates = certificates.length === 0 && (isOwn || passedTests.data);
 
   function renderCertificate(task) {
     if (task === NO_CERTIFICATES_ROW) {
@@ -37,17 +42,7 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
         />
       );
     }
-    return (
-      <ListRow
-        title={task.templateName}
-        subtitle={joinDetails(
-          `Passed ${formatRelativeDay(task.submittedAt, now)}`,
-          formatPercent(task.scorePct),
-        )}
-        leading={<IconTile icon="certificate-outline" />}
-        onPress={() => navigation.navigate('Certificate', { task })}
-      />
-    );
+    return <CertificateRow task={task} />;
   }
 
   const showTasks = () =>
@@ -84,11 +79,11 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
       groups={[
         {
           title: 'Certificates',
-          items: hasNoCertificates ? [NO_CERTIFICATES_ROW] : certificates.items,
+          items: hasNoCertificates ? [NO_CERTIFICATES_ROW] : certificates,
         },
       ]}
       renderRow={renderCertificate}
-      onEndReached={certificates.loadNextPage}
+      onEndReached={passedTests.loadNextPage}
       onPeriodChange={onPeriodChange}
     />
   );

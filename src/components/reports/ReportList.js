@@ -10,7 +10,7 @@ export function ReportList({ query, period, banner, renderSummary, onPeriodChang
       {banner}
       <StaleDataAlert query={query} isCompact />
       <PeriodStepper period={period} onChange={onPeriodChange} />
-      <QueryFallback query={query}>{query.data && renderSummary(query.data)}</QueryFallback>
+      <QueryFallback query={query}>{query.data && renderSummary?.(query.data)}</QueryFallback>
     </>
   );
   return <GroupedList header={header} onRefresh={query.refetch} {...listProps} />;

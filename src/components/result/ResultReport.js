@@ -34,7 +34,11 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
   const now = useNow();
   const [expandedNames, setExpandedNames] = useState([]);
   const formType = FORM_TYPES[task.type];
-  const entries = scoreItems(template.items, task.answers, formType);
+  // A test's questions appear only in a running attempt, and to those who may see its key.
+  const shownItems = task.submittedAt
+    ? template.items
+    : template.items.filter(item => !item.keyHidden);
+  const entries = scoreItems(shownItems, task.answers, task.submittedAt ? formType : {});
   // An earlier submission can have answers to items that are now hidden.
   const allPairs = pairAnswers(template.items, task.answers);
   const { Outcome } = FORM_FLOWS[formType.flow];

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAnswer, buildSnapshot, NOW } from '../../../dev/testing/records';
+import { buildAnswer, buildItem, buildSnapshot, NOW } from '../../../dev/testing/records';
 import { openManagerScreen, pressControl } from '../../../dev/testing/renderApp';
 import { Scenario } from '../../../dev/testing/Scenario';
 
@@ -25,4 +25,22 @@ test('a resubmission without a change says so', async () => {
   await openSubmission(() => [buildSnapshot([], { kind: 'return', submissionNumber: null })]);
 
   expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
+});
+
+test('an audit scores its unnamed section, and marks one with a critical failure', async () => {
+  const items = [
+    buildItem({ points: 5 }),
+    buildItem({ section: 'Yard', critical: true }),
+    buildItem({ section: 'Yard', points: 5 }),
+  ];
+  const answers = ['no', 'no', 'yes'].map((value, index) => buildAnswer(items[index], { value }));
+  await openManagerScreen(
+    new Scenario({ type: 'audit', items }, { status: 'submitted', submittedAt: NOW, answers }),
+    /Review queue/,
+  );
+
+  await pressControl('button', /Opening/);
+
+  expect(screen.getByRole('button', { name: /Items.*0.0%/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Yard Critical item failed/ })).toBeOnTheScreen();
 });

@@ -41,7 +41,9 @@ export function ReviewView({ task, ...reportProps }) {
             {formType.isReturnable && (
               <AppButton label="Return" variant="secondary" onPress={promptForReturn} />
             )}
-            {formType.isExamination && task.passed === false && <RetakeButton task={task} />}
+            {formType.isExamination && task.passed === false && !task.retake && (
+              <RetakeButton task={task} />
+            )}
             <AppButton
               label="Accept"
               isLoading={acceptance.isRunning}

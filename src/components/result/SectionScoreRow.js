@@ -16,11 +16,17 @@ export function SectionScoreRow({
 }) {
   const answeredCount = entries.filter(({ item, answer }) => isAnswered(item, answer)).length;
   const hasScore = isScored && scorePct !== null;
+  const hasCriticalFailure = entries.some(({ item, failed }) => failed && item.critical);
+  const hasPassed = Number(scorePct) >= passThreshold && !hasCriticalFailure;
   const passColor = entries.some(({ failed }) => failed) ? 'amber' : 'success';
   return (
     <ListRow
       title={formatSectionName(name)}
-      subtitle={!hasScore && `${answeredCount} of ${entries.length} answered`}
+      subtitle={
+        hasScore
+          ? hasCriticalFailure && 'Critical item failed'
+          : `${answeredCount} of ${entries.length} answered`
+      }
       trailing={
         <>
           {hasScore && (
@@ -37,7 +43,7 @@ export function SectionScoreRow({
       {hasScore && passThreshold !== undefined && (
         <AppProgressBar
           fraction={Number(scorePct) / 100}
-          color={Number(scorePct) >= passThreshold ? passColor : 'error'}
+          color={hasPassed ? passColor : 'error'}
           style={styles.bar}
         />
       )}

@@ -29,7 +29,9 @@ function renderManagerActions(task) {
     return !task.cancelledAt && <OpenTaskActions task={task} />;
   }
   return (
-    FORM_TYPES[task.type].isExamination && task.passed === false && <RetakeButton task={task} />
+    FORM_TYPES[task.type].isExamination &&
+    task.passed === false &&
+    !task.retake && <RetakeButton task={task} />
   );
 }
 

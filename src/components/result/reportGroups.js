@@ -58,8 +58,7 @@ export function buildReportGroups({ task, entries, allPairs, expandedNames, isGr
   const bareAmounts = listLeadingAmounts(task, entries).filter(entry => !hasEvidence(entry));
   const shownEntries = new Set([...gradableEntries, ...failedEntries, ...bareAmounts]);
   const sections = groupEntriesBySection(entries);
-  const showsSections =
-    sections.length > 1 || (formType.showsSectionScores && sections[0].name !== '');
+  const showsSections = sections.length > 1 || (formType.showsSectionScores && sections[0]?.name);
   const answersTitle = shownEntries.size > 0 ? 'Other answers' : 'Answers';
   const sectionsTitle =
     formType.showsSectionScores && isScoreCurrent(task) ? 'Section scores' : 'All answers';

@@ -19,7 +19,7 @@ function describeExamination(task, passMarkText) {
   const cause = task.criticalFailure ? 'A critical question was missed.' : passMarkText;
   return task.passed
     ? { title: 'Test passed', explanation: passMarkText }
-    : { title: 'Test failed', explanation: `${cause} A manager can assign a retake.` };
+    : { title: 'Test failed', explanation: cause };
 }
 
 function explainLowScore(entries, passThreshold) {

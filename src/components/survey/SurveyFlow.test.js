@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { buildItem } from '../../../dev/testing/records';
-import { advanceTime, openTask, pressControl, typeText } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  openTask,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../../dev/testing/renderApp';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 let scenario;
@@ -71,4 +77,22 @@ test('a customer can clear an optional rating', async () => {
   await pressControl('button', 'Clear');
 
   expect(screen.getByRole('radio', { name: '4, Good' })).not.toBeChecked();
+});
+
+test('a restart stays in survey mode', async () => {
+  await pressControl('button', 'Start survey');
+
+  await renderApp(scenario);
+
+  expect(screen.getByRole('heading', { name: 'Question' })).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Tasks' })).toBeNull();
+});
+
+test('an archived survey offers no next customer', async () => {
+  scenario.api.updateRecord(scenario.task, { surveyEnded: true });
+
+  await finishResponse();
+
+  expect(screen.getByText('Thank you')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Next customer' })).toBeNull();
 });

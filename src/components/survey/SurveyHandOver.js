@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
 import { FORM_TYPES } from '../../domain/formTypes';
 import limits from '../../domain/limits.json';
+import { listVisibleItems } from '../../domain/visibility';
 import { formatCount } from '../../utils/formatNumbers';
 import { CancellationAlert } from '../taskForm/CancellationAlert';
 import { FormIntroduction } from '../taskForm/FormIntroduction';
@@ -16,17 +19,11 @@ import {
 } from '../ui';
 import { CustomerLayout } from './CustomerLayout';
 
-/** Between two customers this page stays locked, so that a customer cannot go back from it. */
-export function SurveyHandOver({
-  task,
-  itemCount,
-  respondent,
-  isLocked,
-  onChange,
-  onStart,
-  onExit,
-}) {
-  const footer = <AppButton label="Start survey" onPress={onStart} />;
+/** With `onExit` it is a page of survey mode, from which a customer cannot go back. */
+export function SurveyHandOver({ task, template, onStart, onExit }) {
+  const [respondent, setRespondent] = useState({ anonymous: true, respondentName: '' });
+  const itemCount = listVisibleItems(template.items, []).length;
+  const footer = <AppButton label="Start survey" onPress={() => onStart(respondent)} />;
   const content = (
     <>
       <FormIntroduction
@@ -40,7 +37,7 @@ export function SurveyHandOver({
           label="Anonymous"
           hint="No name is stored with the answers."
           value={respondent.anonymous}
-          onChange={anonymous => onChange({ anonymous, respondentName: '' })}
+          onChange={anonymous => setRespondent({ anonymous, respondentName: '' })}
         />
         {!respondent.anonymous && (
           <LabelledControl label="Customer’s name">
@@ -51,14 +48,14 @@ export function SurveyHandOver({
               maxLength={limits.MAX_NAME_LENGTH}
               autoCapitalize="words"
               autoComplete="off"
-              onChangeText={respondentName => onChange({ ...respondent, respondentName })}
+              onChangeText={respondentName => setRespondent({ ...respondent, respondentName })}
             />
           </LabelledControl>
         )}
       </SurfaceCard>
     </>
   );
-  if (isLocked) {
+  if (onExit) {
     return (
       <CustomerLayout footer={footer} onExit={onExit}>
         {content}

@@ -12,7 +12,11 @@ export function SurveyOutcome({ task }) {
     <InlineAlert
       color="info"
       icon={task.anonymous ? 'incognito' : 'account-voice'}
-      message={`This is the first response, from ${respondent}. The form’s report sums up all of them.`}
+      message={
+        task.parentTaskId
+          ? `This response is from ${respondent}.`
+          : `This is the first response, from ${respondent}. Managers find all of them under Records.`
+      }
     />
   );
 }

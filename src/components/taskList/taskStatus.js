@@ -24,6 +24,9 @@ export function describeTaskStatus(task, now) {
   if (task.submittedAt) {
     return TASK_STATUSES[isTaskOpen(task) ? 'returned' : task.status];
   }
+  if (Date.parse(task.attemptEndsAt) <= now) {
+    return { label: 'Time ran out', color: 'warning' };
+  }
   if (isTaskMissed(task, now)) {
     return { label: 'Missed', color: 'warning' };
   }

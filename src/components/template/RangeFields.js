@@ -2,7 +2,7 @@ import { NUMBER_MESSAGES } from '../../config/errorMessages';
 import { isEmptyRange } from '../../domain/items';
 import limits from '../../domain/limits.json';
 import { DecimalInput } from '../answers/DecimalInput';
-import { EqualColumns, FormField, FormInput, LabelledControl } from '../ui';
+import { EqualColumns, FormField, FormInput, LabelledControl, SwitchRow } from '../ui';
 import { parseBound } from './itemFormValues';
 
 const MIN_RULES = {
@@ -32,7 +32,18 @@ function BoundInput({ label, value, error, onChange }) {
   );
 }
 
-export function RangeFields({ control, isMoney }) {
+function TotalledSwitch({ value, isMoney = false, onChange }) {
+  return (
+    <SwitchRow
+      label="Add it up in reports"
+      hint="On for takings or pieces made, off for a float or a temperature."
+      value={value ?? isMoney}
+      onChange={onChange}
+    />
+  );
+}
+
+export function RangeFields({ control, isMoney, needsKey }) {
   return (
     <>
       <EqualColumns>
@@ -59,6 +70,9 @@ export function RangeFields({ control, isMoney }) {
         maxLength={limits.MAX_UNIT_LENGTH}
         autoCapitalize="none"
       />
+      {!needsKey && (
+        <FormField component={TotalledSwitch} control={control} name="totalled" isMoney={isMoney} />
+      )}
     </>
   );
 }

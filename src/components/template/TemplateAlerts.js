@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { FORM_TYPES } from '../../domain/formTypes';
 import { selectUsersById } from '../../store/directory/directorySelectors';
 import { OfflineAlert } from '../sync/OfflineAlert';
 import { StorageAlert } from '../sync/StorageAlert';
@@ -10,14 +11,23 @@ const SETTING_LABELS = {
   type: 'type',
   passThreshold: 'pass mark',
   timeLimitMin: 'time limit',
+  studyText: 'study text',
+  validMonths: 'months a pass is valid',
+  countsTowardsQuality: 'switch “Score counts towards efficiency”',
+  onDemand: 'choice “Start at any time”',
 };
+
+function formatSetting(value) {
+  return { true: 'on', false: 'off' }[value] ?? value ?? 'none';
+}
 
 function describeConflicts({ conflicts, base }) {
   return [
     'Their changes are now combined with yours. Check the result, then save or publish again.',
     ...conflicts.itemTexts.map(text => `You both changed “${text}”, so it is here twice.`),
     ...conflicts.settingNames.map(
-      name => `They set the ${SETTING_LABELS[name]} to “${base[name] ?? 'none'}”; yours is kept.`,
+      name =>
+        `They set the ${SETTING_LABELS[name]} to “${formatSetting(base[name])}”; yours is kept.`,
     ),
   ].join('\n');
 }
@@ -42,7 +52,7 @@ export function TemplateAlerts({ editor: { template, draft, isOwned, isEditable 
         <InlineAlert
           color="info"
           icon="lock-outline"
-          message={`Only ${authorName ?? 'its author'} or an admin can edit this template.`}
+          message={`Only ${authorName ?? 'its author'} or an admin can ${FORM_TYPES[template.type].isExamination ? 'see this test’s questions or edit it' : 'edit this template'}.`}
         />
       )}
       {template?.status === 'archived' && (

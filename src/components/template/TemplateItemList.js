@@ -41,7 +41,9 @@ export function TemplateItemList({ editor, header }) {
           onPress={() => openSectionMenu(section)}
         />
       ),
-      items: isEditable ? [...section.items, ADD_ROW] : section.items,
+      items: isEditable
+        ? [...section.items, ADD_ROW]
+        : section.items.filter(item => !item.keyHidden),
     };
   });
 

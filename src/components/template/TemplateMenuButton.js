@@ -62,7 +62,7 @@ export function TemplateMenuButton({ editor: { template, draft, isOwned, hasLoca
   const status = template?.status ?? 'draft';
   const actions = [
     template?.version > 0 && {
-      label: 'Report',
+      label: 'Records',
       icon: 'file-chart-outline',
       onPress: () => navigation.navigate('FormReport', { templateId: draft.id }),
     },

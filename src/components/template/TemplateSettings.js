@@ -11,6 +11,7 @@ import {
   PickerRow,
   SwitchRow,
 } from '../ui';
+import { ExaminationSettings } from './ExaminationSettings';
 import { FORM_TYPE_OPTIONS } from './templateLabels';
 
 const ON_DEMAND_OPTIONS = [
@@ -21,7 +22,7 @@ const ON_DEMAND_OPTIONS = [
 
 export function TemplateSettings({ editor, nameError }) {
   const { template, draft, isEditable, updateSettings } = editor;
-  const { name, type, timeLimitMin, countsTowardsQuality } = draft.settings;
+  const { name, type, countsTowardsQuality } = draft.settings;
   const passThreshold = getPassThreshold(draft.settings);
   const { isExamination, itemDefaults } = FORM_TYPES[type];
   const isScored =
@@ -69,16 +70,6 @@ export function TemplateSettings({ editor, nameError }) {
             onChange={createHandler('onDemand')}
           />
         )}
-        {isExamination && (
-          <PaddedRow>
-            <NumberStepper
-              label="Minutes allowed (0 for no limit)"
-              value={timeLimitMin ?? 0}
-              max={limits.MAX_TIME_LIMIT_MINUTES}
-              onChange={minuteCount => updateSettings({ timeLimitMin: minuteCount || null })}
-            />
-          </PaddedRow>
-        )}
         {isScored && (
           <PaddedRow>
             <NumberStepper
@@ -101,6 +92,7 @@ export function TemplateSettings({ editor, nameError }) {
           </PaddedRow>
         )}
       </ListSection>
+      {isExamination && <ExaminationSettings settings={draft.settings} onChange={updateSettings} />}
     </>
   );
 }

@@ -2,10 +2,10 @@ import { useOpenSheet } from '../../hooks/contexts';
 import { OptionChip } from './OptionChip';
 import { OptionListSheet } from './OptionListSheet';
 
-/** A filter that opens an OptionListSheet. A null `value` selects everything and reads `allLabel`. */
+/** A filter that opens an OptionListSheet. With `allLabel`, a null `value` selects everything. */
 export function PickerChip({ title, allLabel, options, value, onChange }) {
   const openSheet = useOpenSheet();
-  const allOptions = [{ value: null, label: allLabel }, ...options];
+  const allOptions = allLabel ? [{ value: null, label: allLabel }, ...options] : options;
   return (
     <OptionChip
       label={options.find(option => option.value === value)?.label ?? allLabel}

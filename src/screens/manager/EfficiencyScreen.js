@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { TrendChart } from '../../components/charts/TrendChart';
 import { ChangeBadge } from '../../components/reports/ChangeBadge';
@@ -8,13 +7,11 @@ import { PeriodTabs } from '../../components/reports/PeriodTabs';
 import { describeCoverage, RankRow } from '../../components/reports/RankRow';
 import { ReportList } from '../../components/reports/ReportList';
 import { FormTypeFilter } from '../../components/taskList/FormTypeFilter';
-import { convertToTemplateOption } from '../../components/template/templateLabels';
 import {
   AppText,
   DetailText,
   EmptyView,
   InlineGroup,
-  ListRow,
   ScreenLayout,
   SegmentedTabs,
   StackHeader,
@@ -27,14 +24,12 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { selectTemplates } from '../../store/directory/directorySelectors';
 import { formatDecimal } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 
 const TABS = convertToOptions({
   users: 'Employees',
   departments: 'Departments',
-  templates: 'Forms',
 });
 
 /** `entries` is sorted by efficiency. Equal figures share a rank. */
@@ -68,10 +63,7 @@ export function EfficiencyScreen({ navigation, route }) {
     type,
     departmentId: department?.id,
   });
-  const templates = useSelector(selectTemplates).filter(
-    template => template.version > 0 && (type === null || template.type === type),
-  );
-  const entries = query.data?.[tab] && rankEntries(query.data[tab], ENTRY_DESCRIBERS[tab]);
+  const entries = query.data && rankEntries(query.data[tab], ENTRY_DESCRIBERS[tab]);
 
   function openMember({ id, name, isPerson }) {
     if (isPerson) {
@@ -96,17 +88,6 @@ export function EfficiencyScreen({ navigation, route }) {
         }
       />
     ),
-    templates: template => {
-      const { label, subtitle, leading } = convertToTemplateOption(template);
-      return (
-        <ListRow
-          title={label}
-          subtitle={subtitle}
-          leading={leading}
-          onPress={() => navigation.navigate('FormReport', { templateId: template.id, period })}
-        />
-      );
-    },
   };
 
   const renderSummary = efficiency => (
@@ -145,7 +126,7 @@ export function EfficiencyScreen({ navigation, route }) {
         query={query}
         period={period}
         renderSummary={renderSummary}
-        groups={query.data ? [{ items: entries ?? templates }] : []}
+        groups={query.data ? [{ items: entries }] : []}
         renderRow={rowRenderers[tab]}
         emptyView={
           query.data && (

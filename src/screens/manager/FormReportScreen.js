@@ -1,100 +1,86 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { PercentBar } from '../../components/charts/PercentBar';
-import { ItemReportRow } from '../../components/reports/ItemReportRow';
-import { PeriodTabs } from '../../components/reports/PeriodTabs';
-import { ReportList } from '../../components/reports/ReportList';
-import {
-  ChipRow,
-  EmptyView,
-  PickerChip,
-  ScreenLayout,
-  StackHeader,
-  SurfaceCard,
-} from '../../components/ui';
+import { PeopleTab } from '../../components/reports/PeopleTab';
+import { RecordsTab } from '../../components/reports/RecordsTab';
+import { ReportFilters } from '../../components/reports/ReportFilters';
+import { SummaryTab } from '../../components/reports/SummaryTab';
+import { ScreenLayout, SegmentedTabs, StackHeader } from '../../components/ui';
+import { convertToOptions } from '../../config/labels';
 import { FORM_TYPES } from '../../domain/formTypes';
-import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
+import { convertToPeriodParams, CURRENT_MONTH } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { selectDepartmentOptions, selectTemplate } from '../../store/directory/directorySelectors';
+import { selectTemplate } from '../../store/directory/directorySelectors';
 import { formatCount } from '../../utils/formatNumbers';
 
-function renderSummary(report) {
-  return (
-    <SurfaceCard>
-      <PercentBar
-        label={`Completed: ${report.completedCount} of ${report.taskCount}`}
-        percent={report.completionPct}
-      />
-      <PercentBar label="On time" percent={report.onTimePct} />
-      {report.averageScorePct !== null && (
-        <PercentBar label="Average score" percent={report.averageScorePct} />
-      )}
-    </SurfaceCard>
-  );
-}
+const TABS = convertToOptions({ summary: 'Summary', records: 'Records' });
+const EXAMINATION_TABS = [...TABS, { value: 'people', label: 'People' }];
 
 export function FormReportScreen({ route }) {
-  const { templateId } = route.params;
+  const { templateId, period: initialPeriod = CURRENT_MONTH } = route.params;
   const now = useNow();
   const template = useSelector(state => selectTemplate(state, templateId));
-  const departmentOptions = useSelector(selectDepartmentOptions);
-  const [period, setPeriod] = useState(route.params.period ?? CURRENT_WEEK);
-  const [departmentId, setDepartmentId] = useState(null);
-  const query = useServerQuery(endpoints.readFormReport, {
-    templateId,
-    ...convertToPeriodParams(period, now),
-    departmentId,
+  const formType = FORM_TYPES[template.type];
+  const [tab, setTab] = useState('records');
+  const [filters, setFilters] = useState({
+    period: initialPeriod,
+    departmentId: null,
+    label: null,
+    problemsOnly: false,
+    failedItem: null,
   });
-  const responseCount = query.data?.responseCount;
-  const collectsResponses = FORM_TYPES[template?.type]?.collectsResponses;
+  const changeFilters = changes => setFilters({ ...filters, ...changes });
+  const { period, departmentId, label } = filters;
+  const params = { templateId, ...convertToPeriodParams(period, now), departmentId, label };
+  const query = useServerQuery(endpoints.readFormReport, params);
+
+  function showFailures(failedItem) {
+    changeFilters({ failedItem });
+    setTab('records');
+  }
+
+  const tabProps = {
+    query,
+    formType,
+    filters,
+    onPeriodChange: newPeriod => changeFilters({ period: newPeriod }),
+  };
+  const hasValidity = formType.isExamination && template.validMonths;
 
   return (
     <ScreenLayout
-      header={<StackHeader title={template?.name} subtitle="Form report" />}
+      header={
+        <StackHeader
+          title={template.name}
+          subtitle={
+            hasValidity ? `Valid for ${formatCount(template.validMonths, 'month')}` : undefined
+          }
+        />
+      }
       toolbar={
         <>
-          <PeriodTabs period={period} onChange={setPeriod} />
-          <ChipRow>
-            <PickerChip
-              title="Department"
-              allLabel="All departments"
-              options={departmentOptions}
-              value={departmentId}
-              onChange={setDepartmentId}
-            />
-          </ChipRow>
+          <SegmentedTabs
+            label="View"
+            options={formType.isExamination ? EXAMINATION_TABS : TABS}
+            value={tab}
+            onChange={setTab}
+          />
+          {tab !== 'people' && (
+            <ReportFilters filters={filters} labels={query.data?.labels} onChange={changeFilters} />
+          )}
         </>
       }>
-      <ReportList
-        query={query}
-        period={period}
-        renderSummary={renderSummary}
-        groups={
-          responseCount > 0
-            ? [
-                {
-                  title: 'Items',
-                  detail: formatCount(responseCount, collectsResponses ? 'response' : 'submission'),
-                  items: query.data.items.map((item, id) => ({ ...item, id })),
-                },
-              ]
-            : []
-        }
-        renderRow={item => <ItemReportRow item={item} isSurvey={collectsResponses} now={now} />}
-        emptyView={
-          query.data && (
-            <EmptyView
-              icon="file-chart-outline"
-              title="Nothing submitted"
-              message="Try another period or department."
-            />
-          )
-        }
-        onPeriodChange={setPeriod}
-      />
+      {tab === 'summary' && <SummaryTab {...tabProps} onShowFailures={showFailures} />}
+      {tab === 'records' && <RecordsTab {...tabProps} params={params} />}
+      {tab === 'people' && (
+        <PeopleTab
+          template={template}
+          departmentId={departmentId}
+          onDepartmentChange={id => changeFilters({ departmentId: id })}
+        />
+      )}
     </ScreenLayout>
   );
 }

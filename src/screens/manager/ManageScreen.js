@@ -24,6 +24,7 @@ import { joinDetails } from '../../utils/formatText';
 
 const SHORTCUTS = [
   { label: 'Team tasks', icon: 'format-list-checks', screenName: 'TeamTasks' },
+  { label: 'Records', icon: 'table-large', screenName: 'Records' },
   { label: 'Templates', icon: 'file-document-edit-outline', screenName: 'Templates' },
   { label: 'Schedules', icon: 'calendar-sync-outline', screenName: 'RecurrenceRules' },
   { label: 'Efficiency', icon: 'chart-bar', screenName: 'Efficiency' },

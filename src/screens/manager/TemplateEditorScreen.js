@@ -8,7 +8,6 @@ import { TemplateSettings } from '../../components/template/TemplateSettings';
 import { useTemplateDraft } from '../../components/template/useTemplateDraft';
 import { IconAction, ScreenLayout, StackHeader } from '../../components/ui';
 import { hasText } from '../../domain/answers';
-import { countDraftItems } from '../../domain/templateDrafts';
 import { capitaliseText, joinDetails } from '../../utils/formatText';
 
 function describeStatus({ template, hasLocalChanges }) {
@@ -27,7 +26,7 @@ export function TemplateEditorScreen({ navigation, route }) {
 
   const actions = (
     <>
-      {countDraftItems(draft) > 0 && (
+      {draft.sections.some(({ items }) => items.some(item => !item.keyHidden)) && (
         <IconAction
           icon="eye-outline"
           label="Preview"

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import { describeValidity } from '../../components/examination/CertificateRow';
 import {
   AppText,
   DetailText,
@@ -10,16 +11,23 @@ import {
   ScreenLayout,
   ScrollBody,
   StackHeader,
+  StatusLabel,
   SurfaceCard,
 } from '../../components/ui';
+import { CERTIFICATE_STATUSES } from '../../config/labels';
+import { getCertificateStatus } from '../../domain/examinations';
+import { useNow } from '../../hooks/useNow';
 import { selectOrganisation } from '../../store/account/accountSlice';
 import { createStylesHook, radii, spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/formatDates';
 import { formatPercent } from '../../utils/formatNumbers';
+import { joinDetails } from '../../utils/formatText';
 
 export function CertificateScreen({ route }) {
   const { task } = route.params;
   const styles = useStyles();
+  const now = useNow();
+  const status = CERTIFICATE_STATUSES[getCertificateStatus(task, now)];
   const organisation = useSelector(selectOrganisation);
   return (
     <ScreenLayout header={<StackHeader title="Certificate" />}>
@@ -39,6 +47,12 @@ export function CertificateScreen({ route }) {
               <AppText variant="figure" align="center">
                 {task.templateName}
               </AppText>
+              {task.validUntil && (
+                <StatusLabel
+                  color={status.color}
+                  label={joinDetails(status.label, describeValidity(task, now))}
+                />
+              )}
             </View>
             <Divider bold />
             <MetricRow

@@ -6,7 +6,7 @@ import { ServerResult } from '../../components/result/ServerResult';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { AppButton, ScreenLayout } from '../../components/ui';
 import { FORM_TYPES } from '../../domain/formTypes';
-import { isTaskOpen } from '../../domain/tasks';
+import { acceptsResponse, isTaskOpen } from '../../domain/tasks';
 import { useRuntime } from '../../hooks/contexts';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
@@ -14,7 +14,7 @@ import { selectTask, selectTaskTemplate } from '../../store/tasks/taskSelectors'
 
 function getFillLabel(task) {
   if (FORM_TYPES[task.type].collectsResponses) {
-    return 'Next customer';
+    return !task.parentTaskId && acceptsResponse(task) && 'Next customer';
   }
   return isTaskOpen(task) && (task.submittedAt ? 'Edit answers' : 'Open task');
 }

@@ -24,6 +24,10 @@ export const deviceSlice = createSlice({
     setBlankForm(state, { payload: blankForm }) {
       state.form.blank = blankForm;
     },
+    /** Payload: {taskId, respondent} or null. The respondent is null between two customers. */
+    setSurveyMode(state, { payload: surveyMode }) {
+      state.form.surveyMode = surveyMode;
+    },
     /** Payload: {id, kind}, with the task's templateName and label for the kind "lateWrite". */
     addNotice(state, { payload: notice }) {
       state.notices[notice.id] = notice;
@@ -53,6 +57,7 @@ export const deviceSlice = createSlice({
     selectCameraError: state => state.camera.error,
     selectIsPhotoAccessDenied: state => Boolean(state.camera.error),
     selectBlankForm: state => state.form.blank,
+    selectSurveyMode: state => state.form.surveyMode,
     selectNotices: state => state.notices,
     selectPickerRoute: state => state.camera.pickerRoute,
     selectTechRequestDrafts: state => state.techRequestDrafts,
@@ -69,6 +74,7 @@ export const {
   setCameraError,
   setPickerRoute,
   setRemindersEnabled,
+  setSurveyMode,
   storeRunningExamination,
   storeTechRequestDraft,
 } = deviceSlice.actions;
@@ -79,6 +85,7 @@ export const {
   selectIsPhotoAccessDenied,
   selectNotices,
   selectPickerRoute,
+  selectSurveyMode,
   selectTechRequestDrafts,
   selectRunningExaminations,
 } = deviceSlice.selectors;

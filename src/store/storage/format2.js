@@ -6,10 +6,17 @@ const NEW_KEY_PREFIXES = {
 };
 
 function convertItem(item) {
-  return { ...item, correctOptions: null, neutral: false, terms: [], visibleIf: null };
+  return {
+    ...item,
+    correctOptions: null,
+    neutral: false,
+    terms: [],
+    totalled: null,
+    visibleIf: null,
+  };
 }
 
-const NEW_SETTINGS = { onDemand: 'off' };
+const NEW_SETTINGS = { onDemand: 'off', studyText: '', validMonths: null };
 
 function convertTemplate(template) {
   return template && { ...template, ...NEW_SETTINGS, items: template.items.map(convertItem) };

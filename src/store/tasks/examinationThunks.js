@@ -2,6 +2,7 @@ import { addMilliseconds } from 'date-fns';
 
 import { advanceElapsedTime, getTimeLimitMs } from '../../domain/examinations';
 import { buildSubmissionBody, isTaskOpen } from '../../domain/tasks';
+import { getTaskLock } from '../../domain/taskWindows';
 import {
   removeRunningExamination,
   selectRunningExaminations,
@@ -48,9 +49,12 @@ export function advanceExaminations(monotonicDeltaMs) {
   return (dispatch, getState) => {
     const state = getState();
     for (const [taskId, progress] of Object.entries(selectRunningExaminations(state))) {
-      const startedAt = selectTask(state, taskId)?.startedAt;
+      const task = selectTask(state, taskId);
+      const startedAt = task?.startedAt;
       const template = selectTaskTemplate(state, taskId);
-      if (startedAt && template.timeLimitMin) {
+      if (task && getTaskLock(task, getCorrectedTime(state)) === 'cancelled') {
+        dispatch(removeRunningExamination(taskId));
+      } else if (startedAt && template.timeLimitMin) {
         const newProgress = advanceElapsedTime(progress, {
           deviceTimeMs: Date.now(),
           monotonicDeltaMs,

@@ -2,6 +2,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_ANSWER, indexAnswers } from '../../domain/answers';
+import { hasCertificate } from '../../domain/examinations';
 import { buildOnDemandTask, buildSurveyResponse } from '../../domain/newTasks';
 import { applyTaskWrite, findReturnReview, getVersionKey } from '../../domain/tasks';
 import { listVisibleItems, pairVisibleAnswers } from '../../domain/visibility';
@@ -104,3 +105,22 @@ export const selectReturnedCount = createSelector(
   [selectTasks],
   tasks => tasks.filter(task => !task.cancelledAt && findReturnReview(task)).length,
 );
+
+export const selectCertificates = createSelector([selectTasks], tasks =>
+  tasks
+    .filter(hasCertificate)
+    .sort((first, second) => Date.parse(second.submittedAt) - Date.parse(first.submittedAt)),
+);
+
+/** The user's own attempt that was assigned after their submitted `task`. */
+export function selectRetake(state, { id, templateId, assigneeId, receivedAt }) {
+  return selectTasks(state).find(
+    other =>
+      other.id !== id &&
+      other.templateId === templateId &&
+      other.assigneeId === assigneeId &&
+      !other.cancelledAt &&
+      !other.recurrenceRuleId &&
+      Date.parse(other.createdAt) >= Date.parse(receivedAt),
+  );
+}
