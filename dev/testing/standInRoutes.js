@@ -5,7 +5,7 @@ import { applyChange } from '../../src/domain/changes';
 import { hasManagerRole } from '../../src/domain/roles';
 import { isShiftOpen } from '../../src/domain/shifts';
 import { applyAnswerChanges, isTaskOpen } from '../../src/domain/tasks';
-import { buildReview, buildShift, buildTechRequest, NOW } from './records';
+import { buildReview, buildShift, buildTechRequest, buildUser, NOW } from './records';
 
 function respond(data, status = 200) {
   return { status, data };
@@ -41,7 +41,13 @@ function pullChanges(api, { user, params }) {
     hasMore: false,
     serverTime: new Date(Date.now() + api.clockOffsetMs).toISOString(),
     user,
-    organisation: { id: user.orgId, name: 'Test Company', timeZone: api.timeZone, active: true },
+    organisation: {
+      id: user.orgId,
+      name: 'Test Company',
+      timeZone: api.timeZone,
+      utcOffsetMinutes: 0,
+      active: true,
+    },
     tasks: listChanged(api.tasks).filter(task =>
       [task.assigneeId, ...task.memberIds].includes(user.id),
     ),
@@ -173,6 +179,9 @@ export const DEFAULT_ROUTES = {
   'GET /users': api => buildPageResponse(api.users.map(user => ({ ...user, canEdit: true }))),
   'PATCH /users/{user_id}': (api, { id, body }) =>
     respond({ ...api.updateRecord(findById(api.users, id), body), canEdit: true }),
+  'GET /users/{user_id}': (api, { id }) => respond({ ...findById(api.users, id), canEdit: true }),
+  'POST /users': (api, { body }) => respond({ ...buildUser(body), canEdit: true }, 201),
+  'POST /users/{user_id}/password-reset': () => ({ status: 204 }),
   'GET /users/{user_id}/absences': () => buildPageResponse([]),
   'GET /tasks': api => buildPageResponse(api.tasks.map(task => ({ ...task, canManage: true }))),
   'POST /tasks': api => respond({ items: api.tasks }, 201),
@@ -184,6 +193,7 @@ export const DEFAULT_ROUTES = {
   'GET /shifts': api =>
     buildPageResponse(api.shifts.map(shift => ({ ...shift, canCorrect: true }))),
   'GET /shifts/hours': () => buildPageResponse([]),
+  'GET /shifts/{shift_id}': (api, { id }) => respond(findById(api.shifts, id)),
   'PUT /shifts/{shift_id}': (api, { id }) => respond(findById(api.shifts, id)),
   'POST /shifts/{shift_id}/void': (api, { id }) => respond(findById(api.shifts, id)),
   'GET /reports/team-day': readTeamDay,

@@ -187,3 +187,60 @@ test('a person is added once their taken login is corrected', async ({ manager, 
 
   await expect(phone.getText('Give these to Nia New')).toBeVisible();
 });
+
+test('another password can be set after the response to the first was lost', async ({
+  server,
+  manager,
+  launchPhone,
+}) => {
+  const login = generateLogin('Kim');
+  await manager.createRecord('/users', {
+    displayName: 'Kim',
+    login,
+    temporaryPassword: 'temporary',
+  });
+  const phone = await launchPhone();
+  await phone.submitSignIn({ login, password: 'temporary' });
+  await phone.page.route(/\/sync/, route => route.abort());
+  await phone.dropNextResponse('/auth/password');
+  await phone.fillInputs({ 'New password': 'first choice', 'Repeat new password': 'first choice' });
+  await phone.pressButtons('Save password');
+  await phone.getText(/^No connection/).waitFor();
+
+  await phone.fillInputs({
+    'New password': 'second choice',
+    'Repeat new password': 'second choice',
+  });
+  await phone.pressButtons('Save password');
+  await phone.getByRole('tab', 'Tasks').waitFor();
+
+  expect(await server.post('/auth/login', { login, password: 'second choice' })).toMatchObject({
+    user: { login },
+  });
+});
+
+test('a department that was deleted meanwhile is named beside its field', async ({
+  admin,
+  launchPhone,
+}) => {
+  const { id } = await admin.createRecord('/departments', { name: 'Bar' });
+  const phone = await launchPhone(admin);
+  await phone.openManageScreen('People');
+  await phone.pressButtons('Add a person', 'Generate', /^Department/);
+  await phone.selectOption('Bar');
+  await phone.fillInputs({ Name: 'Kim', Login: generateLogin('Kim') });
+  await admin.sendRequest('DELETE', `/departments/${id}`);
+
+  await phone.pressButtons('Add person');
+
+  await expect(phone.getButton(/^Department/)).toContainText('This department has been deleted.');
+});
+
+test('the only admin’s own task needs no review', async ({ admin, launchPhone }) => {
+  await admin.submitTask(await admin.assignTask(admin));
+  const phone = await launchPhone(admin);
+
+  await phone.selectTab('Done');
+
+  await expect(phone.getText('No review needed')).toBeVisible();
+});

@@ -115,7 +115,8 @@ test('a survey goes from the editor to a report of two offline responses', async
 
   await phone.setOffline(false);
 
-  await managerPhone.pressButtons(/^Form/, 'Template actions', 'Report');
+  await managerPhone.pressButtons(/^Form/, 'Template actions', 'Records');
+  await managerPhone.selectTab('Summary');
   await expect(managerPhone.getText('2 responses')).toBeVisible();
 });
 

@@ -81,13 +81,14 @@ test('a shift left open for 24 hours is flagged and corrected, and the next day 
   const managerPhone = await launchPhone(manager);
   await managerPhone.openManageScreen('Team shifts');
   await managerPhone.pressButtons(/09:05.*Over 16 h/);
-  await managerPhone.pickDateOrTime('Date Thu 11 Mar', '2027-03-10');
   await managerPhone.pickDateOrTime('Time 09:05', '17:00');
   await managerPhone.fillInputs({ Reason: 'Forgot' });
   await managerPhone.pressButtons('Save shift');
 
   await expect(phone.getText('Corrected by Mara Manager: Forgot')).toBeVisible();
   await expect(phone.getText(/^On shift since .*09:05$/)).toBeVisible();
+  await phone.pressButtons(/Forgot 8:00/);
+  await expect(phone.getText('End: yesterday, 17:00 (was today, 09:05)')).toBeVisible();
 });
 
 test('a manager adds a missing shift with a reason', async ({ manager, employee, launchPhone }) => {

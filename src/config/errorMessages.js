@@ -24,7 +24,7 @@ const ERROR_MESSAGES = {
   request_withdrawn:
     'This request is no longer yours. It has been given to someone else, or closed.',
   shift_closed:
-    'This shift was already ended on another phone. If its end is wrong, ask your manager to correct it.',
+    'This shift has already ended. If its end is wrong, ask your manager to correct it.',
   shift_corrected: 'A manager has corrected this shift. If its times are wrong, tell them.',
   payload_too_large: 'This is too large to send.',
   service_unavailable: 'The server has a problem. Try again in a moment.',
@@ -40,6 +40,7 @@ const FIELD_MESSAGES = {
   string_too_short: 'This is too short.',
   string_too_long: 'This is too long.',
   login_taken: 'This login is already in use.',
+  unknown_department: 'This department has been deleted. Choose another.',
   name_taken: 'A department with this name already exists.',
   wrong_password: 'This is not your current password.',
   password_unchanged: 'Choose a password that differs from the current one.',

@@ -5,6 +5,7 @@ import mergingCases from '../../server/tests/cases/merging.json';
 import publishingCases from '../../server/tests/cases/publishing.json';
 import referenceCases from '../../server/tests/cases/references.json';
 import permissionCases from '../../server/tests/cases/tech_request_permissions.json';
+import foldingCases from '../../server/tests/cases/text_folding.json';
 import visibilityCases from '../../server/tests/cases/visibility.json';
 import { hasEqualFields } from './changes';
 import { FORM_TYPES } from './formTypes';
@@ -14,6 +15,7 @@ import { applyAnswerChanges } from './tasks';
 import { canEditTechRequest, listNextStatuses } from './techRequests';
 import { ITEM_FIELD_NAMES } from './templateDrafts';
 import { findItemError, findItemErrors } from './templateValidation';
+import { foldText } from './textFolding';
 import { pairVisibleAnswers } from './visibility';
 
 test.each([
@@ -73,4 +75,8 @@ test.each(referenceCases)('references: $name', ({ items, expected }) => {
   expect([...findItemErrors(items.map(buildItem), FORM_TYPES.checklist).values()]).toEqual(
     expected,
   );
+});
+
+test.each(foldingCases)('folding: $name', ({ text, expected }) => {
+  expect(foldText(text)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { addDays, isSameDay, startOfISOWeek } from 'date-fns';
+import { addDays, addMinutes, isSameDay, parseISO, startOfISOWeek } from 'date-fns';
 
 import limits from './limits.json';
 
@@ -6,7 +6,7 @@ import limits from './limits.json';
 
 export const MINUTE_MS = 60_000;
 const MAX_UNREMARKED_DELAY_MS = 15 * MINUTE_MS;
-const MAX_SHIFT_MS = limits.MAX_SHIFT_HOURS * 60 * MINUTE_MS;
+export const MAX_SHIFT_MS = limits.MAX_SHIFT_HOURS * 60 * MINUTE_MS;
 
 /** @param {Shift} shift */
 export function isShiftCounted(shift) {
@@ -46,21 +46,40 @@ export function getWorkedMs(shift, now) {
 }
 
 /** @param {Shift[]} shifts */
+/** Seconds are left out, as they are in the times that users see. */
+export function getWorkedMinutes({ start, end, breakStartedAt, breakMinutes }, now) {
+  const getMinute = instant => Math.floor(new Date(instant) / MINUTE_MS);
+  if (end && breakStartedAt) {
+    return getWorkedMinutes({
+      start,
+      end,
+      breakMinutes: breakMinutes + getBreakMinutes(breakStartedAt, end),
+    });
+  }
+  return Math.max(0, getMinute(end ?? breakStartedAt ?? now) - getMinute(start) - breakMinutes);
+}
+
+export function getBreakMinutes(start, end) {
+  return Math.max(0, Math.round((new Date(end) - new Date(start)) / MINUTE_MS));
+}
+
+/** @param {Shift[]} shifts */
 export function sumWorkedMinutes(shifts, now) {
-  return Math.round(
-    shifts.filter(isShiftCounted).reduce((sum, shift) => sum + getWorkedMs(shift, now), 0) /
-      MINUTE_MS,
-  );
+  return shifts
+    .filter(isShiftCounted)
+    .reduce((sum, shift) => sum + getWorkedMinutes(shift, now), 0);
 }
 
 /**
- * Returns the days from Monday to Sunday. A shift belongs to the day on which it starts.
+ * Returns the days of the organisation's current week. A shift belongs to the day of its start.
  *
  * @param {Shift[]} shifts
  */
-export function groupWeekShifts(shifts, now) {
+export function groupWeekShifts(shifts, now, utcOffsetMinutes = 0) {
+  const getIsoDate = instant => addMinutes(instant, utcOffsetMinutes).toISOString().slice(0, 10);
+  const getStartDate = shift => parseISO(shift.startDate ?? getIsoDate(shift.start));
   return Array.from({ length: 7 }, (_, index) => {
-    const date = addDays(startOfISOWeek(now), index);
-    return { date, shifts: shifts.filter(shift => isSameDay(shift.start, date)) };
+    const date = addDays(startOfISOWeek(parseISO(getIsoDate(now))), index);
+    return { date, shifts: shifts.filter(shift => isSameDay(getStartDate(shift), date)) };
   });
 }

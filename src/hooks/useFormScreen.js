@@ -3,14 +3,13 @@ import { useEffect, useState } from 'react';
 
 import { useFormSubmit } from './useFormSubmit';
 
-/** useFormSubmit for a screen that saves once and then closes. `isSaved` lifts its DiscardGuard. */
+/** useFormSubmit for a screen that saves once and closes, unless `submitValues` returns false. */
 export function useFormScreen(form, submitValues) {
   const navigation = useNavigation();
   const [isSaved, setIsSaved] = useState(false);
   const submission = useFormSubmit(form, async values => {
     if (!isSaved) {
-      await submitValues(values);
-      setIsSaved(true);
+      setIsSaved((await submitValues(values)) !== false);
     }
   });
 

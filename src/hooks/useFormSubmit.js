@@ -20,14 +20,17 @@ export function useFormSubmit(form, submitValues) {
     error?.fields?.filter(({ path }) => path in form.getValues()) ?? [];
 
   const submission = useAsyncAction(
-    () =>
-      form.handleSubmit(
+    () => {
+      // Validation would never clear a server error on a field that is not on the screen.
+      form.clearErrors();
+      return form.handleSubmit(
         values => {
           Keyboard.dismiss();
           return submitValues(values);
         },
         errors => reportOffscreenError(form, Object.values(errors)[0]),
-      )(),
+      )();
+    },
     error => {
       for (const field of findFieldErrors(error)) {
         form.setError(field.path, { message: getFieldMessage(field) }, { shouldFocus: true });

@@ -36,6 +36,7 @@ import { WaitingTechRequestsScreen } from '../screens/manager/WaitingTechRequest
 import { CertificateScreen } from '../screens/shared/CertificateScreen';
 import { CountedTasksScreen } from '../screens/shared/CountedTasksScreen';
 import { ResultScreen } from '../screens/shared/ResultScreen';
+import { ShiftScreen } from '../screens/shared/ShiftScreen';
 import { TechRequestDetailScreen } from '../screens/shared/TechRequestDetailScreen';
 import { TechRequestEditorScreen } from '../screens/shared/TechRequestEditorScreen';
 import { TechRequestNoteScreen } from '../screens/shared/TechRequestNoteScreen';
@@ -53,6 +54,7 @@ const EMPLOYEE_SCREENS = {
   Result: ResultScreen,
   Certificate: CertificateScreen,
   CountedTasks: CountedTasksScreen,
+  Shift: ShiftScreen,
   TechRequestEditor: TechRequestEditorScreen,
   TechRequestDetail: TechRequestDetailScreen,
   TechRequestNote: TechRequestNoteScreen,

@@ -1,3 +1,5 @@
+import { foldText } from '../domain/textFolding';
+
 const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
 
 export function sortByText(elements, getText) {
@@ -17,7 +19,7 @@ export function toggleElement(elements, element) {
 }
 
 export function matchesSearch(text, search) {
-  return text.toLocaleLowerCase().includes(search.trim().toLocaleLowerCase());
+  return foldText(text).includes(foldText(search));
 }
 
 /** Sending only these keeps what someone else has changed in the other fields. */

@@ -1,4 +1,4 @@
-import { formatCount } from './formatNumbers';
+import { formatCount, formatDecimal } from './formatNumbers';
 
 const padNumber = number => String(number).padStart(2, '0');
 
@@ -25,4 +25,9 @@ export function formatInterval(minuteCount) {
   }
   const hourCount = minuteCount / 60;
   return hourCount % 24 === 0 ? formatCount(hourCount / 24, 'day') : formatCount(hourCount, 'hour');
+}
+
+/** 450 becomes "7.50". */
+export function formatDecimalHours(minuteCount) {
+  return formatDecimal((minuteCount / 60).toFixed(2));
 }

@@ -22,3 +22,8 @@ export function hideStaleMessage() {
     Toast.hide();
   }
 }
+
+/** Explains why a form cannot be left while its request may still take effect. */
+export function showSavingMessage() {
+  showMessage('Still saving. Wait a moment.', 'error');
+}

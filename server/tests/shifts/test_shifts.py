@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
+from tests.support.accounts import create_user
 from tests.support.api import assert_fields, generate_id, get_ids, parse_error, parse_field_errors
 from tests.support.clock import START_TIME
 from tests.support.shifts import build_shift_write
@@ -184,7 +185,13 @@ def test_added_shift_cannot_overlap_another(manager, employee, shift):
     assert parse_field_errors(response) == {"start": "shift_overlap"}
 
 
-def test_admin_cannot_correct_their_own_shift(admin):
+def test_only_admin_corrects_their_own_shift(admin):
+    assert put_correction(admin, clock_in(admin, "08:00")).status_code == 200
+
+
+def test_one_of_two_admins_cannot_correct_their_own_shift(admin):
+    create_user(admin, role="admin")
+
     assert parse_error(put_correction(admin, clock_in(admin, "08:00"))) == (403, "forbidden")
 
 
@@ -239,3 +246,114 @@ def test_confirmed_shift_is_no_longer_flagged(manager, employee):
     put_correction(manager, shift, end=shift["end"])
 
     assert list_shift_ids(manager, "flagged") == []
+
+
+def take_break(user, shift, start, end, total):
+    write = build_shift_write(shift["id"], breakMinutes=total, breakStartedAt=None)
+    return apply_write(
+        user, write | {"breaks": [{"start": build_instant(start), "end": build_instant(end)}]}
+    )
+
+
+def start_break(user, shift, time_of_day):
+    return apply_write(
+        user, build_shift_write(shift["id"], breakStartedAt=build_instant(time_of_day))
+    )
+
+
+def test_one_phones_breaks_add_up_without_a_dispute(employee, shift):
+    take_break(employee, shift, "10:00", "10:20", 20)
+
+    assert_fields(
+        take_break(employee, shift, "12:00", "12:30", 50), breakMinutes=50, disputed=False
+    )
+
+
+@pytest.mark.parametrize(
+    ("start", "end", "expected_total"), [("10:00", "10:20", 50), ("12:15", "12:35", 35)]
+)
+def test_two_phones_breaks_count_each_minute_once(
+    employee, second_phone, shift, start, end, expected_total
+):
+    take_break(employee, shift, "12:00", "12:30", 30)
+
+    assert_fields(
+        take_break(second_phone, shift, start, end, 20), breakMinutes=expected_total, disputed=True
+    )
+
+
+def test_two_phones_differing_totals_are_disputed(employee, second_phone, shift):
+    apply_write(employee, build_shift_write(shift["id"], breakMinutes=20))
+
+    assert apply_write(second_phone, build_shift_write(shift["id"], breakMinutes=30))["disputed"]
+
+
+def test_two_phones_clock_outs_are_both_kept_and_flagged(manager, employee, second_phone, shift):
+    clock_out(employee, shift, "17:00")
+    earlier = build_instant("16:00")
+
+    apply_write(second_phone, build_shift_write(shift["id"], earlier, end=earlier))
+
+    [flagged] = manager.get_items("/shifts", state="flagged")
+    assert flagged["end"] == earlier
+    assert [report["end"] for report in flagged["phoneReports"]] == [
+        build_instant("17:00"),
+        earlier,
+    ]
+
+
+def test_corrected_total_replaces_a_running_break(manager, employee, shift):
+    put_correction(manager, start_break(employee, shift, "12:00"), end=None, breakMinutes=30)
+
+    clock_out(employee, shift, "16:00")
+
+    assert read_worked_minutes(employee) == 7 * 60 + 30
+
+
+@pytest.mark.parametrize(("is_included", "expected_total"), [(False, 30), (True, 0)])
+def test_finishing_counts_a_running_break_unless_it_is_included(
+    manager, employee, shift, is_included, expected_total
+):
+    response = put_correction(
+        manager, start_break(employee, shift, "15:30"), includesRunningBreak=is_included
+    )
+
+    assert response.json()["breakMinutes"] == expected_total
+
+
+def test_hours_leave_out_seconds(employee):
+    apply_write(
+        employee, build_shift_write(start="2027-01-07T09:00:50Z", end="2027-01-07T17:00:10Z")
+    )
+
+    assert read_worked_minutes(employee) == 8 * 60
+
+
+def test_start_date_is_the_organisations(employee):
+    assert clock_in(employee, "23:30")["startDate"] == "2027-01-08"
+
+
+def test_correction_of_a_shift_voided_meanwhile_is_stale(manager, employee, shift):
+    closed_shift = clock_out(employee, shift, "16:00")
+    manager.post(f"/shifts/{shift['id']}/void", reason="Duplicate")
+
+    assert parse_error(put_correction(manager, closed_shift)) == (409, "stale_revision")
+
+
+def test_deactivation_ends_the_shift_and_keeps_its_flag(manager, employee, shift):
+    manager.patch(f"/users/{employee.id}", active=False)
+
+    assert [entry["end"] for entry in manager.get_items("/shifts", state="flagged")] == [START_TIME]
+
+
+def test_hours_count_open_and_flagged_shifts(employee, shift):
+    assert_fields(
+        employee.get_items("/shifts/hours", period="month")[0], openCount=1, flaggedCount=1
+    )
+
+
+def test_hours_are_filtered_by_department(admin, manager, employee, department):
+    assert get_ids(admin.get_items("/shifts/hours", departmentId=department["id"])) == [
+        employee.id,
+        manager.id,
+    ]

@@ -83,6 +83,7 @@ ACCESS_ROWS = [
     ("GET /shifts", {"userId": "$user_id"}, (200, 200, 200)),
     ("GET /shifts/hours", {}, (200, 200, 200)),
     ("POST /shifts", NEW_ID_FIELDS | SHIFT | {"userId": "$user_id"}, (403, 404, 404)),
+    ("GET /shifts/{shift_id}", {}, (404, 404, 404)),
     ("PUT /shifts/{shift_id}", SHIFT | BASE_REVISION, (403, 404, 404)),
     ("POST /shifts/{shift_id}/void", {"reason": "A"}, (403, 404, 404)),
     ("GET /requests", {}, (200, 200, 200)),

@@ -10,17 +10,22 @@ from sqlalchemy.orm import Session, joinedload
 from tickwell.access import scope
 from tickwell.access.scope import Actor
 from tickwell.core.calendar import Period, PeriodUnit, find_first_date
-from tickwell.core.errors import NotFoundError
+from tickwell.core.errors import ApiError, ErrorCode, FieldError, NotFoundError
 from tickwell.models.departments import Department
 from tickwell.models.organisations import Organisation
 from tickwell.models.templates import Template
 from tickwell.models.users import User
 
 
-def get_department(session: Session, *, actor: Actor, department_id: UUID) -> Department:
+def get_department(
+    session: Session, *, actor: Actor, department_id: UUID, path: str = "departmentId"
+) -> Department:
+    """`path` names the parameter or field that holds `department_id`."""
     department = session.get(Department, department_id)
     if department is None or department.org_id != actor.org_id:
-        raise NotFoundError("Department", department_id)
+        message = f"Department {department_id} was not found"
+        field = FieldError(path=path, code="unknown_department", message=message)
+        raise ApiError(ErrorCode.NOT_FOUND, message, [field])
     return department
 
 

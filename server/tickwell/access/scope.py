@@ -16,6 +16,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    exists,
     false,
     or_,
     select,
@@ -147,9 +148,13 @@ def get_staff_ids(session: Session, actor: Actor) -> set[UUID]:
     return set(session.scalars(select_staff_ids(actor)))
 
 
-def get_reviewable_ids(session: Session, actor: Actor) -> set[UUID]:
-    """Return every user for whom can_review holds."""
-    return get_staff_ids(session, actor) - {actor.id}
+def get_correctable_ids(session: Session, actor: Actor) -> set[UUID]:
+    """Return whose shifts the actor corrects: their staff's, and their own as the only admin."""
+    has_other_admin = exists().where(
+        User.org_id == actor.org_id, User.id != actor.id, User.is_admin, User.active
+    )
+    staff_ids = get_staff_ids(session, actor)
+    return staff_ids - {actor.id} if session.scalar(select(has_other_admin)) else staff_ids
 
 
 def is_staff_member(session: Session, actor: Actor, user_id: UUID) -> bool:
@@ -158,7 +163,7 @@ def is_staff_member(session: Session, actor: Actor, user_id: UUID) -> bool:
 
 
 def can_review(session: Session, actor: Actor, assignee_id: UUID) -> bool:
-    """Nobody reviews their own tasks or corrects their own shifts, not even an admin."""
+    """Nobody reviews their own tasks, not even an admin."""
     return assignee_id != actor.id and is_staff_member(session, actor, assignee_id)
 
 

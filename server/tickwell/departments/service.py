@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, exists, func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
@@ -16,6 +16,7 @@ from tickwell.core.errors import (
 )
 from tickwell.core.pagination import PageQuery, fetch_page
 from tickwell.core.schemas import Page
+from tickwell.core.text_folding import fold_text
 from tickwell.departments.schemas import DepartmentCreate, DepartmentRead, DepartmentSummary
 from tickwell.models.departments import Department
 from tickwell.models.users import User
@@ -26,7 +27,7 @@ def list_departments(
     session: Session, *, actor: Actor, query: PageQuery
 ) -> Page[DepartmentSummary]:
     scope.require_manager(actor)
-    sort_key = (func.lower(Department.name, type_=Text), Department.id)
+    sort_key = (Department.folded_name, Department.id)
     department_ids, next_cursor = fetch_page(
         session,
         select(Department.id).where(Department.org_id == actor.org_id),
@@ -55,7 +56,7 @@ def require_unique_name(session: Session, *, org_id: UUID, department_id: UUID, 
     has_same_name = exists().where(
         Department.org_id == org_id,
         Department.id != department_id,
-        func.lower(Department.name) == func.lower(name),
+        Department.folded_name == fold_text(name),
     )
     if session.scalar(select(has_same_name)):
         raise InvalidFieldError("name", "name_taken", f"A department named {name!r} exists")

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from tickwell.access.scope import Actor
+from tickwell.core.text_folding import fold_text
 from tickwell.efficiency.formula import Member, Totals, summarise_totals
 from tickwell.efficiency.schemas import DepartmentEntry, MemberEntry, RankedEntry
 from tickwell.models.departments import Department
@@ -16,7 +17,7 @@ TEAM_NAME = "Team tasks"
 
 def get_rank_key(entry: RankedEntry) -> tuple[bool, Decimal | int, str]:
     """Order by efficiency, with the entries that have none last."""
-    return entry.efficiency is None, -(entry.efficiency or 0), entry.name or ""
+    return entry.efficiency is None, -(entry.efficiency or 0), fold_text(entry.name or "")
 
 
 def build_rankings(

@@ -1,6 +1,7 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import TypeAdapter
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, text
@@ -8,7 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwell.core.changes import FieldTimestamps
 from tickwell.core.database import Base, JsonDocument
-from tickwell.models.organisations import ExpiringRecord
+from tickwell.core.schemas import Instant, Schema
+from tickwell.models.organisations import ExpiringRecord, Organisation
 from tickwell.models.users import User
 
 
@@ -16,6 +18,19 @@ class CorrectionAction(StrEnum):
     ADD = auto()
     CORRECT = auto()
     VOID = auto()
+
+
+class Interval(Schema):
+    start: Instant
+    end: Instant
+
+
+class PhoneReport(Schema):
+    """The clock-out and the total of breaks that one login session has sent."""
+
+    login_session_id: UUID | None
+    end: datetime | None = None
+    break_minutes: int | None = None
 
 
 class ShiftCorrection(Base):
@@ -30,6 +45,9 @@ class ShiftCorrection(Base):
     previous_start: Mapped[datetime | None]
     previous_end: Mapped[datetime | None]
     previous_break_minutes: Mapped[int]
+    new_start: Mapped[datetime]
+    new_end: Mapped[datetime | None]
+    new_break_minutes: Mapped[int]
 
     corrector: Mapped[User] = relationship(lazy="raise", viewonly=True)
 
@@ -64,6 +82,15 @@ class Shift(ExpiringRecord):
     needs_confirmation: Mapped[bool] = mapped_column(default=False, server_default="false")
     break_minutes: Mapped[int]
     break_started_at: Mapped[datetime | None]
+    # The disjoint times that break_minutes accounts for, so that no break counts twice.
+    settled_intervals: Mapped[list[Interval]] = mapped_column(
+        JsonDocument(TypeAdapter(list[Interval])), server_default="[]"
+    )
+    phone_reports: Mapped[list[PhoneReport]] = mapped_column(
+        JsonDocument(TypeAdapter(list[PhoneReport])), server_default="[]"
+    )
+    # A report differs from the shift, and no manager has confirmed the shift since.
+    disputed: Mapped[bool] = mapped_column(default=False, server_default="false")
     changed_at: Mapped[FieldTimestamps] = mapped_column(JsonDocument(TypeAdapter(FieldTimestamps)))
     # It overlaps a counted shift, and so is neither open nor counted.
     overlapping: Mapped[bool]
@@ -72,9 +99,14 @@ class Shift(ExpiringRecord):
     voided_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship(lazy="raise", viewonly=True)
+    organisation: Mapped[Organisation] = relationship(lazy="raise", viewonly=True)
     corrections: Mapped[list[ShiftCorrection]] = relationship(
         lazy="raise", order_by=ShiftCorrection.revision
     )
+
+    @property
+    def start_date(self) -> date:
+        return self.start.astimezone(ZoneInfo(self.organisation.time_zone)).date()
 
     @property
     def user_name(self) -> str:

@@ -11,6 +11,7 @@ from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.forms.content import OnDemand
 from tickwell.forms.form_types import FormType
 from tickwell.forms.items import TemplateItem
+from tickwell.models.names import FoldedName
 from tickwell.models.organisations import SyncedRecord
 
 
@@ -34,7 +35,7 @@ class TemplateContentColumns:
     items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))
 
 
-class Template(TemplateContentColumns, SyncedRecord):
+class Template(TemplateContentColumns, FoldedName, SyncedRecord):
     __tablename__ = "templates"
     __table_args__ = (Index(None, "org_id", "revision"),)
 

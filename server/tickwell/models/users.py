@@ -1,11 +1,12 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwell.models.departments import Department
+from tickwell.models.names import FoldedName
 from tickwell.models.organisations import SyncedRecord
 
 
@@ -20,7 +21,7 @@ class Role(StrEnum):
         return self is not Role.EMPLOYEE
 
 
-class User(SyncedRecord):
+class User(FoldedName, SyncedRecord):
     __tablename__ = "users"
     __table_args__ = (
         Index(None, "org_id", "revision"),
@@ -59,4 +60,4 @@ class User(SyncedRecord):
         return self.manager.display_name if self.manager else None
 
 
-NAME_SORT_KEY = (func.lower(User.display_name, type_=Text), User.id)
+NAME_SORT_KEY = (User.folded_name, User.id)

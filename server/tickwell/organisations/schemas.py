@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from tickwell.access.passwords import NewPassword
 from tickwell.core.schemas import InputSchema, Name, Schema
@@ -27,4 +27,5 @@ class OrganisationRead(Schema):
     id: UUID
     name: str
     time_zone: str
+    utc_offset_minutes: int = Field(description="That zone's offset at present.")
     active: bool

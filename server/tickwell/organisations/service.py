@@ -1,8 +1,9 @@
 """Operator actions. They have no actor: only the CLI and dev tooling reach them."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -14,7 +15,7 @@ from tickwell.access.scope import Actor
 from tickwell.core.errors import ApiError, ErrorCode, NotFoundError
 from tickwell.models.organisations import Organisation
 from tickwell.models.users import Role, User
-from tickwell.organisations.schemas import OrganisationCreate
+from tickwell.organisations.schemas import OrganisationCreate, OrganisationRead
 from tickwell.users import service as users
 from tickwell.users.schemas import normalise_login
 
@@ -68,4 +69,15 @@ def reset_admin_password(
         user_id=admin.id,
         password_hash=password_context.hash(temporary_password),
         now=now,
+    )
+
+
+def serialise_organisation(organisation: Organisation, now: datetime) -> OrganisationRead:
+    offset = now.astimezone(ZoneInfo(organisation.time_zone)).replace(tzinfo=UTC) - now
+    return OrganisationRead(
+        id=organisation.id,
+        name=organisation.name,
+        time_zone=organisation.time_zone,
+        utc_offset_minutes=offset // timedelta(minutes=1),
+        active=organisation.active,
     )

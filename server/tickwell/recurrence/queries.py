@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, Text, and_, any_, exists, func, literal, or_, select, union_all
+from sqlalchemy import Select, and_, any_, exists, func, literal, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
@@ -112,8 +112,8 @@ def list_rules(
         select_visible_rules(actor).join(Template).outerjoin(RecurrenceRule.department),
         query=query,
         sort_key=(
-            func.lower(Template.name, type_=Text),
-            func.lower(func.coalesce(Department.name, ""), type_=Text),
+            Template.folded_name,
+            func.coalesce(Department.folded_name, ""),
             RecurrenceRule.due_times[1],
             RecurrenceRule.id,
         ),

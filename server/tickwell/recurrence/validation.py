@@ -21,8 +21,13 @@ def validate_settings(
 ) -> list[UUID]:
     """Return the assignees' ids. Those of assigneeIds beyond `stored_ids` must be in scope."""
     actor, resolver = context.actor, AssigneeResolver(context)
-    for department_id in filter(None, (data.department_id, data.subject_department_id)):
-        get_department(context.session, actor=actor, department_id=department_id)
+    ids_by_path = {
+        "departmentId": data.department_id,
+        "subjectDepartmentId": data.subject_department_id,
+    }
+    for path, department_id in ids_by_path.items():
+        if department_id:
+            get_department(context.session, actor=actor, department_id=department_id, path=path)
     if unknown_ids := set(data.assignee_ids) - resolver.get_scope_ids(actor.id) - set(stored_ids):
         raise NotFoundError("User", unknown_ids.pop())
     if data.completion_mode is CompletionMode.ANY and FORM_RULES[template.type].is_examination:

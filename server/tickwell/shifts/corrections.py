@@ -1,5 +1,7 @@
 """A manager's changes to shifts. Each records who made it, why, and the previous times."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -7,25 +9,30 @@ from sqlalchemy.orm import Session
 
 from tickwell.access import scope
 from tickwell.access.lookups import get_user
-from tickwell.access.revisions import advance_revision
+from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
 from tickwell.core.errors import (
     ApiError,
     ErrorCode,
     IdConflictError,
     InvalidFieldError,
-    NotFoundError,
     StaleRevisionError,
 )
 from tickwell.models.shifts import CorrectionAction, Shift, ShiftCorrection
+from tickwell.shifts.breaks import end_running_break, override_breaks
 from tickwell.shifts.overlaps import save_shift
-from tickwell.shifts.queries import build_shift_scope_condition, find_shift, select_shifts
+from tickwell.shifts.queries import (
+    IS_SHIFT_OPEN,
+    find_shift,
+    get_shift,
+    select_shifts,
+)
 from tickwell.shifts.schemas import ShiftCreate, ShiftRead, ShiftTimes, ShiftUpdate
 from tickwell.shifts.time_clock import build_shift
 
 
 def require_correctable_user(session: Session, *, actor: Actor, user_id: UUID) -> None:
-    if not scope.can_review(session, actor, user_id):
+    if user_id not in scope.get_correctable_ids(session, actor):
         raise ApiError(
             ErrorCode.FORBIDDEN, f"Only a manager above user {user_id} can correct their shifts"
         )
@@ -33,11 +40,7 @@ def require_correctable_user(session: Session, *, actor: Actor, user_id: UUID) -
 
 def get_correctable_shift(session: Session, *, actor: Actor, shift_id: UUID) -> Shift:
     scope.require_manager(actor)
-    shift = session.scalar(
-        select_shifts().where(Shift.id == shift_id, build_shift_scope_condition(actor))
-    )
-    if shift is None:
-        raise NotFoundError("Shift", shift_id)
+    shift = get_shift(session, actor=actor, shift_id=shift_id)
     require_correctable_user(session, actor=actor, user_id=shift.user_id)
     return shift
 
@@ -57,46 +60,43 @@ def validate_times(data: ShiftTimes, now: datetime) -> None:
         )
 
 
+@contextmanager
 def record_correction(
-    shift: Shift,
-    action: CorrectionAction,
-    *,
-    actor: Actor,
-    reason: str,
-    revision: int,
-    now: datetime,
-) -> None:
-    shift.needs_confirmation = False
-    shift.corrections.append(
-        ShiftCorrection(
-            revision=revision,
-            action=action,
-            corrector_id=actor.id,
-            reason=reason,
-            at=now,
-            previous_start=shift.start,
-            previous_end=shift.end,
-            previous_break_minutes=shift.break_minutes,
-        )
+    context: WriteContext, shift: Shift, action: CorrectionAction, reason: str
+) -> Iterator[None]:
+    """Save the shift after the block, with its times from before and after it."""
+    correction = ShiftCorrection(
+        revision=context.revision,
+        action=action,
+        corrector_id=context.actor.id,
+        reason=reason,
+        at=context.now,
+        previous_start=shift.start,
+        previous_end=shift.end,
+        previous_break_minutes=shift.break_minutes,
     )
+    yield
+    correction.new_start, correction.new_end = shift.start, shift.end
+    correction.new_break_minutes = shift.break_minutes
+    shift.corrections.append(correction)
+    save_shift(context.session, shift, revision=context.revision, now=context.now)
 
 
 def set_times(
-    session: Session, shift: Shift, *, data: ShiftTimes, revision: int, now: datetime
+    context: WriteContext, shift: Shift, action: CorrectionAction, data: ShiftTimes
 ) -> None:
-    validate_times(data, now)
-    if data.break_minutes != shift.break_minutes:
-        shift.changed_at = shift.changed_at | {"breakMinutes": now}
-    if data.start != shift.start:
-        shift.start_received_at = None
-    if data.end != shift.end:
-        shift.end_received_at = None
-    shift.start, shift.end, shift.break_minutes = data.start, data.end, data.break_minutes
-    shift.voided_at = None
-    shift.locked = data.end is not None
-    if shift.locked:
-        shift.break_started_at = None
-    save_shift(session, shift, revision=revision, now=now)
+    validate_times(data, context.now)
+    with record_correction(context, shift, action, data.reason):
+        if data.start != shift.start:
+            shift.start_received_at = None
+        if data.end != shift.end:
+            shift.end_received_at = None
+        shift.start, shift.end, shift.voided_at = data.start, data.end, None
+        shift.needs_confirmation = shift.disputed = False
+        shift.locked = data.end is not None
+        if data.includes_running_break or data.break_minutes != shift.break_minutes:
+            override_breaks(shift, data.break_minutes, context.now)
+        end_running_break(shift)
     if shift.overlapping:
         raise InvalidFieldError(
             "start", "shift_overlap", "The shift overlaps another of the same user"
@@ -105,51 +105,59 @@ def set_times(
 
 def add_shift(session: Session, *, actor: Actor, data: ShiftCreate, now: datetime) -> ShiftRead:
     scope.require_manager(actor)
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     user = get_user(session, actor=actor, user_id=data.user_id)
     require_correctable_user(session, actor=actor, user_id=user.id)
     shift = find_shift(session, data.id)
     if shift is None:
         shift = build_shift(shift_id=data.id, org_id=actor.org_id, user_id=user.id)
-        record_correction(
-            shift, CorrectionAction.ADD, actor=actor, reason=data.reason, revision=revision, now=now
-        )
-        set_times(session, shift, data=data, revision=revision, now=now)
+        set_times(context, shift, CorrectionAction.ADD, data)
     elif shift.user_id != user.id:
         raise IdConflictError(data.id)
     return ShiftRead.model_validate(find_shift(session, data.id))
 
 
+def is_repeated_correction(shift: Shift, data: ShiftUpdate) -> bool:
+    return any(
+        (correction.revision, correction.action, correction.reason)
+        == (shift.revision, CorrectionAction.CORRECT, data.reason)
+        for correction in shift.corrections
+    ) and (data.start, data.end, data.break_minutes) == (
+        shift.start,
+        shift.end,
+        shift.break_minutes,
+    )
+
+
 def correct_shift(
     session: Session, *, actor: Actor, shift_id: UUID, data: ShiftUpdate, now: datetime
 ) -> ShiftRead:
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     shift = get_correctable_shift(session, actor=actor, shift_id=shift_id)
-    if data.base_revision != shift.revision:
-        if (data.start, data.end, data.break_minutes) == (
-            shift.start,
-            shift.end,
-            shift.break_minutes,
-        ):
-            return ShiftRead.model_validate(shift)
+    if data.base_revision == shift.revision:
+        set_times(context, shift, CorrectionAction.CORRECT, data)
+    elif not is_repeated_correction(shift, data):
         raise StaleRevisionError("baseRevision", data.base_revision, shift.revision)
-    record_correction(
-        shift, CorrectionAction.CORRECT, actor=actor, reason=data.reason, revision=revision, now=now
-    )
-    set_times(session, shift, data=data, revision=revision, now=now)
     return ShiftRead.model_validate(find_shift(session, shift_id))
 
 
 def void_shift(
     session: Session, *, actor: Actor, shift_id: UUID, reason: str, now: datetime
 ) -> ShiftRead:
-    revision = advance_revision(session, actor.org_id)
+    context = begin_write(session, actor, now)
     shift = get_correctable_shift(session, actor=actor, shift_id=shift_id)
     if shift.voided_at is None:
-        record_correction(
-            shift, CorrectionAction.VOID, actor=actor, reason=reason, revision=revision, now=now
-        )
-        shift.voided_at = now
-        shift.locked = True
-        save_shift(session, shift, revision=revision, now=now)
+        with record_correction(context, shift, CorrectionAction.VOID, reason):
+            shift.needs_confirmation = shift.disputed = False
+            shift.voided_at, shift.locked = now, True
     return ShiftRead.model_validate(find_shift(session, shift_id))
+
+
+def end_deactivated_shift(context: WriteContext, user_id: UUID) -> None:
+    """The shift is not locked, so an overlong one stays flagged."""
+    if shift := context.session.scalar(
+        select_shifts().where(Shift.user_id == user_id, IS_SHIFT_OPEN)
+    ):
+        with record_correction(context, shift, CorrectionAction.CORRECT, "Account deactivated"):
+            shift.end = context.now
+            end_running_break(shift)

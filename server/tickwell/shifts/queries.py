@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from tickwell.access import scope
 from tickwell.access.lookups import resolve_period
 from tickwell.access.scope import Actor
 from tickwell.core import limits
+from tickwell.core.errors import NotFoundError
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
 from tickwell.models.shifts import Shift, ShiftCorrection
@@ -16,6 +18,7 @@ from tickwell.shifts.schemas import HoursQuery, HoursRead, ShiftListItem, ShiftQ
 
 SHIFT_LOAD_OPTIONS = (
     joinedload(Shift.user, innerjoin=True),
+    joinedload(Shift.organisation, innerjoin=True),
     selectinload(Shift.corrections).joinedload(ShiftCorrection.corrector),
 )
 MAX_SHIFT_DURATION = timedelta(hours=limits.MAX_SHIFT_HOURS)
@@ -25,9 +28,11 @@ IS_SHIFT_OPEN = and_(Shift.end.is_(None), IS_COUNTED)
 
 
 def build_flagged_condition(now: datetime) -> ColumnElement[bool]:
-    """Overlapping, overlong and late-reported shifts that no manager has confirmed or voided."""
+    """Overlapping, overlong, late and disputed shifts that no manager has confirmed or voided."""
     is_too_long = func.coalesce(Shift.end, now) - Shift.start > MAX_SHIFT_DURATION
-    return and_(~Shift.locked, or_(Shift.overlapping, is_too_long, Shift.needs_confirmation))
+    return and_(
+        ~Shift.locked, or_(Shift.overlapping, is_too_long, Shift.needs_confirmation, Shift.disputed)
+    )
 
 
 def build_shift_scope_condition(actor: Actor) -> ColumnElement[bool]:
@@ -42,6 +47,22 @@ def find_shift(session: Session, shift_id: UUID) -> Shift | None:
     return session.scalar(select_shifts().where(Shift.id == shift_id))
 
 
+def get_shift(session: Session, *, actor: Actor, shift_id: UUID) -> Shift:
+    shift = session.scalar(
+        select_shifts().where(Shift.id == shift_id, build_shift_scope_condition(actor))
+    )
+    if shift is None:
+        raise NotFoundError("Shift", shift_id)
+    return shift
+
+
+def iterate_user_filters(query: HoursQuery) -> Iterator[ColumnElement[bool]]:
+    if query.user_id:
+        yield User.id == query.user_id
+    if query.department_id:
+        yield User.department_id == query.department_id
+
+
 def list_shifts(
     session: Session, *, actor: Actor, query: ShiftQuery, now: datetime
 ) -> Page[ShiftListItem]:
@@ -50,13 +71,15 @@ def list_shifts(
     else:
         period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
         condition = period.build_condition(Shift.start)
-    statement = select_shifts().where(build_shift_scope_condition(actor), condition)
-    if query.user_id:
-        statement = statement.where(Shift.user_id == query.user_id)
+    statement = (
+        select_shifts()
+        .join(Shift.user)
+        .where(build_shift_scope_condition(actor), condition, *iterate_user_filters(query))
+    )
     shifts, next_cursor = fetch_page(
         session, statement, query=query, sort_key=(Shift.start, Shift.id)
     )
-    correctable_ids = scope.get_reviewable_ids(session, actor)
+    correctable_ids = scope.get_correctable_ids(session, actor)
     items = list(map(ShiftListItem.model_validate, shifts))
     for item in items:
         item.can_correct = item.user_id in correctable_ids
@@ -68,30 +91,35 @@ def list_hours(
 ) -> Page[HoursRead]:
     """Sum the shifts that start in the period, for each user who is active or has any."""
     period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
-    is_summed = and_(Shift.user_id == User.id, IS_COUNTED, period.build_condition(Shift.start))
+    is_in_period = and_(Shift.user_id == User.id, period.build_condition(Shift.start))
     user_ids, next_cursor = fetch_page(
         session,
         select(User.id).where(
             User.id.in_(scope.select_scope_ids(actor)),
-            or_(User.active, select(Shift.id).where(is_summed).exists()),
+            or_(User.active, select(Shift.id).where(is_in_period).exists()),
+            *iterate_user_filters(query),
         ),
         query=query,
         sort_key=NAME_SORT_KEY,
     )
-    duration = func.coalesce(Shift.end, Shift.break_started_at, now) - Shift.start
-    worked_seconds = func.greatest(extract("epoch", duration) - Shift.break_minutes * 60, 0)
+    # Seconds are left out, as they are in the times that users see.
+    work_end = func.coalesce(Shift.end, Shift.break_started_at, now)
+    duration = func.date_trunc("minute", work_end) - func.date_trunc("minute", Shift.start)
+    minute_count = func.greatest(extract("epoch", duration) / 60 - Shift.break_minutes, 0)
     rows = session.execute(
         select(
             User.id,
             User.display_name,
-            func.round(func.sum(worked_seconds) / 60).label("worked_minutes"),
-            func.count(Shift.id).label("shift_count"),
+            func.coalesce(func.sum(minute_count).filter(IS_COUNTED), 0).label("worked_minutes"),
+            func.count().filter(IS_COUNTED).label("shift_count"),
+            func.count().filter(IS_SHIFT_OPEN).label("open_count"),
+            func.count().filter(build_flagged_condition(now)).label("flagged_count"),
         )
-        .outerjoin(Shift, is_summed)
+        .outerjoin(Shift, is_in_period)
         .where(User.id.in_(user_ids))
         .group_by(User.id)
         .order_by(*NAME_SORT_KEY)
     )
-    correctable_ids = scope.get_reviewable_ids(session, actor)
+    correctable_ids = scope.get_correctable_ids(session, actor)
     items = [HoursRead(**row._asdict(), can_correct=row.id in correctable_ids) for row in rows]
     return Page(items=items, next_cursor=next_cursor)

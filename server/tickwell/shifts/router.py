@@ -42,6 +42,11 @@ def list_hours(
     return queries.list_hours(session, actor=actor, query=query, now=now)
 
 
+@router.get("/{shift_id}")
+def read_shift(shift_id: UUID, session: DatabaseSession, actor: CurrentActor) -> ShiftRead:
+    return ShiftRead.model_validate(queries.get_shift(session, actor=actor, shift_id=shift_id))
+
+
 @router.post("", status_code=201)
 def add_shift(
     data: ShiftCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime

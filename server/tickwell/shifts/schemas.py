@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from tickwell.core.calendar import PeriodQuery
 from tickwell.core.changes import MAX_CHANGE_COUNT, FieldChange, FieldTimestamps, RecordWrite
 from tickwell.core.pagination import PageQuery
 from tickwell.core.schemas import InputSchema, Instant, Name, Schema
-from tickwell.models.shifts import CorrectionAction
+from tickwell.models.shifts import CorrectionAction, Interval, PhoneReport
 
 MINUTES_PER_YEAR = 525_600
 
@@ -25,6 +25,9 @@ class ShiftChange(FieldChange):
 class ShiftWrite(RecordWrite):
     type: Literal["shift"]
     changes: list[ShiftChange] = Field(max_length=MAX_CHANGE_COUNT, fail_fast=True)
+    breaks: list[Interval] = Field(
+        default=[], max_length=MAX_CHANGE_COUNT, description="The breaks that this write ends."
+    )
 
 
 class ShiftVoid(InputSchema):
@@ -35,25 +38,27 @@ class ShiftTimes(InputSchema):
     start: Instant
     end: Instant | None = Field(description="Null leaves the shift open.")
     break_minutes: BreakMinutes = 0
+    includes_running_break: bool = Field(
+        default=False, description="breakMinutes covers it. A changed breakMinutes always does."
+    )
+    reason: Name
 
 
 class ShiftUpdate(ShiftTimes):
-    reason: Name
     base_revision: int = Field(description="The revision that the manager saw.")
 
 
 class ShiftCreate(ShiftTimes):
     id: UUID
     user_id: UUID
-    reason: Name
 
 
 class HoursQuery(PageQuery, PeriodQuery):
-    pass
-
-
-class ShiftQuery(PageQuery, PeriodQuery):
     user_id: UUID | None = None
+    department_id: UUID | None = None
+
+
+class ShiftQuery(HoursQuery):
     state: Literal["open", "flagged"] | None = Field(
         default=None, description="Selects shifts of any period."
     )
@@ -61,12 +66,16 @@ class ShiftQuery(PageQuery, PeriodQuery):
 
 class CorrectionRead(Schema):
     action: CorrectionAction
+    corrector_id: UUID
     corrector_name: str
     reason: str
     at: datetime
     previous_start: datetime | None
     previous_end: datetime | None
     previous_break_minutes: int
+    new_start: datetime
+    new_end: datetime | None
+    new_break_minutes: int
 
 
 class ShiftRead(Schema):
@@ -79,7 +88,10 @@ class ShiftRead(Schema):
     break_started_at: datetime | None
     start_received_at: datetime | None
     end_received_at: datetime | None
+    start_date: date = Field(description="In the organisation's time zone.")
     needs_confirmation: bool
+    disputed: bool
+    phone_reports: list[PhoneReport]
     overlapping: bool
     locked: bool
     voided_at: datetime | None
@@ -98,4 +110,6 @@ class HoursRead(Schema):
     display_name: str
     worked_minutes: int
     shift_count: int
+    open_count: int
+    flagged_count: int
     can_correct: bool

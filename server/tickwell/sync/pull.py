@@ -23,7 +23,7 @@ from tickwell.access.scope import Actor
 from tickwell.core import limits
 from tickwell.models.organisations import Organisation
 from tickwell.models.sync import Tombstone
-from tickwell.organisations.schemas import OrganisationRead
+from tickwell.organisations.service import serialise_organisation
 from tickwell.sync.applied_writes import list_pushed_revisions
 from tickwell.sync.cursor import Cursor, format_cursor, parse_cursor
 from tickwell.sync.page_size import PageSizeCounter
@@ -146,6 +146,6 @@ def pull_changes(session: Session, *, actor: Actor, query: PullQuery, now: datet
         has_more=last_change is not None,
         server_time=now,
         user=read_current_user(session, actor.id),
-        organisation=OrganisationRead.model_validate(organisation),
+        organisation=serialise_organisation(organisation, now),
         **lists,
     )

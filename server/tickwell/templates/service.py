@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tickwell.access import scope
@@ -60,7 +60,7 @@ def list_templates(session: Session, *, actor: Actor, query: TemplateQuery) -> P
     statement = select(Template).where(Template.org_id == actor.org_id)
     if query.status:
         statement = statement.where(Template.status == query.status)
-    sort_key = (func.lower(Template.name, type_=Text), Template.id)
+    sort_key = (Template.folded_name, Template.id)
     templates, next_cursor = fetch_page(session, statement, query=query, sort_key=sort_key)
     return Page(
         items=[serialise_template(template, actor) for template in templates],

@@ -8,10 +8,18 @@ from tickwell.access.lookups import get_user, select_users
 from tickwell.access.scope import Actor
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
+from tickwell.core.text_folding import fold_text
 from tickwell.models.tasks import Task
 from tickwell.models.templates import Template
 from tickwell.models.users import NAME_SORT_KEY, User
-from tickwell.users.schemas import CurrentUserRead, SetupProgress, UserProfile, UserQuery, UserRead
+from tickwell.users.schemas import (
+    CurrentUserRead,
+    SetupProgress,
+    UserProfile,
+    UserQuery,
+    UserRead,
+    normalise_login,
+)
 
 CURRENT_USER_QUERY = select_users().where(User.id == bindparam("user_id"))
 SETUP_QUERY = select(
@@ -58,8 +66,8 @@ def list_users(session: Session, *, actor: Actor, query: UserQuery) -> Page[User
         statement = statement.where(User.active == query.active)
     if query.search:
         is_editable = is_staff if actor.is_admin else is_staff & ~User.is_manager
-        has_name = User.display_name.icontains(query.search, autoescape=True)
-        has_login = User.login.icontains(query.search, autoescape=True)
+        has_name = User.folded_name.contains(fold_text(query.search), autoescape=True)
+        has_login = User.login.contains(normalise_login(query.search), autoescape=True)
         statement = statement.where(or_(has_name, has_login & is_editable))
     users, next_cursor = fetch_page(session, statement, query=query, sort_key=NAME_SORT_KEY)
     staff_ids = scope.get_staff_ids(session, actor)

@@ -17,6 +17,7 @@ from tickwell.models.tasks import Task
 from tickwell.models.tech_requests import TechRequest
 from tickwell.models.users import User
 from tickwell.recurrence.cascades import apply_new_member, apply_people_change, transfer_assignments
+from tickwell.shifts.corrections import end_deactivated_shift
 from tickwell.tasks.cancellation import apply_absences, apply_user_activation
 from tickwell.tasks.conditions import IS_TASK_OPEN
 from tickwell.tech_requests.sources import resend_department_requests
@@ -119,6 +120,7 @@ def apply_activation(context: WriteContext, user: User) -> None:
         throttling.clear_attempts(context.session, login=user.login)
     else:
         revoke_login_sessions(context.session, user_id=user.id, now=context.now)
+        end_deactivated_shift(context, user.id)
     apply_user_activation(context, user)
     apply_absences(context, Task.assignee_id == user.id)
 

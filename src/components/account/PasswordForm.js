@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
@@ -5,6 +6,7 @@ import limits from '../../domain/limits.json';
 import { useEndpoint } from '../../hooks/useEndpoint';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import * as endpoints from '../../services/endpoints';
+import { isUnreachableError } from '../../services/errors';
 import { markPasswordChanged } from '../../store/account/accountSlice';
 import { NEW_PASSWORD_RULES } from '../../utils/formRules';
 import { AppButton, ErrorAlert, PasswordInput, ScreenLayout, ScrollBody } from '../ui';
@@ -23,8 +25,25 @@ export function PasswordForm({
   const form = useForm({
     defaultValues: { currentPassword: knownPassword ?? '', newPassword: '', repeatedPassword: '' },
   });
+  // New passwords whose response was lost. Any of them may be the current one by now.
+  const unconfirmedPasswordsRef = useRef(new Set());
+
+  async function replacePassword([currentPassword, ...otherCandidates], newPassword) {
+    try {
+      await changePassword({ currentPassword, newPassword });
+    } catch (error) {
+      if (isUnreachableError(error)) {
+        unconfirmedPasswordsRef.current.add(newPassword);
+      }
+      if (error.fields?.[0]?.code !== 'wrong_password' || otherCandidates.length === 0) {
+        throw error;
+      }
+      await replacePassword(otherCandidates, newPassword);
+    }
+  }
+
   const submission = useFormSubmit(form, async ({ currentPassword, newPassword }) => {
-    await changePassword({ currentPassword, newPassword });
+    await replacePassword([currentPassword, ...unconfirmedPasswordsRef.current], newPassword);
     dispatch(markPasswordChanged());
     onSaved?.();
   });

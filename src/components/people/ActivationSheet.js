@@ -1,8 +1,9 @@
 import { useForm } from 'react-hook-form';
 
 import { useEndpoint } from '../../hooks/useEndpoint';
+import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { AppText, FormSheet } from '../ui';
+import { AppText, FormSheet, InlineAlert } from '../ui';
 import { SuccessorField } from './SuccessorField';
 
 const DEACTIVATION_MESSAGE =
@@ -14,6 +15,7 @@ const REACTIVATION_MESSAGE =
 export function ActivationSheet({ user, onChanged, onClose }) {
   const updateUser = useEndpoint(endpoints.updateUser);
   const form = useForm({ defaultValues: {} });
+  const openShifts = useServerQuery(endpoints.listShifts, { userId: user.id, state: 'open' });
   const verb = user.active ? 'Deactivate' : 'Reactivate';
 
   async function submitChange(values) {
@@ -31,6 +33,13 @@ export function ActivationSheet({ user, onChanged, onClose }) {
       <AppText color="textSecondary">
         {user.active ? DEACTIVATION_MESSAGE : REACTIVATION_MESSAGE}
       </AppText>
+      {user.active && openShifts.data?.items.length > 0 && (
+        <InlineAlert
+          color="warning"
+          icon="clock-alert-outline"
+          message="They are clocked in. Deactivating them ends their shift now."
+        />
+      )}
       {user.active && <SuccessorField control={form.control} user={user} />}
     </FormSheet>
   );

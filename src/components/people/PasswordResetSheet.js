@@ -10,12 +10,16 @@ import { TemporaryPasswordInput } from './TemporaryPasswordInput';
 
 export function PasswordResetSheet({ user, onClose }) {
   const openSheet = useOpenSheet();
+  const readUser = useEndpoint(endpoints.readUser);
   const resetPassword = useEndpoint(endpoints.resetPassword);
   const form = useForm({ defaultValues: { temporaryPassword: generateTemporaryPassword() } });
 
   async function submitReset(values) {
-    await resetPassword({ ...values, userId: user.id });
-    openSheet(CredentialsSheet, { user, ...values });
+    const temporaryPassword = values.temporaryPassword.trim();
+    // Someone else may have changed the login since this screen opened.
+    const latestUser = await readUser({ userId: user.id });
+    await resetPassword({ temporaryPassword, userId: user.id });
+    openSheet(CredentialsSheet, { user: latestUser, temporaryPassword });
   }
 
   return (

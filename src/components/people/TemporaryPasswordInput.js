@@ -11,7 +11,7 @@ export function TemporaryPasswordInput({ form }) {
       name="temporaryPassword"
       label="Temporary password"
       hint="They replace it when they sign in."
-      rules={NEW_PASSWORD_RULES}
+      rules={{ validate: password => NEW_PASSWORD_RULES.validate(password.trim()) }}
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete="off"

@@ -13,7 +13,7 @@ import { StackedBar } from '../charts/StackedBar';
 import { FormProgress } from '../taskForm/FormProgress';
 import { FormTypeTile } from '../taskList/FormTypeTile';
 import { TaskBadges } from '../taskList/TaskBadges';
-import { describeTaskStatus } from '../taskList/taskStatus';
+import { useTaskStatus } from '../taskList/taskStatus';
 import { AppText, DetailText, InfoBadge, StatusLabel, SurfaceCard } from '../ui';
 import { describeVerdict } from './verdictText';
 
@@ -57,6 +57,7 @@ function OutcomeBreakdown({ entries }) {
 
 export function ResultSummary({ task, template, entries, now }) {
   const { title, explanation } = describeVerdict(task, template, entries);
+  const status = useTaskStatus(task, now);
   const isScored = isScoreCurrent(task);
   const verdictColor = getVerdictColor(task);
   const formatTime = instant => formatDayAndTime(instant, now);
@@ -92,7 +93,7 @@ export function ResultSummary({ task, template, entries, now }) {
             )}
           </View>
           <TaskBadges task={task} showsFindings={false}>
-            <StatusLabel {...describeTaskStatus(task, now)} />
+            <StatusLabel {...status} />
             {task.late === false && <InfoBadge label="On time" color="success" />}
           </TaskBadges>
         </View>

@@ -52,7 +52,10 @@ export function ReviewView({ task, ...reportProps }) {
           </EqualColumns>
         </>
       }>
-      <DiscardGuard isDirty={Object.keys(grades).length > 0 && !isDecided} />
+      <DiscardGuard
+        isDirty={Object.keys(grades).length > 0}
+        submission={{ ...acceptance, isSaved: isDecided }}
+      />
       <ResultReport
         task={gradedTask}
         template={task.template}

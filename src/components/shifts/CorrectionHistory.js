@@ -1,27 +1,45 @@
 import { CORRECTION_VERBS } from '../../config/labels';
 import { formatDayAndTime } from '../../utils/formatDates';
-import { capitaliseText } from '../../utils/formatText';
+import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { AppText, DetailText, ListRow, ListSection } from '../ui';
 
-function describePreviousTimes({ previousStart, previousEnd, previousBreakMinutes }, now) {
-  const end = previousEnd ? `to ${formatDayAndTime(previousEnd, now)}` : 'with no clock-out';
-  return `Was ${formatDayAndTime(previousStart, now)} ${end}; breaks ${previousBreakMinutes} min`;
+function listChanges(correction, now) {
+  const formatTime = instant => (instant ? formatDayAndTime(instant, now) : 'none');
+  const formatters = {
+    Start: ['Start', formatTime],
+    End: ['End', formatTime],
+    BreakMinutes: ['Breaks', minuteCount => `${minuteCount} min`],
+  };
+  return Object.entries(formatters).flatMap(([field, [label, formatValue]]) => {
+    const [before, after] = [correction[`previous${field}`], correction[`new${field}`]].map(
+      formatValue,
+    );
+    if (correction.action === 'add') {
+      return `${label}: ${after}`;
+    }
+    return before === after ? [] : `${label}: ${after} (was ${before})`;
+  });
 }
 
-export function CorrectionHistory({ corrections, now }) {
+export function CorrectionHistory({ shift: { userId, corrections = [] }, now }) {
   return (
-    <ListSection title="History">
-      {corrections.map((correction, index) => (
-        <ListRow
-          key={index}
-          title={`${CORRECTION_VERBS[correction.action]} by ${correction.correctorName}`}
-          subtitle={capitaliseText(formatDayAndTime(correction.at, now))}>
-          <AppText>{`“${correction.reason}”`}</AppText>
-          {correction.previousStart && (
-            <DetailText>{describePreviousTimes(correction, now)}</DetailText>
-          )}
-        </ListRow>
-      ))}
-    </ListSection>
+    corrections.length > 0 && (
+      <ListSection title="History">
+        {corrections.map((correction, index) => (
+          <ListRow
+            key={index}
+            title={`${CORRECTION_VERBS[correction.action]} by ${correction.correctorName}`}
+            subtitle={joinDetails(
+              capitaliseText(formatDayAndTime(correction.at, now)),
+              correction.correctorId === userId && 'Their own shift, as the only admin',
+            )}>
+            <AppText>{`“${correction.reason}”`}</AppText>
+            {listChanges(correction, now).map(text => (
+              <DetailText key={text}>{text}</DetailText>
+            ))}
+          </ListRow>
+        ))}
+      </ListSection>
+    )
   );
 }

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns';
+
 import { CORRECTION_VERBS } from '../../config/labels';
 import limits from '../../domain/limits.json';
-import { isShiftCounted, isShiftOpen, isShiftTooLong, sumWorkedMinutes } from '../../domain/shifts';
+import { getWorkedMinutes, isShiftCounted, isShiftOpen, isShiftTooLong } from '../../domain/shifts';
 import { formatClockTime, formatRelativeDay } from '../../utils/formatDates';
-import { formatWorkedTime } from '../../utils/formatDurations';
-import { NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { DetailText, InfoBadge, InlineGroup, ListRow, UserAvatar } from '../ui';
+import { HoursFigure } from './HoursFigure';
 import { describeDelayedReceipts } from './shiftText';
 
 function listBadges(shift, now) {
@@ -14,6 +16,7 @@ function listBadges(shift, now) {
     shift.overlapping && { label: 'Overlap: not counted', color: 'error' },
     !shift.overlapping &&
       isShiftTooLong(shift, now) && { label: `Over ${limits.MAX_SHIFT_HOURS} h`, color: 'warning' },
+    shift.disputed && { label: 'Reports differ', color: 'warning' },
     shift.needsConfirmation && { label: 'Sent late: not confirmed', color: 'warning' },
     isShiftOpen(shift) && shift.breakStartedAt && { label: 'On a break', color: 'info' },
     correction && {
@@ -33,10 +36,13 @@ export function ShiftRow({ shift, now, showsName, onPress }) {
       subtitle={joinDetails(
         capitaliseText(formatRelativeDay(shift.start, now)),
         showsName && times,
+        shift.end &&
+          !isSameDay(shift.start, shift.end) &&
+          `Ends ${formatRelativeDay(shift.end, now)}`,
         shift.breakMinutes > 0 && `${shift.breakMinutes} min break`,
       )}
-      value={
-        isShiftCounted(shift) ? formatWorkedTime(sumWorkedMinutes([shift], now)) : NULL_VALUE_TEXT
+      trailing={
+        <HoursFigure minuteCount={isShiftCounted(shift) ? getWorkedMinutes(shift, now) : null} />
       }
       leading={showsName && <UserAvatar name={shift.userName} />}
       onPress={onPress}>
@@ -49,5 +55,17 @@ export function ShiftRow({ shift, now, showsName, onPress }) {
         </InlineGroup>
       )}
     </ListRow>
+  );
+}
+
+/** A shift from a manager's list, which opens in the editor if they may correct it. */
+export function TeamShiftRow({ shift, ...rowProps }) {
+  const navigation = useNavigation();
+  return (
+    <ShiftRow
+      shift={shift}
+      {...rowProps}
+      onPress={() => navigation.navigate(shift.canCorrect ? 'ShiftEditor' : 'Shift', { shift })}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { convertToOptions } from '../../config/labels';
 import { getDelayedReceipt } from '../../domain/shifts';
 import { formatDayAndTime } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/formatText';
@@ -10,3 +11,5 @@ export function describeDelayedReceipts(shift, now) {
   });
   return joinDetails(...texts);
 }
+
+export const SHIFT_PERIOD_OPTIONS = convertToOptions({ week: 'Week', month: 'Month' });

@@ -20,7 +20,7 @@ import { FormTypeTile } from './FormTypeTile';
 import { RowFigure } from './RowFigure';
 import { TaskBadges } from './TaskBadges';
 import { TaskScore } from './TaskScore';
-import { describeTaskStatus } from './taskStatus';
+import { useTaskStatus } from './taskStatus';
 
 /** The reviewer's comment, a test's time limit or the number of responses to a survey. */
 function selectNote(state, task) {
@@ -73,13 +73,14 @@ export function OwnTaskRow({ task, now }) {
   const navigation = useNavigation();
   const note = useSelector(state => selectNote(state, task));
   const user = useCurrentUser();
+  const status = useTaskStatus(task, now);
   const isOpen = isTaskOpen(task);
   const Figure = isOpen ? TaskDeadline : TaskScore;
   return (
     <ListRow
       title={task.templateName}
       leading={<FormTypeTile type={task.type} />}
-      trailing={<Figure task={task} status={describeTaskStatus(task, now)} now={now} />}
+      trailing={<Figure task={task} status={status} now={now} />}
       hasChevron={false}
       onPress={() => navigation.navigate(isOpen ? 'TaskFill' : 'Result', { taskId: task.id })}>
       <DetailText numberOfLines={2}>

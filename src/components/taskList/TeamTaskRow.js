@@ -8,7 +8,7 @@ import { ListRow, SelectableRow } from '../ui';
 import { FormTypeTile } from './FormTypeTile';
 import { TaskBadges } from './TaskBadges';
 import { TaskScore } from './TaskScore';
-import { describeTaskStatus } from './taskStatus';
+import { useTaskStatus } from './taskStatus';
 
 /** A task in a manager's list. With a boolean `isSelected` the row is a checkbox. */
 export function TeamTaskRow({
@@ -20,6 +20,7 @@ export function TeamTaskRow({
   onPress,
   children,
 }) {
+  const status = useTaskStatus(task, now);
   const isSelectable = isSelected !== undefined;
   const RowComponent = isSelectable ? SelectableRow : ListRow;
   return (
@@ -28,9 +29,7 @@ export function TeamTaskRow({
       title={formatTaskTitle(task)}
       subtitle={joinDetails(formatAssignee(task), formatTaskTime(task, now, isTimeOnly))}
       leading={<FormTypeTile type={task.type} />}
-      trailing={
-        <TaskScore task={task} status={showsStatus ? describeTaskStatus(task, now) : undefined} />
-      }
+      trailing={<TaskScore task={task} status={showsStatus ? status : undefined} />}
       hasChevron={false}
       onPress={onPress}>
       <TaskBadges task={task}>{children}</TaskBadges>

@@ -1,8 +1,10 @@
 import { differenceInMinutes, isSameDay } from 'date-fns';
+import { useSelector } from 'react-redux';
 
 import { TASK_STATUSES } from '../../config/labels';
 import { isTaskOpen } from '../../domain/tasks';
 import { hasTaskOpened, isTaskMissed, isTaskOverdue } from '../../domain/taskWindows';
+import { selectOnlyAdminId } from '../../store/directory/directorySelectors';
 import { formatClockTime, formatDayAndMonth } from '../../utils/formatDates';
 
 /** @import { Task } from '../../domain/types' */
@@ -14,7 +16,7 @@ const DUE_SOON_MINUTES = 60;
  *
  * @param {Task} task
  */
-export function describeTaskStatus(task, now) {
+function describeTaskStatus(task, now) {
   if (task.cancelledAt) {
     return { label: task.cancellationCause === 'away' ? 'Away' : 'Cancelled', color: 'neutral' };
   }
@@ -44,4 +46,12 @@ export function describeTaskStatus(task, now) {
   return task.dueAt && minuteCount < DUE_SOON_MINUTES
     ? { label: `In ${minuteCount} min`, color: 'warning' }
     : TASK_STATUSES[task.status];
+}
+
+export function useTaskStatus(task, now) {
+  const status = describeTaskStatus(task, now);
+  const hasNoReviewer = useSelector(selectOnlyAdminId) === task.assigneeId;
+  return hasNoReviewer && status === TASK_STATUSES.submitted
+    ? { label: 'No review needed', color: 'neutral' }
+    : status;
 }

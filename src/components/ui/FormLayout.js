@@ -35,7 +35,7 @@ export function FormLayout({
           />
         </>
       }>
-      <DiscardGuard isDirty={isDirty && !submission.isSaved} onDiscard={onDiscard} />
+      <DiscardGuard isDirty={isDirty} submission={submission} onDiscard={onDiscard} />
       <ScrollBody>{children}</ScrollBody>
     </ScreenLayout>
   );

@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 
 import { useOpenSheet } from '../../hooks/contexts';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { showSavingMessage } from '../../utils/showMessage';
 import { BottomSheet } from './BottomSheet';
 import { DiscardSheet } from './DiscardSheet';
 import { SheetActions } from './SheetActions';
@@ -14,8 +15,16 @@ export function FormSheet({ title, form, onSubmit, onClose, children, ...actionP
     await onSubmit(values);
     onClose();
   });
-  const requestClose = () =>
-    isDirty ? openSheet(DiscardSheet, { onConfirm: onClose }) : onClose();
+
+  function requestClose() {
+    if (submission.isRunning) {
+      showSavingMessage();
+    } else if (isDirty) {
+      openSheet(DiscardSheet, { saveError: submission.error, onConfirm: onClose });
+    } else {
+      onClose();
+    }
+  }
   return (
     <BottomSheet
       title={title}

@@ -18,6 +18,7 @@ import { CURRENT_WEEK } from '../../domain/periods';
 import { groupWeekShifts, isShiftOpen, sumWorkedMinutes } from '../../domain/shifts';
 import { useRuntime } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
+import { selectOrganisation } from '../../store/account/accountSlice';
 import { selectShifts } from '../../store/shifts/shiftSelectors';
 import { selectHasSynced } from '../../store/sync/syncSlice';
 import { formatFullDay, formatPeriodLabel } from '../../utils/formatDates';
@@ -26,12 +27,13 @@ import { NULL_VALUE_TEXT } from '../../utils/formatNumbers';
 
 const WEEK_ROW = { id: 'week' };
 
-export function TimeClockScreen() {
+export function TimeClockScreen({ navigation }) {
   const now = useNow();
   const { requestSync } = useRuntime();
   const shifts = useSelector(selectShifts);
   const hasSynced = useSelector(selectHasSynced);
-  const days = groupWeekShifts(shifts, now).map(day => ({
+  const organisation = useSelector(selectOrganisation);
+  const days = groupWeekShifts(shifts, now, organisation?.utcOffsetMinutes).map(day => ({
     ...day,
     minuteCount: sumWorkedMinutes(day.shifts, now),
   }));
@@ -51,7 +53,7 @@ export function TimeClockScreen() {
         <AppText variant="headline" role="heading" aria-label={`Week total ${weekTotal}`}>
           {weekTotal}
         </AppText>
-        <DetailText>{formatPeriodLabel(CURRENT_WEEK, now)}</DetailText>
+        <DetailText>{formatPeriodLabel(CURRENT_WEEK, days[0].date)}</DetailText>
       </InlineGroup>
       <WeekBars days={days} now={now} />
     </PaddedRow>
@@ -64,7 +66,17 @@ export function TimeClockScreen() {
           { title: 'This week', items: [WEEK_ROW] },
           { title: 'Earlier shifts', items: shifts.filter(shift => !isCurrent(shift)).reverse() },
         ]}
-        renderRow={row => (row === WEEK_ROW ? weekSummary : <ShiftRow shift={row} now={now} />)}
+        renderRow={row =>
+          row === WEEK_ROW ? (
+            weekSummary
+          ) : (
+            <ShiftRow
+              shift={row}
+              now={now}
+              onPress={() => navigation.navigate('Shift', { shift: row })}
+            />
+          )
+        }
         header={
           <>
             <SyncBanner />

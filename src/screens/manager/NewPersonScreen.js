@@ -27,10 +27,9 @@ export function NewPersonScreen() {
   });
 
   async function addPerson(values) {
-    const user = await createUser(values);
-    await new Promise(onDone =>
-      openSheet(CredentialsSheet, { user, temporaryPassword: values.temporaryPassword, onDone }),
-    );
+    const temporaryPassword = values.temporaryPassword.trim();
+    const user = await createUser({ ...values, temporaryPassword });
+    await new Promise(onDone => openSheet(CredentialsSheet, { user, temporaryPassword, onDone }));
   }
 
   return (

@@ -137,7 +137,7 @@ export function PasteListScreen({ route }) {
           </EqualColumns>
         </>
       }>
-      <DiscardGuard isDirty={pastedText !== '' && !submission.isSaved} />
+      <DiscardGuard isDirty={pastedText !== ''} submission={submission} />
       <GroupedList
         groups={[
           {

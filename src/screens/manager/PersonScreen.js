@@ -29,6 +29,14 @@ export function PersonScreen({ navigation, route }) {
     showMessage('Changes saved');
   }
 
+  function openResetSheet() {
+    if (form.getValues('login') === login) {
+      openSheet(PasswordResetSheet, { user });
+    } else {
+      showMessage('Save the new login first, then reset the password.', 'error');
+    }
+  }
+
   function openActivationSheet() {
     openSheet(ActivationSheet, {
       user,
@@ -55,7 +63,7 @@ export function PersonScreen({ navigation, route }) {
             icon="lock-reset"
             title="Reset password"
             subtitle={user.passwordChangeRequired && 'They still have a temporary password'}
-            onPress={() => openSheet(PasswordResetSheet, { user })}
+            onPress={openResetSheet}
           />
           {user.active ? (
             <ListRow

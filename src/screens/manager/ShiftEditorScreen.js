@@ -1,9 +1,14 @@
-import { addHours, min, startOfHour, startOfMinute, subDays } from 'date-fns';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { CorrectionHistory } from '../../components/shifts/CorrectionHistory';
-import { describeDelayedReceipts } from '../../components/shifts/shiftText';
-import { OfflineAlert } from '../../components/sync/OfflineAlert';
+import { ShiftAlerts } from '../../components/shifts/ShiftAlerts';
+import {
+  buildShiftValues,
+  moveEndWithStart,
+  resolveNewEnd,
+} from '../../components/shifts/shiftFormValues';
+import { useShiftSave } from '../../components/shifts/useShiftSave';
 import {
   DateTimeSection,
   FormField,
@@ -16,108 +21,86 @@ import {
 } from '../../components/ui';
 import { convertToOptions } from '../../config/labels';
 import limits from '../../domain/limits.json';
-import { isShiftOpen, isShiftTooLong } from '../../domain/shifts';
-import { useCreateEndpoint, useEndpoint } from '../../hooks/useEndpoint';
+import { getWorkedMinutes } from '../../domain/shifts';
 import { useNow } from '../../hooks/useNow';
+import { useServerQuery } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
+import { formatDecimalHours, formatWorkedTime } from '../../utils/formatDurations';
 import { createRequiredRule } from '../../utils/formRules';
-import { showMessage } from '../../utils/showMessage';
 
-const SUGGESTED_SHIFT_HOURS = 8;
 const MAX_BREAK_MINUTES = 999;
-const STATES = convertToOptions({ closed: 'Finished', open: 'Still on shift', voided: 'Void' });
+const NEW_SHIFT_STATES = convertToOptions({ closed: 'Finished', open: 'Still on shift' });
+const STATES = [...NEW_SHIFT_STATES, { value: 'voided', label: 'Void' }];
 
-function buildInitialValues(shift, now) {
-  const start = shift.id ? new Date(shift.start) : startOfHour(subDays(now, 1));
-  return {
-    state: shift.id && isShiftOpen(shift) && !isShiftTooLong(shift, now) ? 'open' : 'closed',
-    start,
-    end: shift.end
-      ? new Date(shift.end)
-      : startOfMinute(min([addHours(start, SUGGESTED_SHIFT_HOURS), now])),
-    breakMinutes: shift.breakMinutes ?? 0,
-    reason: shift.needsConfirmation ? 'Times confirmed' : '',
-  };
-}
-
-/** Corrects `shift`, or adds one for its user if it has no id. */
+/** Corrects `shift`, or adds one for its user if it has no id. Unedited fields follow the server. */
 export function ShiftEditorScreen({ route }) {
-  const { shift } = route.params;
+  const { id: shiftId, revision: openedRevision } = route.params.shift;
   const now = useNow();
-  const addShift = useCreateEndpoint(endpoints.addShift);
-  const correctShift = useEndpoint(endpoints.correctShift);
-  const voidShift = useEndpoint(endpoints.voidShift);
-  const form = useForm({ defaultValues: buildInitialValues(shift, now) });
+  const [openedAt] = useState(now);
+  const { data: latestShift } = useServerQuery(
+    endpoints.readShift,
+    { shiftId },
+    { skip: !shiftId },
+  );
+  const hasChanged = latestShift?.revision > openedRevision;
+  const shift = hasChanged ? latestShift : route.params.shift;
+  const initialValues = useMemo(() => buildShiftValues(shift, openedAt), [openedAt, shift]);
+  const form = useForm({ values: initialValues, resetOptions: { keepDirtyValues: true } });
   const { control } = form;
-  const state = useWatch({ control, name: 'state' });
+  const values = useWatch({ control });
+  const { state } = values;
+  const saveShift = useShiftSave(shift, initialValues);
+  const minuteCount = getWorkedMinutes({ ...values, end: state === 'open' ? now : values.end });
+  const setField = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
-  async function saveShift({ start, end, breakMinutes, reason }) {
-    const times = {
-      start: start.toISOString(),
-      end: state === 'open' ? null : end.toISOString(),
-      breakMinutes,
-    };
-    if (!shift.id) {
-      await addShift({ ...times, userId: shift.userId, reason });
-    } else if (state === 'voided') {
-      await voidShift({ shiftId: shift.id, reason });
-    } else {
-      await correctShift({ ...times, shiftId: shift.id, baseRevision: shift.revision, reason });
-    }
-    showMessage('Shift saved');
+  function changeStart(start) {
+    setField('end', moveEndWithStart(values, start));
+    setField('start', start);
   }
 
   return (
     <FormLayout
-      title={shift.id ? 'Correct a shift' : 'Add a shift'}
+      title={shiftId ? 'Correct a shift' : 'Add a shift'}
       subtitle={shift.userName}
       form={form}
+      summary={
+        state !== 'voided' && (
+          <InlineAlert
+            color="primary"
+            icon="timer-outline"
+            message={`${formatWorkedTime(minuteCount)} worked (${formatDecimalHours(minuteCount)})${state === 'open' ? ' so far' : ''}`}
+          />
+        )
+      }
       submitLabel={state === 'voided' ? 'Void shift' : 'Save shift'}
-      onSubmit={saveShift}>
-      <OfflineAlert message="You are offline. Changes need a connection." />
-      {shift.end === null && state === 'closed' && (
-        <InlineAlert
-          color="warning"
-          icon="clock-alert-outline"
-          message="No clock-out was recorded. The end below is only a suggestion."
-        />
-      )}
-      {shift.needsConfirmation && (
-        <InlineAlert
-          color="warning"
-          icon="clock-alert-outline"
-          title="Sent over a day late"
-          message={`${describeDelayedReceipts(shift, now)}. Save the shift to confirm its times.`}
-        />
-      )}
-      {shift.overlapping && (
-        <InlineAlert
-          color="warning"
-          message="This shift overlaps another, so it does not count. Change its times, or void it."
-        />
-      )}
-      {shift.voidedAt && (
-        <InlineAlert
-          color="neutral"
-          icon="cancel"
-          message="This shift is void. Saving it with times makes it count again."
-        />
-      )}
-      {shift.id && (
-        <FormField
-          component={SegmentedInput}
-          control={control}
-          name="state"
-          label="State"
-          options={STATES}
-          hint={state === 'voided' && 'A void shift stays on record and counts no hours.'}
-        />
-      )}
+      onSubmit={submittedValues => saveShift(submittedValues, now)}>
+      <ShiftAlerts shift={shift} state={state} hasChanged={hasChanged} now={now} />
+      <FormField
+        component={SegmentedInput}
+        control={control}
+        name="state"
+        label="State"
+        options={shiftId ? STATES : NEW_SHIFT_STATES}
+        hint={state === 'voided' && 'A void shift stays on record and counts no hours.'}
+      />
       {state !== 'voided' && (
-        <FormField component={DateTimeSection} control={control} name="start" title="Start" />
+        <FormField
+          component={DateTimeSection}
+          control={control}
+          name="start"
+          title="Start"
+          onChange={changeStart}
+        />
       )}
       {state === 'closed' && (
-        <FormField component={DateTimeSection} control={control} name="end" title="End" />
+        <FormField
+          component={DateTimeSection}
+          control={control}
+          name="end"
+          title="End"
+          onChange={end => setField('end', resolveNewEnd(values, end))}
+        />
       )}
       {state !== 'voided' && (
         <SurfaceCard>
@@ -139,9 +122,7 @@ export function ShiftEditorScreen({ route }) {
         rules={createRequiredRule('Give a reason.')}
         maxLength={limits.MAX_NAME_LENGTH}
       />
-      {shift.corrections?.length > 0 && (
-        <CorrectionHistory corrections={shift.corrections} now={now} />
-      )}
+      <CorrectionHistory shift={shift} now={now} />
     </FormLayout>
   );
 }

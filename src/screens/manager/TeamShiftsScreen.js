@@ -1,10 +1,16 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { DepartmentChip } from '../../components/people/DepartmentChip';
 import { PeriodStepper } from '../../components/reports/PeriodStepper';
-import { ShiftRow } from '../../components/shifts/ShiftRow';
+import { PeriodTabs } from '../../components/reports/PeriodTabs';
+import { HoursRow } from '../../components/shifts/HoursRow';
+import { TeamShiftRow } from '../../components/shifts/ShiftRow';
+import { SHIFT_PERIOD_OPTIONS } from '../../components/shifts/shiftText';
 import { QueryFallback } from '../../components/sync/QueryFallback';
 import { ServerList } from '../../components/sync/ServerList';
 import {
+  InlineGroup,
   LinkButton,
   ListRow,
   PaddedRow,
@@ -16,40 +22,43 @@ import { convertToPeriodParams, CURRENT_WEEK } from '../../domain/periods';
 import { useNow } from '../../hooks/useNow';
 import { useServerList } from '../../hooks/useServerQuery';
 import * as endpoints from '../../services/endpoints';
-import { formatWorkedTime } from '../../utils/formatDurations';
-import { formatCount } from '../../utils/formatNumbers';
+
+function buildShiftRows(list, now) {
+  const rows = list.items.map(shift => ({
+    id: shift.id,
+    content: <TeamShiftRow shift={shift} now={now} showsName />,
+  }));
+  if (list.error) {
+    const content = (
+      <ListRow
+        title={list.data ? 'These may be out of date' : 'Could not load these'}
+        titleColor="error"
+        action={<LinkButton label="Retry" onPress={list.refetch} />}
+      />
+    );
+    return [...rows, { id: 'error', content }];
+  }
+  return list.hasNextPage
+    ? [
+        ...rows,
+        { id: 'more', content: <LinkButton label="Show more" onPress={list.loadNextPage} /> },
+      ]
+    : rows;
+}
 
 export function TeamShiftsScreen({ navigation }) {
   const now = useNow();
   const [period, setPeriod] = useState(CURRENT_WEEK);
-  const flaggedShifts = useServerList(endpoints.listShifts, { state: 'flagged' });
-  const openShifts = useServerList(endpoints.listShifts, { state: 'open' });
-  const hours = useServerList(endpoints.listHours, convertToPeriodParams(period, now));
-
-  function buildShiftRows(list) {
-    const rows = list.items.map(shift => ({
-      id: shift.id,
-      content: (
-        <ShiftRow
-          shift={shift}
-          now={now}
-          showsName
-          onPress={
-            shift.canCorrect ? () => navigation.navigate('ShiftEditor', { shift }) : undefined
-          }
-        />
-      ),
-    }));
-    return list.hasNextPage
-      ? [
-          ...rows,
-          { id: 'more', content: <LinkButton label="Show more" onPress={list.loadNextPage} /> },
-        ]
-      : rows;
-  }
+  const [departmentId, setDepartmentId] = useState(null);
+  const flaggedShifts = useServerList(endpoints.listShifts, { state: 'flagged', departmentId });
+  const openShifts = useServerList(endpoints.listShifts, { state: 'open', departmentId });
+  const hours = useServerList(endpoints.listHours, {
+    ...convertToPeriodParams(period, now),
+    departmentId,
+  });
 
   const stepperRow = {
-    id: 'week',
+    id: 'period',
     content: (
       <PaddedRow>
         <PeriodStepper period={period} onChange={setPeriod} />
@@ -60,10 +69,9 @@ export function TeamShiftsScreen({ navigation }) {
   const hourRows = hours.items.map(person => ({
     id: person.id,
     content: (
-      <ListRow
+      <HoursRow
+        hours={person}
         title={person.displayName}
-        subtitle={formatCount(person.shiftCount, 'shift')}
-        value={formatWorkedTime(person.workedMinutes)}
         leading={<UserAvatar name={person.displayName} />}
         onPress={() => navigation.navigate('PersonShifts', { person, period })}
       />
@@ -71,12 +79,21 @@ export function TeamShiftsScreen({ navigation }) {
   }));
 
   return (
-    <ScreenLayout header={<StackHeader title="Team shifts" />}>
+    <ScreenLayout
+      header={<StackHeader title="Team shifts" />}
+      toolbar={
+        <InlineGroup>
+          <View style={styles.periodTabs}>
+            <PeriodTabs period={period} options={SHIFT_PERIOD_OPTIONS} onChange={setPeriod} />
+          </View>
+          <DepartmentChip value={departmentId} onChange={setDepartmentId} />
+        </InlineGroup>
+      }>
       <ServerList
         list={hours}
         groups={[
-          { title: 'Flagged', items: buildShiftRows(flaggedShifts) },
-          { title: 'On shift now', items: buildShiftRows(openShifts) },
+          { title: 'Flagged', items: buildShiftRows(flaggedShifts, now) },
+          { title: 'On shift now', items: buildShiftRows(openShifts, now) },
           { title: 'Hours per person', items: [stepperRow, ...hourRows] },
         ]}
         renderRow={row => row.content}
@@ -84,3 +101,7 @@ export function TeamShiftsScreen({ navigation }) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  periodTabs: { flexGrow: 1, minWidth: 130 },
+});

@@ -1,7 +1,7 @@
 // The synced records that only managers hold.
 import { createSelector } from '@reduxjs/toolkit';
 
-import { hasManagerRole } from '../../domain/roles';
+import { hasAdminRole, hasManagerRole } from '../../domain/roles';
 import { sortByText } from '../../utils/collections';
 import { selectCurrentUser } from '../account/accountSlice';
 
@@ -51,3 +51,9 @@ export const selectActiveUsers = createSelector([selectUsersById], users =>
     user => user.displayName,
   ),
 );
+
+/** Null if the organisation has several active admins, or the phone holds no users. */
+export const selectOnlyAdminId = createSelector([selectActiveUsers], users => {
+  const admins = users.filter(hasAdminRole);
+  return admins.length === 1 ? admins[0].id : null;
+});

@@ -18,11 +18,14 @@ function listRecordWrites(state, recordId) {
 }
 
 function mergeBodies(earlierBody, laterBody) {
+  const concatenateField = name =>
+    earlierBody[name] && { [name]: [...earlierBody[name], ...(laterBody[name] ?? [])] };
   return {
     ...earlierBody,
     ...laterBody,
     changes: mergeChanges(earlierBody.changes, laterBody.changes),
-    ...(earlierBody.notes && { notes: [...earlierBody.notes, ...(laterBody.notes ?? [])] }),
+    ...concatenateField('notes'),
+    ...concatenateField('breaks'),
   };
 }
 

@@ -1,20 +1,21 @@
 import { max } from 'date-fns';
 import { v4 as generateId } from 'uuid';
 
-import { MINUTE_MS } from '../../domain/shifts';
+import { getBreakMinutes } from '../../domain/shifts';
 import { queueFieldEdit } from '../queue/queueThunks';
 import { getCorrectedTime } from '../sync/syncSlice';
 import { selectOpenShift } from './shiftSelectors';
 
 // Each thunk checks the current state, so that a double tap has no second effect.
-function editOpenShift(buildFields) {
+function editOpenShift(buildEdit) {
   return (dispatch, getState) => {
     const shift = selectOpenShift(getState());
-    const fields =
+    const edit =
       shift &&
-      buildFields(shift, max([getCorrectedTime(getState()), shift.breakStartedAt ?? shift.start]));
-    if (fields) {
-      dispatch(queueFieldEdit('shift', shift, fields));
+      buildEdit(shift, max([getCorrectedTime(getState()), shift.breakStartedAt ?? shift.start]));
+    if (edit) {
+      const { breaks, ...fields } = edit;
+      dispatch(queueFieldEdit('shift', shift, fields, breaks && { breaks }));
     }
   };
 }
@@ -48,7 +49,8 @@ export function endBreak() {
     ({ breakStartedAt, breakMinutes }, now) =>
       breakStartedAt && {
         breakStartedAt: null,
-        breakMinutes: breakMinutes + Math.round((now - new Date(breakStartedAt)) / MINUTE_MS),
+        breakMinutes: breakMinutes + getBreakMinutes(breakStartedAt, now),
+        breaks: [{ start: breakStartedAt, end: now.toISOString() }],
       },
   );
 }

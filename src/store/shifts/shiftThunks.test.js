@@ -23,7 +23,10 @@ test('a double tap on Clock in opens one shift', async () => {
 });
 
 test('18:30 to 07:10 is one shift of 12:40, on the day on which it starts', async () => {
-  const shifts = await recordShifts({ '2027-03-11T18:30': clockIn, '2027-03-12T07:10': clockOut });
+  const shifts = await recordShifts({
+    '2027-03-11T18:30Z': clockIn,
+    '2027-03-12T07:10Z': clockOut,
+  });
 
   const days = groupWeekShifts(shifts, new Date());
 
@@ -62,4 +65,24 @@ test('a clock-in made offline is sent once the phone is back online', async () =
   await scenario.advanceTime(MAX_DELAY_MS);
 
   expect(scenario.api.shifts).toMatchObject([{ start }]);
+});
+
+test('a shift that starts on Sunday for the phone belongs to the organisation’s Monday', async () => {
+  const shifts = await recordShifts({
+    '2027-03-14T23:30Z': clockIn,
+    '2027-03-15T07:00Z': clockOut,
+  });
+
+  const [monday] = groupWeekShifts(shifts, new Date(), 60);
+
+  expect(sumWorkedMinutes(monday.shifts)).toBe(7 * 60 + 30);
+});
+
+test('09:00 to 17:00 is 8:00, whatever the seconds', async () => {
+  const shifts = await recordShifts({
+    '2027-03-11T09:00:50': clockIn,
+    '2027-03-11T17:00:10': clockOut,
+  });
+
+  expect(sumWorkedMinutes(shifts)).toBe(8 * 60);
 });

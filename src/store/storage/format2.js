@@ -51,6 +51,19 @@ function convertTask(task) {
   };
 }
 
+function convertShift(shift) {
+  const corrections = shift.corrections.map((correction, index) => {
+    const next = shift.corrections[index + 1];
+    return {
+      ...correction,
+      newStart: next ? next.previousStart : shift.start,
+      newEnd: next ? next.previousEnd : shift.end,
+      newBreakMinutes: next ? next.previousBreakMinutes : shift.breakMinutes,
+    };
+  });
+  return { ...shift, corrections };
+}
+
 function listPreviousPhotoIds(entries, write, itemId) {
   const collection = write.type === 'task' ? 'tasks' : 'requests';
   const record = entries[`records/${collection}/${write.recordId}`];
@@ -89,6 +102,7 @@ function convertWrite(write, entries) {
 const CONVERTERS_BY_KEY_PREFIX = {
   checkpoint: checkpoint => ({ ...checkpoint, cursor: '' }),
   'records/tasks/': convertTask,
+  'records/shifts/': convertShift,
   'records/templates/': convertTemplate,
   'records/templateVersions/': convertTemplate,
   'templateDrafts/byId/': convertTemplateDraft,
