@@ -1,5 +1,5 @@
 from datetime import date, datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from dev.demo.context import DemoContext
 
@@ -9,10 +9,18 @@ HISTORY_DURATION = timedelta(days=21)
 OPEN_SHIFT_MINUTES = {"ana": 151, "priya": 95, "jun": 19 * 60}
 
 
-def record_shift(demo: DemoContext, login: str, at: datetime, **fields: object) -> None:
+def change_shift(
+    demo: DemoContext, login: str, shift_id: UUID, at: datetime, **fields: object
+) -> None:
     demo.push_write(
-        login, at, type="shift", record_id=uuid4(), changes=[fields | {"changed_at": at}]
+        login, at, type="shift", record_id=shift_id, changes=[fields | {"changed_at": at}]
     )
+
+
+def clock_in(demo: DemoContext, login: str, start: datetime) -> UUID:
+    shift_id = uuid4()
+    change_shift(demo, login, shift_id, start, start=start)
+    return shift_id
 
 
 def simulate_shifts(demo: DemoContext, day: date) -> None:
@@ -22,16 +30,10 @@ def simulate_shifts(demo: DemoContext, day: date) -> None:
         latest_end = demo.now - timedelta(minutes=OPEN_SHIFT_MINUTES.get(login, 0))
         is_working_day = (day.weekday() + index) % 7 < 5
         if is_working_day and demo.now - HISTORY_DURATION < end < latest_end:
-            record_shift(
-                demo,
-                login,
-                end,
-                start=start,
-                end=end,
-                break_minutes=demo.random.choice((15, 30, 30)),
-            )
+            shift_id, break_minutes = clock_in(demo, login, start), demo.random.choice((15, 30, 30))
+            change_shift(demo, login, shift_id, end, end=end, break_minutes=break_minutes)
 
 
 def create_current_shifts(demo: DemoContext) -> None:
     for login, minute_count in OPEN_SHIFT_MINUTES.items():
-        record_shift(demo, login, demo.now, start=demo.now - timedelta(minutes=minute_count))
+        clock_in(demo, login, demo.now - timedelta(minutes=minute_count))

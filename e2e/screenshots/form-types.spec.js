@@ -33,7 +33,7 @@ test('test and survey', async ({ launchPhone }) => {
   }
   await phone.pressButtons('Finish');
   await captureScreen(phone, 'survey-thanks');
-  await phone.restartApp();
+  await phone.getButton('Hold to leave the survey').click({ delay: 2_000 });
   await phone.selectTab('Done');
   await phone.pressButtons(/^Guest feedback/);
   await captureScreen(phone, 'survey-result');

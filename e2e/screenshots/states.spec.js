@@ -58,6 +58,8 @@ test('denied camera and full disk', async ({ manager, employee, launchPhone }) =
   });
   await form.selectAnswers({ 'Floor is dry': 'Yes' });
   await captureScreen(phone, 'state-disk-full');
+  await phone.page.close();
+  phone.pageErrors = phone.pageErrors.filter(error => !error.includes('The disk is full'));
 });
 
 test('forced sign-out with unsent work', async ({ manager, employee, launchPhone }) => {

@@ -60,6 +60,7 @@ def test_push_makes_no_more_queries_for_more_submissions(
 ):
     writes = [build_submission(assign_task(manager, template, employee)) for _ in range(6)]
 
+    employee.get("/sync")  # Caches the template's items.
     single_count = count_queries(lambda: employee.post("/sync", writes=writes[:1]))
 
     assert count_queries(lambda: employee.post("/sync", writes=writes[1:])) == single_count

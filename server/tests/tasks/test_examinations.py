@@ -159,8 +159,8 @@ def test_stored_not_applicable_answer_fails_a_critical_question(engine, manager,
     task = assign_task(manager, template, employee)
     with Session(engine) as session, session.begin():
         version = session.get_one(TemplateVersion, (UUID(template["id"]), 1))
-        version.items = [
-            item.model_copy(update={"allow_not_applicable": True}) for item in version.items
+        version.stored_items = [
+            item.model_copy(update={"allow_not_applicable": True}) for item in version.stored_items
         ]
         session.get_one(Task, UUID(task["id"])).answers = [
             Answer(item_id=version.items[0].id, not_applicable=True)

@@ -1,11 +1,14 @@
 """Request-scoped dependencies that every router uses."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from tickwell.access.login_sessions import Authentication, authenticate_session
@@ -14,7 +17,7 @@ from tickwell.access.tokens import decode_access_token
 from tickwell.core.clock import Clock
 from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.core.settings import ApiSettings
-from tickwell.core.transactions import Database
+from tickwell.core.transactions import Database, ResultT
 
 
 async def get_settings(request: Request) -> ApiSettings:
@@ -56,11 +59,15 @@ def authenticate_request(
 CurrentAuthentication = Annotated[Authentication, Depends(authenticate_request)]
 
 
-async def get_actor(authentication: CurrentAuthentication) -> Actor:
+def require_own_password(authentication: Authentication) -> Actor:
     if authentication.password_change_required:
         message = "The temporary password must be replaced through POST /auth/password"
         raise ApiError(ErrorCode.PASSWORD_CHANGE_REQUIRED, message)
     return authentication.actor
+
+
+async def get_actor(authentication: CurrentAuthentication) -> Actor:
+    return require_own_password(authentication)
 
 
 async def get_client_address(request: Request) -> str:
@@ -86,7 +93,39 @@ DetachedAuthentication = Annotated[Authentication, Depends(authenticate_detached
 
 
 async def get_detached_actor(authentication: DetachedAuthentication) -> Actor:
-    return await get_actor(authentication)
+    return require_own_password(authentication)
 
 
 DetachedActor = Annotated[Actor, Depends(get_detached_actor)]
+
+
+@dataclass(frozen=True)
+class Transaction:
+    """Authenticates, runs a service and commits in one visit to the thread pool, instead of four.
+
+    The most frequent routes use it in place of DatabaseSession and CurrentActor.
+    """
+
+    database: Database
+    engine: Engine
+    login_session_id: UUID
+    now: datetime
+
+    async def run_service(self, service: Callable[..., ResultT], **arguments: object) -> ResultT:
+        def call_service(session: Session) -> ResultT:
+            actor = require_own_password(authenticate_session(session, self.login_session_id))
+            return service(session, actor=actor, now=self.now, **arguments)
+
+        return await self.database.run_on_engine(self.engine, call_service)
+
+
+async def get_transaction(request: Request, token: BearerToken) -> Transaction:
+    state, now = request.app.state, await get_request_time(request)
+    login_session_id = decode_access_token(
+        token.credentials, secret=state.settings.jwt_secret, now=now
+    )
+    engine = state.database.snapshot_engine if request.method == "GET" else state.database.engine
+    return Transaction(state.database, engine, login_session_id, now)
+
+
+ActorTransaction = Annotated[Transaction, Depends(get_transaction)]

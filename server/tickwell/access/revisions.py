@@ -18,7 +18,7 @@ ADVANCE_STATEMENT = (
     .where(Organisation.id == bindparam("org_id"))
     .values(revision=Organisation.revision + 1)
     .returning(Organisation.revision, func.pg_notify(CHANGE_CHANNEL, NOTIFICATION_PAYLOAD))
-    .execution_options(synchronize_session=False)
+    .execution_options(dml_strategy="core_only")
 )
 
 

@@ -162,11 +162,6 @@ def is_staff_member(session: Session, actor: Actor, user_id: UUID) -> bool:
     return session.scalar(statement) is not None
 
 
-def can_review(session: Session, actor: Actor, assignee_id: UUID) -> bool:
-    """Nobody reviews their own tasks, not even an admin."""
-    return assignee_id != actor.id and is_staff_member(session, actor, assignee_id)
-
-
 def can_edit_user(actor: Actor, user: User, staff_ids: set[UUID]) -> bool:
     return user.id in staff_ids and (actor.is_admin or not user.is_manager)
 

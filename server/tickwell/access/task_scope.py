@@ -3,7 +3,7 @@
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_
+from sqlalchemy import ColumnElement, and_, any_, func, literal_column, or_, true
 
 from tickwell.access import scope
 from tickwell.access.scope import Actor
@@ -34,11 +34,13 @@ def build_task_scope_condition(actor: Actor) -> ColumnElement[bool]:
         return (Task.assignee_id == actor.id) | build_assignment_condition(actor.id)
     if actor.is_admin:
         return Task.org_id == actor.org_id
-    scope_ids = scope.select_scope_ids(actor)
+    scope_ids = func.array(scope.select_scope_ids(actor).scalar_subquery())
+    # The first term follows from the second, but an index covers it.
+    is_shared_in_scope = (Task.member_ids + Task.former_member_ids).overlap(scope_ids) & or_(
+        Task.member_ids.overlap(scope_ids), Task.submitter_id == any_(scope_ids)
+    )
     return (Task.org_id == actor.org_id) & or_(
-        Task.assignee_id.in_(scope_ids),
-        Task.submitter_id.in_(scope_ids),
-        Task.member_ids.overlap(func.array(scope_ids.scalar_subquery())),
+        Task.assignee_id == any_(scope_ids), is_shared_in_scope
     )
 
 
@@ -52,6 +54,19 @@ def build_task_read_condition(actor: Actor) -> ColumnElement[bool]:
         REPORTING_DEPARTMENT_ID.in_([actor.department_id]),
         Task.submitted_at.is_not(None),
         Task.type.not_in(EXAMINATION_TYPES),
+    )
+
+
+@lru_cache(maxsize=scope.ACTOR_CACHE_SIZE)
+def build_reviewable_condition(actor: Actor) -> ColumnElement[bool]:
+    """Nobody reviews their own submission, not even an admin."""
+    return and_(
+        Task.org_id == actor.org_id,
+        Task.cancelled_at.is_(None),
+        # A survey's later responses need a review only if they have a negative answer.
+        Task.parent_task_id.is_(None) | (Task.failed_count > literal_column("0")),
+        Task.submitter_id != actor.id,
+        true() if actor.is_admin else Task.submitter_id.in_(scope.select_staff_ids(actor)),
     )
 
 

@@ -21,6 +21,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, registry
 
 POOL_SIZE = 10
+MAX_CONNECTION_AGE_SECONDS = 240
 LOCK_TIMEOUT_MS = 5_000
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -77,7 +78,8 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
-        pool_pre_ping=True,
+        # In place of a ping before each use. The event listener discards broken connections.
+        pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,

@@ -41,10 +41,18 @@ class Database:
         **kwargs: Params.kwargs,
     ) -> ResultT:
         """Call `function` in a transaction of its own, in the thread pool."""
+        return await self.run_on_engine(
+            self.engine, lambda session: function(session, *args, **kwargs)
+        )
 
+    async def run_on_engine(
+        self, engine: Engine, function: Callable[[Session], ResultT]
+    ) -> ResultT:
         def call_function() -> ResultT:
-            with Session(self.engine) as session, session.begin():
-                return function(session, *args, **kwargs)
+            with Session(engine, expire_on_commit=False) as session:
+                result = function(session)
+                session.commit()
+                return result
 
         async with self.semaphore:
             return await run_in_threadpool(call_function)

@@ -35,5 +35,7 @@ async def run_listener(hub: EventHub, database_url: str) -> None:
         try:
             await relay_notifications(hub, database_url)
         except Exception:
+            # Whatever broke this connection, such as a restart, has broken the pool's too.
+            hub.database.engine.dispose()
             logger.exception("The notification listener failed and will reconnect")
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -66,6 +66,12 @@ class Shift(ExpiringRecord):
             unique=True,
             postgresql_where=text('"end" IS NULL AND NOT overlapping AND voided_at IS NULL'),
         ),
+        Index(
+            "ix_shifts_unsettled",
+            "org_id",
+            postgresql_where="NOT locked AND (overlapping OR needs_confirmation OR disputed"
+            """ OR "end" IS NULL OR "end" - start > interval '16 hours')""",
+        ),
         Index(None, "org_id", "start"),
         Index(None, "user_id", "start"),
         Index(None, "user_id", "revision"),

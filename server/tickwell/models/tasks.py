@@ -64,6 +64,13 @@ class CancellationCause(StrEnum):
 # A task cancelled for one of these causes keeps its slot, and returns when the cause ends.
 SUSPENSION_CAUSES = (CancellationCause.AWAY, CancellationCause.NO_MEMBERS)
 
+# A window applies only until the first submission. Alembic compares the line breaks too.
+CLOSING_TIME_SQL = """coalesce(
+CASE
+    WHEN submitted_at IS NULL THEN closes_at
+    ELSE NULL
+END, 'infinity')"""
+
 DepartmentId = Annotated[UUID, mapped_column(ForeignKey("departments.id", ondelete="SET NULL"))]
 UserIds = Annotated[list[UUID], mapped_column(postgresql.ARRAY(Uuid), server_default="{}")]
 
@@ -96,7 +103,10 @@ class Task(ExpiringRecord):
         ),
         Index(None, "assignment_id", "occurrence_date"),
         Index(
-            "ix_tasks_members", text("(member_ids || former_member_ids)"), postgresql_using="gin"
+            "ix_tasks_members",
+            text("(member_ids || former_member_ids)"),
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
         ),
         CheckConstraint("score_pct BETWEEN 0 AND 100", name="score_range"),
         CheckConstraint(
@@ -108,6 +118,16 @@ class Task(ExpiringRecord):
         Index(None, "template_id", "due_at"),
         Index(None, "template_id", "submitted_at"),
         Index("ix_tasks_listed", "org_id", text("coalesce(due_at, created_at)"), "id"),
+        Index(
+            "ix_tasks_open",
+            *("org_id", text(CLOSING_TIME_SQL), "due_at"),
+            postgresql_where="status IN ('assigned', 'draft', 'returned') AND cancelled_at IS NULL",
+        ),
+        Index(
+            "ix_tasks_team",
+            *("org_id", "due_at"),
+            postgresql_where="completion_mode = 'any' AND (submitted_at <= due_at) IS NOT true",
+        ),
         # Lets efficiency read the index alone, and not rows that hold answers.
         Index(
             "ix_tasks_efficiency",

@@ -1,7 +1,10 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from operator import attrgetter
+from threading import Lock
 from uuid import UUID
 
+from cachetools import LRUCache, cached
 from pydantic import TypeAdapter
 from sqlalchemy import ARRAY, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -13,6 +16,9 @@ from tickwell.forms.form_types import FormType
 from tickwell.forms.items import TemplateItem
 from tickwell.models.names import FoldedName
 from tickwell.models.organisations import SyncedRecord
+
+ITEM_LIST = JsonDocument(TypeAdapter(list[TemplateItem]))
+MAX_CACHED_ITEM_COUNT = 10_000
 
 
 class TemplateStatus(StrEnum):
@@ -32,7 +38,6 @@ class TemplateContentColumns:
     valid_months: Mapped[int | None]
     counts_towards_quality: Mapped[bool]
     on_demand: Mapped[OnDemand] = mapped_column(server_default=OnDemand.OFF.value)
-    items: Mapped[list[TemplateItem]] = mapped_column(JsonDocument(TypeAdapter(list[TemplateItem])))
 
 
 class Template(TemplateContentColumns, FoldedName, SyncedRecord):
@@ -41,6 +46,7 @@ class Template(TemplateContentColumns, FoldedName, SyncedRecord):
 
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     status: Mapped[TemplateStatus]
+    items: Mapped[list[TemplateItem]] = mapped_column(ITEM_LIST)
     # The latest published version; 0 until the first one.
     version: Mapped[int]
     updated_at: Mapped[datetime]
@@ -61,3 +67,18 @@ class TemplateVersion(TemplateContentColumns, Base):
     template_id: Mapped[UUID] = mapped_column(ForeignKey("templates.id"), primary_key=True)
     version: Mapped[int] = mapped_column(primary_key=True)
     published_at: Mapped[datetime]
+    stored_items: Mapped[list[TemplateItem]] = mapped_column("items", ITEM_LIST, deferred=True)
+
+    @property
+    def items(self) -> list[TemplateItem]:
+        """All requests of a process share the result, so it must not be modified."""
+        return load_items(self)
+
+
+@cached(
+    LRUCache(MAX_CACHED_ITEM_COUNT, getsizeof=len),
+    key=attrgetter("template_id", "version", "published_at"),
+    lock=Lock(),
+)
+def load_items(version: TemplateVersion) -> list[TemplateItem]:
+    return version.stored_items

@@ -61,10 +61,12 @@ def list_form_overviews(
 ) -> FormOverviewList:
     scope.require_manager(actor)
     period = resolve_period(session, actor.org_id, query.period, day=query.date, now=now)
+    # Naming the templates lets the query use their indexes.
+    template_ids = session.scalars(select(Template.id).filter_by(org_id=actor.org_id)).all()
     rows = session.execute(
         select_figures(period, now)
         .add_columns(Task.template_id)
-        .where(build_report_condition(actor))
+        .where(build_report_condition(actor), Task.template_id.in_(template_ids))
         .group_by(Task.template_id)
     )
     return FormOverviewList(items=list(map(FormOverview.model_validate, rows)))

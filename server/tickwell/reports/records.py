@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Numeric, cast, func, or_, select, true
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, joinedload
 
 from tickwell.access.scope import Actor
 from tickwell.access.task_scope import EXAMINATION_TYPES
@@ -66,7 +66,7 @@ def list_records(
     selection = resolve_selection(session, actor, template_id, query, now)
     statement = (
         select(Task)
-        .options(*NAME_LOAD_OPTIONS, selectinload(Task.template))
+        .options(*NAME_LOAD_OPTIONS, joinedload(Task.template, innerjoin=True))
         .where(selection.is_selected, build_recorded_condition(selection.period))
         .where(Task.submitted_at.is_not(None) | build_missed_condition(now))
     )

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from tickwell.access import scope
 from tickwell.access.revisions import advance_revision
 from tickwell.access.scope import Actor
+from tickwell.access.task_scope import build_reviewable_condition
 from tickwell.core.pagination import PageQuery, fetch_page
 from tickwell.models.photos import Photo
 from tickwell.models.reviews import Decision, Review
@@ -20,15 +21,7 @@ from tickwell.tasks.schemas import TaskSummary
 
 
 def build_queue_condition(actor: Actor) -> ColumnElement[bool]:
-    return and_(
-        Task.org_id == actor.org_id,
-        Task.status == TaskStatus.SUBMITTED,
-        Task.cancelled_at.is_(None),
-        # A survey's later responses need a review only if they have a negative answer.
-        Task.parent_task_id.is_(None) | (Task.failed_count > 0),
-        Task.submitter_id != actor.id,
-        Task.submitter_id.in_(scope.select_staff_ids(actor)),
-    )
+    return build_reviewable_condition(actor) & (Task.status == TaskStatus.SUBMITTED)
 
 
 HAS_CRITICAL_FINDING = Task.critical_failure | Task.has_critical_snapshot

@@ -2,7 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.access.dependencies import (
+    ActorTransaction,
+    CurrentActor,
+    DatabaseSession,
+    RequestTime,
+)
 from tickwell.core.pagination import PageQuery
 from tickwell.reviews import queue, service
 from tickwell.reviews.schemas import BulkAcceptCreate, BulkAcceptRead, ReviewCreate, ReviewQueuePage
@@ -19,10 +24,8 @@ def list_review_queue(
 
 
 @router.post("", status_code=201)
-def create_review(
-    data: ReviewCreate, session: DatabaseSession, actor: CurrentActor, now: RequestTime
-) -> ReviewRead:
-    return service.create_review(session, actor=actor, data=data, now=now)
+async def create_review(data: ReviewCreate, transaction: ActorTransaction) -> ReviewRead:
+    return await transaction.run_service(service.create_review, data=data)
 
 
 @router.post("/accept-clean")

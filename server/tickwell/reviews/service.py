@@ -1,16 +1,21 @@
 from collections.abc import Sequence
 from datetime import datetime
+from functools import lru_cache
+from uuid import UUID
 
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy import Select, bindparam, exists, select
+from sqlalchemy.orm import Session, defer, joinedload
 
 from tickwell.access import scope
 from tickwell.access.revisions import WriteContext, begin_write
 from tickwell.access.scope import Actor
+from tickwell.access.task_scope import build_reviewable_condition, build_task_read_condition
 from tickwell.core.errors import (
     ApiError,
     ErrorCode,
     IdConflictError,
     InvalidFieldError,
+    NotFoundError,
     StaleRevisionError,
 )
 from tickwell.forms.form_types import FORM_RULES
@@ -20,10 +25,8 @@ from tickwell.forms.visibility import pair_visible_answers
 from tickwell.models.reviews import Decision, Review
 from tickwell.models.snapshots import SnapshotKind
 from tickwell.models.tasks import Task, TaskStatus
-from tickwell.models.users import User
 from tickwell.reviews.schemas import Grade, ReviewCreate
 from tickwell.tasks.membership import refresh_members
-from tickwell.tasks.queries import can_review_task, get_task
 from tickwell.tasks.schemas import ReviewRead
 from tickwell.tasks.snapshots import add_snapshot
 from tickwell.tasks.submission import update_score
@@ -31,10 +34,20 @@ from tickwell.tasks.submission import update_score
 STATUS_BY_DECISION = {Decision.ACCEPT: TaskStatus.ACCEPTED, Decision.RETURN: TaskStatus.RETURNED}
 
 
-def require_reviewable(session: Session, task: Task, *, actor: Actor, data: ReviewCreate) -> None:
-    if not can_review_task(session, actor, task):
-        message = f"Only a manager above its latest submitter can review task {task.id}"
-        raise ApiError(ErrorCode.FORBIDDEN, message)
+@lru_cache(maxsize=scope.ACTOR_CACHE_SIZE)
+def select_review_target(actor: Actor) -> Select[Task, bool, bool]:
+    """Select the task, whether the actor may review it, and whether the review's id is in use."""
+    is_id_used = exists().where(Review.id == bindparam("review_id"))
+    return (
+        select(Task, build_reviewable_condition(actor), is_id_used)
+        .options(
+            defer(Task.answers), *map(joinedload, (Task.template, Task.submissions, Task.reviews))
+        )
+        .where(Task.id == bindparam("task_id"), build_task_read_condition(actor))
+    )
+
+
+def validate_review(task: Task, data: ReviewCreate) -> None:
     if task.status is not TaskStatus.SUBMITTED:
         message = f"Task {task.id} has status {task.status}; expected submitted"
         raise ApiError(ErrorCode.TASK_NOT_SUBMITTED, message)
@@ -72,7 +85,7 @@ def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
 
 
 def record_review(context: WriteContext, task: Task, data: ReviewCreate) -> Review:
-    now, reviewer = context.now, context.session.get_one(User, context.actor.id)
+    now = context.now
     if data.decision is Decision.RETURN:
         answers = list(map(copy_content, task.answers))
         add_snapshot(context, task, SnapshotKind.RETURN, answers=answers, submitted_at=now)
@@ -81,8 +94,7 @@ def record_review(context: WriteContext, task: Task, data: ReviewCreate) -> Revi
         id=data.id,
         task_id=task.id,
         submission_number=len(task.submissions),
-        reviewer_id=reviewer.id,
-        reviewer=reviewer,
+        reviewer_id=context.actor.id,
         decision=data.decision,
         comment=data.comment.strip(),
         at=now,
@@ -96,18 +108,31 @@ def record_review(context: WriteContext, task: Task, data: ReviewCreate) -> Revi
     return review
 
 
+def get_repeated_review(task: Task, actor: Actor, review_id: UUID) -> Review:
+    for review in task.reviews:
+        if (review.id, review.reviewer_id) == (review_id, actor.id):
+            return review
+    raise IdConflictError(review_id)
+
+
 def create_review(
     session: Session, *, actor: Actor, data: ReviewCreate, now: datetime
 ) -> ReviewRead:
     scope.require_manager(actor)
     context = begin_write(session, actor, now, notifies_sender=False)
-    review = session.get(Review, data.id, options=[joinedload(Review.reviewer)])
-    if review is None:
-        task = get_task(session, actor=actor, task_id=data.task_id)
-        require_reviewable(session, task, actor=actor, data=data)
+    parameters = {"task_id": data.task_id, "review_id": data.id}
+    row = session.execute(select_review_target(actor), parameters).unique().one_or_none()
+    if row is None:
+        raise NotFoundError("Task", data.task_id)
+    task, can_review, is_id_used = row
+    if is_id_used:
+        review = get_repeated_review(task, actor, data.id)
+    elif task.submitted_at and not can_review:
+        message = f"Only a manager above its latest submitter can review task {task.id}"
+        raise ApiError(ErrorCode.FORBIDDEN, message)
+    else:
+        validate_review(task, data)
         if data.grades or task.ungraded_count:
             apply_grades(task, data.grades)
         review = record_review(context, task, data)
-    elif (review.reviewer_id, review.task_id) != (actor.id, data.task_id):
-        raise IdConflictError(data.id)
-    return ReviewRead.model_validate(review)
+    return ReviewRead(**vars(review), reviewer_name=actor.display_name)

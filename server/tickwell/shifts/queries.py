@@ -1,8 +1,8 @@
 from collections.abc import Iterator
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, extract, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, extract, func, or_, select, text
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from tickwell.access import scope
@@ -21,7 +21,8 @@ SHIFT_LOAD_OPTIONS = (
     joinedload(Shift.organisation, innerjoin=True),
     selectinload(Shift.corrections).joinedload(ShiftCorrection.corrector),
 )
-MAX_SHIFT_DURATION = timedelta(hours=limits.MAX_SHIFT_HOURS)
+# A literal, so that a cached plan can use the index of unsettled shifts.
+MAX_SHIFT_DURATION = text(f"interval '{limits.MAX_SHIFT_HOURS} hours'")
 
 IS_COUNTED = and_(~Shift.overlapping, Shift.voided_at.is_(None))
 IS_SHIFT_OPEN = and_(Shift.end.is_(None), IS_COUNTED)
@@ -29,7 +30,10 @@ IS_SHIFT_OPEN = and_(Shift.end.is_(None), IS_COUNTED)
 
 def build_flagged_condition(now: datetime) -> ColumnElement[bool]:
     """Overlapping, overlong, late and disputed shifts that no manager has confirmed or voided."""
-    is_too_long = func.coalesce(Shift.end, now) - Shift.start > MAX_SHIFT_DURATION
+    is_too_long = or_(
+        Shift.end - Shift.start > MAX_SHIFT_DURATION,
+        Shift.end.is_(None) & (now - Shift.start > MAX_SHIFT_DURATION),
+    )
     return and_(
         ~Shift.locked, or_(Shift.overlapping, is_too_long, Shift.needs_confirmation, Shift.disputed)
     )

@@ -1,10 +1,12 @@
 """Remembers which writes have taken effect, so that a replay changes nothing."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import ARRAY, Executable, Uuid, bindparam, delete, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tickwell.access.revisions import WriteContext
@@ -16,34 +18,38 @@ from tickwell.models.sync import AppliedWrite
 RETENTION_PERIOD = timedelta(days=90)
 
 
-def select_snapshot_write_ids(actor: Actor, write_ids: Collection[UUID]) -> Select[UUID | None]:
-    return select(Snapshot.write_id).where(
-        Snapshot.author_id == actor.id, Snapshot.write_id.in_(write_ids)
+@cache
+def build_claim_statement() -> Executable:
+    user_id = bindparam("user_id", type_=Uuid)
+    id_arrays = (bindparam(name, type_=ARRAY(Uuid)) for name in ("write_ids", "record_ids"))
+    writes = func.unnest(*id_arrays).table_valued("write_id", "record_id").render_derived()
+    names = ("applied_at", "login_session_id", "revision")
+    rows = select(
+        writes,
+        user_id,
+        *(bindparam(name, type_=getattr(AppliedWrite, name).type) for name in names),
+    ).where(~exists().where(Snapshot.author_id == user_id, Snapshot.write_id == writes.c.write_id))
+    return (
+        insert(AppliedWrite)
+        .from_select(("write_id", "record_id", "user_id", *names), rows)
+        .on_conflict_do_nothing()
+        .returning(AppliedWrite.write_id)
     )
 
 
-def list_new_writes(context: WriteContext, writes: Sequence[RecordWrite]) -> list[RecordWrite]:
+def claim_new_writes(context: WriteContext, writes: Sequence[RecordWrite]) -> list[RecordWrite]:
+    """Record the writes that have not yet taken effect, and return them."""
     writes_by_id = {write.write_id: write for write in writes}
-    recent_ids = select(AppliedWrite.write_id).where(
-        AppliedWrite.user_id == context.actor.id, AppliedWrite.write_id.in_(writes_by_id)
-    )
-    statement = recent_ids.union_all(select_snapshot_write_ids(context.actor, writes_by_id))
-    applied_ids = set(context.session.scalars(statement))
-    return [write for write in writes_by_id.values() if write.write_id not in applied_ids]
-
-
-def record_applied_writes(context: WriteContext, writes: Sequence[RecordWrite]) -> None:
-    context.session.add_all(
-        AppliedWrite(
-            user_id=context.actor.id,
-            write_id=write.write_id,
-            applied_at=context.now,
-            login_session_id=context.actor.login_session_id,
-            record_id=write.record_id,
-            revision=context.revision,
-        )
-        for write in writes
-    )
+    parameters = {
+        "write_ids": list(writes_by_id),
+        "record_ids": [write.record_id for write in writes_by_id.values()],
+        "user_id": context.actor.id,
+        "applied_at": context.now,
+        "login_session_id": context.actor.login_session_id,
+        "revision": context.revision,
+    }
+    new_ids = set(context.session.connection().scalars(build_claim_statement(), parameters))
+    return [write for write in writes_by_id.values() if write.write_id in new_ids]
 
 
 def list_pushed_revisions(

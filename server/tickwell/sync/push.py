@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import partial
 from itertools import groupby
 from uuid import UUID
 
@@ -14,18 +15,15 @@ from tickwell.core.changes import RecordWrite
 from tickwell.core.error_handlers import convert_validation_errors
 from tickwell.core.errors import ApiError
 from tickwell.core.schemas import Schema
-from tickwell.models.snapshots import LATE_KINDS, Snapshot
-from tickwell.sync.applied_writes import (
-    list_new_writes,
-    record_applied_writes,
-    select_snapshot_write_ids,
-)
+from tickwell.sync.applied_writes import claim_new_writes
 from tickwell.sync.registry import TYPE_BY_WRITE_SCHEMA
 from tickwell.sync.schemas import MalformedWrite, PushResponse, ValidWrite, Write, WriteResult
+from tickwell.tasks.sync import find_late_write_ids
 
 WRITE_ADAPTER: TypeAdapter[RecordWrite] = TypeAdapter(ValidWrite)
 
 ErrorsByWriteId = dict[UUID, ApiError]
+RecordsByWriteId = dict[UUID, Schema]
 
 
 def find_schema_errors(writes: Sequence[Write]) -> ErrorsByWriteId:
@@ -39,43 +37,46 @@ def find_schema_errors(writes: Sequence[Write]) -> ErrorsByWriteId:
     return errors
 
 
-def apply_atomically(context: WriteContext, writes: Sequence[RecordWrite]) -> ApiError | None:
-    """Apply `writes` in order under one savepoint. If one fails, undo all and return its error."""
-    try:
-        with context.session.begin_nested():
-            for write_schema, same_type_writes in groupby(writes, type):
-                TYPE_BY_WRITE_SCHEMA[write_schema].apply_writes(context, list(same_type_writes))
-            record_applied_writes(context, writes)
-    except ApiError as error:
-        return error
-    return None
+def apply_writes(context: WriteContext, writes: Sequence[RecordWrite]) -> RecordsByWriteId:
+    """Apply `writes` in order, and return those of their records that need no further query."""
+    records = {}
+    for write_schema, group in groupby(claim_new_writes(context, writes), type):
+        results = TYPE_BY_WRITE_SCHEMA[write_schema].apply_writes(context, list(group))
+        # A later group can change the records of an earlier one.
+        records = {(write_schema, record.id): record for record in results or []}
+    return match_records(writes, records)
 
 
-def apply_batch(context: WriteContext, writes: Sequence[RecordWrite]) -> ErrorsByWriteId:
-    """Try the whole batch first, because a savepoint for each write costs several queries."""
-    if apply_atomically(context, writes) is None:
-        return {}
+def match_records(
+    writes: Sequence[RecordWrite], records: dict[tuple[type, UUID], Schema]
+) -> RecordsByWriteId:
     return {
-        write.write_id: error for write in writes if (error := apply_atomically(context, [write]))
+        write.write_id: record
+        for write in writes
+        if (record := records.get((type(write), write.record_id)))
     }
 
 
+def apply_individually(context: WriteContext, writes: Sequence[RecordWrite]) -> ErrorsByWriteId:
+    errors = {}
+    for write in writes:
+        try:
+            with context.session.begin_nested():
+                apply_writes(context, [write])
+        except ApiError as error:
+            errors[write.write_id] = error
+    return errors
+
+
 def read_written_records(
-    context: WriteContext, writes: Sequence[RecordWrite]
-) -> dict[UUID, Schema | None]:
-    """Map each write's id to the current state of its record."""
-    records_by_write_id = {}
+    session: Session, actor: Actor, writes: Sequence[RecordWrite]
+) -> RecordsByWriteId:
+    records: dict[tuple[type, UUID], Schema] = {}
     for write_schema in set(map(type, writes)):
-        record_ids = {
-            write.write_id: write.record_id for write in writes if type(write) is write_schema
-        }
-        records = TYPE_BY_WRITE_SCHEMA[write_schema].read_records(
-            context.session, context.actor, set(record_ids.values())
-        )
-        records_by_id = {record.id: record for record in records}
-        for write_id, record_id in record_ids.items():
-            records_by_write_id[write_id] = records_by_id.get(record_id)
-    return records_by_write_id
+        record_ids = {write.record_id for write in writes if type(write) is write_schema}
+        for record in TYPE_BY_WRITE_SCHEMA[write_schema].read_records(session, actor, record_ids):
+            records[write_schema, record.id] = record
+    return match_records(writes, records)
 
 
 def push_writes(
@@ -83,12 +84,17 @@ def push_writes(
 ) -> PushResponse:
     errors = find_schema_errors(writes)
     valid_writes = [write for write in writes if isinstance(write, RecordWrite)]
-    context = begin_write(session, actor, now, notifies_sender=False)
-    errors |= apply_batch(context, list_new_writes(context, valid_writes))
-    records = read_written_records(context, valid_writes)
-
-    snapshot_write_ids = select_snapshot_write_ids(actor, records)
-    late_write_ids = set(session.scalars(snapshot_write_ids.where(Snapshot.kind.in_(LATE_KINDS))))
+    begin_push = partial(begin_write, session, actor, now, notifies_sender=False)
+    # The whole batch is tried first, because a savepoint for each write costs several queries.
+    try:
+        records = apply_writes(begin_push(), valid_writes)
+    except ApiError:
+        session.rollback()
+        errors |= apply_individually(begin_push(), valid_writes)
+        records = {}
+    unread_writes = [write for write in valid_writes if write.write_id not in records]
+    records |= read_written_records(session, actor, unread_writes)
+    late_write_ids = find_late_write_ids(session, actor, valid_writes, records)
 
     def build_result(write_id: UUID) -> WriteResult:
         error = errors.get(write_id)

@@ -56,7 +56,8 @@ class WritableRecordType(RecordType):
     """A type that phones also change offline. Its write schema has a `type` of its own."""
 
     write_schema: type[RecordWrite]
-    apply_writes: Callable[[WriteContext, Sequence[Any]], None]
+    # It may return some of the written records, which are then not read again.
+    apply_writes: Callable[[WriteContext, Sequence[Any]], Sequence[Any] | None]
 
 
 RECORD_TYPES = (

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.access.dependencies import ActorTransaction
 from tickwell.sync import pull, push
 from tickwell.sync.schemas import PullPage, PullQuery, PullResponse, PushRequest, PushResponse
 
@@ -10,17 +10,12 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 @router.get("", response_model=PullResponse)
-def pull_changes(
-    query: Annotated[PullQuery, Query()],
-    session: DatabaseSession,
-    actor: CurrentActor,
-    now: RequestTime,
+async def pull_changes(
+    query: Annotated[PullQuery, Query()], transaction: ActorTransaction
 ) -> PullPage:
-    return pull.pull_changes(session, actor=actor, query=query, now=now)
+    return await transaction.run_service(pull.pull_changes, query=query)
 
 
 @router.post("")
-def push_writes(
-    data: PushRequest, session: DatabaseSession, actor: CurrentActor, now: RequestTime
-) -> PushResponse:
-    return push.push_writes(session, actor=actor, writes=data.writes, now=now)
+async def push_writes(data: PushRequest, transaction: ActorTransaction) -> PushResponse:
+    return await transaction.run_service(push.push_writes, writes=data.writes)

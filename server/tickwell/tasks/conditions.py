@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, func, or_
+from sqlalchemy import ColumnElement, and_, bindparam, case, exists, func, or_, text
 from sqlalchemy.orm import aliased
 
 from tickwell.access.task_scope import EXAMINATION_TYPES
@@ -13,8 +13,8 @@ from tickwell.tasks.schemas import StatusFilter
 
 # Work that someone was given: neither cancelled nor an additional survey response.
 IS_CURRENT = and_(Task.cancelled_at.is_(None), Task.parent_task_id.is_(None))
-IS_TASK_OPEN = and_(IS_CURRENT, Task.status.in_(OPEN_STATUSES))
-# With parameters in place of literals, a cached plan would build the list again for every row.
+# With parameters in place of literals, a cached plan could use no partial index.
+IS_TASK_OPEN = IS_CURRENT & Task.status.in_(bindparam(None, OPEN_STATUSES, literal_execute=True))
 IS_DONE = Task.status.in_(
     bindparam(None, (TaskStatus.ACCEPTED, TaskStatus.SUBMITTED), literal_execute=True)
 )
@@ -24,23 +24,26 @@ IS_ON_TIME = and_(IS_DONE, Task.submitted_at <= Task.due_at)
 IS_UNSUBMITTED = and_(IS_TASK_OPEN, Task.submitted_at.is_(None))
 IS_OUTSIDE_WINDOW = or_(Task.submitted_at < Task.opens_at, Task.submitted_at > Task.closes_at)
 LISTED_AT = func.coalesce(Task.due_at, Task.created_at)
-IS_SHARED = Task.completion_mode == CompletionMode.ANY
+IS_SHARED = Task.completion_mode == bindparam(None, CompletionMode.ANY.value, literal_execute=True)
+# As in the index of open tasks.
+CLOSING_TIME = func.coalesce(
+    case((Task.submitted_at.is_(None), Task.closes_at)), text("'infinity'")
+)
 # A shared task that is late or unsubmitted counts for its department, and for no person.
 COUNTS_FOR_TEAM = and_(IS_SHARED, (Task.submitted_at <= Task.due_at).is_not(True))
 
 
 def build_missed_condition(now: datetime) -> ColumnElement[bool]:
-    return and_(IS_UNSUBMITTED, Task.closes_at <= now)
+    return and_(IS_TASK_OPEN, now >= CLOSING_TIME)
 
 
 def build_recently_missed_condition(now: datetime) -> ColumnElement[bool]:
-    return and_(build_missed_condition(now), Task.closes_at > now - timedelta(days=1))
+    return and_(build_missed_condition(now), now - timedelta(days=1) < CLOSING_TIME)
 
 
 def build_fillable_condition(now: datetime) -> ColumnElement[bool]:
     """Match the open tasks that are not missed."""
-    is_closed = and_(Task.submitted_at.is_(None), Task.closes_at <= now)
-    return and_(IS_TASK_OPEN, is_closed.is_not(True))
+    return and_(IS_TASK_OPEN, now < CLOSING_TIME)
 
 
 def build_next_only_condition(start: datetime) -> ColumnElement[bool]:

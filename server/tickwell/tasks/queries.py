@@ -3,8 +3,8 @@ from datetime import datetime
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
-from sqlalchemy.orm import Session, defer, joinedload, selectinload
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
+from sqlalchemy.orm import Session, defer, joinedload
 
 from tickwell.access import scope
 from tickwell.access.lookups import resolve_period
@@ -12,6 +12,7 @@ from tickwell.access.scope import Actor
 from tickwell.access.task_scope import (
     build_assignment_condition,
     build_involvement_condition,
+    build_reviewable_condition,
     build_task_read_condition,
     build_task_scope_condition,
     can_manage_task,
@@ -54,10 +55,10 @@ SUMMARY_LOAD_OPTIONS = (
 )
 FULL_LOAD_OPTIONS = (
     *NAME_LOAD_OPTIONS,
-    joinedload(Task.assigned_by, innerjoin=True),
-    selectinload(Task.template),
+    joinedload(Task.assigned_by, innerjoin=True).load_only(User.display_name),
+    joinedload(Task.template, innerjoin=True),
     joinedload(Task.submissions),
-    joinedload(Task.reviews).joinedload(Review.reviewer),
+    joinedload(Task.reviews).joinedload(Review.reviewer).load_only(User.display_name),
 )
 
 
@@ -74,7 +75,7 @@ def select_full_tasks(actor: Actor, *, includes_former: bool) -> Select[Task]:
     return (
         select(Task)
         .options(*FULL_LOAD_OPTIONS)
-        .where(Task.id.in_(bindparam("task_ids")), is_allowed)
+        .where(Task.id == any_(bindparam("task_ids", type_=ARRAY(Uuid))), is_allowed)
         .execution_options(populate_existing=True)
     )
 
@@ -95,18 +96,6 @@ def get_task(session: Session, *, actor: Actor, task_id: UUID) -> Task:
     return task
 
 
-def can_review_task(session: Session, actor: Actor, task: Task) -> bool:
-    user_id = task.submitter_id or task.assignee_id
-    if user_id is None or task.cancelled_at or (task.parent_task_id and not task.failed_count):
-        return False
-    return scope.can_review(session, actor, user_id)
-
-
-def is_task_in_scope(session: Session, actor: Actor, task: Task) -> bool:
-    statement = select(Task.id).where(Task.id == task.id, build_task_scope_condition(actor))
-    return session.scalar(statement) is not None
-
-
 def find_retake(session: Session, actor: Actor, task: Task) -> TaskSummary | None:
     if not FORM_RULES[task.type].is_examination or task.passed is not False:
         return None
@@ -122,14 +111,19 @@ def find_retake(session: Session, actor: Actor, task: Task) -> TaskSummary | Non
 def read_task(session: Session, *, actor: Actor, task_id: UUID, now: datetime) -> TaskDetail:
     task = get_task(session, actor=actor, task_id=task_id)
     uploaded_ids = session.scalars(select(Photo.id).where(Photo.task_id == task_id))
+    can_review, is_in_scope = session.execute(
+        select(build_reviewable_condition(actor), build_task_scope_condition(actor)).where(
+            Task.id == task_id
+        )
+    ).one()
     detail = TaskDetail(
         **dict(TaskRead.model_validate(task)),
         template=TemplateVersionRead.model_validate(task.template),
         retake=find_retake(session, actor, task),
         requests=list_task_tech_requests(session, actor=actor, task_id=task_id),
         snapshots=read_snapshots(session, task),
-        can_review=can_review_task(session, actor, task),
-        can_manage=can_manage_task(actor, task) and is_task_in_scope(session, actor, task),
+        can_review=bool(can_review),
+        can_manage=can_manage_task(actor, task) and bool(is_in_scope),
         pending_photo_ids=sorted(set(task.photo_ids) - set(uploaded_ids)),
     )
     protect_task(session, actor, detail, now)

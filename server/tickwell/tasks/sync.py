@@ -1,7 +1,8 @@
 """What the sync registry needs to know about tasks."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from datetime import datetime
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, CompoundSelect, Uuid, func, select, tuple_, union
@@ -16,8 +17,11 @@ from tickwell.access.task_scope import (
     build_involvement_condition,
 )
 from tickwell.access.visibility import Visibility
+from tickwell.core.changes import RecordWrite
 from tickwell.core.errors import NotFoundError
+from tickwell.core.schemas import Schema
 from tickwell.forms.content import TemplateVersionRead
+from tickwell.models.snapshots import LATE_KINDS, Snapshot
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
 from tickwell.tasks.conditions import build_fillable_condition
@@ -49,9 +53,12 @@ def select_audience_ids(
     return union(assignee_ids, observer_ids)
 
 
-def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> list[TaskRead]:
-    tasks = load_tasks(session, actor=actor, task_ids=task_ids).values()
+def serialise_held_tasks(tasks: Iterable[Task], actor: Actor) -> list[TaskRead]:
     return [TaskRead.model_validate(task) for task in tasks if task.is_assigned_to(actor.id)]
+
+
+def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> list[TaskRead]:
+    return serialise_held_tasks(load_tasks(session, actor=actor, task_ids=task_ids).values(), actor)
 
 
 def read_first_versions(
@@ -74,12 +81,14 @@ def read_first_versions(
     return {first_ids[version.template_id, version.version]: version for version in versions}
 
 
-def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:
+def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> list[TaskRead]:
     """Load the tasks of all writes at once, so that the number of queries is fixed."""
     task_ids = [write.parent_task_id or write.record_id for write in writes]
     tasks = load_tasks(
         context.session, actor=context.actor, task_ids=task_ids, includes_former=True
     )
+    get_named_ids = attrgetter("assignee_id", "subject_department_id")
+    loaded_ids = {task: get_named_ids(task) for task in tasks.values()}
     for task_id, write in zip(task_ids, writes, strict=True):
         if task_id not in tasks:
             if write.parent_task_id:
@@ -90,3 +99,25 @@ def apply_writes(context: WriteContext, writes: Sequence[TaskWrite]) -> None:
         apply_author_settings(context, task, write)
         apply_task_write(context, task, write)
         context.session.add(task)
+    # The names in any other task are not loaded, or are out of date.
+    current_tasks = (task for task, ids in loaded_ids.items() if get_named_ids(task) == ids)
+    return serialise_held_tasks(current_tasks, context.actor)
+
+
+def find_late_write_ids(
+    session: Session, actor: Actor, writes: Sequence[RecordWrite], records: Mapping[UUID, Schema]
+) -> set[UUID | None]:
+    """Return the writes that only joined their task's history. `records` is keyed by write id."""
+    candidate_ids = [
+        write.write_id
+        for write in writes
+        if isinstance(write, TaskWrite)
+        and isinstance(task := records.get(write.write_id), TaskRead)
+        and (task.reviews if write.submission else task.submissions)
+    ]
+    if not candidate_ids:
+        return set()
+    is_late = Snapshot.write_id.in_(candidate_ids) & Snapshot.kind.in_(LATE_KINDS)
+    return set(
+        session.scalars(select(Snapshot.write_id).where(Snapshot.author_id == actor.id, is_late))
+    )

@@ -89,6 +89,7 @@ def save_content(context: WriteContext, template: Template, data: TemplateSave) 
     if is_publishing:
         template.version += 1
         session.flush()
+        content["stored_items"] = content.pop("items")
         session.add(
             TemplateVersion(
                 template_id=template.id, version=template.version, published_at=now, **content

@@ -135,6 +135,7 @@ export function RecordRow({ record, columns, now }) {
       ) : (
         !columns && <TaskScore task={record} />
       )}
+      {!columns && <AppIcon name="chevron-right" color="textMuted" size={20} />}
     </PressableSurface>
   );
 }

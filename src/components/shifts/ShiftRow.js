@@ -45,6 +45,7 @@ export function ShiftRow({ shift, now, showsName, onPress }) {
         <HoursFigure minuteCount={isShiftCounted(shift) ? getWorkedMinutes(shift, now) : null} />
       }
       leading={showsName && <UserAvatar name={shift.userName} />}
+      hasChevron={false}
       onPress={onPress}>
       {receiptText !== '' && <DetailText>{receiptText}</DetailText>}
       {badges.length > 0 && (

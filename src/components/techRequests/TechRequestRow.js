@@ -19,7 +19,6 @@ export function TechRequestRow({ request, now, isAmongTasks }) {
           : joinDetails(
               request.location,
               capitaliseText(formatInstant(request.closedAt ?? request.createdAt, now)),
-              request.assigneeName ?? 'Not assigned',
             )
       }
       leading={
@@ -30,7 +29,9 @@ export function TechRequestRow({ request, now, isAmongTasks }) {
         )
       }
       onPress={() => navigation.navigate('TechRequestDetail', { requestId: request.id })}>
-      <TechRequestBadges request={request} now={now} />
+      <TechRequestBadges request={request} now={now}>
+        {!isAmongTasks && <DetailText>{request.assigneeName ?? 'Not assigned'}</DetailText>}
+      </TechRequestBadges>
     </ListRow>
   );
 }

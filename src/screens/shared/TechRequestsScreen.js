@@ -53,7 +53,7 @@ export function TechRequestsScreen({ navigation }) {
   return (
     <ScreenLayout
       isTab
-      header={<TabHeader title="Requests" subtitle="Repairs and maintenance" />}
+      header={<TabHeader title="Requests" subtitle="Repairs and findings" />}
       toolbar={<SegmentedTabs label="Status" options={tabs} value={status} onChange={setStatus} />}>
       <GroupedList
         key={status}

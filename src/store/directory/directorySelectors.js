@@ -31,7 +31,7 @@ export function selectTemplate(state, templateId) {
 }
 
 /** @type {(state: object) => Department[]} */
-export const selectDepartments = createSelector([state => state.records.departments], departments =>
+const selectDepartments = createSelector([state => state.records.departments], departments =>
   sortByText(Object.values(departments), department => department.name),
 );
 
