@@ -3,8 +3,10 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const { mergeConfig } = require('@react-native/metro-config');
+const { Terminal } = require('metro');
 
 const phoneConfig = require('../metro.config');
+const QuietReporter = require('./QuietReporter');
 
 const FONT_DIRECTORY = path.join(__dirname, '../src/assets/fonts');
 const STATIC_FILES = {
@@ -36,6 +38,7 @@ function addStaticFiles(metroMiddleware) {
 
 module.exports = mergeConfig(phoneConfig, {
   projectRoot: path.dirname(__dirname),
+  reporter: new QuietReporter(new Terminal(process.stdout)),
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],

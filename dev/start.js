@@ -18,7 +18,10 @@ const COMMANDS = [
     command: `${PYTHON} celery --quiet --app tickwell.worker worker --beat --concurrency 3 --schedule dev/.data/schedule`,
     env: serverEnvironment,
   },
-  { name: 'metro', command: 'react-native start --port 8081' },
+  {
+    name: 'metro',
+    command: 'react-native start --port 8081 --custom-log-reporter-path dev/QuietReporter.js',
+  },
   { name: 'preview', command: 'metro serve --config dev/metro.config.js --port 8082' },
   { name: 'ready', command: `${PYTHON} dev.announce`, env: serverEnvironment },
 ];

@@ -2,10 +2,12 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
 from pydantic import Field
+from pydantic.alias_generators import to_camel
 
 from tickwell.core import limits
 from tickwell.core.errors import InvalidFieldError
@@ -19,6 +21,9 @@ AddedPhotoIds = Annotated[
     list[UUID], Field(max_length=limits.MAX_PHOTO_COUNT, description="The photos to add.")
 ]
 RemovedPhotoIds = Annotated[list[UUID], Field(max_length=limits.MAX_MERGED_PHOTO_COUNT)]
+
+
+get_json_name = cache(to_camel)
 
 
 class RecordWrite(Schema):
@@ -51,9 +56,8 @@ def resolve_changes(
     new_timestamps = dict(timestamps)
     for change in changes:
         changed_at = min(change.changed_at, now)
-        fields = type(change).model_fields
         for name in change.model_fields_set - change.metadata_fields:
-            json_name = fields[name].alias or name
+            json_name = get_json_name(name)
             if changed_at >= new_timestamps.get(json_name, changed_at):
                 values[name] = getattr(change, name)
                 new_timestamps[json_name] = changed_at

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import any_, select, update
 
 from tickwell.access import scope
 from tickwell.access.revisions import RevisionContext
@@ -22,15 +22,25 @@ def apply_template_change(context: RevisionContext, template: Template) -> None:
     reconcile_rules(context, uses_template)
 
 
-def apply_people_change(context: RevisionContext) -> None:
-    """One user's position can change the scope of any assigner, so this covers all assignments."""
+def apply_manager_change(context: RevisionContext) -> None:
+    """A manager's position can change the scope of any assigner, so this covers all assignments."""
     refresh_members(context)
     reconcile_rules(context)
 
 
-def apply_new_member(context: RevisionContext, department_id: UUID) -> None:
-    refresh_members(context, Task.member_department_id == department_id)
-    reconcile_rules(context, RecurrenceRule.department_id == department_id)
+def apply_member_change(
+    context: RevisionContext, user_id: UUID, *department_ids: UUID | None
+) -> None:
+    """A user without staff affects only the assignments that name them or their departments."""
+    refresh_members(
+        context,
+        Task.member_department_id.in_(department_ids) | (any_(Task.named_member_ids) == user_id),
+    )
+    reconcile_rules(
+        context,
+        RecurrenceRule.department_id.in_(department_ids)
+        | (any_(RecurrenceRule.assignee_ids) == user_id),
+    )
 
 
 def detach_department(context: RevisionContext, department_id: UUID) -> None:

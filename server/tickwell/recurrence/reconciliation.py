@@ -30,6 +30,8 @@ from tickwell.tasks.membership import AssigneeResolver
 
 HORIZON = timedelta(hours=72)
 
+TASK_LOAD_OPTIONS = tuple(map(defer, (Task.answers, Task.member_ids, Task.named_member_ids)))
+
 SlotKey = tuple[date, int]
 
 
@@ -150,7 +152,7 @@ def reconcile_rules(context: RevisionContext, *conditions: ColumnElement[bool]) 
         return
     is_current = build_current_task_condition(rules, context.now)
     tasks_by_rule_id = defaultdict(list)
-    for task in session.scalars(select(Task).options(defer(Task.answers)).where(is_current)):
+    for task in session.scalars(select(Task).options(*TASK_LOAD_OPTIONS).where(is_current)):
         tasks_by_rule_id[task.assignment_id].append(task)
 
     resolver = AssigneeResolver(context)

@@ -16,7 +16,11 @@ from tickwell.core.errors import ApiError, ErrorCode, IdConflictError, InvalidFi
 from tickwell.models.tasks import Task
 from tickwell.models.tech_requests import TechRequest
 from tickwell.models.users import User
-from tickwell.recurrence.cascades import apply_new_member, apply_people_change, transfer_assignments
+from tickwell.recurrence.cascades import (
+    apply_manager_change,
+    apply_member_change,
+    transfer_assignments,
+)
 from tickwell.shifts.corrections import end_deactivated_shift
 from tickwell.tasks.cancellation import apply_absences, apply_user_activation
 from tickwell.tasks.conditions import IS_TASK_OPEN
@@ -109,7 +113,7 @@ def create_user(
         )
         insert_user(session, user)
         if user.department_id:
-            apply_new_member(context, user.department_id)
+            apply_member_change(context, user.id, user.department_id)
     elif not scope.is_staff_member(session, actor, data.id):
         raise IdConflictError(data.id)
     return read_user(session, actor=actor, user_id=data.id)
@@ -166,7 +170,10 @@ def update_user(
     if data.active is not None:
         apply_activation(context, user)
     if data.model_fields_set - {"display_name", "login"}:
-        apply_people_change(context)
+        if previous_state.is_manager:
+            apply_manager_change(context)
+        else:
+            apply_member_change(context, user_id, previous_state.department_id, user.department_id)
     return read_user(session, actor=actor, user_id=user_id)
 
 

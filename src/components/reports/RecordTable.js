@@ -15,7 +15,7 @@ import {
 } from '../../utils/formatText';
 import { TaskBadges } from '../taskList/TaskBadges';
 import { TaskScore } from '../taskList/TaskScore';
-import { AppText, DetailText, InfoBadge, LinkButton, PressableSurface } from '../ui';
+import { AppIcon, AppText, DetailText, InfoBadge, LinkButton, PressableSurface } from '../ui';
 
 function TableLine({ columns, renderCell, children }) {
   const styles = useStyles();

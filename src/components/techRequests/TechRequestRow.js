@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatInstant } from '../../utils/formatDates';
 import { capitaliseText, joinDetails } from '../../utils/formatText';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
-import { IconTile, ListRow } from '../ui';
+import { DetailText, IconTile, ListRow } from '../ui';
 import { TechRequestBadges } from './TechRequestBadges';
 
 /** With `isAmongTasks`, it looks like the rows of the Tasks tab. */
