@@ -10,7 +10,7 @@ const PYTHON = 'server/.venv/bin/python -m';
 const COMMANDS = [
   {
     name: 'api',
-    command: `${PYTHON} uvicorn tickwell.main:app --port 8000 --reload --reload-dir server/tickwell --no-access-log`,
+    command: `${PYTHON} uvicorn tickwell.main:app --port 8000 --reload --reload-dir server/tickwell --log-level warning`,
     env: serverEnvironment,
   },
   {

@@ -48,11 +48,11 @@ export function useCreateEndpoint(endpoint, checkExists) {
         });
       }
     }
-    let result;
+    const results = [];
     for (const [index, body] of bodies.entries()) {
-      result = await sendRequest({ ...body, id: attemptRef.current.ids[index] });
+      results.push(await sendRequest({ ...body, id: attemptRef.current.ids[index] }));
     }
     attemptRef.current = null;
-    return result;
+    return results;
   };
 }

@@ -66,3 +66,11 @@ def test_comment_is_listed_after_many_responses_without_one(
     [answer] = read_report(manager, template)["items"][1]["recentAnswers"]
 
     assert answer["text"] == "Lovely"
+
+
+def test_archiving_tells_the_phone_that_the_survey_has_ended(manager, employee, template, survey):
+    cursor = employee.get_json("/sync")["cursor"]
+
+    manager.post(f"/templates/{template['id']}/archive")
+
+    assert employee.get_json("/sync", since=cursor)["tasks"][0]["surveyEnded"]

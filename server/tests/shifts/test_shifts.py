@@ -357,3 +357,15 @@ def test_hours_are_filtered_by_department(admin, manager, employee, department):
         employee.id,
         manager.id,
     ]
+
+
+def test_break_that_arrives_after_another_phones_clock_out_keeps_its_length(
+    employee, second_phone, shift
+):
+    clock_out(employee, shift, "16:00")
+
+    start_break(second_phone, shift, "12:00")
+
+    assert_fields(
+        take_break(second_phone, shift, "12:00", "12:30", 30), breakMinutes=30, disputed=True
+    )

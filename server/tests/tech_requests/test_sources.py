@@ -1,8 +1,8 @@
 import pytest
 
-from tests.support.accounts import create_user
-from tests.support.api import assert_fields, get_ids
-from tests.support.tasks import assign_task, create_template, save_draft
+from tests.support.accounts import create_department, create_user
+from tests.support.api import assert_fields, generate_id, get_ids
+from tests.support.tasks import apply_write, assign_task, build_write, create_template, save_draft
 from tests.support.tech_requests import create_tech_request, patch_request
 
 
@@ -64,3 +64,16 @@ def test_question_of_a_test_is_no_source(manager, employee):
     request = create_tech_request(employee, taskId=task["id"], itemId=task["items"][0]["id"])
 
     assert request["source"] is None
+
+
+def test_request_follows_its_form_to_another_department(admin, employee, coworker):
+    template = create_template(admin, type="audit", onDemand="everyone")
+    task = apply_write(employee, build_write({"id": generate_id()}, templateId=template["id"]))
+    request = create_tech_request(employee, taskId=task["id"], itemId=template["items"][0]["id"])
+    cursor = coworker.get_json("/sync")["cursor"]
+
+    apply_write(
+        employee, build_write(task, subjectDepartmentId=create_department(admin, "Bar")["id"])
+    )
+
+    assert coworker.get_json("/sync", since=cursor)["removedIds"] == [request["id"]]

@@ -104,7 +104,11 @@ def apply_shift_write(context: WriteContext, write: ShiftWrite) -> None:
     if values.get("end"):
         apply_end(shift, report, values["end"])
     apply_breaks(shift, report, write, values.get("break_minutes"))
-    shift.break_started_at = values.get("break_started_at", shift.break_started_at)
+    if shift.end and not values["end"]:
+        # This phone has not seen the clock-out. A break that it starts counts once it has ended.
+        shift.disputed |= "break_started_at" in values or bool(values.get("break_minutes"))
+    else:
+        shift.break_started_at = values.get("break_started_at", shift.break_started_at)
     shift.phone_reports = [*shift.phone_reports, report]
     shift.changed_at = timestamps
     record_receipt(shift, values, now)

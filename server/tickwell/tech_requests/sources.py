@@ -49,7 +49,13 @@ def refresh_sources(context: WriteContext, task: Task) -> None:
     for request in context.session.scalars(select(TechRequest).filter_by(task_id=task.id)):
         if request.source:
             request.source = request.source.model_copy(update={"label": task.label})
-            request.department_id = task.reporting_department_id
+            if request.department_id != task.reporting_department_id:
+                readers = select(User.id).where(User.department_id.in_([request.department_id]))
+                request.former_reader_ids = [
+                    *request.former_reader_ids,
+                    *context.session.scalars(readers),
+                ]
+                request.department_id = task.reporting_department_id
             request.revision = context.revision
 
 

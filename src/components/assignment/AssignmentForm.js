@@ -27,7 +27,7 @@ function getSubmitLabel({ isRule, freq, assigneeCount }) {
   return assigneeCount > 0 ? `Assign to ${formatPeopleCount(assigneeCount)}` : 'Assign';
 }
 
-/** A new assignment or, with `isRule`, an existing schedule. It calls `onSubmit(requests, assigneeCount)`. */
+/** A new assignment or, with `isRule`, an existing schedule. It calls `onSubmit(requests)`. */
 export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
   const now = useNow();
   const departments = useServerList(endpoints.listDepartments, { limit: limits.MAX_PAGE_SIZE });
@@ -62,9 +62,7 @@ export function AssignmentForm({ title, initialValues, isRule, onSubmit }) {
         summary && <InlineAlert color="primary" icon="calendar-sync-outline" message={summary} />
       }
       submitLabel={getSubmitLabel({ isRule, freq: values.freq, assigneeCount })}
-      onSubmit={submittedValues =>
-        onSubmit(convertToRequests(submittedValues, canShare), assigneeCount)
-      }>
+      onSubmit={submittedValues => onSubmit(convertToRequests(submittedValues, canShare))}>
       <OfflineAlert message="You are offline. Assigning needs a connection." />
       {isRule && <InlineAlert color="neutral" icon="information-outline" message={EDIT_NOTE} />}
       <FormField

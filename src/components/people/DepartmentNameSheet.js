@@ -10,15 +10,17 @@ const NAME_INPUT = {
 };
 
 /** Renames `department`, or creates one if there is none. */
-export function DepartmentNameSheet({ department, onSaved, onClose }) {
+export function DepartmentNameSheet({ department, onCreated, onClose }) {
   const createDepartment = useCreateEndpoint(endpoints.createDepartment);
   const renameDepartment = useEndpoint(endpoints.renameDepartment);
 
   async function saveName(name) {
-    const savedDepartment = await (department
-      ? renameDepartment({ departmentId: department.id, name })
-      : createDepartment({ name }));
-    onSaved?.(savedDepartment);
+    if (department) {
+      await renameDepartment({ departmentId: department.id, name });
+    } else {
+      const [newDepartment] = await createDepartment({ name });
+      onCreated?.(newDepartment);
+    }
   }
 
   return (

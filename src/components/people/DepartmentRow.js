@@ -17,7 +17,7 @@ export function DepartmentRow({ onChange, ...rowProps }) {
 
   function selectOption(value) {
     if (value === CREATE_OPTION.value) {
-      openSheet(DepartmentNameSheet, { onSaved: ({ id }) => onChange(id) });
+      openSheet(DepartmentNameSheet, { onCreated: ({ id }) => onChange(id) });
     } else {
       onChange(value);
     }

@@ -20,7 +20,7 @@ export function DisputeAlert({ shift, now }) {
       color="warning"
       icon="cellphone-information"
       title="Different times were reported"
-      message={lines.join('\n')}
+      message={lines.join('\n') || 'A break was reported after the shift had ended.'}
     />
   );
 }

@@ -12,8 +12,9 @@ export function AssignScreen({ route }) {
   const now = useNow();
   const createAssignment = useCreateEndpoint(endpoints.createAssignment, checkAssignmentExists);
 
-  async function assignTasks(requests, assigneeCount) {
-    await createAssignment(...requests);
+  async function assignTasks(requests) {
+    const tasks = (await createAssignment(...requests)).flatMap(({ items }) => items);
+    const assigneeCount = tasks.reduce((sum, task) => sum + (task.memberIds.length || 1), 0);
     showMessage(
       requests[0].freq === 'none'
         ? `Assigned to ${formatPeopleCount(assigneeCount)}`

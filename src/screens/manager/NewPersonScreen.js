@@ -28,7 +28,7 @@ export function NewPersonScreen() {
 
   async function addPerson(values) {
     const temporaryPassword = values.temporaryPassword.trim();
-    const user = await createUser({ ...values, temporaryPassword });
+    const [user] = await createUser({ ...values, temporaryPassword });
     await new Promise(onDone => openSheet(CredentialsSheet, { user, temporaryPassword, onDone }));
   }
 
