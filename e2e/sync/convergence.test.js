@@ -103,10 +103,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 test('two phones and a reviewer converge without losing an edit, whatever the network does', async () => {
-  const manager = await ApiUser.createOrganisation(server);
-
   const property = fc.asyncProperty(histories, fc.boolean(), async (steps, isShared) => {
-    const history = await runHistory(manager, steps, isShared);
+    const history = await runHistory(await ApiUser.createOrganisation(server), steps, isShared);
 
     expect(history.phones.flatMap(phone => phone.device.loggedErrors)).toEqual([]);
     expectPhonesToAgreeWithServer(history);
