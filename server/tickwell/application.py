@@ -41,6 +41,8 @@ from tickwell.templates.router import router as templates_router
 from tickwell.users.router import router as users_router
 
 MIN_COMPRESSED_BYTES = 1_000
+# With the default of 700, a request's objects are traversed many times before it frees them.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 ROUTERS = (
     health_router,
@@ -65,6 +67,7 @@ ROUTERS = (
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Otherwise every full garbage collection would traverse all imported modules and schemas.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     state = app.state
     check_photo_directory(state.settings.photo_directory)
     listener = asyncio.create_task(run_listener(state.event_hub, state.settings.database_url))

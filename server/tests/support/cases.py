@@ -4,11 +4,13 @@ import json
 from pathlib import Path
 
 import pytest
+from pydantic import TypeAdapter
 
 from tickwell.forms.answers import Answer
 from tickwell.forms.items import TemplateItem
 
 CASE_DIRECTORY = Path(__file__).parents[1] / "cases"
+ANSWER_ADAPTER = TypeAdapter(Answer)
 
 
 def parametrize_cases(name):
@@ -16,7 +18,11 @@ def parametrize_cases(name):
     return pytest.mark.parametrize("case", cases, ids=lambda case: case["name"])
 
 
+def build_answer(item_id, fields):
+    return ANSWER_ADAPTER.validate_python({"itemId": item_id} | fields)
+
+
 def build_pair(entry):
     """Return the item and the answer that a case describes."""
     item = TemplateItem(text="Question", **entry["item"])
-    return item, Answer(item_id=item.id, **entry.get("answer", {}))
+    return item, build_answer(item.id, entry.get("answer", {}))

@@ -9,8 +9,9 @@ import httpx2
 class ServerProcess:
     """Uvicorn in its own process. Its loopback port survives a restart."""
 
-    def __init__(self, settings, log_path, application="tickwell.main:app"):
+    def __init__(self, settings, log_path, application="tickwell.main:app", source_directory=None):
         self.application = application
+        self.source_directory = source_directory
         self.log_path = log_path
         self.socket = socket.create_server(("127.0.0.1", 0))
         self.socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
@@ -29,7 +30,12 @@ class ServerProcess:
         command = [sys.executable, "-m", "uvicorn", self.application, "--fd", str(descriptor)]
         with self.log_path.open("a") as log:
             self.process = subprocess.Popen(
-                command, env=self.environment, pass_fds=[descriptor], stdout=log, stderr=log
+                command,
+                cwd=self.source_directory,
+                env=self.environment,
+                pass_fds=[descriptor],
+                stdout=log,
+                stderr=log,
             )
 
     def kill_process(self):

@@ -69,17 +69,18 @@ def resolve_photo_changes(
     timestamps: FieldTimestamps,
     changes: Iterable[PhotoChange],
     now: datetime,
-) -> tuple[list[UUID], FieldTimestamps]:
-    """Return the photos whose latest change adds them, and the new timestamps."""
-    is_attached_by_id = dict.fromkeys(photo_ids, True)
+) -> list[UUID]:
+    """Return the photos whose latest change adds them, and update `timestamps`."""
+    new_ids = dict.fromkeys(photo_ids)
     for change in changes:
         for photo_id in change.photo_ids + change.removed_photo_ids:
             name, changed_at = f"photo:{photo_id}", min(change.changed_at, now)
             if changed_at >= timestamps.get(name, changed_at):
-                is_attached_by_id[photo_id] = photo_id not in change.removed_photo_ids
-                timestamps = timestamps | {name: changed_at}
-    new_ids = [photo_id for photo_id, is_attached in is_attached_by_id.items() if is_attached]
+                timestamps[name] = changed_at
+                new_ids[photo_id] = None
+                if photo_id in change.removed_photo_ids:
+                    del new_ids[photo_id]
     if len(new_ids) > limits.MAX_MERGED_PHOTO_COUNT:
         message = f"photoIds would exceed {limits.MAX_MERGED_PHOTO_COUNT} photos in all"
         raise InvalidFieldError("photoIds", "too_many_photos", message)
-    return new_ids, timestamps
+    return list(new_ids)

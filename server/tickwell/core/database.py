@@ -1,11 +1,13 @@
 """The engine, the declarative base and the column types that all models share."""
 
 import enum
+import operator
+from collections.abc import Callable
 from datetime import datetime
-from typing import Any, TypeVar
+from functools import partial
+from typing import Any, TypeVar, cast
 
 from pydantic import TypeAdapter
-from pydantic_core import from_json, to_json
 from sqlalchemy import (
     DateTime,
     Dialect,
@@ -65,13 +67,12 @@ class JsonDocument(TypeDecorator[DocumentT]):
         super().__init__()
         self.adapter = adapter
 
-    def process_bind_param(self, value: DocumentT | None, dialect: Dialect) -> object:
-        if value is None:
-            return None
-        return self.adapter.dump_python(value, mode="json", exclude_defaults=True)
+    def process_bind_param(self, value: DocumentT | None, dialect: Dialect) -> Callable[[], bytes]:
+        """The driver calls the result, so it encodes a batch's row while the last one executes."""
+        return partial(self.adapter.dump_json, cast(DocumentT, value), exclude_defaults=True)
 
-    def process_result_value(self, value: object, dialect: Dialect) -> DocumentT:
-        return self.adapter.validate_python(value)
+    def process_result_value(self, value: bytes | None, dialect: Dialect) -> DocumentT:
+        return self.adapter.validate_json(value or b"null", by_alias=False, by_name=True)
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -81,8 +82,9 @@ def create_database_engine(database_url: str) -> Engine:
         # In place of a ping before each use. The event listener discards broken connections.
         pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         hide_parameters=True,
-        json_serializer=to_json,
-        json_deserializer=from_json,
+        # JsonDocument encodes and decodes the JSON.
+        json_serializer=operator.call,
+        json_deserializer=bytes,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # JIT compilation takes longer than the report queries that trigger it.

@@ -2,7 +2,7 @@
 
 import re
 from datetime import UTC, datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Generic, Self, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -29,6 +29,11 @@ class Schema(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def from_record(cls, record: object) -> Self:
+        # Looking each attribute up by its alias first would raise an exception per field.
+        return cls.model_validate(record, by_alias=False, by_name=True)
 
 
 class InputSchema(Schema):

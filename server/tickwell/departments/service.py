@@ -49,7 +49,7 @@ def list_departments(
         .group_by(Department.id)
         .order_by(*sort_key)
     )
-    return Page(items=list(map(DepartmentSummary.model_validate, rows)), next_cursor=next_cursor)
+    return Page(items=list(map(DepartmentSummary.from_record, rows)), next_cursor=next_cursor)
 
 
 def require_unique_name(session: Session, *, org_id: UUID, department_id: UUID, name: str) -> None:
@@ -72,7 +72,7 @@ def create_department(session: Session, *, actor: Actor, data: DepartmentCreate)
         session.add(department)
     elif department.org_id != actor.org_id:
         raise IdConflictError(data.id)
-    return DepartmentRead.model_validate(department)
+    return DepartmentRead.from_record(department)
 
 
 def rename_department(
@@ -84,7 +84,7 @@ def rename_department(
     require_unique_name(session, org_id=actor.org_id, department_id=department_id, name=name)
     department.name = name
     department.revision = revision
-    return DepartmentRead.model_validate(department)
+    return DepartmentRead.from_record(department)
 
 
 def delete_department(

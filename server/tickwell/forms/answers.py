@@ -1,9 +1,12 @@
 """The answer to one item."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, field, fields
+from operator import attrgetter
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from tickwell.core.changes import FieldTimestamps
 from tickwell.core.schemas import Schema
@@ -11,23 +14,29 @@ from tickwell.forms.conflicts import Author, Conflict
 from tickwell.forms.items import TemplateItem
 
 
-class Answer(Schema):
+# Not a Schema, because a write copies each answer several times, and a dataclass is faster at that.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class Answer:
     item_id: UUID
     value: str | None = None
-    unparsed_text: str | None = Field(
-        default=None, description="What the user typed, if the phone could not read it as a value."
-    )
+    unparsed_text: Annotated[
+        str | None, Field(description="What the user typed, if the phone could not parse it.")
+    ] = None
     not_applicable: bool = False
     comment: str | None = None
-    photo_ids: list[UUID] = Field(default_factory=list)
-    grade: int | None = Field(default=None, description="Points that the reviewer awarded.")
-    earned: str | None = Field(default=None, description="Points earned when last scored.")
-    answered: bool = Field(default=False, description="It had a valid value when last scored.")
-    failed: bool = Field(default=False, description="It had failed when last scored.")
-    changed_at: FieldTimestamps = Field(default_factory=dict)
+    photo_ids: list[UUID] = field(default_factory=list)
+    grade: Annotated[int | None, Field(description="Points that the reviewer awarded.")] = None
+    earned: Annotated[str | None, Field(description="Points earned when last scored.")] = None
+    answered: Annotated[bool, Field(description="It had a valid value when last scored.")] = False
+    failed: Annotated[bool, Field(description="It had failed when last scored.")] = False
+    changed_at: FieldTimestamps = field(default_factory=dict)
     given_by: Author | None = None
     commented_by: Author | None = None
-    conflicts: list[Conflict] = Field(default_factory=list)
+    conflicts: list[Conflict] = field(default_factory=list)
+
+    def copy(self) -> "Answer":
+        return Answer(*get_field_values(self))
 
     @property
     def shown_value(self) -> tuple[str | None, bool]:
@@ -38,6 +47,9 @@ class Answer(Schema):
     def content(self) -> tuple[object, ...]:
         """Equal for two answers that read the same."""
         return self.shown_value, self.comment or None, set(self.photo_ids)
+
+
+get_field_values = attrgetter(*(answer_field.name for answer_field in fields(Answer)))
 
 
 class Finding(Schema):

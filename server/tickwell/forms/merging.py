@@ -1,6 +1,7 @@
-"""Merges a write's changes into a task's answers. No function modifies its arguments."""
+"""Merges a write's changes into a task's answers."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -9,20 +10,16 @@ from pydantic import StringConstraints
 
 from tickwell.core import limits
 from tickwell.core.changes import (
-    FieldTimestamps,
     PhotoChange,
     resolve_changes,
     resolve_photo_changes,
 )
 from tickwell.core.errors import InvalidFieldError
 from tickwell.core.schemas import LongText, Storable
-from tickwell.forms.answers import Answer, has_text, pair_answers
+from tickwell.forms.answers import Answer, has_text
 from tickwell.forms.conflicts import Author, Conflict, add_conflict, is_same_session
 from tickwell.forms.item_kinds import KIND_RULES
 from tickwell.forms.items import TemplateItem
-
-VALUE_FIELDS = ("value", "unparsed_text", "not_applicable")
-
 
 AnswerValue = Annotated[str, StringConstraints(max_length=limits.MAX_SIGNATURE_LENGTH), Storable]
 
@@ -61,13 +58,13 @@ def group_changes(
     return changes_by_item_id
 
 
-def apply_changes(
-    answer: Answer, timestamps: FieldTimestamps, changes: Sequence[AnswerChange], now: datetime
-) -> Answer:
-    """Apply the changes that are at least as recent as `timestamps`."""
-    values, timestamps = resolve_changes(timestamps, changes, now)
-    photo_ids, timestamps = resolve_photo_changes(answer.photo_ids, timestamps, changes, now)
-    return answer.model_copy(update=values | {"photo_ids": photo_ids, "changed_at": timestamps})
+def apply_changes(answer: Answer, changes: Sequence[AnswerChange], now: datetime) -> Answer:
+    """Modify `answer` by the changes that are at least as recent as its fields, and return it."""
+    values, answer.changed_at = resolve_changes(answer.changed_at, changes, now)
+    for name, value in values.items():
+        setattr(answer, name, value)
+    answer.photo_ids = resolve_photo_changes(answer.photo_ids, answer.changed_at, changes, now)
+    return answer
 
 
 def build_value_conflict(answer: Answer, author: Author | None) -> Conflict:
@@ -107,9 +104,9 @@ def list_conflicts(
 def merge_answer(
     stored: Answer, changes: Sequence[AnswerChange], author: Author, now: datetime
 ) -> Answer:
-    merged = apply_changes(stored, stored.changed_at, changes, now)
+    merged = apply_changes(stored.copy(), changes, now)
     if stored.changed_at:
-        proposed = apply_changes(stored, {}, changes, now)
+        proposed = apply_changes(replace(stored, changed_at={}), changes, now)
         merged.conflicts = list_conflicts(stored, proposed, merged, author)
     has_new_value = merged.shown_value != stored.shown_value
     has_new_photos = merged.photo_ids != stored.photo_ids
@@ -131,20 +128,21 @@ def merge_answers(
     now: datetime,
 ) -> list[Answer]:
     """Return `answers` in item order, with the later edit of each field."""
-    stored_ids = {answer.item_id for answer in answers}
-    return [
-        merge_answer(answer, changes[item.id], author, now) if item.id in changes else answer
-        for item, answer in pair_answers(items, answers)
-        if item.id in changes or item.id in stored_ids
-    ]
+    merged = {answer.item_id: answer for answer in answers}
+    for item_id, item_changes in changes.items():
+        stored = merged.get(item_id) or Answer(item_id=item_id)
+        merged[item_id] = merge_answer(stored, item_changes, author, now)
+    return [answer for item in items if (answer := merged.get(item.id))]
 
 
 def copy_content(answer: Answer) -> Answer:
     return Answer(
-        **{
-            name: getattr(answer, name)
-            for name in ("item_id", *VALUE_FIELDS, "comment", "photo_ids")
-        }
+        item_id=answer.item_id,
+        value=answer.value,
+        unparsed_text=answer.unparsed_text,
+        not_applicable=answer.not_applicable,
+        comment=answer.comment,
+        photo_ids=answer.photo_ids,
     )
 
 
@@ -155,18 +153,17 @@ def overlay_changes(
     overlaid = {answer.item_id: copy_content(answer) for answer in answers}
     for item_id, item_changes in changes.items():
         answer = overlaid.get(item_id) or Answer(item_id=item_id)
-        overlaid[item_id] = apply_changes(answer, {}, item_changes, now)
-    return list(overlaid.values())
+        overlaid[item_id] = apply_changes(answer, item_changes, now)
+    return list(map(copy_content, overlaid.values()))
 
 
 def restore_answer(current: Answer, submitted: Answer, author: Author) -> Answer:
     """Give `current` the content of `submitted`. What that replaces is kept, photos included."""
-    restored = current.model_copy()
+    restored = current.copy()
     restored.photo_ids = list(dict.fromkeys(current.photo_ids + submitted.photo_ids))
     if current.shown_value != submitted.shown_value:
-        restored = restored.model_copy(
-            update={name: getattr(submitted, name) for name in VALUE_FIELDS}
-        )
+        restored.value, restored.unparsed_text = submitted.value, submitted.unparsed_text
+        restored.not_applicable = submitted.not_applicable
         restored.conflicts = add_conflict(
             restored.conflicts, build_value_conflict(current, current.given_by)
         )

@@ -4,7 +4,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
 from tickwell.forms.answers import Answer
-from tickwell.forms.item_kinds import KIND_RULES, has_valid_value
+from tickwell.forms.item_kinds import KIND_RULES
 from tickwell.forms.item_scoring import ItemScore, is_gradable, score_item
 from tickwell.forms.items import TemplateItem
 from tickwell.forms.visibility import pair_visible_answers
@@ -38,14 +38,16 @@ def score_form(
     is_examination: bool = False,
 ) -> FormScore:
     """In an examination, a missing answer fails like a wrong one, so skipping gains nothing."""
-    item_scores = {}
+    item_scores, failed_items = {}, []
     earned_points = Decimal(0)
     possible_points = ungraded_count = 0
     for item, answer in pair_visible_answers(items, answers):
         item_score = score_item(item, answer)
-        if is_examination and item_score.earned == 0 and not has_valid_value(item, answer):
-            item_score = ItemScore(item_score.earned, failed=True)
+        if is_examination and item_score.earned == 0 and not item_score.answered:
+            item_score = item_score._replace(failed=True)
         item_scores[item.id] = item_score
+        if item_score.failed:
+            failed_items.append(item)
         if item_score.earned is not None:
             earned_points += item_score.earned
             possible_points += item.points
@@ -56,9 +58,6 @@ def score_form(
     threshold = DEFAULT_PASS_THRESHOLD if pass_threshold is None else pass_threshold
     meets_threshold = None if score_pct is None else score_pct >= threshold
 
-    failed_items = [
-        item for item in items if item.id in item_scores and item_scores[item.id].failed
-    ]
     critical_failure = any(item.critical for item in failed_items)
     passed = False if critical_failure else meets_threshold
     return FormScore(

@@ -1,6 +1,7 @@
 """Evaluates conditions and calculations. Both refer only to earlier items."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from decimal import Decimal
 from uuid import UUID
 
@@ -46,8 +47,8 @@ def pair_visible_answers(
         if item.visible_if and not is_condition_met(item.visible_if, pairs):
             continue
         if KIND_RULES[item.kind].is_calculated:
-            fields = {"value": compute_sum(item.terms, pairs), "not_applicable": False}
-            pairs[item.id] = item, answer.model_copy(update=fields)
+            value = compute_sum(item.terms, pairs)
+            pairs[item.id] = item, replace(answer, value=value, not_applicable=False)
         else:
             pairs[item.id] = item, answer
     return list(pairs.values())

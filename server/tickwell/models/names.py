@@ -1,5 +1,7 @@
-from sqlalchemy import Text
-from sqlalchemy.orm import Mapped, mapped_column, validates
+from typing import Any
+
+from sqlalchemy import Text, select
+from sqlalchemy.orm import InstrumentedAttribute, Mapped, column_property, mapped_column, validates
 
 from tickwell.core import limits
 from tickwell.core.text_folding import fold_text
@@ -15,3 +17,12 @@ class FoldedName:
         # Folding can lengthen a name, which must still fit into a page's cursor.
         self.folded_name = fold_text(name)[: limits.MAX_NAME_LENGTH]
         return name
+
+
+def map_name(name: InstrumentedAttribute[str], foreign_key: Mapped[Any]) -> Mapped[Any]:
+    """Map the `name` of the row that `foreign_key` refers to, as it was at loading."""
+    named_row = name.class_.__table__.alias()
+    statement = select(named_row.c[name.key]).where(named_row.c.id == foreign_key)
+    return column_property(
+        statement.correlate_except(named_row).scalar_subquery(), expire_on_flush=False
+    )

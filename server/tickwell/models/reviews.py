@@ -3,9 +3,10 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwell.core.database import Base
+from tickwell.models.names import map_name
 from tickwell.models.users import User
 
 
@@ -26,8 +27,4 @@ class Review(Base):
     comment: Mapped[str]
     at: Mapped[datetime]
 
-    reviewer: Mapped[User] = relationship(lazy="raise")
-
-    @property
-    def reviewer_name(self) -> str:
-        return self.reviewer.display_name
+    reviewer_name: Mapped[str] = map_name(User.display_name, reviewer_id)

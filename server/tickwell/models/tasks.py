@@ -24,6 +24,7 @@ from tickwell.core.database import Base, JsonDocument
 from tickwell.forms.answers import Answer
 from tickwell.forms.form_types import FormType
 from tickwell.models.departments import Department
+from tickwell.models.names import map_name
 from tickwell.models.organisations import ExpiringRecord
 from tickwell.models.recurrence import CompletionMode, Frequency
 from tickwell.models.reviews import Review
@@ -155,8 +156,8 @@ class Task(ExpiringRecord):
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     submitter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     assigned_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    department_id: Mapped[DepartmentId | None]
-    subject_department_id: Mapped[DepartmentId | None]
+    department_id: Mapped[DepartmentId | None] = mapped_column()
+    subject_department_id: Mapped[DepartmentId | None] = mapped_column()
 
     # Whom a shared task was assigned to, and who that is and was. Empty for a personal task.
     named_member_ids: Mapped[UserIds]
@@ -226,19 +227,12 @@ class Task(ExpiringRecord):
     )
     was_returned: Mapped[bool] = mapped_column(default=False, server_default="false")
 
+    assignee_name: Mapped[str | None] = map_name(User.display_name, assignee_id)
+    assigned_by_name: Mapped[str] = map_name(User.display_name, assigned_by_id)
+    department_name: Mapped[str | None] = map_name(Department.name, department_id)
+    subject_department_name: Mapped[str | None] = map_name(Department.name, subject_department_id)
+
     template: Mapped[TemplateVersion] = relationship(lazy="raise", viewonly=True)
-    assignee: Mapped[User | None] = relationship(
-        lazy="raise", viewonly=True, foreign_keys=assignee_id
-    )
-    department: Mapped[Department | None] = relationship(
-        lazy="raise", viewonly=True, foreign_keys="Task.department_id"
-    )
-    subject_department: Mapped[Department | None] = relationship(
-        lazy="raise", viewonly=True, foreign_keys="Task.subject_department_id"
-    )
-    assigned_by: Mapped[User] = relationship(
-        lazy="raise", viewonly=True, foreign_keys=assigned_by_id
-    )
     submissions: Mapped[list[Submission]] = relationship(
         lazy="raise", order_by=Submission.submission_number
     )
@@ -283,19 +277,3 @@ class Task(ExpiringRecord):
     @property
     def template_name(self) -> str:
         return self.template.name
-
-    @property
-    def assignee_name(self) -> str | None:
-        return self.assignee.display_name if self.assignee else None
-
-    @property
-    def department_name(self) -> str | None:
-        return self.department.name if self.department else None
-
-    @property
-    def subject_department_name(self) -> str | None:
-        return self.subject_department.name if self.subject_department else None
-
-    @property
-    def assigned_by_name(self) -> str:
-        return self.assigned_by.display_name

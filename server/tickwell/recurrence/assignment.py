@@ -72,4 +72,4 @@ def create_assignment(
     tasks = session.scalars(
         select_summaries(actor).where(is_assigned, Task.due_at == first_due_at).order_by(Task.id)
     )
-    return AssignmentRead(items=list(map(TaskSummary.model_validate, tasks)))
+    return AssignmentRead(items=list(map(TaskSummary.from_record, tasks)))

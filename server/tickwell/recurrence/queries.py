@@ -72,7 +72,7 @@ def load_assignees(
         for owner in {Actor.from_user(rule.owner) for rule in rules}
     ]
     rows = session.execute(union_all(*statements))
-    return {(row.owner_id, row.id): AssigneeRead.model_validate(row) for row in rows}
+    return {(row.owner_id, row.id): AssigneeRead.from_record(row) for row in rows}
 
 
 def serialise_rules(
@@ -85,7 +85,7 @@ def serialise_rules(
     editor_ids = scope.get_staff_ids(session, actor) | {actor.id}
     return [
         RecurrenceRuleRead(
-            **dict(RecurrenceRuleFields.model_validate(rule)),
+            **dict(RecurrenceRuleFields.from_record(rule)),
             template_name=rule.template.name,
             type=rule.template.type,
             department_name=rule.department.name if rule.department else None,

@@ -94,7 +94,7 @@ def change_pattern(context: WriteContext, rule: RecurrenceRule, pattern: Recurre
         effective_date = find_effective_date(context, rule, pattern.freq)
         rule.earlier_patterns = [
             earlier.model_copy(update={"end_date": end_date})
-            for earlier in (*rule.earlier_patterns, RecurrencePattern.model_validate(rule))
+            for earlier in (*rule.earlier_patterns, RecurrencePattern.from_record(rule))
             if (end_date := min(earlier.end_date, effective_date))
             > get_local_date(rule, context.now)
         ]

@@ -111,7 +111,7 @@ def get_local_date(rule: RecurrenceRule, instant: datetime) -> date:
 
 def iterate_slots(rule: RecurrenceRule, now: datetime) -> Iterator[Slot]:
     """Yield the rule's slots from the current day, week or month on, without end."""
-    patterns = [*rule.earlier_patterns, RecurrencePattern.model_validate(rule)]
+    patterns = [*rule.earlier_patterns, RecurrencePattern.from_record(rule)]
     slots = iterate_pattern_slots(patterns, get_rule_time_zone(rule), get_local_date(rule, now))
     for slot, next_slot in pairwise(slots):
         default_slot = slot._replace(

@@ -76,7 +76,7 @@ def list_recent_answers(
             author_name.label("author_name"),
             rank.label("rank"),
         )
-        .join(Task.assignee)
+        .join(User, User.id == Task.assignee_id)
         .join(ANSWERS, true())
         .where(
             condition,
@@ -88,5 +88,5 @@ def list_recent_answers(
     for row in session.execute(
         select(ranked).where(ranked.c.rank <= RECENT_ANSWER_COUNT).order_by(ranked.c.rank)
     ):
-        answers_by_item_id[UUID(row.item_id)].append(TextAnswer.model_validate(row))
+        answers_by_item_id[UUID(row.item_id)].append(TextAnswer.from_record(row))
     return answers_by_item_id

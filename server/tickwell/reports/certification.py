@@ -45,7 +45,7 @@ def list_certifications(
     certificates = {task.assignee_id: task for task in session.scalars(passed_attempts)}
     is_pending = build_fillable_condition(now) | (IS_CURRENT & IS_DONE & Task.passed.is_(None))
     pending_attempts = {
-        task.assignee_id: TaskSummary.model_validate(task)
+        task.assignee_id: TaskSummary.from_record(task)
         for task in session.scalars(attempts.where(is_pending).order_by(Task.due_at.desc()))
     }
 
@@ -59,7 +59,7 @@ def list_certifications(
             id=user.id,
             display_name=user.display_name,
             status=status,
-            certificate=TaskSummary.model_validate(certificate) if certificate else None,
+            certificate=TaskSummary.from_record(certificate) if certificate else None,
             pending_attempt=pending_attempts.get(user.id),
             needs_assignment=is_assignable and status is not CertificationStatus.VALID,
         )

@@ -69,7 +69,7 @@ def list_form_overviews(
         .where(build_report_condition(actor), Task.template_id.in_(template_ids))
         .group_by(Task.template_id)
     )
-    return FormOverviewList(items=list(map(FormOverview.model_validate, rows)))
+    return FormOverviewList(items=list(map(FormOverview.from_record, rows)))
 
 
 def list_visible_item_reports(

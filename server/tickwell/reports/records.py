@@ -4,14 +4,13 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Numeric, cast, func, or_, select, true
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell.access.scope import Actor
 from tickwell.access.task_scope import EXAMINATION_TYPES
 from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
-from tickwell.forms.answers import pair_answers
+from tickwell.forms.answers import Answer, pair_answers
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_kinds import KIND_RULES
 from tickwell.models.tasks import Task
@@ -27,7 +26,6 @@ from tickwell.reports.schemas import (
     RecordQuery,
 )
 from tickwell.tasks.conditions import IS_DONE, build_missed_condition
-from tickwell.tasks.queries import NAME_LOAD_OPTIONS
 
 CHART_INTERVAL_COUNT = 200
 
@@ -43,7 +41,7 @@ def build_problem_condition(now: datetime) -> ColumnElement[bool]:
 
 
 def serialise_record(task: Task) -> FormRecord:
-    record = FormRecord.model_validate(task)
+    record = FormRecord.from_record(task)
     if task.submitted_at and not FORM_RULES[task.type].is_examination:
         record.key_answers = [
             RecordAnswer(
@@ -66,15 +64,15 @@ def list_records(
     selection = resolve_selection(session, actor, template_id, query, now)
     statement = (
         select(Task)
-        .options(*NAME_LOAD_OPTIONS, joinedload(Task.template, innerjoin=True))
+        .options(joinedload(Task.template, innerjoin=True))
         .where(selection.is_selected, build_recorded_condition(selection.period))
         .where(Task.submitted_at.is_not(None) | build_missed_condition(now))
     )
     if query.problems_only:
         statement = statement.where(build_problem_condition(now))
     if query.failed_item_id:
-        failed_answer = {"item_id": str(query.failed_item_id), "failed": True}
-        statement = statement.where(cast(Task.answers, JSONB).contains([failed_answer]))
+        failed_answer = Answer(item_id=query.failed_item_id, failed=True)
+        statement = statement.where(Task.answers.contains([failed_answer]))
     tasks, next_cursor = fetch_page(
         session, statement, query=query, sort_key=(RECORDED_AT, Task.id), descending=True
     )
@@ -109,4 +107,4 @@ def list_readings(
         .group_by(func.date_bin(interval, Task.submitted_at, period.start), failed)
         .order_by("at")
     )
-    return ReadingList(items=list(map(ReadingGroup.model_validate, rows)))
+    return ReadingList(items=list(map(ReadingGroup.from_record, rows)))

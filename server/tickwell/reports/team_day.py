@@ -40,7 +40,7 @@ def list_urgent_tasks(session: Session, actor: Actor) -> list[UrgentTask]:
     tasks = load_tasks(session, actor=actor, task_ids=task_ids)
     return [
         UrgentTask(
-            task=TaskSummary.model_validate(tasks[task_id]),
+            task=TaskSummary.from_record(tasks[task_id]),
             findings=list_urgent_findings(tasks[task_id]),
         )
         for task_id in task_ids
@@ -69,7 +69,7 @@ def list_progress(
         .where(is_due, IS_CURRENT)
         .group_by(model.id)
     )
-    return list(map(GroupProgress.model_validate, rows))
+    return list(map(GroupProgress.from_record, rows))
 
 
 def read_team_day(session: Session, *, actor: Actor, now: datetime) -> TeamDay:

@@ -62,7 +62,7 @@ def list_queue(session: Session, *, actor: Actor, query: PageQuery) -> ReviewQue
         ).where(build_queue_condition(actor))
     ).one()
     return ReviewQueuePage(
-        items=list(map(TaskSummary.model_validate, tasks)),
+        items=list(map(TaskSummary.from_record, tasks)),
         next_cursor=next_cursor,
         total_count=total_count,
         clean_count=clean_count,

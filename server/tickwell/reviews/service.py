@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime
 from functools import lru_cache
 from uuid import UUID
@@ -74,7 +75,7 @@ def apply_grades(task: Task, grades: Sequence[Grade]) -> None:
         if grade.earned > item.points:
             message = f"earned {grade.earned} exceeds the item's {item.points} points"
             raise InvalidFieldError(f"grades.{index}.earned", "grade_too_high", message)
-        answers[item.id] = answer.model_copy(update={"grade": grade.earned})
+        answers[item.id] = replace(answer, grade=grade.earned)
     task.answers = list(answers.values())
     update_score(task)
     if not task.answers_differ:
@@ -95,6 +96,7 @@ def record_review(context: WriteContext, task: Task, data: ReviewCreate) -> Revi
         task_id=task.id,
         submission_number=len(task.submissions),
         reviewer_id=context.actor.id,
+        reviewer_name=context.actor.display_name,
         decision=data.decision,
         comment=data.comment.strip(),
         at=now,
@@ -135,4 +137,4 @@ def create_review(
         if data.grades or task.ungraded_count:
             apply_grades(task, data.grades)
         review = record_review(context, task, data)
-    return ReviewRead(**vars(review), reviewer_name=actor.display_name)
+    return ReviewRead.from_record(review)

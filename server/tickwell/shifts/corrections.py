@@ -114,7 +114,7 @@ def add_shift(session: Session, *, actor: Actor, data: ShiftCreate, now: datetim
         set_times(context, shift, CorrectionAction.ADD, data)
     elif shift.user_id != user.id:
         raise IdConflictError(data.id)
-    return ShiftRead.model_validate(find_shift(session, data.id))
+    return ShiftRead.from_record(find_shift(session, data.id))
 
 
 def is_repeated_correction(shift: Shift, data: ShiftUpdate) -> bool:
@@ -138,7 +138,7 @@ def correct_shift(
         set_times(context, shift, CorrectionAction.CORRECT, data)
     elif not is_repeated_correction(shift, data):
         raise StaleRevisionError("baseRevision", data.base_revision, shift.revision)
-    return ShiftRead.model_validate(find_shift(session, shift_id))
+    return ShiftRead.from_record(find_shift(session, shift_id))
 
 
 def void_shift(
@@ -150,7 +150,7 @@ def void_shift(
         with record_correction(context, shift, CorrectionAction.VOID, reason):
             shift.needs_confirmation = shift.disputed = False
             shift.voided_at, shift.locked = now, True
-    return ShiftRead.model_validate(find_shift(session, shift_id))
+    return ShiftRead.from_record(find_shift(session, shift_id))
 
 
 def end_deactivated_shift(context: WriteContext, user_id: UUID) -> None:

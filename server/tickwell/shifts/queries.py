@@ -84,7 +84,7 @@ def list_shifts(
         session, statement, query=query, sort_key=(Shift.start, Shift.id)
     )
     correctable_ids = scope.get_correctable_ids(session, actor)
-    items = list(map(ShiftListItem.model_validate, shifts))
+    items = list(map(ShiftListItem.from_record, shifts))
     for item in items:
         item.can_correct = item.user_id in correctable_ids
     return Page(items=items, next_cursor=next_cursor)

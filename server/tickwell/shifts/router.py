@@ -44,7 +44,7 @@ def list_hours(
 
 @router.get("/{shift_id}")
 def read_shift(shift_id: UUID, session: DatabaseSession, actor: CurrentActor) -> ShiftRead:
-    return ShiftRead.model_validate(queries.get_shift(session, actor=actor, shift_id=shift_id))
+    return ShiftRead.from_record(queries.get_shift(session, actor=actor, shift_id=shift_id))
 
 
 @router.post("", status_code=201)

@@ -32,7 +32,7 @@ def select_audience_ids(
 
 def read_records(session: Session, actor: Actor, shift_ids: Collection[UUID]) -> list[ShiftRead]:
     statement = select_shifts().where(Shift.id.in_(shift_ids), Shift.user_id == actor.id)
-    return list(map(ShiftRead.model_validate, session.scalars(statement)))
+    return list(map(ShiftRead.from_record, session.scalars(statement)))
 
 
 def apply_writes(context: WriteContext, writes: Sequence[ShiftWrite]) -> None:

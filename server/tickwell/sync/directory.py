@@ -72,9 +72,9 @@ def read_templates(session: Session, actor: Actor, ids: Collection[UUID]) -> lis
 
 def read_users(session: Session, actor: Actor, ids: Collection[UUID]) -> list[DirectoryEntry]:
     users = session.scalars(select(User).where(User.id.in_(ids)))
-    return list(map(DirectoryEntry.model_validate, users))
+    return list(map(DirectoryEntry.from_record, users))
 
 
 def read_departments(session: Session, actor: Actor, ids: Collection[UUID]) -> list[DepartmentRead]:
     departments = session.scalars(select(Department).where(Department.id.in_(ids)))
-    return list(map(DepartmentRead.model_validate, departments))
+    return list(map(DepartmentRead.from_record, departments))

@@ -1,6 +1,7 @@
 """The rules of an attempt at an examination, the form type that users know as a test."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from tickwell.forms.answers import Answer, pair_answers
@@ -56,7 +57,4 @@ def restrict_write(task: Task, write: TaskWrite, now: datetime) -> TaskWrite:
 
 def complete_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> list[Answer]:
     """N/A is no answer. A missing answer is stored too, so that it can be marked as failed."""
-    return [
-        answer.model_copy(update={"not_applicable": False})
-        for _, answer in pair_answers(items, answers)
-    ]
+    return [replace(answer, not_applicable=False) for _, answer in pair_answers(items, answers)]

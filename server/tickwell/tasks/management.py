@@ -62,7 +62,7 @@ def move_deadline(
     change_task(context, task, {"due_at": due_at})
     refresh_members(context, Task.id == task_id)
     apply_absences(context, Task.id == task_id)
-    return TaskSummary.model_validate(task)
+    return TaskSummary.from_record(task)
 
 
 def cancel_tasks(

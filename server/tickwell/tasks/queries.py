@@ -4,7 +4,7 @@ from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
-from sqlalchemy.orm import Session, defer, joinedload
+from sqlalchemy.orm import Session, joinedload, load_only
 
 from tickwell.access import scope
 from tickwell.access.lookups import resolve_period
@@ -24,10 +24,8 @@ from tickwell.core.schemas import Page
 from tickwell.forms.content import TemplateVersionRead
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.models.photos import Photo
-from tickwell.models.reviews import Review
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
-from tickwell.models.users import User
 from tickwell.tasks.conditions import (
     COUNTS_FOR_TEAM,
     LISTED_AT,
@@ -41,24 +39,21 @@ from tickwell.tasks.schemas import TaskDetail, TaskListItem, TaskQuery, TaskRead
 from tickwell.tasks.snapshots import read_snapshots
 from tickwell.tech_requests.queries import list_task_tech_requests
 
-NAME_LOAD_OPTIONS = (
-    joinedload(Task.assignee).load_only(User.display_name),
-    joinedload(Task.department),
-    joinedload(Task.subject_department),
-)
+SUMMARY_COLUMNS = [
+    column.class_attribute
+    for column in Task.__mapper__.column_attrs
+    if column.key in TaskSummary.model_fields
+]
 SUMMARY_LOAD_OPTIONS = (
-    *NAME_LOAD_OPTIONS,
-    defer(Task.answers, raiseload=True),
+    load_only(*SUMMARY_COLUMNS, Task.started_at, raiseload=True),
     joinedload(Task.template, innerjoin=True).load_only(
         TemplateVersion.name, TemplateVersion.time_limit_min, TemplateVersion.valid_months
     ),
 )
 FULL_LOAD_OPTIONS = (
-    *NAME_LOAD_OPTIONS,
-    joinedload(Task.assigned_by, innerjoin=True).load_only(User.display_name),
     joinedload(Task.template, innerjoin=True),
     joinedload(Task.submissions),
-    joinedload(Task.reviews).joinedload(Review.reviewer).load_only(User.display_name),
+    joinedload(Task.reviews),
 )
 
 
@@ -105,7 +100,7 @@ def find_retake(session: Session, actor: Actor, task: Task) -> TaskSummary | Non
         .where(Task.id != task.id, Task.created_at >= task.received_at)
         .order_by(Task.created_at.desc())
     )
-    return TaskSummary.model_validate(retake) if retake else None
+    return TaskSummary.from_record(retake) if retake else None
 
 
 def read_task(session: Session, *, actor: Actor, task_id: UUID, now: datetime) -> TaskDetail:
@@ -117,8 +112,8 @@ def read_task(session: Session, *, actor: Actor, task_id: UUID, now: datetime) -
         )
     ).one()
     detail = TaskDetail(
-        **dict(TaskRead.model_validate(task)),
-        template=TemplateVersionRead.model_validate(task.template),
+        **dict(TaskRead.from_record(task)),
+        template=TemplateVersionRead.from_record(task.template),
         retake=find_retake(session, actor, task),
         requests=list_task_tech_requests(session, actor=actor, task_id=task_id),
         snapshots=read_snapshots(session, task),
@@ -170,7 +165,7 @@ def list_tasks(
         sort_key=(LISTED_AT, Task.id),
         descending=query.status != "open",
     )
-    items = list(map(TaskListItem.model_validate, tasks))
+    items = list(map(TaskListItem.from_record, tasks))
     for item, task in zip(items, tasks, strict=True):
         item.can_manage = can_manage_task(actor, task)
     return Page(items=items, next_cursor=next_cursor)

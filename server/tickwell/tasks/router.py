@@ -3,7 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from tickwell.access.dependencies import CurrentActor, DatabaseSession, RequestTime
+from tickwell.access.dependencies import (
+    ActorTransaction,
+    CurrentActor,
+    DatabaseSession,
+    RequestTime,
+)
 from tickwell.core.schemas import Page
 from tickwell.tasks import management, queries
 from tickwell.tasks.schemas import (
@@ -20,13 +25,10 @@ router = APIRouter(prefix="/tasks", tags=["tasks"])
 
 
 @router.get("")
-def list_tasks(
-    query: Annotated[TaskQuery, Query()],
-    session: DatabaseSession,
-    actor: CurrentActor,
-    now: RequestTime,
+async def list_tasks(
+    query: Annotated[TaskQuery, Query()], transaction: ActorTransaction
 ) -> Page[TaskListItem]:
-    return queries.list_tasks(session, actor=actor, query=query, now=now)
+    return await transaction.run_service(queries.list_tasks, query=query)
 
 
 @router.get("/{task_id}")

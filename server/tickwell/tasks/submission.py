@@ -10,13 +10,11 @@ from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
 from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.forms.answer_validation import list_answer_errors, validate_answers
-from tickwell.forms.answers import Answer, is_not_applicable, pair_answers
+from tickwell.forms.answers import Answer, pair_answers
 from tickwell.forms.form_types import FORM_RULES
-from tickwell.forms.item_kinds import has_valid_value
-from tickwell.forms.item_scoring import ItemScore
-from tickwell.forms.items import TemplateItem
+from tickwell.forms.item_scoring import NO_SCORE, ItemScore
 from tickwell.forms.merging import (
-    ChangesByItemId,
+    copy_content,
     group_changes,
     merge_answers,
     overlay_changes,
@@ -66,26 +64,19 @@ def is_late_write(task: Task, write: TaskWrite) -> bool:
     return write.submission.submission_number <= reviewed_number
 
 
-def annotate_answer(item: TemplateItem, answer: Answer, score: ItemScore | None) -> Answer:
-    """Store the outcome, for reports and for clients that lack the key. A hidden item has none."""
-    if score is None:
-        return answer.model_copy(update={"earned": None, "answered": False, "failed": False})
-    return answer.model_copy(
-        update={
-            "earned": None if score.earned is None else str(score.earned),
-            "answered": has_valid_value(item, answer) and not is_not_applicable(item, answer),
-            "failed": score.failed,
-        }
-    )
+def annotate_answer(answer: Answer, score: ItemScore) -> Answer:
+    """Store the outcome, for reports and for clients that lack the key."""
+    annotated = answer.copy()
+    annotated.earned = None if score.earned is None else str(score.earned)
+    annotated.answered, annotated.failed = score.answered, score.failed
+    return annotated
 
 
 def update_score(task: Task) -> None:
-    task.answers = add_calculations(task.template.items, task.answers)
     score = score_answers(task, task.answers)
-    items_by_id = {item.id: item for item in task.template.items}
     task.answers = [
-        annotate_answer(items_by_id[answer.item_id], answer, score.item_scores.get(answer.item_id))
-        for answer in task.answers
+        annotate_answer(answer, score.item_scores.get(answer.item_id, NO_SCORE))
+        for answer in add_calculations(task.template.items, task.answers)
     ]
     task.score_pct = score.score_pct
     # An examination has no verdict, and no quality, until it is graded.
@@ -98,15 +89,20 @@ def update_score(task: Task) -> None:
     task.ungraded_count = score.ungraded_count
 
 
-def build_seen_answers(
-    task: Task, write: TaskWrite, changes: ChangesByItemId, now: datetime
-) -> list[Answer]:
-    """Return the answers as the write's author saw them; for a draft, only the changed ones."""
+def resolve_answers(
+    context: WriteContext, task: Task, write: TaskWrite
+) -> tuple[list[Answer], list[Answer]]:
+    """Return the merged answers, and those that the author saw: of a draft, the changed ones."""
+    items, now = task.template.items, context.now
+    changes = group_changes(items, write.changes)
+    merged_answers = merge_answers(items, task.answers, changes, context.actor.author, now)
+    if not task.answers:
+        return merged_answers, list(map(copy_content, merged_answers))
     if write.submission is None:
-        stored_answers = [answer for answer in task.answers if answer.item_id in changes]
+        base_answers = [answer for answer in task.answers if answer.item_id in changes]
     else:
-        stored_answers = [] if write.submission.is_complete else task.answers
-    return overlay_changes(stored_answers, changes, now)
+        base_answers = [] if write.submission.is_complete else task.answers
+    return merged_answers, overlay_changes(base_answers, changes, now)
 
 
 def store_late_write(
@@ -207,12 +203,8 @@ def submit_task(
     )
 
 
-def merge_write(
-    context: WriteContext, task: Task, write: TaskWrite, changes: ChangesByItemId
-) -> None:
-    task.answers = merge_answers(
-        task.template.items, task.answers, changes, context.actor.author, context.now
-    )
+def store_answers(task: Task, write: TaskWrite, answers: list[Answer]) -> None:
+    task.answers = answers
     if FORM_RULES[task.type].collects_responses:
         task.anonymous = write.anonymous
         task.respondent_name = None if write.anonymous else write.respondent_name or None
@@ -224,14 +216,13 @@ def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> Non
     if is_examination:
         write = restrict_write(task, write, context.now)
         task.started_at = write.started_at
-    changes = group_changes(task.template.items, write.changes)
-    seen_answers = build_seen_answers(task, write, changes, context.now)
+    merged_answers, seen_answers = resolve_answers(context, task, write)
     was_draft = task.status is TaskStatus.DRAFT and task.revision != context.revision
 
     if is_late_write(task, write):
         store_late_write(context, task, write, seen_answers)
     elif write.submission:
-        merge_write(context, task, write, changes)
+        store_answers(task, write, merged_answers)
         submit_task(
             context,
             task,
@@ -240,7 +231,7 @@ def apply_task_write(context: WriteContext, task: Task, write: TaskWrite) -> Non
             seen_answers=seen_answers,
         )
     else:
-        merge_write(context, task, write, changes)
+        store_answers(task, write, merged_answers)
         task.status = TaskStatus.DRAFT
 
     update_photo_ids(task)

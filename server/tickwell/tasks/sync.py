@@ -54,7 +54,7 @@ def select_audience_ids(
 
 
 def serialise_held_tasks(tasks: Iterable[Task], actor: Actor) -> list[TaskRead]:
-    return [TaskRead.model_validate(task) for task in tasks if task.is_assigned_to(actor.id)]
+    return [TaskRead.from_record(task) for task in tasks if task.is_assigned_to(actor.id)]
 
 
 def read_records(session: Session, actor: Actor, task_ids: Collection[UUID]) -> list[TaskRead]:
@@ -75,7 +75,7 @@ def read_first_versions(
     first_ids = {keys[task_id]: task_id for task_id in reversed(task_ids)}
     is_used = tuple_(TemplateVersion.template_id, TemplateVersion.version).in_(first_ids)
     rows = session.scalars(select(TemplateVersion).where(is_used))
-    versions = list(map(TemplateVersionRead.model_validate, rows))
+    versions = list(map(TemplateVersionRead.from_record, rows))
     for version in versions:
         hide_key(version)
     return {first_ids[version.template_id, version.version]: version for version in versions}

@@ -56,14 +56,14 @@ def read_tech_request(session: Session, *, actor: Actor, request_id: UUID) -> Te
     request = session.scalar(select_tech_requests(actor).where(TechRequest.id == request_id))
     if request is None:
         raise NotFoundError("Request", request_id)
-    return TechRequestRead.model_validate(request)
+    return TechRequestRead.from_record(request)
 
 
 def list_task_tech_requests(
     session: Session, *, actor: Actor, task_id: UUID
 ) -> list[TechRequestRead]:
     requests = session.scalars(select_tech_requests(actor).where(TechRequest.task_id == task_id))
-    return list(map(TechRequestRead.model_validate, requests))
+    return list(map(TechRequestRead.from_record, requests))
 
 
 def list_tech_requests(
@@ -79,4 +79,4 @@ def list_tech_requests(
         sort_key=(TechRequest.created_at, TechRequest.id),
         descending=True,
     )
-    return Page(items=list(map(TechRequestRead.model_validate, requests)), next_cursor=next_cursor)
+    return Page(items=list(map(TechRequestRead.from_record, requests)), next_cursor=next_cursor)

@@ -85,7 +85,7 @@ def apply_field_change(
     context: WriteContext, request: TechRequest, change: TechRequestChange
 ) -> None:
     values, timestamps = resolve_changes(request.changed_at, [change], context.now)
-    values["photo_ids"], timestamps = resolve_photo_changes(
+    values["photo_ids"] = resolve_photo_changes(
         request.photo_ids, timestamps, [change], context.now
     )
     edits = {name: value for name, value in values.items() if value != getattr(request, name)}

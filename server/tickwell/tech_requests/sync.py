@@ -49,7 +49,7 @@ def read_records(
     session: Session, actor: Actor, request_ids: Collection[UUID]
 ) -> list[TechRequestRead]:
     statement = select_tech_requests(actor).where(TechRequest.id.in_(request_ids))
-    return list(map(TechRequestRead.model_validate, session.scalars(statement)))
+    return list(map(TechRequestRead.from_record, session.scalars(statement)))
 
 
 def apply_writes(context: WriteContext, writes: Sequence[TechRequestWrite]) -> None:

@@ -41,7 +41,7 @@ from tickwell.templates.schemas import (
 
 
 def serialise_template(template: Template, actor: Actor) -> TemplateRead:
-    content = TemplateRead.model_validate(template)
+    content = TemplateRead.from_record(template)
     if not can_see_key(actor, template):
         hide_questions(content)
     return content

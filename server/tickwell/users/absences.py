@@ -36,7 +36,7 @@ def list_absences(
         sort_key=(Absence.start_date, Absence.id),
         descending=True,
     )
-    return Page(items=list(map(AbsenceRead.model_validate, absences)), next_cursor=next_cursor)
+    return Page(items=list(map(AbsenceRead.from_record, absences)), next_cursor=next_cursor)
 
 
 def create_absence(
@@ -49,7 +49,7 @@ def create_absence(
         raise IdConflictError(data.id)
     session.add(absence)
     apply_absences(context, Task.assignee_id == user_id)
-    return AbsenceRead.model_validate(absence)
+    return AbsenceRead.from_record(absence)
 
 
 def delete_absence(

@@ -35,7 +35,7 @@ SETUP_QUERY = select(
 
 def serialise_user(user: User, *, actor: Actor, staff_ids: set[UUID]) -> UserRead:
     can_edit = scope.can_edit_user(actor, user, staff_ids)
-    profile = UserProfile.model_validate(user)
+    profile = UserProfile.from_record(user)
     return UserRead(**dict(profile), login=user.login if can_edit else None, can_edit=can_edit)
 
 
@@ -47,12 +47,12 @@ def read_user(session: Session, *, actor: Actor, user_id: UUID) -> UserRead:
 
 def read_setup_progress(session: Session, admin: User) -> SetupProgress | None:
     row = session.execute(SETUP_QUERY, {"org_id": admin.org_id, "user_id": admin.id}).one()
-    return None if all(row) else SetupProgress.model_validate(row)
+    return None if all(row) else SetupProgress.from_record(row)
 
 
 def read_current_user(session: Session, user_id: UUID) -> CurrentUserRead:
     user = session.scalars(CURRENT_USER_QUERY, {"user_id": user_id}).one()
-    current_user = CurrentUserRead.model_validate(user)
+    current_user = CurrentUserRead.from_record(user)
     current_user.setup = read_setup_progress(session, user) if user.is_admin else None
     return current_user
 
