@@ -69,6 +69,7 @@ class Shift(ExpiringRecord):
         Index(
             "ix_shifts_unsettled",
             "org_id",
+            "start",
             postgresql_where="NOT locked AND (overlapping OR needs_confirmation OR disputed"
             """ OR "end" IS NULL OR "end" - start > interval '16 hours')""",
         ),

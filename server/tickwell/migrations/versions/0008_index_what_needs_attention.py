@@ -27,7 +27,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_shifts_unsettled",
         "shifts",
-        ["org_id"],
+        ["org_id", "start"],
         postgresql_where="NOT locked AND (overlapping OR needs_confirmation OR disputed"
         """ OR "end" IS NULL OR "end" - start > interval '16 hours')""",
     )
