@@ -14,6 +14,7 @@ from tickwell.core.clock import get_current_time
 from tickwell.core.settings import ApiSettings
 from tickwell.organisations import service as organisations
 from tickwell.organisations.schemas import OrganisationCreate
+from tickwell.recurrence.job import run_recurrence_job
 
 
 class AdjustableClock:
@@ -30,6 +31,11 @@ app = create_app(ApiSettings(), clock.get_time)
 @app.post("/test/clock")
 def set_clock(now: Annotated[datetime, Body(embed=True)]) -> None:
     clock.offset = now - get_current_time()
+
+
+@app.post("/test/recurrence-job")
+def run_recurrence() -> None:
+    run_recurrence_job(app.state.engine, clock.get_time())
 
 
 @app.post("/test/organisations")

@@ -2,8 +2,15 @@ import pytest
 
 from tests.support.accounts import create_department, create_user
 from tests.support.api import assert_fields, generate_id, get_ids
-from tests.support.tasks import apply_write, assign_task, build_write, create_template, save_draft
-from tests.support.tech_requests import create_tech_request, patch_request
+from tests.support.tasks import (
+    apply_write,
+    assign_task,
+    build_item,
+    build_write,
+    create_template,
+    save_draft,
+)
+from tests.support.tech_requests import build_tech_request_write, create_tech_request, patch_request
 
 
 @pytest.fixture
@@ -19,6 +26,32 @@ def test_source_has_the_form_label_question_and_answer(finding):
 
     assert_fields(source, templateName="Opening", label="Truck 2")
     assert (source["item"]["text"], source["answer"]["value"]) == ("Floor is dry", "no")
+
+
+@pytest.mark.parametrize(("reported_value", "expected_value"), [("no", "no"), ("maybe", "yes")])
+def test_source_keeps_the_valid_value_that_its_author_saw(
+    manager, employee, template, reported_value, expected_value
+):
+    task = assign_task(manager, template, employee)
+    save_draft(employee, task, value="yes")
+    change = {"title": "Leak", "taskId": task["id"], "itemId": task["items"][0]["id"]}
+
+    request = apply_write(
+        employee, build_tech_request_write(generate_id(), change, sourceValue=reported_value)
+    )
+
+    assert request["source"]["answer"]["value"] == expected_value
+
+
+def test_source_has_the_value_of_a_drafts_sum(manager, employee):
+    term = build_item(kind="number")
+    total = build_item(kind="calculation", terms=[{"itemId": term["id"], "sign": -1}])
+    task = assign_task(manager, create_template(manager, items=[term, total]), employee)
+    save_draft(employee, task, value="20")
+
+    request = create_tech_request(employee, taskId=task["id"], itemId=total["id"])
+
+    assert request["source"]["answer"]["value"] == "-20"
 
 
 def test_department_pulls_an_open_finding(coworker, finding):

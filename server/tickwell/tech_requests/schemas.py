@@ -15,6 +15,7 @@ from tickwell.core.changes import (
 from tickwell.core.pagination import PageQuery
 from tickwell.core.schemas import InputSchema, Instant, LongText, Schema, ShortText
 from tickwell.forms.conflicts import Conflict
+from tickwell.forms.merging import AnswerValue
 from tickwell.models.tech_requests import ActivityEntry, Priority, RequestSource, TechRequestStatus
 
 
@@ -65,6 +66,9 @@ class TechRequestWrite(RecordWrite):
         default=[], max_length=MAX_CHANGE_COUNT, fail_fast=True
     )
     notes: Notes = Field(default=[])
+    source_value: AnswerValue | None = Field(
+        default=None, description="The item's value when the request was raised from it."
+    )
     base_revision: int | None = Field(
         default=None, description="The revision of the copy on which the status was changed."
     )

@@ -158,7 +158,7 @@ def apply_tech_request_write(context: WriteContext, write: TechRequestWrite) -> 
     for note in write.notes:
         add_note(context, request, note)
     if (request.task_id, request.item_id) != previous_link:
-        link_source(context, request)
+        link_source(context, request, write.source_value)
     if not request.title:
         raise InvalidFieldError("title", "required", "title must not be empty")
     request.mark_changed(revision=context.revision, now=context.now)

@@ -1,5 +1,6 @@
 """Links a request to the item from which it was raised, and to that task's department."""
 
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import func, select, update
@@ -10,12 +11,21 @@ from tickwell.access.task_scope import build_involvement_condition, build_task_r
 from tickwell.core.errors import NotFoundError
 from tickwell.forms.answers import Answer, pair_answers
 from tickwell.forms.form_types import FORM_RULES
+from tickwell.forms.item_kinds import has_valid_value
+from tickwell.forms.items import TemplateItem
+from tickwell.forms.visibility import add_calculations
 from tickwell.models.tasks import Task
 from tickwell.models.tech_requests import RequestSource, TechRequest
 from tickwell.models.users import User
 
 
-def link_source(context: WriteContext, request: TechRequest) -> None:
+def build_source_answer(item: TemplateItem, stored: Answer, reported_value: str | None) -> Answer:
+    """The task's answer can have changed since a queued request was raised from it."""
+    reported = Answer(item_id=item.id, value=reported_value)
+    return reported if has_valid_value(item, reported) else replace(reported, value=stored.value)
+
+
+def link_source(context: WriteContext, request: TechRequest, reported_value: str | None) -> None:
     request.source = request.department_id = None
     if request.task_id is None:
         return
@@ -31,7 +41,8 @@ def link_source(context: WriteContext, request: TechRequest) -> None:
     # More users read a request than may see an examination's questions.
     if FORM_RULES[task.type].is_examination:
         return
-    for item, answer in pair_answers(task.template.items, task.answers):
+    items = task.template.items
+    for item, answer in pair_answers(items, add_calculations(items, task.answers)):
         if item.id == request.item_id:
             request.department_id = task.reporting_department_id
             request.source = RequestSource(
@@ -40,7 +51,7 @@ def link_source(context: WriteContext, request: TechRequest) -> None:
                 type=task.type,
                 label=task.label,
                 item=item,
-                answer=Answer(item_id=item.id, value=answer.value),
+                answer=build_source_answer(item, answer, reported_value),
             )
 
 

@@ -7,7 +7,8 @@ import { queueEdit, queueFieldEdit, updatePhotoQueue } from '../queue/queueThunk
 /** @param {TechRequest} request */
 export function updateTechRequest(request, fields) {
   return dispatch => {
-    dispatch(queueFieldEdit('techRequest', request, fields));
+    const body = fields.source && { sourceValue: fields.source.answer.value };
+    dispatch(queueFieldEdit('techRequest', request, fields, body));
     dispatch(
       updatePhotoQueue(
         { type: 'techRequest', recordId: request.id },
