@@ -6,6 +6,7 @@ const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
+const TABLET_VIEWPORT = { width: 820, height: 1180 };
 const SETTLE_DELAY_MS = 450;
 // These come from react-native-web, about code that is correct on phones.
 const PREVIEW_ONLY_WARNINGS =
@@ -21,10 +22,12 @@ async function findSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
 }
 
-/** Saves the screen at both widths in both colour schemes, and checks its accessibility. */
+/** Saves the screen on a tablet, and on two phones in both colour schemes. It checks accessibility too. */
 async function captureScreen({ page, pageErrors }, name) {
   await page.mouse.move(0, 0);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await page.waitForTimeout(2 * SETTLE_DELAY_MS);
+  await page.screenshot({ path: `screenshots/tablet/${name}.png` });
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {

@@ -3,6 +3,10 @@ const { TaskForm } = require('../support/TaskForm');
 const { captureScreen, test } = require('./fixtures');
 
 const convertToFileName = title => title.toLowerCase().replaceAll(' ', '-');
+const buildErrorResponse = (status, code) => ({
+  status,
+  json: { code, message: code, fields: [] },
+});
 
 test('empty states', async ({ manager, launchPhone }) => {
   const phone = await launchPhone(manager);
@@ -15,6 +19,7 @@ test('empty states', async ({ manager, launchPhone }) => {
     'Review queue',
     'Team shifts',
     'Team tasks',
+    'Records',
     'Templates',
     'Schedules',
     'Efficiency',
@@ -29,9 +34,10 @@ test('empty states', async ({ manager, launchPhone }) => {
 
 test('loading, error and offline states', async ({ launchPhone }) => {
   const phone = await launchPhone('marta');
-  const failure = { code: 'internal_error', message: 'Internal server error', fields: [] };
   await phone.page.route('**/recurrence-rules*', () => {});
-  await phone.page.route('**/departments*', route => route.fulfill({ status: 500, json: failure }));
+  await phone.page.route('**/departments*', route =>
+    route.fulfill(buildErrorResponse(500, 'internal_error')),
+  );
   await phone.openManageScreen('Schedules');
   await captureScreen(phone, 'state-loading');
   await phone.pressButtons('Back', 'Departments');
@@ -81,4 +87,86 @@ test('recovery from a render error', async ({ manager, launchPhone }) => {
   // React has logged the error that the malformed rule caused.
   phone.pageErrors.length = 0;
   await captureScreen(phone, 'state-recovery');
+});
+
+test('a form’s report without records, with an error and offline', async ({
+  manager,
+  launchPhone,
+}) => {
+  await manager.createTemplate({ type: 'test', validMonths: 12 });
+  const phone = await launchPhone(manager);
+  await phone.openManageScreen('Records');
+  await phone.pressButtons(/^Opening/);
+  for (const tab of ['Records', 'People', 'Summary']) {
+    await phone.selectTab(tab);
+    await captureScreen(phone, `empty-report-${convertToFileName(tab)}`);
+  }
+  await phone.page.route('**/reports/templates/**', route =>
+    route.fulfill(buildErrorResponse(500, 'internal_error')),
+  );
+  await phone.pressButtons('Previous month');
+  await captureScreen(phone, 'state-report-error');
+  await phone.page.unrouteAll();
+  await phone.setOffline(true);
+  await phone.selectTab('Records');
+  await captureScreen(phone, 'state-report-offline');
+});
+
+test('an app that is too old', async ({ employee, launchPhone }) => {
+  const phone = await launchPhone(employee);
+  await phone.selectTab('Time clock');
+  await phone.page.route('**/sync*', route =>
+    route.fulfill(buildErrorResponse(426, 'update_required')),
+  );
+  await phone.pressButtons('Clock in');
+  await phone.getText('Update Tickwell').waitFor();
+  await captureScreen(phone, 'state-update-required');
+});
+
+test('an app that was killed while the picker was open', async ({
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await manager.assignTask(employee);
+  const phone = await launchPhone(employee);
+  await TaskForm.open(phone);
+  const chooserPromise = phone.page.waitForEvent('filechooser');
+  await phone.pressButtons('Photo', 'Choose from gallery');
+  await chooserPromise;
+  await phone.restartApp();
+  await phone.getText(/Add the photo again/).waitFor();
+  await captureScreen(phone, 'state-picker-interrupted');
+});
+
+test('a request that is given to someone else', async ({ manager, employee, launchPhone }) => {
+  await manager.assignTask(employee);
+  const fields = { title: 'Tap leaks', location: 'Bar', assigneeId: employee.id };
+  const { id } = await manager.createRecord('/requests', fields);
+  const phone = await launchPhone(employee);
+  await phone.setOffline(true);
+  await phone.pressButtons(/^Tap leaks/, 'Mark done');
+  await captureScreen(phone, 'requests-note');
+  await phone.pressButtons('Mark done');
+  await manager.sendRequest('PATCH', `/requests/${id}`, { assigneeId: manager.id });
+  await phone.setOffline(false);
+  await phone.getText('This request is no longer yours').waitFor();
+  await captureScreen(phone, 'state-request-withdrawn');
+  await phone.pressButtons('Back');
+  await captureScreen(phone, 'state-request-notice');
+});
+
+test('a task overdue across midnight, then missed', async ({
+  clock,
+  manager,
+  employee,
+  launchPhone,
+}) => {
+  await manager.assignTask(employee, {}, { closesAfterMin: 480 });
+  await clock.setTime('00:10', '2027-03-11');
+  const phone = await launchPhone(employee);
+  await captureScreen(phone, 'tasks-home-night');
+  await TaskForm.open(phone);
+  await clock.setTime('02:00', '2027-03-11');
+  await captureScreen(phone, 'tasks-missed');
 });

@@ -6,6 +6,9 @@ test('requests and shifts as a manager', async ({ launchPhone }) => {
   await phone.pressButtons(/^Replace freezer/);
   await captureScreen(phone, 'requests-detail');
   await phone.pressButtons('Back');
+  await phone.openManageScreen('3 requests');
+  await captureScreen(phone, 'requests-waiting');
+  await phone.pressButtons('Back');
   await phone.openManageScreen('Team shifts');
   await captureScreen(phone, 'shifts-team');
   await phone.pressButtons(/Over 16 h/);

@@ -10,7 +10,7 @@ class TaskForm {
   }
 
   getItem(text) {
-    return this.phone.getByRole('group', new RegExp(`^\\d+\\. ${text}$`));
+    return this.phone.getByRole('group', new RegExp(`^\\d+[a-z]?\\. ${text}$`));
   }
 
   async findItem(text) {

@@ -45,7 +45,7 @@ test('a shift of over 16 hours is saved only after a question', async ({
 
   await phone.pressButtons('Save shift', 'Check', 'Save shift', 'Save anyway');
 
-  await expect(phone.getButton(/Ends today.*18:00.h/)).toHaveCount(1);
+  await expect(phone.getButton(/Ended today.*18:00.h/)).toHaveCount(1);
 });
 
 test('a forgotten break is replaced by the manager’s minutes', async ({

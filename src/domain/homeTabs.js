@@ -7,7 +7,7 @@ import { hasTaskOpened, isTaskFinished, isTaskMissed } from './taskWindows';
 
 /** @import { Task } from './types' */
 
-// A night shift sees the tasks that are due after midnight under Today.
+// A night shift sees under Today the tasks that are due on either side of midnight.
 const NIGHT_SHIFT_HOURS = 8;
 
 function sortByInstant(tasks, getInstant) {
@@ -63,6 +63,7 @@ export function groupHomeTasks(tasks, now) {
   const restOfToday = open.filter(isDueBetween(now, dayEnd));
   const isDueToday = isDueBetween(dayStart, nightEnd);
   return {
+    beforeMidnight: open.filter(isDueBetween(addHours(now, -NIGHT_SHIFT_HOURS), dayStart)),
     doNow: [
       ...open.filter(isDueBetween(dayStart, now)),
       ...unfinished.filter(findReturnReview),

@@ -26,6 +26,12 @@ function listGroupNames(fields, now) {
 test.each([
   ['overdue since this morning', {}, MORNING, ['doNow', 'overdue']],
   ['overdue since yesterday', { dueAt: '2027-03-09T07:00' }, MORNING, ['overdue']],
+  [
+    'overdue since just before midnight',
+    { dueAt: '2027-03-09T23:30' },
+    new Date('2027-03-10T00:10'),
+    ['beforeMidnight', 'overdue'],
+  ],
   ['due late this evening', { dueAt: '2027-03-10T23:30' }, MORNING, ['doNow']],
   ['due after midnight, in the morning', { dueAt: '2027-03-11T06:00' }, MORNING, ['upcoming']],
   ['due after midnight, at night', { dueAt: '2027-03-11T06:00' }, NIGHT, ['afterMidnight']],

@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns';
+
 import { ANSWER_FIELD_NAMES, EMPTY_ANSWER, indexAnswers, pairAnswers } from './answers';
 import { applyChange, buildRepeatedChanges, hasEqualFields } from './changes';
 import { isAttemptCancelled } from './examinations';
@@ -131,7 +133,11 @@ export function hasLostAnswers(previousTask, task) {
   );
 }
 
-function applySubmission(task, template, submission) {
+function getAttemptEnd({ timeLimitMin }, startedAt) {
+  return startedAt && timeLimitMin ? addMinutes(startedAt, timeLimitMin).toISOString() : null;
+}
+
+function applySubmission(task, template, submission, user) {
   const score = scoreForm(
     template.items,
     task.answers,
@@ -144,6 +150,8 @@ function applySubmission(task, template, submission) {
     ...task,
     ...score,
     status: 'submitted',
+    assigneeId: task.assigneeId ?? user.id,
+    assigneeName: task.assigneeName ?? user.displayName,
     submittedAt,
     late: task.dueAt && Date.parse(submittedAt) > Date.parse(task.dueAt),
     cancelledAt: null,
@@ -154,13 +162,13 @@ function applySubmission(task, template, submission) {
 }
 
 /**
- * Predicts the task that the server will hold after `write`. A failed write keeps the status.
+ * Predicts the task that the server will hold after `user`'s write. A failed one keeps the status.
  *
  * @param {Task} task
  * @param {TemplateVersion} template
  * @param {QueuedWrite} write
  */
-export function applyTaskWrite(task, template, write) {
+export function applyTaskWrite(task, template, write, user) {
   const {
     changes,
     submission,
@@ -183,6 +191,7 @@ export function applyTaskWrite(task, template, write) {
     ...task,
     status: 'draft',
     startedAt: task.startedAt ?? startedAt,
+    attemptEndsAt: task.attemptEndsAt ?? getAttemptEnd(template, startedAt),
     anonymous,
     respondentName: respondentName || task.respondentName,
     label,
@@ -190,7 +199,7 @@ export function applyTaskWrite(task, template, write) {
     answers: applyAnswerChanges(task.answers, changes),
     ...(cancelled && { cancelledAt: write.queuedAt, cancellationCause: 'author' }),
   };
-  return isSubmitting ? applySubmission(draft, template, submission) : draft;
+  return isSubmitting ? applySubmission(draft, template, submission, user) : draft;
 }
 
 /**

@@ -16,12 +16,32 @@ import { setSyncError } from '../store/sync/syncSlice';
 import { requeueLostAnswers } from '../store/tasks/taskThunks';
 import { sendIndividually } from './sendIndividually';
 
+/** A request or survey response can name a task that only a queued write will create. */
+function isWaitingForTask(state, { body }) {
+  const taskId = body.parentTaskId ?? body.changes.find(change => change.taskId)?.taskId;
+  const taskWrite = selectPendingRecords(state).get(taskId)?.writes[0];
+  return Boolean(taskWrite) && taskWrite.state !== 'failed' && !state.records.tasks[taskId];
+}
+
 /** Lists the oldest write of each record, if it is one of `writeIds`. */
 function listNextWriteIds(state, writeIds) {
   return [...selectPendingRecords(state).values()]
-    .map(({ writes }) => writes[0]?.writeId)
-    .filter(writeId => writeIds.has(writeId))
+    .map(({ writes }) => writes[0])
+    .filter(write => writeIds.has(write?.writeId) && !isWaitingForTask(state, write))
+    .map(write => write.writeId)
     .slice(0, limits.MAX_WRITES_PER_PUSH);
+}
+
+/** Returns what to tell the user if the server has stored the write without applying it. */
+function buildNotice(state, { recordId: id, body }, { record, error, isHistoryOnly }) {
+  if (isHistoryOnly) {
+    return { id, kind: 'lateWrite', templateName: record.templateName, label: record.label };
+  }
+  const status = body.changes.findLast(change => change.status)?.status;
+  const isIgnored = status && !error && record?.status !== status;
+  return (
+    isIgnored && { id, kind: 'staleStatus', title: (record ?? state.records.requests[id]).title }
+  );
 }
 
 async function sendBatch({ store, client }, writes) {
@@ -35,10 +55,10 @@ async function sendBatch({ store, client }, writes) {
     ({ record }, index) => record && writes[index].type === 'task',
   );
   store.dispatch(requeueLostAnswers(taskResults.map(({ record }) => record)));
-  for (const { record } of taskResults.filter(result => result.isHistoryOnly)) {
-    const { id, templateName, label } = record;
-    store.dispatch(addNotice({ id, kind: 'lateWrite', templateName, label }));
-  }
+  results
+    .map((result, index) => buildNotice(store.getState(), writes[index], result))
+    .filter(Boolean)
+    .forEach(notice => store.dispatch(addNotice(notice)));
   store.dispatch(
     storePushResults(
       results.map((result, index) => ({

@@ -5,8 +5,10 @@ import { REQUEST_TIMEOUT_MS } from '../services/httpClient';
 import { retryFailedWork } from '../store/failures/failureThunks';
 import { selectFailedCount } from '../store/queue/queueSelectors';
 import { selectIsOffline } from '../store/sync/syncSlice';
+import { startForm } from '../store/tasks/onDemandThunks';
 import { selectTask } from '../store/tasks/taskSelectors';
 import { submitTask } from '../store/tasks/taskThunks';
+import { createTechRequest } from '../store/techRequests/techRequestThunks';
 import { MAX_DELAY_MS } from './backoff';
 import { DRAFT_DELAY_MS } from './startSync';
 
@@ -52,6 +54,49 @@ test('an edit after a send attempt forms the next write', async () => {
   await scenario.runSync();
 
   expect(scenario.api.appliedWrites.map(write => write.changes[0].value)).toEqual(['no', 'yes']);
+});
+
+test('a submission takes along the drafts that could not be sent', async () => {
+  const scenario = await new Scenario().signIn();
+  scenario.api.isOffline = true;
+  scenario.editAnswer({ value: 'no' });
+  await scenario.runSync();
+
+  scenario.dispatch(submitTask(scenario.task.id));
+  scenario.api.isOffline = false;
+  await scenario.runSync();
+
+  expect(scenario.api.appliedWrites).toMatchObject([
+    { changes: [{ value: 'no' }], submission: { submissionNumber: 1 } },
+  ]);
+});
+
+test('a submission survives the refusal of a draft that it took along in flight', async () => {
+  const scenario = await new Scenario().signIn();
+  scenario.api.writeErrors.set(scenario.task.id, buildErrorResponse(422, 'validation_failed'));
+  scenario.api.delayMs = 2_000;
+  scenario.editAnswer({ value: 'no' });
+  await scenario.advanceTime(1_000);
+
+  scenario.dispatch(submitTask(scenario.task.id));
+  await scenario.advanceTime(2_000);
+  scenario.api.writeErrors.clear();
+  await scenario.advanceTime(REQUEST_TIMEOUT_MS);
+
+  expect(scenario.task.status).toBe('submitted');
+});
+
+test('a request waits until the server has the form from which it was raised', async () => {
+  const scenario = await new Scenario({ onDemand: 'everyone' }).signIn();
+  const taskId = scenario.dispatch(startForm(scenario.api.templates[0]));
+  scenario.editAnswer({ value: 'no' }, { id: taskId });
+  scenario.dispatch(createTechRequest({ title: 'Leak', taskId }));
+  scenario.api.overrides['POST /sync'] = ({ body }, respond) =>
+    body.writes[0].type === 'task' ? Promise.reject(new Error('Network Error')) : respond();
+
+  await scenario.runSync();
+
+  expect(scenario.api.appliedWrites).toEqual([]);
 });
 
 test('an edit wins over a value whose timestamp is in the future', async () => {

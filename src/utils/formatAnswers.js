@@ -66,5 +66,6 @@ export function formatCondition({ values, failed }, source) {
 }
 
 export function formatFinding({ item, answer }) {
-  return `${item.text}: ${formatAnswer(item, answer)}`;
+  const separator = /[.:!?]$/.test(item.text) ? ' ' : ': ';
+  return item.text + separator + formatAnswer(item, answer);
 }

@@ -13,8 +13,8 @@ const SHORTEST_MONTH_DAYS = 28;
 
 /** `anchorDate` gives a weekly rule its weekday, and a monthly one its day. */
 export function describeRecurrence({ freq, weekdays, dueTimes }, anchorDate) {
-  const times =
-    dueTimes.length === 1 ? `at ${formatTimeOfDay(dueTimes[0])}` : `${dueTimes.length} times`;
+  const repeatText = dueTimes.length === 2 ? 'twice' : `${dueTimes.length} times`;
+  const times = dueTimes.length === 1 ? `at ${formatTimeOfDay(dueTimes[0])}` : repeatText;
   if (freq === 'daily') {
     const days =
       weekdays.length > 0 ? `every ${weekdays.map(formatIsoWeekday).join(', ')}` : 'every day';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { sortByText } from '../../utils/collections';
-import { formatCount } from '../../utils/formatNumbers';
+import { formatCount, formatPeopleCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { StackedBar } from '../charts/StackedBar';
 import {
@@ -53,6 +53,7 @@ function ProgressRow({ group, onOpen }) {
         <DetailText>
           {joinDetails(
             `${doneCount} of ${taskCount} done`,
+            overdueCount > 0 && missedCount > 0 && `${missedCount} missed`,
             laterCount > 0 && `${laterCount} later`,
           )}
         </DetailText>
@@ -62,7 +63,8 @@ function ProgressRow({ group, onOpen }) {
   );
 }
 
-export function TodaySection({ teamDay: { date, grouping, groups, overdueCount, missedCount } }) {
+export function TodaySection({ teamDay }) {
+  const { date, grouping, groups, overdueCount, missedCount, onShiftCount } = teamDay;
   const navigation = useNavigation();
   const openTasks = filters => navigation.navigate('TeamTasks', filters);
   return (
@@ -98,6 +100,15 @@ export function TodaySection({ teamDay: { date, grouping, groups, overdueCount, 
               onPress={() => openTasks({ status: 'missed' })}
             />
           )}
+        </ListSection>
+      )}
+      {onShiftCount > 0 && (
+        <ListSection>
+          <ListRow
+            title={`${formatPeopleCount(onShiftCount)} on shift`}
+            leading={<IconTile icon="account-clock-outline" />}
+            onPress={() => navigation.navigate('TeamShifts')}
+          />
         </ListSection>
       )}
     </>

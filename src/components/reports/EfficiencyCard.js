@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
-  hint: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  hint: { position: 'absolute', bottom: spacing.sm, right: spacing.sm },
   figures: { flex: 1, minWidth: 160, gap: spacing.sm },
 });

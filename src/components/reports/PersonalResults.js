@@ -60,7 +60,7 @@ export function PersonalResults({ userId, type, period, banner, onPeriodChange }
           <EfficiencyCard efficiency={efficiency} period={period} onShowTasks={showTasks} />
           <SurfaceCard>
             <AppText variant="bodyMedium" role="heading">
-              {`The ${period.unit} so far`}
+              {period.offset === 0 ? `The ${period.unit} so far` : `Through the ${period.unit}`}
             </AppText>
             <TrendChart trend={efficiency.trend} unit={period.unit} />
           </SurfaceCard>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
 
 import { hasText } from '../../domain/answers';
 import { FORM_TYPES } from '../../domain/formTypes';
 import { isTaskOpen } from '../../domain/tasks';
 import { createStylesHook, spacing } from '../../theme';
-import { formatDayAndTime } from '../../utils/formatDates';
+import { formatDayAndTime, formatRelativeDay } from '../../utils/formatDates';
 import { formatDecimal } from '../../utils/formatNumbers';
 import {
   capitaliseText,
@@ -124,6 +125,9 @@ export function RecordRow({ record, columns, now }) {
             {capitaliseText(formatDayAndTime(record.submittedAt ?? record.dueAt, now))}
           </AppText>
           <DetailText>{describeAuthor(record)}</DetailText>
+          {record.late && !isSameDay(record.submittedAt, record.dueAt) && (
+            <DetailText>{`Due ${formatRelativeDay(record.dueAt, now)}`}</DetailText>
+          )}
         </TableLine>
         <TaskBadges task={record} showsFindings={record.failedCount > shownFailureCount}>
           {isTaskOpen(record) && !record.missed && <InfoBadge label="Returned" color="error" />}

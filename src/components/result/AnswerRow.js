@@ -34,6 +34,12 @@ function formatPoints({ item, answer, earned }) {
   );
 }
 
+/** It names its author if someone else gave the answer. */
+function formatComment({ comment, commentedBy, givenBy }) {
+  const isFromOtherUser = commentedBy && givenBy && commentedBy.id !== givenBy.id;
+  return joinDetails(`“${comment.trim()}”`, isFromOtherUser && commentedBy.name);
+}
+
 /**
  * A read-only answer with its evidence. `entry` comes from scoreItems. It names its author unless
  * that is `submitterId`, whom the summary names.
@@ -74,7 +80,7 @@ export function AnswerRow({ entry, showsSection, submitterId, children }) {
         {getItemKind(item).valueType === 'signature' && outcome === 'recorded' && (
           <SignatureImage answer={answer} />
         )}
-        {hasText(answer.comment) && <AppText selectable>{`“${answer.comment.trim()}”`}</AppText>}
+        {hasText(answer.comment) && <AppText selectable>{formatComment(answer)}</AppText>}
         <PhotoGrid photoIds={answer.photoIds} />
         <ConflictList conflicts={answer.conflicts} item={item} />
         {children}

@@ -27,20 +27,27 @@ function AnswerVersion({ label, item, answer }) {
   );
 }
 
-/** An item's answer in `snapshot`, beside its current one. */
-export function DifferenceRow({ entry: { item, answer }, snapshot }) {
-  const [{ answer: snapshotAnswer }] = pairAnswers([item], snapshot.answers);
-  const label =
-    snapshot.kind === 'return'
-      ? 'When returned'
-      : `${snapshot.authorName}, ${formatClockTime(snapshot.submittedAt)}`;
+function formatSnapshotLabel({ kind, authorName, submittedAt }) {
+  return kind === 'return' ? 'When returned' : `${authorName}, ${formatClockTime(submittedAt)}`;
+}
+
+/** One of buildDifferenceRows: an item's answer in each snapshot, beside its current one. */
+export function DifferenceRow({ row: { entry, snapshots } }) {
+  const { item, answer } = entry;
   return (
     <View style={styles.row}>
       <ItemHeading title={formatItemTitle(item)}>
         {item.critical && <InfoBadge label="Critical" color="error" />}
       </ItemHeading>
       <View style={styles.versions}>
-        <AnswerVersion label={label} item={item} answer={snapshotAnswer} />
+        {snapshots.map((snapshot, index) => (
+          <AnswerVersion
+            key={index}
+            label={formatSnapshotLabel(snapshot)}
+            item={item}
+            answer={pairAnswers([item], snapshot.answers)[0].answer}
+          />
+        ))}
         <AnswerVersion label="Now" item={item} answer={answer} />
       </View>
     </View>
@@ -49,6 +56,6 @@ export function DifferenceRow({ entry: { item, answer }, snapshot }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  versions: { flexDirection: 'row', gap: spacing.md },
-  version: { flex: 1, gap: spacing.xs },
+  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  version: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs },
 });

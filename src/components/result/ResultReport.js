@@ -73,7 +73,7 @@ export function ResultReport({ task, template, header, onGrade, onRefresh }) {
         onToggle={() => setExpandedNames(toggleElement(expandedNames, section.name))}
       />
     ),
-    difference: ({ entry, snapshot }) => <DifferenceRow entry={entry} snapshot={snapshot} />,
+    difference: row => <DifferenceRow row={row} />,
     unchanged: () => (
       <ListRow icon="alert-outline" title="Nothing was changed" titleColor="warning" />
     ),

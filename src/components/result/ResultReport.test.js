@@ -21,6 +21,14 @@ test('an overruled answer is shown with its comment', async () => {
   expect(screen.getByText('“Torn”')).toBeOnTheScreen();
 });
 
+test('an item on which several submissions differ is compared once', async () => {
+  await openSubmission(item =>
+    ['Torn', 'Loose'].map(comment => buildSnapshot([buildAnswer(item, { value: 'no', comment })])),
+  );
+
+  expect(screen.getAllByText(/^(Now|“Torn”|“Loose”)$/)).toHaveLength(3);
+});
+
 test('a resubmission without a change says so', async () => {
   await openSubmission(() => [buildSnapshot([], { kind: 'return', submissionNumber: null })]);
 

@@ -35,7 +35,7 @@ function renderManagerActions(task) {
   );
 }
 
-/** The result of a task that this phone does not hold: someone else's, or an older one. */
+/** A task as the server has it, with whatever the user may do to it as a manager. */
 export function ServerResult({ taskId }) {
   const query = useServerQuery(endpoints.readTask, { taskId });
   const { data: task, refetch } = query;

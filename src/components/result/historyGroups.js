@@ -6,19 +6,16 @@ const LATE_TITLES = {
   late_submission: 'Submission received after the review',
 };
 
-export function listDifferingEntries(snapshot, entries) {
-  return entries.filter(({ item }) => snapshot.differingItemIds.includes(item.id));
-}
-
-function buildDifferenceRows(snapshots, entries) {
-  return snapshots.flatMap((snapshot, index) =>
-    listDifferingEntries(snapshot, entries).map(entry => ({
-      id: `${index}:${entry.item.id}`,
+/** One row for each of `entries` on which any of `snapshots` differs from the current answer. */
+export function buildDifferenceRows(snapshots, entries) {
+  return entries
+    .map(entry => ({
+      id: entry.item.id,
       type: 'difference',
       entry,
-      snapshot,
-    })),
-  );
+      snapshots: snapshots.filter(snapshot => snapshot.differingItemIds.includes(entry.item.id)),
+    }))
+    .filter(row => row.snapshots.length > 0);
 }
 
 export function buildDifferenceGroups({ status, snapshots = [] }, entries) {
@@ -50,23 +47,34 @@ function getSubmissionTitle({ submissionNumber }, reviews) {
 /** Each row is {title, at} with a review, or with any of a score and a snapshot. */
 export function buildHistoryRows(task) {
   const { submissions, reviews, snapshots = [] } = task;
+  const reviewRows = reviews.map(review => ({ review, at: review.at, receivedAt: review.at }));
   const rows = submissions.flatMap(submission => {
     const hasSameNumber = entry => entry.submissionNumber === submission.submissionNumber;
     return [
       {
         title: getSubmissionTitle(submission, reviews),
         at: submission.submittedAt,
+        receivedAt: submission.receivedAt,
         scorePct:
           isScoreProvisional(task) && submission === submissions.at(-1)
             ? null
             : submission.scorePct,
         snapshot: snapshots.find(hasSameNumber),
       },
-      ...reviews.filter(hasSameNumber).map(review => ({ review, at: review.at })),
+      ...reviewRows.filter(({ review }) => hasSameNumber(review)),
     ];
   });
   const lateRows = snapshots
     .filter(({ kind }) => kind in LATE_TITLES)
-    .map(snapshot => ({ title: LATE_TITLES[snapshot.kind], at: snapshot.submittedAt, snapshot }));
-  return [...rows, ...lateRows].map((row, index) => ({ ...row, id: index, type: 'history' }));
+    .map(snapshot => ({
+      title: LATE_TITLES[snapshot.kind],
+      at: snapshot.submittedAt,
+      receivedAt: snapshot.receivedAt,
+      snapshot,
+    }));
+  // A queued submission has no time of receipt, and stays last.
+  const getReceiptTime = row => Date.parse(row.receivedAt) || Number.MAX_VALUE;
+  return [...rows, ...lateRows]
+    .sort((first, second) => getReceiptTime(first) - getReceiptTime(second))
+    .map((row, index) => ({ ...row, id: index, type: 'history' }));
 }

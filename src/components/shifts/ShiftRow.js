@@ -38,7 +38,7 @@ export function ShiftRow({ shift, now, showsName, onPress }) {
         showsName && times,
         shift.end &&
           !isSameDay(shift.start, shift.end) &&
-          `Ends ${formatRelativeDay(shift.end, now)}`,
+          `Ended ${formatRelativeDay(shift.end, now)}`,
         shift.breakMinutes > 0 && `${shift.breakMinutes} min break`,
       )}
       trailing={

@@ -6,8 +6,8 @@ export function MissingTaskView() {
       <EmptyView
         icon="clipboard-remove-outline"
         color="neutral"
-        title="This task is no longer on this phone"
-        message="Go back to see your current tasks."
+        title="This task is no longer yours"
+        message="Any answers that you gave are kept with it. Go back to see your current tasks."
       />
     </ScreenLayout>
   );

@@ -10,6 +10,11 @@ import { formatClockTime, formatDayAndMonth } from '../../utils/formatDates';
 /** @import { Task } from '../../domain/types' */
 
 const DUE_SOON_MINUTES = 60;
+const CANCELLATION_LABELS = { away: 'Away', replaced: 'Replaced' };
+
+function countMinutesUntil(instant, now) {
+  return differenceInMinutes(instant, now, { roundingMethod: 'ceil' });
+}
 
 /**
  * A task's status in the user's words, as {label, color}.
@@ -18,7 +23,7 @@ const DUE_SOON_MINUTES = 60;
  */
 function describeTaskStatus(task, now) {
   if (task.cancelledAt) {
-    return { label: task.cancellationCause === 'away' ? 'Away' : 'Cancelled', color: 'neutral' };
+    return { label: CANCELLATION_LABELS[task.cancellationCause] ?? 'Cancelled', color: 'neutral' };
   }
   if (task.isSubmissionPending) {
     return { label: 'Not sent yet', color: 'warning' };
@@ -26,8 +31,10 @@ function describeTaskStatus(task, now) {
   if (task.submittedAt) {
     return TASK_STATUSES[isTaskOpen(task) ? 'returned' : task.status];
   }
-  if (Date.parse(task.attemptEndsAt) <= now) {
-    return { label: 'Time ran out', color: 'warning' };
+  if (task.attemptEndsAt) {
+    const remainingMinutes = countMinutesUntil(task.attemptEndsAt, now);
+    const label = remainingMinutes > 0 ? `${remainingMinutes} min left` : 'Time ran out';
+    return { label, color: 'warning' };
   }
   if (isTaskMissed(task, now)) {
     return { label: 'Missed', color: 'warning' };
@@ -42,7 +49,7 @@ function describeTaskStatus(task, now) {
   if (isTaskOverdue(task, now)) {
     return { label: 'Overdue', color: 'error' };
   }
-  const minuteCount = differenceInMinutes(task.dueAt, now, { roundingMethod: 'ceil' });
+  const minuteCount = countMinutesUntil(task.dueAt, now);
   return task.dueAt && minuteCount < DUE_SOON_MINUTES
     ? { label: `In ${minuteCount} min`, color: 'warning' }
     : TASK_STATUSES[task.status];

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 import { LabelledControl } from './LabelledControl';
 
-/** Picks an integer from 0 to `max`. A null `value`, which `isClearable` lets the user set, shows a dash. */
+/** Picks an integer from 0 to `max`. A null `value`, which `isClearable` lets the user set, shows "?". */
 export function NumberStepper({ label, value, max, step = 1, isClearable, error, onChange }) {
   const styles = useStyles();
   // Kept as typed, because dropping the separator of "2.5" would turn it into 25.
@@ -48,7 +48,7 @@ export function NumberStepper({ label, value, max, step = 1, isClearable, error,
           <TextInput
             aria-label={label}
             value={typedText ?? String(value ?? '')}
-            placeholder="—"
+            placeholder="?"
             placeholderTextColor={styles.input.color}
             inputMode="numeric"
             returnKeyType="done"

@@ -5,19 +5,21 @@ import { AppProgressBar } from './AppProgressBar';
 import { AppText } from './AppText';
 import { DetailText } from './DetailText';
 import { InlineGroup } from './InlineGroup';
+import { PressableSurface } from './PressableSurface';
 
 /** The coloured card that leads a tab: a headline figure above its progress bar. */
-export function SummaryCard({ caption, headline, fraction, action }) {
+export function SummaryCard({ caption, headline, fraction, action, onPress }) {
   const styles = useStyles();
+  const Titles = onPress ? PressableSurface : View;
   return (
     <View style={styles.card}>
       <InlineGroup isSpread>
-        <View accessible style={styles.titles}>
+        <Titles accessible onPress={onPress} style={styles.titles}>
           <DetailText color="onSummarySecondary">{caption}</DetailText>
           <AppText variant="headline" color="onSummary" maxFontSizeMultiplier={1.5}>
             {headline}
           </AppText>
-        </View>
+        </Titles>
         {action}
       </InlineGroup>
       <AppProgressBar fraction={fraction} color="onSummary" trackColor="summaryFill" />

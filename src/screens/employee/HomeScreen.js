@@ -60,6 +60,7 @@ const NO_TASKS = {
 function buildListGroups(tab, groups, now, requests = []) {
   if (tab === 'today') {
     return [
+      { title: 'Due before midnight', items: groups.beforeMidnight },
       { title: 'Do now', items: [...requests, ...groups.doNow] },
       { title: 'Started by you', items: groups.started },
       { title: 'Later today', items: groups.laterToday },
@@ -144,7 +145,12 @@ export function HomeScreen() {
             {tab === 'today' && (
               <TodaySummary
                 doneTasks={groups.doneToday}
-                otherTasks={[...todayTasks, ...groups.missedToday]}
+                otherTasks={[
+                  ...groups.doNow,
+                  ...groups.laterToday,
+                  ...groups.afterMidnight,
+                  ...groups.missedToday,
+                ]}
                 now={now}
               />
             )}

@@ -4,6 +4,7 @@ import { v4 as generateId } from 'uuid';
 import { buildAnswer, buildItem, NOW } from '../../../dev/testing/records';
 import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { Scenario } from '../../../dev/testing/Scenario';
+import { startExamination } from '../../store/tasks/examinationThunks';
 
 test('the type filter hides the other types', async () => {
   const scenario = new Scenario();
@@ -39,4 +40,32 @@ test('a shared draft names who started it', async () => {
   await renderApp(await scenario.signIn());
 
   expect(screen.getByText(/Started by Cal/)).toBeOnTheScreen();
+});
+
+test('a running test shows its remaining time, offline too', async () => {
+  const scenario = await new Scenario({ type: 'test', timeLimitMin: 10 }).signIn();
+  scenario.api.isOffline = true;
+  scenario.dispatch(startExamination(scenario.task.id));
+  await scenario.advanceTime(150_000);
+
+  await renderApp(scenario);
+
+  expect(screen.getByText('8 min left')).toBeOnTheScreen();
+});
+
+test('a shared task submitted offline is done by its user', async () => {
+  const scenario = new Scenario(
+    {},
+    { completionMode: 'any', assigneeId: null, assigneeName: null },
+  );
+  scenario.task.memberIds = [scenario.user.id];
+  await renderApp(await scenario.signIn());
+  scenario.api.isOffline = true;
+
+  await pressControl('button', /Opening/);
+  await pressControl('button', 'Submit');
+  await pressControl('button', 'Back');
+  await pressControl('tab', 'Done');
+
+  expect(screen.getByText(/Done by you/)).toBeOnTheScreen();
 });

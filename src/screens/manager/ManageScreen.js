@@ -37,7 +37,7 @@ export function ManageScreen({ navigation }) {
   const user = useCurrentUser();
   const organisation = useSelector(selectOrganisation);
   const { query, requests, waitingCount } = useTeamDay();
-  const { doneCount, todayCount, onShiftCount, peopleCount } = query.data ?? {};
+  const { date, doneCount, todayCount, onShiftCount, peopleCount } = query.data ?? {};
   const hasWork = !user.setup || user.setup.hasAssignment;
   const progressText = todayCount > 0 ? `${doneCount} of ${todayCount} done` : 'Nothing due';
   const scopeName = (!hasAdminRole(user) && user.departmentName) || organisation?.name;
@@ -67,6 +67,12 @@ export function ManageScreen({ navigation }) {
             caption={joinDetails('Today', onShiftCount > 0 && `${onShiftCount} on shift`)}
             headline={query.data ? progressText : NULL_VALUE_TEXT}
             fraction={doneCount / todayCount || 0}
+            onPress={() =>
+              navigation.navigate('TeamTasks', {
+                status: doneCount > 0 ? 'done' : 'open',
+                dueDate: date,
+              })
+            }
             action={
               <AppButton label="Assign" variant="inverse" icon="plus" onPress={linkTo('Assign')} />
             }

@@ -28,7 +28,7 @@ export const deviceSlice = createSlice({
     setSurveyMode(state, { payload: surveyMode }) {
       state.form.surveyMode = surveyMode;
     },
-    /** Payload: {id, kind}, with the task's templateName and label for the kind "lateWrite". */
+    /** Payload: {id, kind}, with the fields that SyncNotices needs to name the record. */
     addNotice(state, { payload: notice }) {
       state.notices[notice.id] = notice;
     },

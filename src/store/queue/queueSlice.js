@@ -71,6 +71,16 @@ function appendWrite(state, write) {
   };
 }
 
+/**
+ * A draft's changes are safe to repeat, so sent ones join the submission too, under its id. Sent
+ * apart, they would count as a late draft if a colleague had submitted in the meantime.
+ */
+function mergeDraftsIntoSubmission(state, write) {
+  const writes = listRecordWrites(state, write.recordId);
+  const firstDraftIndex = writes.findLastIndex(({ body }) => body.submission) + 1;
+  replaceWrites(state, [...writes.slice(firstDraftIndex), write], write.writeId);
+}
+
 function mergeIntoUnsentWrite(state, unsentWrite, write) {
   replaceWrites(state, [unsentWrite, write], unsentWrite.writeId);
 }
@@ -91,10 +101,14 @@ export const queueSlice = createSlice({
       prepare: addWriteId,
       reducer(state, { payload: write }) {
         const lastWrite = listRecordWrites(state, write.recordId).at(-1);
-        if (lastWrite?.state === 'unsent' && !lastWrite.body.submission) {
-          mergeIntoUnsentWrite(state, lastWrite, write);
-        } else if (lastWrite?.state === 'failed') {
+        if (lastWrite?.state === 'failed') {
           mergeIntoFailedWrite(state, lastWrite, write);
+        } else if (!lastWrite || lastWrite.body.submission) {
+          appendWrite(state, write);
+        } else if (write.body.submission) {
+          mergeDraftsIntoSubmission(state, write);
+        } else if (lastWrite.state === 'unsent') {
+          mergeIntoUnsentWrite(state, lastWrite, write);
         } else {
           appendWrite(state, write);
         }
@@ -131,7 +145,7 @@ export const queueSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(storePushResults, (state, { payload: results }) => {
-      for (const result of results) {
+      for (const result of results.filter(({ writeId }) => state.writes[writeId])) {
         if (result.error) {
           failWrite(state, result);
         } else {

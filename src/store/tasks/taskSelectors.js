@@ -43,7 +43,7 @@ const selectEditedTasks = createSelector(
       const template = findVersion(versions, record);
       if (template) {
         editedTasks[recordId] = writes.reduce(
-          (task, write) => applyTaskWrite(task, template, write),
+          (task, write) => applyTaskWrite(task, template, write, user),
           record,
         );
       }
