@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { toggleElement } from '../../utils/collections';
 import { formatIsoWeekday } from '../../utils/formatDates';
 import { AppText, LabelledControl, OptionButton } from '../ui';
@@ -36,7 +36,8 @@ export function WeekdayPicker({ value, error, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  // The gap lets seven days fit on a phone that is 360 points wide.
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   day: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, maxWidth: 64 },
   skippedDay: { textDecorationLine: 'line-through' },
 });

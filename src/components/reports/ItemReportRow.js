@@ -66,9 +66,11 @@ export function ItemReportRow({ item, isSurvey, now, onShowFailures }) {
           ),
         ]}>
         {item.failedCount > 0 && (
-          <InfoBadge label={`${formatPercent(item.failurePct)} ${failureLabel}`} color="error" />
+          <InlineGroup>
+            <InfoBadge label={`${formatPercent(item.failurePct)} ${failureLabel}`} color="error" />
+            <AppIcon name="chevron-right" color="textMuted" size={20} />
+          </InlineGroup>
         )}
-        {item.failedCount > 0 && <AppIcon name="chevron-right" color="textMuted" size={20} />}
       </ItemHeading>
       {item.failedCount > 0 && spread.length === 0 && (
         <AppProgressBar fraction={item.failedCount / item.answerCount} color="error" />

@@ -57,7 +57,11 @@ export function SummaryTab({ query, formType, filters, onShowFailures, onPeriodC
     <ReportList
       query={query}
       period={filters.period}
-      renderSummary={report => <FiguresCard report={report} formType={formType} />}
+      renderSummary={report =>
+        report.responseCount + report.taskCount > 0 && (
+          <FiguresCard report={report} formType={formType} />
+        )
+      }
       groups={[{ title: 'Items', items: rows }]}
       renderRow={({ item }) => (
         <ItemReportRow

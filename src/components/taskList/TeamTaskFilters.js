@@ -5,9 +5,10 @@ import { convertToOptions } from '../../config/labels';
 import { useOpenSheet } from '../../hooks/contexts';
 import { useDatePicker } from '../../hooks/useDatePicker';
 import { useNow } from '../../hooks/useNow';
-import { selectDepartmentOptions, selectTemplates } from '../../store/directory/directorySelectors';
+import { selectTemplates } from '../../store/directory/directorySelectors';
 import { formatIsoDate, formatRelativeDay } from '../../utils/formatDates';
 import { capitaliseText } from '../../utils/formatText';
+import { DepartmentChip } from '../people/DepartmentChip';
 import { PeoplePickerSheet } from '../people/PeoplePickerSheet';
 import { convertToTemplateOption } from '../template/templateLabels';
 import { ChipRow, OptionChip, PickerChip, SegmentedTabs } from '../ui';
@@ -45,7 +46,6 @@ export function TeamTaskFilters({
   onChange,
 }) {
   const openSheet = useOpenSheet();
-  const departmentOptions = useSelector(selectDepartmentOptions);
   const templates = useSelector(selectTemplates).filter(template => template.version > 0);
 
   function pickPerson() {
@@ -65,15 +65,10 @@ export function TeamTaskFilters({
         onChange={value => onChange({ status: value })}
       />
       <ChipRow>
-        {departmentOptions.length > 0 && (
-          <PickerChip
-            title="Department"
-            allLabel="All departments"
-            options={departmentOptions}
-            value={departmentId}
-            onChange={value => onChange({ departmentId: value })}
-          />
-        )}
+        <DepartmentChip
+          value={departmentId}
+          onChange={value => onChange({ departmentId: value })}
+        />
         <DateChip value={dueDate} onChange={value => onChange({ dueDate: value })} />
         <OptionChip
           label={person?.displayName ?? 'Everyone'}
