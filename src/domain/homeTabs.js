@@ -37,8 +37,11 @@ function keepFirstOfEachRule(tasks) {
 export function groupHomeTasks(tasks, now) {
   const [dayStart, dayEnd] = [startOfDay(now), endOfDay(now)];
   const nightEnd = max([dayEnd, addHours(now, NIGHT_SHIFT_HOURS)]);
-  const isDueBetween = (start, end) => task =>
-    Date.parse(task.dueAt) >= start && Date.parse(task.dueAt) < end;
+  const dueTimes = new Map(tasks.map(task => [task, Date.parse(task.dueAt)]));
+  const isDueBetween = (start, end) => {
+    const [startTime, endTime] = [Number(start), Number(end)];
+    return task => dueTimes.get(task) >= startTime && dueTimes.get(task) < endTime;
+  };
   const isResubmittedToday = task =>
     task.reviews.some(({ decision }) => decision === 'return') &&
     isSameDay(getLatestSubmissionTime(task), now);

@@ -17,12 +17,13 @@ const REQUIRED_FIELDS = {
   'templateDrafts/': ['id', 'settings', 'sections'],
 };
 
+const KEY_PREFIXES = Object.keys(REQUIRED_FIELDS);
+
 function isIntact([key, value]) {
   if (key === 'formatVersion') {
     return Number.isInteger(value);
   }
-  const [, fieldNames] =
-    Object.entries(REQUIRED_FIELDS).find(([prefix]) => key.startsWith(prefix)) ?? [];
+  const fieldNames = REQUIRED_FIELDS[KEY_PREFIXES.find(prefix => key.startsWith(prefix))];
   return fieldNames
     ? fieldNames.every(name => (value?.[name] ?? null) !== null)
     : typeof value !== 'string' || key === 'device/camera/error';

@@ -101,10 +101,16 @@ export function selectResponseCount(state, taskId) {
   return 1 + selectTasks(state).filter(task => task.parentTaskId === taskId).length;
 }
 
-export const selectReturnedCount = createSelector(
-  [selectTasks],
-  tasks => tasks.filter(task => !task.cancelledAt && findReturnReview(task)).length,
+const selectReturnedIds = createSelector([state => state.records.tasks], tasks =>
+  Object.keys(tasks).filter(id => findReturnReview(tasks[id])),
 );
+
+/** It runs after every answer, so it avoids selectTasks. */
+export function selectReturnedCount(state) {
+  return selectReturnedIds(state)
+    .map(id => selectTask(state, id))
+    .filter(task => task && !task.cancelledAt && findReturnReview(task)).length;
+}
 
 export const selectCertificates = createSelector([selectTasks], tasks =>
   tasks
