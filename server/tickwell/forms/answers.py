@@ -69,9 +69,13 @@ def list_photo_ids(answers: Iterable[Answer]) -> list[UUID]:
     return [photo_id for answer in answers for photo_id in answer.photo_ids]
 
 
+def align_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> list[Answer]:
+    """Return each item's answer, or an empty one."""
+    answers_by_item_id = {answer.item_id: answer for answer in answers}
+    return [answers_by_item_id.get(item.id) or Answer(item_id=item.id) for item in items]
+
+
 def pair_answers(
     items: Sequence[TemplateItem], answers: Sequence[Answer]
 ) -> list[tuple[TemplateItem, Answer]]:
-    """Pair each item with its answer, or with an empty one."""
-    answers_by_item_id = {answer.item_id: answer for answer in answers}
-    return [(item, answers_by_item_id.get(item.id) or Answer(item_id=item.id)) for item in items]
+    return list(zip(items, align_answers(items, answers), strict=True))

@@ -3,7 +3,7 @@ from types import GenericAlias
 from typing import Annotated, Any, Union
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, create_model
+from pydantic import ConfigDict, Field, SerializeAsAny, create_model
 from pydantic.json_schema import SkipJsonSchema
 
 from tickwell.core import limits
@@ -66,7 +66,8 @@ class WriteResult(Schema):
     status: int = Field(description="The HTTP status that the write would have by itself.")
     error: ErrorBody | None
     is_history_only: bool = Field(description="It came too late to change the task's answers.")
-    record: RecordRead | None = Field(description="The record's current state.")
+    # Serialising by the union's schema would make a trial pass over every answer first.
+    record: SerializeAsAny[RecordRead] | None = Field(description="The record's current state.")
 
 
 class PushResponse(Schema):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime, timedelta
 
-from tickwell.forms.answers import Answer, pair_answers
+from tickwell.forms.answers import Answer, align_answers
 from tickwell.forms.items import TemplateItem
 from tickwell.models.tasks import CancellationCause, Task
 from tickwell.tasks.writes import TaskWrite, clamp_reported_time
@@ -57,4 +57,4 @@ def restrict_write(task: Task, write: TaskWrite, now: datetime) -> TaskWrite:
 
 def complete_answers(items: Sequence[TemplateItem], answers: Sequence[Answer]) -> list[Answer]:
     """N/A is no answer. A missing answer is stored too, so that it can be marked as failed."""
-    return [replace(answer, not_applicable=False) for _, answer in pair_answers(items, answers)]
+    return [replace(answer, not_applicable=False) for answer in align_answers(items, answers)]

@@ -3,7 +3,7 @@ from datetime import datetime
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session, joinedload, load_only
 
 from tickwell.access import scope
@@ -70,7 +70,7 @@ def select_full_tasks(actor: Actor, *, includes_former: bool) -> Select[Task]:
     return (
         select(Task)
         .options(*FULL_LOAD_OPTIONS)
-        .where(Task.id == any_(bindparam("task_ids", type_=ARRAY(Uuid))), is_allowed)
+        .where(Task.id.in_(bindparam("task_ids")), is_allowed)
         .execution_options(populate_existing=True)
     )
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session, joinedload
 
 from tickwell.access.revisions import WriteContext
-from tickwell.forms.answers import Answer, list_photo_ids, pair_answers
+from tickwell.forms.answers import Answer, align_answers, list_photo_ids
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.scoring import FormScore, score_form
 from tickwell.forms.visibility import list_visible_items
@@ -68,9 +68,9 @@ def list_differing_item_ids(task: Task, snapshot: Snapshot) -> list[UUID]:
         changed_ids = {answer.item_id for answer in snapshot.answers}
         items = [item for item in items if item.id in changed_ids]
     pairs = zip(
-        pair_answers(items, task.answers), pair_answers(items, snapshot.answers), strict=True
+        align_answers(items, task.answers), align_answers(items, snapshot.answers), strict=True
     )
-    item_ids = [item.id for (item, current), (_, seen) in pairs if current.content != seen.content]
+    item_ids = [current.item_id for current, seen in pairs if current.content != seen.content]
     if not item_ids or snapshot.kind is SnapshotKind.LATE_DRAFT:
         return item_ids
     visible_ids = {

@@ -10,7 +10,7 @@ from tickwell.access.revisions import WriteContext
 from tickwell.access.scope import Actor
 from tickwell.core.errors import ApiError, ErrorCode
 from tickwell.forms.answer_validation import list_answer_errors, validate_answers
-from tickwell.forms.answers import Answer, pair_answers
+from tickwell.forms.answers import Answer, align_answers
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_scoring import NO_SCORE, ItemScore
 from tickwell.forms.merging import (
@@ -134,8 +134,10 @@ def restore_latest_submission(session: Session, task: Task, snapshots: Sequence[
     latest = max(submitted, key=lambda snapshot: (snapshot.submitted_at, snapshot.sequence))
     author = Actor.from_user(session.get_one(User, latest.author_id)).author
     items = task.template.items
-    pairs = zip(pair_answers(items, task.answers), pair_answers(items, latest.answers), strict=True)
-    task.answers = [restore_answer(current, seen, author) for (_, current), (_, seen) in pairs]
+    pairs = zip(
+        align_answers(items, task.answers), align_answers(items, latest.answers), strict=True
+    )
+    task.answers = [restore_answer(current, seen, author) for current, seen in pairs]
 
 
 def record_first_submission(context: WriteContext, task: Task, submitted_at: datetime) -> None:
