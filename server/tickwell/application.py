@@ -42,7 +42,7 @@ from tickwell.users.router import router as users_router
 
 MIN_COMPRESSED_BYTES = 1_000
 # With the default of 700, a request's objects are traversed many times before it frees them.
-GC_ALLOCATION_THRESHOLD = 50_000
+GC_ALLOCATION_THRESHOLD = 10_000
 
 ROUTERS = (
     health_router,

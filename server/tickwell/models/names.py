@@ -6,6 +6,8 @@ from sqlalchemy.orm import InstrumentedAttribute, Mapped, column_property, mappe
 from tickwell.core import limits
 from tickwell.core.text_folding import fold_text
 
+NAME_GROUP = "names"
+
 
 class FoldedName:
     """Makes searching and sorting by name independent of the database's collation."""
@@ -20,9 +22,12 @@ class FoldedName:
 
 
 def map_name(name: InstrumentedAttribute[str], foreign_key: Mapped[Any]) -> Mapped[Any]:
-    """Map the `name` of the row that `foreign_key` refers to, as it was at loading."""
+    """Map the `name` of the row that `foreign_key` refers to. Load it by undeferring NAME_GROUP."""
     named_row = name.class_.__table__.alias()
     statement = select(named_row.c[name.key]).where(named_row.c.id == foreign_key)
     return column_property(
-        statement.correlate_except(named_row).scalar_subquery(), expire_on_flush=False
+        statement.correlate_except(named_row).scalar_subquery(),
+        deferred=True,
+        group=NAME_GROUP,
+        expire_on_flush=False,
     )

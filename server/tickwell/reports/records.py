@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Numeric, cast, func, or_, select, true
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy.orm import Session, joinedload, undefer_group
 
 from tickwell.access.scope import Actor
 from tickwell.access.task_scope import EXAMINATION_TYPES
@@ -13,6 +13,7 @@ from tickwell.core.schemas import Page
 from tickwell.forms.answers import Answer, pair_answers
 from tickwell.forms.form_types import FORM_RULES
 from tickwell.forms.item_kinds import KIND_RULES
+from tickwell.models.names import NAME_GROUP
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
 from tickwell.reports.answer_queries import ANSWERS
@@ -64,7 +65,7 @@ def list_records(
     selection = resolve_selection(session, actor, template_id, query, now)
     statement = (
         select(Task)
-        .options(joinedload(Task.template, innerjoin=True))
+        .options(undefer_group(NAME_GROUP), joinedload(Task.template, innerjoin=True))
         .where(selection.is_selected, build_recorded_condition(selection.period))
         .where(Task.submitted_at.is_not(None) | build_missed_condition(now))
     )

@@ -3,8 +3,8 @@ from datetime import datetime
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
-from sqlalchemy.orm import Session, joinedload, load_only
+from sqlalchemy import ColumnElement, Select, any_, bindparam, func, select
+from sqlalchemy.orm import Session, joinedload, load_only, undefer_group
 
 from tickwell.access import scope
 from tickwell.access.lookups import resolve_period
@@ -23,6 +23,7 @@ from tickwell.core.pagination import fetch_page
 from tickwell.core.schemas import Page
 from tickwell.forms.content import TemplateVersionRead
 from tickwell.forms.form_types import FORM_RULES
+from tickwell.models.names import NAME_GROUP
 from tickwell.models.photos import Photo
 from tickwell.models.tasks import Task
 from tickwell.models.templates import TemplateVersion
@@ -51,9 +52,10 @@ SUMMARY_LOAD_OPTIONS = (
     ),
 )
 FULL_LOAD_OPTIONS = (
+    undefer_group(NAME_GROUP),
     joinedload(Task.template, innerjoin=True),
     joinedload(Task.submissions),
-    joinedload(Task.reviews),
+    joinedload(Task.reviews).undefer_group(NAME_GROUP),
 )
 
 
@@ -128,7 +130,12 @@ def read_task(session: Session, *, actor: Actor, task_id: UUID, now: datetime) -
 def iterate_filters(
     session: Session, actor: Actor, query: TaskQuery, now: datetime
 ) -> Iterator[ColumnElement[bool]]:
-    yield build_status_condition(query.status, now)
+    has_status = build_status_condition(query.status, now)
+    if query.status == "overdue":
+        # Otherwise PostgreSQL may scan the whole history, in list order, for these few tasks.
+        overdue_ids = select(Task.id).where(Task.org_id == actor.org_id, has_status).correlate(None)
+        has_status = Task.id == any_(func.array(overdue_ids.scalar_subquery()))
+    yield has_status
     for name in ("assignment_id", "template_id", "type", "passed"):
         if (value := getattr(query, name)) is not None:
             yield getattr(Task, name) == value
