@@ -7,16 +7,16 @@ import { isShiftOpen } from '../../src/domain/shifts';
 import { applyAnswerChanges, isTaskOpen } from '../../src/domain/tasks';
 import { buildReview, buildShift, buildTechRequest, buildUser, NOW } from './records';
 
-function respond(data, status = 200) {
+function buildResponse(data, status = 200) {
   return { status, data };
 }
 
 function buildPageResponse(items, fields) {
-  return respond({ items, nextCursor: null, ...fields });
+  return buildResponse({ items, nextCursor: null, ...fields });
 }
 
 export function buildErrorResponse(status, code, fields = []) {
-  return respond({ code, message: code, fields }, status);
+  return buildResponse({ code, message: code, fields }, status);
 }
 
 function findById(records, id) {
@@ -29,13 +29,13 @@ function issueTokens(api, user) {
   }
   const accessToken = generateId();
   api.accessTokens.set(`Bearer ${accessToken}`, user);
-  return respond({ accessToken, refreshToken: user.id, user });
+  return buildResponse({ accessToken, refreshToken: user.id, user });
 }
 
 function pullChanges(api, { user, params }) {
   const listChanged = records => records.filter(record => record.revision > Number(params.since));
   const listForManager = records => (hasManagerRole(user) ? listChanged(records) : []);
-  return respond({
+  return buildResponse({
     cursor: String(api.revision),
     fromStart: params.since === '',
     hasMore: false,
@@ -111,7 +111,7 @@ function applyWrite(api, write, user) {
 
 function readTask(api, { user, id }) {
   const task = findById(api.tasks, id);
-  return respond({
+  return buildResponse({
     ...task,
     template: api.templateVersions.find(({ templateId }) => templateId === task.templateId),
     requests: api.techRequests.filter(({ taskId }) => taskId === id),
@@ -136,11 +136,11 @@ function createReview(api, { user, body: { id, taskId, decision, comment } }) {
     status: decision === 'accept' ? 'accepted' : 'returned',
     reviews: [...task.reviews, review],
   });
-  return respond(review, 201);
+  return buildResponse(review, 201);
 }
 
 function readTeamDay(api) {
-  return respond({
+  return buildResponse({
     doneCount: api.tasks.filter(task => !isTaskOpen(task)).length,
     openCount: api.tasks.filter(isTaskOpen).length,
     todayCount: api.tasks.length,
@@ -160,7 +160,7 @@ function readTeamDay(api) {
 
 function uploadPhoto(api, { body }) {
   api.uploadedPhotoIds.push(body.id);
-  return respond({ remoteKey: body.id }, 201);
+  return buildResponse({ remoteKey: body.id }, 201);
 }
 
 export const DEFAULT_ROUTES = {
@@ -173,28 +173,30 @@ export const DEFAULT_ROUTES = {
   'POST /auth/logout': () => ({ status: 204 }),
   'GET /sync': pullChanges,
   'POST /sync': (api, { user, body }) =>
-    respond({ results: body.writes.map(write => applyWrite(api, write, user)) }),
+    buildResponse({ results: body.writes.map(write => applyWrite(api, write, user)) }),
   'POST /photos': uploadPhoto,
   'GET /departments': api => buildPageResponse(api.departments),
   'GET /users': api => buildPageResponse(api.users.map(user => ({ ...user, canEdit: true }))),
   'PATCH /users/{user_id}': (api, { id, body }) =>
-    respond({ ...api.updateRecord(findById(api.users, id), body), canEdit: true }),
-  'GET /users/{user_id}': (api, { id }) => respond({ ...findById(api.users, id), canEdit: true }),
-  'POST /users': (api, { body }) => respond({ ...buildUser(body), canEdit: true }, 201),
+    buildResponse({ ...api.updateRecord(findById(api.users, id), body), canEdit: true }),
+  'GET /users/{user_id}': (api, { id }) =>
+    buildResponse({ ...findById(api.users, id), canEdit: true }),
+  'POST /users': (api, { body }) => buildResponse({ ...buildUser(body), canEdit: true }, 201),
   'POST /users/{user_id}/password-reset': () => ({ status: 204 }),
   'GET /users/{user_id}/absences': () => buildPageResponse([]),
   'GET /tasks': api => buildPageResponse(api.tasks.map(task => ({ ...task, canManage: true }))),
-  'POST /tasks': api => respond({ items: api.tasks }, 201),
+  'POST /tasks': api => buildResponse({ items: api.tasks }, 201),
   'GET /tasks/{task_id}': readTask,
   'GET /recurrence-rules': api => buildPageResponse(api.recurrenceRules),
-  'PUT /recurrence-rules/{rule_id}': (api, { id }) => respond(findById(api.recurrenceRules, id)),
+  'PUT /recurrence-rules/{rule_id}': (api, { id }) =>
+    buildResponse(findById(api.recurrenceRules, id)),
   'GET /reviews/queue': listReviewQueue,
   'POST /reviews': createReview,
   'GET /shifts': api =>
     buildPageResponse(api.shifts.map(shift => ({ ...shift, canCorrect: true }))),
   'GET /shifts/hours': () => buildPageResponse([]),
-  'GET /shifts/{shift_id}': (api, { id }) => respond(findById(api.shifts, id)),
-  'PUT /shifts/{shift_id}': (api, { id }) => respond(findById(api.shifts, id)),
-  'POST /shifts/{shift_id}/void': (api, { id }) => respond(findById(api.shifts, id)),
+  'GET /shifts/{shift_id}': (api, { id }) => buildResponse(findById(api.shifts, id)),
+  'PUT /shifts/{shift_id}': (api, { id }) => buildResponse(findById(api.shifts, id)),
+  'POST /shifts/{shift_id}/void': (api, { id }) => buildResponse(findById(api.shifts, id)),
   'GET /reports/team-day': readTeamDay,
 };

@@ -17,6 +17,7 @@ test('home and task fill', async ({ launchPhone }) => {
   await phone.pressButtons('Go to section');
   await captureScreen(phone, 'tasks-fill-sections');
   await phone.pressButtons(/^Cold storage/);
+  await captureScreen(phone, 'tasks-fill-shared');
   await form.selectAnswers({ 'Door seals are clean and intact': 'No' });
   await form.addPhotos('Door seals are clean and intact', 2);
   await form.typeAnswer('Walk-in fridge temperature', '1.234,5');

@@ -76,7 +76,7 @@ export function ConditionField({ control, earlierItems }) {
   const sources = earlierItems.filter(canHaveFollowUp);
   const hasCondition = Boolean(useWatch({ control, name: 'visibleIf' }));
 
-  function validate(condition) {
+  function validateCondition(condition) {
     const source = sources.find(({ id }) => id === condition?.itemId);
     return (
       !condition ||
@@ -91,7 +91,7 @@ export function ConditionField({ control, earlierItems }) {
         component={ConditionPicker}
         control={control}
         name="visibleIf"
-        rules={{ validate }}
+        rules={{ validate: validateCondition }}
         sources={sources}
       />
     )

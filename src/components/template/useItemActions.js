@@ -91,7 +91,7 @@ export function useItemActions({ draft, editSections }) {
       : '';
     openSheet(ConfirmSheet, {
       title: 'Delete this item?',
-      message: `“${item.text}” will be removed.${consequence} Tasks that are already assigned keep it.`,
+      message: `“${item.text}” will be removed.${consequence} Tasks that have already opened keep it.`,
       confirmLabel: 'Delete',
       isDestructive: true,
       onConfirm: () => editSections(deleteItem, item.id),
