@@ -9,6 +9,7 @@ from typing import Any, TypeVar, cast
 
 from pydantic import TypeAdapter
 from sqlalchemy import (
+    ColumnElement,
     DateTime,
     Dialect,
     Engine,
@@ -18,6 +19,7 @@ from sqlalchemy import (
     TypeDecorator,
     create_engine,
     make_url,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, registry
@@ -71,8 +73,12 @@ class JsonDocument(TypeDecorator[DocumentT]):
         """The driver calls the result, so it encodes a batch's row while the last one executes."""
         return partial(self.adapter.dump_json, cast(DocumentT, value), exclude_defaults=True)
 
-    def process_result_value(self, value: bytes | None, dialect: Dialect) -> DocumentT:
-        return self.adapter.validate_json(value or b"null", by_alias=False, by_name=True)
+    def column_expression(self, column: ColumnElement[DocumentT]) -> ColumnElement[DocumentT]:
+        """Select the JSON as text, which Pydantic parses and validates in one pass."""
+        return type_coerce(column.cast(Text), self)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> DocumentT:
+        return self.adapter.validate_json(value or "null", by_alias=False, by_name=True)
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -82,9 +88,8 @@ def create_database_engine(database_url: str) -> Engine:
         # In place of a ping before each use. The event listener discards broken connections.
         pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         hide_parameters=True,
-        # JsonDocument encodes and decodes the JSON.
+        # JsonDocument binds a function that returns the JSON.
         json_serializer=operator.call,
-        json_deserializer=bytes,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # JIT compilation takes longer than the report queries that trigger it.
